@@ -1,0 +1,94 @@
+// Imports run one way: each layer may use only those listed after it.
+const APP_LAYERS = {
+  navigation: ['features', 'pickers', 'widgets', 'data', 'store', 'theme', 'device'],
+  features: ['pickers', 'widgets', 'data', 'store', 'theme', 'device'],
+  pickers: ['widgets', 'data', 'theme', 'device'],
+  widgets: ['theme', 'device'],
+  data: ['api', 'store', 'device'],
+  store: [],
+  api: ['device'],
+  theme: ['device'],
+  device: [],
+};
+
+// Each server area may use only those listed before it.
+const SERVER_AREAS = [
+  'platform',
+  'accounts',
+  'files',
+  'projects',
+  'notices',
+  'schedule',
+  'dispatch',
+  'photos',
+  'documents',
+  'drawings',
+  'reports',
+  'messages',
+  'flows',
+];
+
+const appZones = Object.entries(APP_LAYERS).map(([layer, allowed]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowed].map(name => `./${name}`),
+}));
+
+const serverZones = SERVER_AREAS.map((area, index) => ({
+  target: `./server/${area}`,
+  from: './server',
+  except: SERVER_AREAS.slice(0, index + 1).map(name => `./${name}`),
+}));
+
+const sideZones = [
+  { target: './rules', from: ['./src', './server'] },
+  { target: './src', from: ['./server', './test'] },
+  { target: './server', from: ['./src', './test'] },
+];
+
+module.exports = {
+  root: true,
+  ignorePatterns: ['android', 'ios', 'dist', 'test-results'],
+  extends: ['eslint:recommended'],
+  env: { es2024: true, node: true },
+  parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+  plugins: ['import'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.js', '.web.js'] } },
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    eqeqeq: ['error', 'smart'],
+    'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    'prefer-const': 'error',
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-restricted-paths': [
+      'error',
+      { zones: [...appZones, ...serverZones, ...sideZones] },
+    ],
+  },
+  overrides: [
+    {
+      files: ['index.js', 'src/**', 'web/**', 'test/app/**'],
+      excludedFiles: ['server/**'],
+      extends: ['@react-native'],
+      rules: {
+        'react/react-in-jsx-scope': 'off',
+        'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      },
+    },
+    { files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+    { files: ['test/app/**'], env: { jest: true } },
+    {
+      files: ['rules/**'],
+      env: { node: false },
+      rules: {
+        'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }],
+        'no-restricted-properties': [
+          'error',
+          { object: 'Date', property: 'now', message: 'Rules have no clock.' },
+        ],
+      },
+    },
+  ],
+};
