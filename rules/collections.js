@@ -1,0 +1,29 @@
+export const unique = values => [...new Set(values)];
+
+export const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
+
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
+
+export const chunk = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+export const pick = (record, fields) => {
+  const picked = {};
+  for (const field of fields) picked[field] = record[field];
+  return picked;
+};
+
+/** Equality of values that survive JSON, as every stored value does. */
+export const sameValue = (a, b) =>
+  a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);

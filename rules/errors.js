@@ -1,0 +1,61 @@
+/** A refusal that the caller can act on. It travels as `{code, message, ...details}`. */
+export class AppError extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export const ACCOUNT_DISABLED = 'account_disabled';
+
+export const signedOut = (message = 'Sign in to continue.') =>
+  new AppError(401, 'signed_out', message);
+
+export const wrongCredentials = message =>
+  new AppError(401, 'wrong_credentials', message);
+
+export const accountDisabled = () =>
+  new AppError(
+    403,
+    ACCOUNT_DISABLED,
+    'Account disabled, contact your administrator.',
+  );
+
+export const forbidden = (message = 'Your role may not do this.') =>
+  new AppError(403, 'forbidden', message);
+
+export const notFound = (
+  message = 'This is gone, or is not shared with you.',
+) => new AppError(404, 'not_found', message);
+
+export const conflict = (code, message, details) =>
+  new AppError(409, code, message, details);
+
+export const idTaken = () => conflict('id_taken', 'That id is already in use.');
+
+export const stale = current =>
+  conflict('stale', 'Someone else changed this while you were editing.', {
+    current,
+  });
+
+export const tooLarge = message => new AppError(413, 'too_large', message);
+
+export const invalid = (fields, details) =>
+  new AppError(422, 'invalid', Object.values(fields)[0], {
+    fields,
+    ...details,
+  });
+
+export const slowDown = (seconds, cause = 'Too many tries') =>
+  new AppError(
+    429,
+    'slow_down',
+    `${cause}. Try again in ${seconds < 120 ? `${seconds} s` : `${Math.ceil(seconds / 60)} minutes`}.`,
+    {
+      retry_after: seconds,
+    },
+  );
+
+export const unavailable = message => new AppError(503, 'unavailable', message);

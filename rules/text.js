@@ -1,0 +1,33 @@
+// Only Latin-script marks are dropped: kana voicing marks change the word.
+const ACCENTS = /[\u0300-\u036f]/g;
+
+// Letters whose accent is part of the glyph, so that Unicode cannot split it off.
+const PLAIN_LETTERS = {
+  ß: 'ss',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+const FUSED_LETTERS = new RegExp(
+  `[${Object.keys(PLAIN_LETTERS).join('')}]`,
+  'g',
+);
+
+/** Text as search compares it: blind to case, accents, width and spacing. */
+export const fold = text =>
+  (text ?? '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(FUSED_LETTERS, letter => PLAIN_LETTERS[letter])
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** `countOf(2, 'day')` is "2 days". */
+export const countOf = (count, one, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;

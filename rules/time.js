@@ -1,0 +1,61 @@
+import moment from 'moment-timezone';
+
+// A date is 'YYYY-MM-DD' and belongs to no zone. An instant is an ISO time in
+// UTC. Only the company's zone ever converts between them.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const dayNumber = date => Date.parse(date) / DAY_MS;
+
+export const dateOfDay = day =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
+
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+
+/** Monday is 1 and Sunday is 7. Day 0 was a Thursday. */
+export const weekdayOf = date => ((((dayNumber(date) + 3) % 7) + 7) % 7) + 1;
+
+export const startOfWeek = date => addDays(date, 1 - weekdayOf(date));
+
+/** Both ends included. */
+export const datesBetween = (from, to) =>
+  Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, offset) =>
+    addDays(from, offset),
+  );
+
+export const addMilliseconds = (instant, milliseconds) =>
+  new Date(Date.parse(instant) + milliseconds).toISOString();
+
+export const isTimeZone = zone => moment.tz.zone(zone) !== null;
+
+export const timeZoneNames = () => moment.tz.names();
+
+const wallClock = (instant, zone) => {
+  const time = new Date(instant).getTime();
+  return new Date(
+    time - moment.tz.zone(zone).utcOffset(time) * MINUTE_MS,
+  ).toISOString();
+};
+
+export const dateIn = (instant, zone) => wallClock(instant, zone).slice(0, 10);
+
+/** 'HH:mm' on the zone's clocks. */
+export const timeIn = (instant, zone) => wallClock(instant, zone).slice(11, 16);
+
+/** The instant at which the zone's clocks show `time`. One skipped by a clock change moves forward. */
+export const instantAt = (date, time, zone) => {
+  const asIfUtc = Date.parse(`${date}T${time}Z`);
+  return new Date(
+    asIfUtc + moment.tz.zone(zone).parse(asIfUtc) * MINUTE_MS,
+  ).toISOString();
+};
+
+export const formatDate = (date, pattern = 'ddd D MMM') =>
+  moment.utc(date).format(pattern);
+
+export const formatInstant = (instant, zone, pattern = 'ddd D MMM, HH:mm') =>
+  moment.tz(instant, zone).format(pattern);
