@@ -1,0 +1,129 @@
+// Everything that is derived from a project's tasks: plan, forecast, progress and standing.
+import { findCause, forecastSteps, replanSteps } from './forecast.js';
+import { assessWithoutTasks, dueBy, rollUp } from './progress.js';
+import {
+  dateNamer,
+  dayFrom,
+  dayUntil,
+  isFinished,
+  isStarted,
+  layOutSteps,
+  plannedDates,
+} from './scheduling.js';
+
+const later = (a, b) => (a === null || b > a ? b : a);
+
+const shownDates = (step, outlook, dateOf) => {
+  const { task } = step;
+  if (!isStarted(task))
+    return { shown_start: dateOf(step.first), shown_end: dateOf(step.last) };
+  return {
+    shown_start: task.actual_start,
+    shown_end: task.actual_finish ?? dateOf(outlook.first + step.length - 1),
+  };
+};
+
+const datedTask = (step, outlook, calendar, dateOf) =>
+  Object.assign(
+    {},
+    step.task,
+    plannedDates(step, dateOf),
+    shownDates(step, outlook, dateOf),
+    {
+      forecast_start: dateOf(outlook.first),
+      forecast_end: dateOf(outlook.last),
+      slip_days: step.task.baseline_end
+        ? (isFinished(step.task) ? outlook.last : step.last) -
+          dayUntil(calendar, step.task.baseline_end)
+        : null,
+    },
+  );
+
+const judge = (project, { steps, finishDay }, outlooks, calendar) => {
+  const lastStep = steps.reduce((a, b) =>
+    outlooks.get(b).last >= outlooks.get(a).last ? b : a,
+  );
+  const forecastDay = outlooks.get(lastStep).last;
+  const targetDay = project.end_date
+    ? dayUntil(calendar, project.end_date)
+    : finishDay;
+  const verdict = {
+    forecast_finish: calendar.dateAt(forecastDay),
+    late_days: 0,
+    cause: null,
+  };
+
+  if (steps.every(step => isFinished(step.task)))
+    return { ...verdict, standing: 'finished' };
+  if (forecastDay <= targetDay) {
+    return {
+      ...verdict,
+      standing: forecastDay < finishDay ? 'ahead' : 'on_track',
+    };
+  }
+  return {
+    ...verdict,
+    standing: 'late',
+    late_days: forecastDay - targetDay,
+    cause: findCause(lastStep, outlooks, targetDay),
+  };
+};
+
+const assessTasks = (project, tasks, { calendar, today }) => {
+  const layout = layOutSteps(tasks, {
+    start_date: project.start_date,
+    calendar,
+  });
+  const outlooks = forecastSteps(layout.steps, { calendar, today });
+  const stepOf = new Map(layout.steps.map(step => [step.task, step]));
+  const dateOf = dateNamer(calendar);
+  const yesterday = dayFrom(calendar, today) - 1;
+  return {
+    tasks: tasks.map(task => {
+      const step = stepOf.get(task);
+      return datedTask(step, outlooks.get(step), calendar, dateOf);
+    }),
+    finish_date: dateOf(layout.finishDay),
+    baseline_finish: tasks.reduce(
+      (end, task) => later(end, task.baseline_end ?? null),
+      null,
+    ),
+    task_progress: rollUp(tasks),
+    planned_progress: rollUp(tasks, task => dueBy(stepOf.get(task), yesterday)),
+    ...judge(project, layout, outlooks, calendar),
+  };
+};
+
+const NO_TASKS = {
+  tasks: [],
+  finish_date: null,
+  forecast_finish: null,
+  baseline_finish: null,
+  task_progress: null,
+  cause: null,
+};
+
+export const assessPlan = (project, tasks, when) => {
+  const plan = tasks.length
+    ? assessTasks(project, tasks, when)
+    : { ...NO_TASKS, ...assessWithoutTasks(project, when) };
+  const isRolledUp = project.progress_mode === 'auto' && tasks.length > 0;
+  return {
+    ...plan,
+    progress: isRolledUp ? plan.task_progress : project.progress,
+    ...(project.status === 'completed' && {
+      standing: 'finished',
+      late_days: 0,
+      cause: null,
+    }),
+  };
+};
+
+/** The task patches that bring the plan up to today. */
+export const replanFromToday = (project, tasks, { calendar, today }) => {
+  const { steps } = layOutSteps(tasks, {
+    start_date: project.start_date,
+    calendar,
+  });
+  return replanSteps(steps, { calendar, today });
+};
