@@ -1,0 +1,38 @@
+import { unique } from './collections.js';
+
+// A resource is a person or a vehicle: anything that can be in one place only.
+
+export const resourcesOf = event => [...event.user_ids, ...event.vehicle_ids];
+
+/** Only those pairs of vehicle and driver that are both still booked. */
+export const driversAboard = ({ user_ids, vehicle_ids, drivers }) =>
+  Object.fromEntries(
+    Object.entries(drivers ?? {}).filter(
+      ([vehicleId, userId]) =>
+        vehicle_ids.includes(vehicleId) && user_ids.includes(userId),
+    ),
+  );
+
+/** The crew with one person or vehicle exchanged for another, or for nobody. */
+export const replaceResource = (event, fromId, toId) => {
+  const swap = id => (id === fromId ? toId : id);
+  const swapIn = ids => unique(ids.map(swap).filter(Boolean));
+  const crew = {
+    user_ids: swapIn(event.user_ids),
+    vehicle_ids: swapIn(event.vehicle_ids),
+  };
+  const pairs = Object.entries(event.drivers ?? {}).map(pair => pair.map(swap));
+  return {
+    ...crew,
+    drivers: driversAboard({ ...crew, drivers: Object.fromEntries(pairs) }),
+  };
+};
+
+/** People booked without a vehicle make their own way, so nobody lacks a seat. */
+export const seatsShort = (heads, vehicles) =>
+  vehicles.length === 0
+    ? 0
+    : Math.max(
+        0,
+        heads - vehicles.reduce((seats, { capacity }) => seats + capacity, 0),
+      );
