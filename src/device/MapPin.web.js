@@ -1,0 +1,3 @@
+export const HAS_MAP = false;
+
+export const MapPin = () => null;

@@ -1,0 +1,5 @@
+export const HAS_POINTER = false;
+
+export const useKeyDown = () => {};
+
+export const useWheel = () => {};

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { useLatest } from './useLatest';
+
+export const HAS_POINTER = window.matchMedia('(pointer: fine)').matches;
+
+/** Keys pressed anywhere on the page, except while typing in a field. */
+export const useKeyDown = (onKey, enabled = true) => {
+  const handler = useLatest(onKey);
+  useEffect(() => {
+    if (!enabled) {
+      return undefined;
+    }
+    const listen = event => {
+      if (!event.target.closest?.('input, textarea')) {
+        handler.current(event);
+      }
+    };
+    window.addEventListener('keydown', listen);
+    return () => window.removeEventListener('keydown', listen);
+  }, [enabled, handler]);
+};
+
+/** Wheel and trackpad turns over a view, with x and y measured from its top left. */
+export const useWheel = (viewRef, onWheel) => {
+  const handler = useLatest(onWheel);
+  // Runs after every render, because the view may mount later than its owner.
+  useEffect(() => {
+    const node = viewRef.current;
+    const listen = event => {
+      const { left, top } = node.getBoundingClientRect();
+      const { deltaX, deltaY, shiftKey } = event;
+      handler.current({
+        x: event.clientX - left,
+        y: event.clientY - top,
+        deltaX,
+        deltaY,
+        shiftKey,
+        ctrlKey: event.ctrlKey || event.metaKey,
+        preventDefault: () => event.preventDefault(),
+      });
+    };
+    node?.addEventListener('wheel', listen, { passive: false });
+    return () => node?.removeEventListener('wheel', listen);
+  });
+};

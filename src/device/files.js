@@ -1,0 +1,43 @@
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { pathOf, uriOf } from './filePaths';
+
+const { fs } = ReactNativeBlobUtil;
+
+// The system may empty the cache folder and an update may move this one: callers hold only names.
+const folder = () => `${fs.dirs.DocumentDir}/outbox`;
+const keptPath = name => `${folder()}/${name}`;
+
+const removeIfThere = async path => {
+  if (await fs.exists(path)) {
+    await fs.unlink(path);
+  }
+};
+
+const makeFolder = () =>
+  fs.mkdir(folder()).catch(error => {
+    if (error.code !== 'EEXIST') {
+      throw error;
+    }
+  });
+
+export const keepFile = async (file, name) => {
+  await makeFolder();
+  await fs.cp(pathOf(file.uri), keptPath(name));
+  return name;
+};
+
+export const keptFileUri = async name => uriOf(keptPath(name));
+
+export const keptFile = async (name, { type }) => {
+  if (!(await fs.exists(keptPath(name)))) {
+    throw new Error('The file is no longer on this device.');
+  }
+  return { uri: await keptFileUri(name), name, type };
+};
+
+export const dropFile = name => removeIfThere(keptPath(name));
+
+export const keptFileNames = async () =>
+  (await fs.exists(folder())) ? fs.ls(folder()) : [];
+
+export const dropTemporaryFile = file => removeIfThere(pathOf(file.uri));

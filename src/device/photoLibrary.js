@@ -1,0 +1,23 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+
+const NO_LIMIT = 0;
+
+export const pickPhotos = async ({ limit = NO_LIMIT } = {}) => {
+  // At full quality the picker hands over the file untouched, with its time and place.
+  const result = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: limit,
+    quality: 1,
+  });
+  if (result.errorCode) {
+    throw new Error(
+      result.errorMessage ?? 'The photo library could not be opened.',
+    );
+  }
+  return (result.assets ?? []).map(({ uri, fileName, type, fileSize }) => ({
+    uri,
+    name: fileName,
+    type,
+    size: fileSize,
+  }));
+};

@@ -1,0 +1,7 @@
+import { pickDocuments } from './documentPicker';
+
+export const pickPhotos = async ({ limit } = {}) =>
+  (await pickDocuments({ kinds: ['image'], multiple: limit !== 1 })).slice(
+    0,
+    limit,
+  );

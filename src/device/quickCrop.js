@@ -1,0 +1,33 @@
+import { cleanSingle, openCropper } from 'react-native-image-crop-picker';
+import { pathOf } from './filePaths';
+
+export const CAN_QUICK_CROP = true;
+
+/** The frame that the user chose, in pixels of the upright file, or null when they cancel. */
+export const quickCrop = async file => {
+  try {
+    const { cropRect, path } = await openCropper({
+      path: file.uri,
+      mediaType: 'photo',
+      freeStyleCropEnabled: true,
+      cropperToolbarTitle: 'Crop',
+      // The library reports no angle, so turning is left to the Crop screen.
+      cropperRotateButtonsHidden: true,
+      hideBottomControls: true,
+      enableRotationGesture: false,
+    });
+    // Only the rectangle is kept. A copy that stays behind is in the cache, which the system empties.
+    await cleanSingle(pathOf(path)).catch(() => {});
+    return {
+      x: cropRect.x,
+      y: cropRect.y,
+      w: cropRect.width,
+      h: cropRect.height,
+    };
+  } catch (error) {
+    if (error.code === 'E_PICKER_CANCELLED') {
+      return null;
+    }
+    throw error;
+  }
+};

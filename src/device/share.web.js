@@ -1,0 +1,22 @@
+import { copyText } from './clipboard';
+import { fetchMedia } from './fetchMedia';
+
+export const SHARE_VERB = 'Download';
+
+const TIME_TO_START_SAVING_MS = 60_000;
+
+// What the browser has downloaded belongs to the user.
+export const clearSharedFiles = async () => {};
+
+export const shareDownload = async ({ url, filename }) => {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(await fetchMedia(url));
+  link.download = filename;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), TIME_TO_START_SAVING_MS);
+};
+
+export const shareText = async ({ message }) => {
+  await copyText(message);
+  return 'copied';
+};

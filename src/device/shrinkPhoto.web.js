@@ -1,0 +1,36 @@
+import { blobFile } from './blobFile';
+import { captureFacts } from './captureFacts';
+import { JPEG_QUALITY, LONG_EDGE } from './photoSize';
+
+const drawScaled = bitmap => {
+  const scale = Math.min(1, LONG_EDGE / Math.max(bitmap.width, bitmap.height));
+  const scaled = length => Math.max(1, Math.round(length * scale));
+  const canvas = new OffscreenCanvas(
+    scaled(bitmap.width),
+    scaled(bitmap.height),
+  );
+  const context = canvas.getContext('2d');
+  // JPEG has no transparency, and clear pixels would otherwise come out black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+  return canvas;
+};
+
+export const shrinkPhoto = async photo => {
+  const facts = captureFacts(await photo.blob.arrayBuffer());
+  const bitmap = await createImageBitmap(photo.blob).catch(() => null);
+  if (!bitmap) {
+    // Most browsers cannot decode HEIC. The server can, and refuses what is not a picture.
+    return { ...facts, ...photo, ...blobFile(photo.blob, photo.name) };
+  }
+  const canvas = drawScaled(bitmap);
+  bitmap.close();
+  const jpeg = await canvas.convertToBlob({
+    type: 'image/jpeg',
+    quality: JPEG_QUALITY / 100,
+  });
+  const { width, height } = canvas;
+  return { ...facts, ...photo, ...blobFile(jpeg, photo.name), width, height };
+};
