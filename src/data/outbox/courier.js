@@ -1,0 +1,118 @@
+import { RETRY_DELAYS_MS, afterFailure, nextToSend } from './queue';
+
+/** Sends a shelf's items one at a time, in order, while there is a network. */
+export const createCourier = ({ shelf, kinds, clock, lock, onChange }) => {
+  const session = new AbortController();
+  const clearing = new Set();
+  let online = false;
+  let outages = 0;
+  let sendingId = null;
+  let isRunning = false;
+  let isWanted = false;
+  let endPause = () => {};
+
+  const mayRun = () => online && !session.signal.aborted;
+
+  const pause = ms =>
+    new Promise(resolve => {
+      const timer = clock.setTimeout(resolve, ms);
+      endPause = () => resolve(clock.clearTimeout(timer));
+    });
+
+  // A sent item stays laid over the data until that data shows it. If any step
+  // fails the item is still marked done, and is cleared on a later round.
+  const clearAway = async item => {
+    clearing.add(item.id);
+    try {
+      await kinds[item.kind].refresh?.(item);
+      await kinds[item.kind].release?.(item);
+      await shelf.remove(item.id);
+    } finally {
+      clearing.delete(item.id);
+    }
+  };
+
+  const clearSent = () =>
+    Promise.allSettled(
+      shelf
+        .items()
+        .filter(item => item.state === 'done' && !clearing.has(item.id))
+        .map(clearAway),
+    );
+
+  const outcomeOfSending = async item => {
+    const outagesBefore = outages;
+    const request = step => ({
+      signal: session.signal,
+      headers: { 'Idempotency-Key': step ? `${item.key}-${step}` : item.key },
+    });
+    try {
+      await kinds[item.kind].send(item, request);
+      return { state: 'done' };
+    } catch (error) {
+      if (error.status === 401) session.abort();
+      const interrupted = session.signal.aborted || outages !== outagesBefore;
+      return interrupted ? null : afterFailure(item, error);
+    }
+  };
+
+  const send = async item => {
+    sendingId = item.id;
+    onChange();
+    try {
+      const outcome = await outcomeOfSending(item);
+      if (outcome) await shelf.change(item.id, outcome);
+      return outcome;
+    } finally {
+      sendingId = null;
+      onChange();
+    }
+  };
+
+  const sendAll = async () => {
+    // Another tab may have sent or added items while this one waited.
+    await shelf.load();
+    while (mayRun()) {
+      clearSent();
+      const item = nextToSend(shelf.items());
+      if (!item) return;
+      const outcome = await send(item);
+      if (outcome?.retries && mayRun()) {
+        await pause(RETRY_DELAYS_MS[outcome.retries - 1]);
+      }
+    }
+  };
+
+  const wake = async () => {
+    isWanted = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isWanted && mayRun()) {
+      isWanted = false;
+      try {
+        await lock(sendAll);
+      } catch {
+        // Storage refused a write. The items are as they were; go round again.
+        isWanted = true;
+        await pause(RETRY_DELAYS_MS[RETRY_DELAYS_MS.length - 1]);
+      }
+    }
+    isRunning = false;
+  };
+
+  return {
+    wake,
+    sendingId: () => sendingId,
+    setOnline: isOnline => {
+      if (online === isOnline) return;
+      online = isOnline;
+      if (!online) outages += 1;
+      endPause();
+      wake();
+    },
+    stop: () => {
+      session.abort();
+      endPause();
+    },
+  };
+};

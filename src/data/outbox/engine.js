@@ -1,0 +1,136 @@
+import { createCourier } from './courier';
+import { FORMAT, blockedIds, isRefusal } from './queue';
+import { createShelf } from './shelf';
+
+/**
+ * One user's outbox for one server (`owner`). It knows nothing of React or the
+ * device: `kinds` send, `storage` keeps, `clock` times, and `lock` lets one
+ * sender run at a time. `onChange` gets the items; `onWrite` follows each write.
+ */
+export const createOutbox = ({
+  owner,
+  storage,
+  kinds,
+  clock,
+  newId,
+  lock,
+  onChange,
+  onWrite,
+}) => {
+  let isStopped = false;
+
+  const items = () => {
+    const blocked = blockedIds(shelf.items());
+    return shelf.items().map(item => {
+      if (blocked.has(item.id)) return { ...item, blocked: true };
+      const isSending = item.id === courier.sendingId();
+      return isSending && item.state === 'queued'
+        ? { ...item, state: 'uploading' }
+        : item;
+    });
+  };
+
+  const publish = () => {
+    if (!isStopped) onChange(items());
+  };
+
+  const shelf = createShelf({
+    owner,
+    storage,
+    kinds,
+    onLoad: publish,
+    onWrite: () => {
+      publish();
+      onWrite();
+    },
+  });
+
+  const courier = createCourier({
+    shelf,
+    kinds,
+    clock,
+    lock,
+    onChange: publish,
+  });
+
+  const requeue = async (item, fields) => {
+    if (item?.state !== 'failed' || item.unreadable) return;
+    await shelf.change(item.id, {
+      state: 'queued',
+      retries: 0,
+      error: null,
+      // A refused request wrote nothing, so the next one starts afresh. After
+      // any other failure the server may have it, and must see the same key.
+      key: isRefusal(item.error) ? newId() : item.key,
+      ...fields,
+    });
+    courier.wake();
+  };
+
+  const withItsEdits = item =>
+    kinds[item.kind]?.creates
+      ? shelf.items().filter(other => other.subject === item.subject)
+      : [item];
+
+  return {
+    items,
+    setOnline: courier.setOnline,
+
+    /** Reads storage: at the start, and when another tab has written to it. */
+    load: async () => {
+      await shelf.load();
+      courier.wake();
+    },
+
+    /** Resolves once the item is stored. */
+    add: async ({ kind, subject, needs = [], payload }) => {
+      await shelf.append({
+        format: FORMAT,
+        id: newId(),
+        key: newId(),
+        order: clock.now(),
+        created_at: new Date(clock.now()).toISOString(),
+        kind,
+        subject,
+        needs,
+        payload,
+        state: 'queued',
+        retries: 0,
+        error: null,
+      });
+      courier.wake();
+    },
+
+    retry: id => requeue(shelf.find(id)),
+
+    retryAll: () => Promise.all(shelf.items().map(item => requeue(item))),
+
+    /** Sends a stale edit again, over the change that made it stale. */
+    keepMine: async id => {
+      const item = shelf.find(id);
+      if (!item?.error?.current) return;
+      const payload = kinds[item.kind].rebase(item.payload, item.error.current);
+      await requeue(item, { payload });
+    },
+
+    discard: async id => {
+      const item = shelf.find(id);
+      if (!item) return;
+      if (item.state === 'done' || id === courier.sendingId()) {
+        throw new Error('This is being sent. Try again in a moment.');
+      }
+      const doomed = withItsEdits(item).reverse();
+      await Promise.all(doomed.map(other => shelf.remove(other.id)));
+      courier.wake();
+      for (const other of doomed.filter(({ unreadable }) => !unreadable)) {
+        await kinds[other.kind].release?.(other);
+      }
+    },
+
+    /** Ends any request at once, so nothing goes out under the next user. */
+    stop: () => {
+      isStopped = true;
+      courier.stop();
+    },
+  };
+};
