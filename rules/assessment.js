@@ -2,8 +2,6 @@
 import { findCause, forecastSteps, replanSteps } from './forecast.js';
 import { assessWithoutTasks, dueBy, rollUp } from './progress.js';
 import {
-  dateNamer,
-  dayFrom,
   dayUntil,
   isFinished,
   isStarted,
@@ -13,25 +11,29 @@ import {
 
 const later = (a, b) => (a === null || b > a ? b : a);
 
-const shownDates = (step, outlook, dateOf) => {
+const shownDates = (step, outlook, calendar) => {
   const { task } = step;
   if (!isStarted(task))
-    return { shown_start: dateOf(step.first), shown_end: dateOf(step.last) };
+    return {
+      shown_start: calendar.dateAt(step.first),
+      shown_end: calendar.dateAt(step.last),
+    };
   return {
     shown_start: task.actual_start,
-    shown_end: task.actual_finish ?? dateOf(outlook.first + step.length - 1),
+    shown_end:
+      task.actual_finish ?? calendar.dateAt(outlook.first + step.length - 1),
   };
 };
 
-const datedTask = (step, outlook, calendar, dateOf) =>
+const datedTask = (step, outlook, calendar) =>
   Object.assign(
     {},
     step.task,
-    plannedDates(step, dateOf),
-    shownDates(step, outlook, dateOf),
+    plannedDates(step, calendar),
+    shownDates(step, outlook, calendar),
     {
-      forecast_start: dateOf(outlook.first),
-      forecast_end: dateOf(outlook.last),
+      forecast_start: calendar.dateAt(outlook.first),
+      forecast_end: calendar.dateAt(outlook.last),
       slip_days: step.task.baseline_end
         ? (isFinished(step.task) ? outlook.last : step.last) -
           dayUntil(calendar, step.task.baseline_end)
@@ -76,14 +78,13 @@ const assessTasks = (project, tasks, { calendar, today }) => {
   });
   const outlooks = forecastSteps(layout.steps, { calendar, today });
   const stepOf = new Map(layout.steps.map(step => [step.task, step]));
-  const dateOf = dateNamer(calendar);
-  const yesterday = dayFrom(calendar, today) - 1;
+  const yesterday = calendar.indexOf(today) - 1;
   return {
     tasks: tasks.map(task => {
       const step = stepOf.get(task);
-      return datedTask(step, outlooks.get(step), calendar, dateOf);
+      return datedTask(step, outlooks.get(step), calendar);
     }),
-    finish_date: dateOf(layout.finishDay),
+    finish_date: calendar.dateAt(layout.finishDay),
     baseline_finish: tasks.reduce(
       (end, task) => later(end, task.baseline_end ?? null),
       null,

@@ -1,7 +1,6 @@
 // Lays the work that remains out from today, and finds the task that costs the most time.
 import {
   dayAllowedBy,
-  dayFrom,
   dayUntil,
   isBroken,
   isFinished,
@@ -11,7 +10,7 @@ import {
 
 const asItWent = ({ task }, calendar) => {
   const last = dayUntil(calendar, task.actual_finish);
-  return { first: Math.min(dayFrom(calendar, task.actual_start), last), last };
+  return { first: Math.min(calendar.indexOf(task.actual_start), last), last };
 };
 
 const asItIsGoing = (step, calendar, todayDay) => {
@@ -23,7 +22,7 @@ const asItIsGoing = (step, calendar, todayDay) => {
   const soonest = todayDay + remaining - 1;
   // Idle days still lie ahead only as far as the plan has room for them.
   const last = Math.max(soonest, Math.min(step.last, soonest + idle_days));
-  return { first: Math.min(dayFrom(calendar, actual_start), last), last };
+  return { first: Math.min(calendar.indexOf(actual_start), last), last };
 };
 
 const asItCanGo = (step, outlooks, todayDay) => {
@@ -40,7 +39,7 @@ const asItCanGo = (step, outlooks, todayDay) => {
 
 /** The `first` and `last` day that each step can now expect, and the step that drives it. */
 export const forecastSteps = (steps, { calendar, today }) => {
-  const todayDay = dayFrom(calendar, today);
+  const todayDay = calendar.indexOf(today);
   const outlooks = new Map();
   for (const step of steps) {
     if (isFinished(step.task)) outlooks.set(step, asItWent(step, calendar));

@@ -1,4 +1,5 @@
-import { dayFrom, dayUntil, isFinished, isMilestone } from './scheduling.js';
+import { groupBy } from './collections.js';
+import { dayUntil, isFinished, isMilestone } from './scheduling.js';
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
@@ -48,13 +49,8 @@ export const progressSteps = task =>
   isMilestone(task) ? [0, 100] : [0, 25, 50, 75, 100];
 
 /** Phases in the order of their first task; tasks with no phase form one named null. */
-export const groupByPhase = tasks => {
-  const phases = new Map();
-  for (const task of tasks) {
-    if (!phases.has(task.phase)) phases.set(task.phase, []);
-    phases.get(task.phase).push(task);
-  }
-  return [...phases].map(([name, members]) => ({
+export const groupByPhase = tasks =>
+  [...groupBy(tasks, task => task.phase)].map(([name, members]) => ({
     name,
     tasks: members,
     progress: rollUp(members),
@@ -65,7 +61,6 @@ export const groupByPhase = tasks => {
       .map(task => task.shown_end)
       .reduce((a, b) => (b > a ? b : a)),
   }));
-};
 
 export const countWorkingDays = days =>
   `${days} working ${days === 1 ? 'day' : 'days'}`;
@@ -81,7 +76,7 @@ export const describeStanding = ({ standing, late_days }) =>
     ? `${countWorkingDays(late_days)} late`
     : (STANDING_WORDS[standing] ?? '');
 
-/** "3 days later than the baseline"; null where there is no baseline or no slip. */
+/** Null where there is no baseline or no slip. */
 export const describeSlip = days =>
   days
     ? `${countWorkingDays(Math.abs(days))} ${days > 0 ? 'behind' : 'ahead of'} baseline`
@@ -91,9 +86,9 @@ export const describeSlip = days =>
 export const assessWithoutTasks = (project, { calendar, today }) => {
   if (!project.end_date)
     return { planned_progress: null, standing: null, late_days: 0 };
-  const first = dayFrom(calendar, project.start_date);
+  const first = calendar.indexOf(project.start_date);
   const last = Math.max(first, dayUntil(calendar, project.end_date));
-  const todayDay = dayFrom(calendar, today);
+  const todayDay = calendar.indexOf(today);
   const due = dueBy({ first, last }, todayDay - 1);
   const late_days = isFinished(project) ? 0 : Math.max(0, todayDay - last);
   return {

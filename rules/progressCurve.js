@@ -1,6 +1,7 @@
 // Planned against actual progress over time.
+import { indexById } from './collections.js';
 import { toPercent, weigher } from './progress.js';
-import { dayFrom, dayUntil } from './scheduling.js';
+import { dayUntil } from './scheduling.js';
 
 const MAX_POINTS = 120;
 
@@ -13,7 +14,7 @@ const plannedPoints = (tasks, datesOf, calendar) => {
   const rateChanges = new Map();
   for (const task of tasks) {
     const [start, end] = datesOf(task);
-    const first = dayFrom(calendar, start);
+    const first = calendar.indexOf(start);
     const last = Math.max(first, dayUntil(calendar, end));
     const rate = (100 * weightOf(task)) / total / (last - first + 1);
     addTo(rateChanges, first, rate);
@@ -34,7 +35,7 @@ const plannedPoints = (tasks, datesOf, calendar) => {
 
 const actualPoints = (tasks, reports) => {
   const { total, weightOf } = weigher(tasks);
-  const tasksById = new Map(tasks.map(task => [task.id, task]));
+  const tasksById = indexById(tasks);
   const reported = new Map();
   const points = new Map();
   let [earned, finished] = [0, 0];

@@ -4,7 +4,9 @@ import { createCalendar } from './workingDays.js';
 
 export const isMilestone = task => task.duration_days === 0;
 export const isFinished = task => task.progress === 100;
-export const isStarted = task => task.progress > 0;
+/** A milestone is reached or it is not: it is never under way. */
+export const isStarted = task =>
+  isMilestone(task) ? isFinished(task) : task.progress > 0;
 
 /** The working week and holidays of a project: its own where it has them, else the company's. */
 export const calendarSettings = (project, company) => ({
@@ -15,19 +17,9 @@ export const calendarSettings = (project, company) => ({
 export const projectCalendar = (project, company) =>
   createCalendar(calendarSettings(project, company));
 
-/** The number of the working day on which work asked for on `date` can begin. */
-export const dayFrom = (calendar, date) =>
-  calendar.indexOf(calendar.onOrAfter(date));
-
 /** The number of the last working day up to `date`. */
 export const dayUntil = (calendar, date) =>
   calendar.indexOf(calendar.onOrBefore(date));
-
-/** Turns day numbers into dates, once each: a large plan names the same days many times. */
-export const dateNamer = calendar => {
-  const dates = new Map();
-  return day => dates.get(day) ?? dates.set(day, calendar.dateAt(day)).get(day);
-};
 
 const toStep = (task, stepsById) => {
   const links = task.depends_on.map(link => ({
@@ -71,10 +63,10 @@ const placeEarliest = (step, startDay, calendar) => {
     (day, link) => Math.max(day, dayAllowedBy(link, step)),
     startDay,
   );
-  if (pinned_start) step.floor = dayFrom(calendar, pinned_start);
+  if (pinned_start) step.floor = calendar.indexOf(pinned_start);
   else
     step.floor = not_before
-      ? Math.max(startDay, dayFrom(calendar, not_before))
+      ? Math.max(startDay, calendar.indexOf(not_before))
       : startDay;
   step.first = pinned_start ? step.floor : Math.max(step.floor, step.unheld);
   step.last = step.first + step.length - 1;
@@ -95,7 +87,7 @@ const measureSlack = (steps, finishDay) => {
  * is the first day that its own dates allow, and `unheld` the first that its links allow.
  */
 export const layOutSteps = (tasks, { start_date, calendar }) => {
-  const startDay = dayFrom(calendar, start_date);
+  const startDay = calendar.indexOf(start_date);
   const stepsById = new Map();
   let finishDay = -Infinity;
   for (const task of inLinkOrder(tasks)) {
@@ -109,9 +101,9 @@ export const layOutSteps = (tasks, { start_date, calendar }) => {
   return { steps, finishDay };
 };
 
-export const plannedDates = (step, dateOf) => ({
-  start_date: dateOf(step.first),
-  end_date: dateOf(step.last),
+export const plannedDates = (step, calendar) => ({
+  start_date: calendar.dateAt(step.first),
+  end_date: calendar.dateAt(step.last),
   slack_days: step.slack,
   critical: step.slack === 0,
   broken_links: step.links
@@ -122,11 +114,10 @@ export const plannedDates = (step, dateOf) => ({
 /** Planned dates by task id. They ignore today and progress. */
 export const planTasks = (tasks, { start_date, calendar }) => {
   const { steps, finishDay } = layOutSteps(tasks, { start_date, calendar });
-  const dateOf = dateNamer(calendar);
   return {
     dates: new Map(
-      steps.map(step => [step.task.id, plannedDates(step, dateOf)]),
+      steps.map(step => [step.task.id, plannedDates(step, calendar)]),
     ),
-    finish_date: steps.length ? dateOf(finishDay) : null,
+    finish_date: steps.length ? calendar.dateAt(finishDay) : null,
   };
 };

@@ -1,3 +1,5 @@
+import { indexById } from './collections.js';
+
 const followerLists = tasks => {
   const followers = new Map(tasks.map(task => [task.id, []]));
   for (const task of tasks) {
@@ -25,7 +27,7 @@ export const inLinkOrder = tasks => {
 
 /** The tasks of one loop in working order, the first repeated at the end; null if there is none. */
 export const findLoop = tasks => {
-  const stuck = new Map(tasks.map(task => [task.id, task]));
+  const stuck = indexById(tasks);
   for (const task of inLinkOrder(tasks)) stuck.delete(task.id);
   if (stuck.size === 0) return null;
 

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import {
+  date,
+  id,
+  idList,
+  instant,
+  line,
+  longText,
+  numberBetween,
+  oneOf,
+  optionalLine,
+  orBlank,
+  pageQuery,
+  version,
+  wholeNumber,
+  yesOrNo,
+} from './common.js';
+
+export const MAX_TASK_DAYS = 3650;
+const MAX_LAG_DAYS = 365;
+
+export const taskLink = z.object({
+  task_id: id,
+  kind: oneOf('Link kind', ['finish_start', 'start_start']).default(
+    'finish_start',
+  ),
+  lag_days: wholeNumber('Lag', -MAX_LAG_DAYS, MAX_LAG_DAYS).default(0),
+});
+
+const isEachOnce = links =>
+  new Set(links.map(link => link.task_id + link.kind)).size === links.length;
+
+const progress = wholeNumber('Progress', 0, 100);
+
+export const taskFields = z.object({
+  name: line('Name'),
+  duration_days: wholeNumber('Duration', 0, MAX_TASK_DAYS),
+  idle_days: wholeNumber('Idle days', 0, MAX_TASK_DAYS).optional(),
+  phase: orBlank(line('Phase')),
+  trade: orBlank(line('Trade')),
+  note: longText,
+  position: numberBetween('Position', -1e6, 1e6).optional(),
+  depends_on: z
+    .array(taskLink, 'Give a list of links.')
+    .max(LIMITS.tasksPerProject, `Use at most ${LIMITS.tasksPerProject} links.`)
+    .refine(isEachOnce, 'This links to the same task twice.')
+    .optional(),
+  not_before: orBlank(date),
+  pinned_start: orBlank(date),
+  assignee_ids: idList.optional(),
+  firm_id: orBlank(id),
+  progress: progress.optional(),
+  actual_start: orBlank(date),
+  actual_finish: orBlank(date),
+});
+
+const joining = { add_to_project: yesOrNo.optional() };
+
+export const taskInput = taskFields.extend({
+  id: id.optional(),
+  project_id: id,
+  ...joining,
+});
+
+export const taskPatch = taskFields.partial().extend({ version, ...joining });
+
+export const taskQuery = pageQuery.extend({ project_id: id.optional() });
+
+export const progressReport = z.object({
+  progress,
+  note: optionalLine(),
+  // When it was tapped, which for a report sent from a basement may be days ago.
+  reported_at: instant.optional(),
+});
+
+export const phaseRename = z.object({
+  from: line('Phase'),
+  name: line('Name'),
+});
+
+export const templateName = z.object({ name: line('Name') });
+
+export const templateInput = templateName.extend({
+  id: id.optional(),
+  project_id: id,
+});
+
+export const templateUse = z.object({
+  template_id: line('Template'),
+  start_date: orBlank(date),
+});

@@ -1,0 +1,108 @@
+// Wrapped text in whichever font has each character. pdfkit alone has no font fallback.
+import LineBreaker from 'linebreak';
+import { INK } from './document.js';
+import { fontFor } from './fonts.js';
+
+const LINE_HEIGHT = 1.35;
+const BASELINE = 1.05;
+const ELLIPSIS = '…';
+
+/** Splits text by font, leaving out what no font can draw. */
+const toRuns = (doc, text, bold) => {
+  const runs = [];
+  for (const character of text) {
+    const font = fontFor(doc, character, bold);
+    if (!font) continue;
+    if (runs.at(-1)?.font === font) runs.at(-1).text += character;
+    else runs.push({ font, text: character });
+  }
+  return runs;
+};
+
+const widthOfRun = (doc, run, size) =>
+  doc.font(run.font).fontSize(size).widthOfString(run.text);
+
+const widthOf = (doc, text, { size, bold }) =>
+  toRuns(doc, text, bold).reduce(
+    (sum, run) => sum + widthOfRun(doc, run, size),
+    0,
+  );
+
+function* breakablePieces(paragraph, fits) {
+  const breaker = new LineBreaker(paragraph);
+  let from = 0;
+  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    const word = paragraph.slice(from, next.position);
+    from = next.position;
+    if (fits(word)) yield word;
+    else yield* word;
+  }
+}
+
+function* wrap(text, fits) {
+  for (const paragraph of text.normalize('NFC').split(/\r\n?|\n/)) {
+    let line = '';
+    for (const piece of breakablePieces(
+      paragraph.replace(/\p{Cc}/gu, ' '),
+      fits,
+    )) {
+      if (line && !fits(line + piece)) {
+        yield line.trimEnd();
+        line = '';
+      }
+      line += piece;
+    }
+    yield line.trimEnd();
+  }
+}
+
+const cutShort = (line, fits) => {
+  const characters = [...line];
+  while (characters.length && !fits(characters.join('') + ELLIPSIS))
+    characters.pop();
+  return characters.join('').trimEnd() + ELLIPSIS;
+};
+
+const toLines = (doc, text, style) => {
+  const fits = line => widthOf(doc, line.trimEnd(), style) <= style.width;
+  const lines = [];
+  for (const line of text ? wrap(text, fits) : []) {
+    if (lines.length === style.maxLines)
+      return lines.with(-1, cutShort(lines.at(-1), fits));
+    lines.push(line);
+  }
+  return lines;
+};
+
+const withDefaults = options => ({
+  size: 10,
+  width: Infinity,
+  color: INK.text,
+  ...options,
+});
+
+export const measureText = (doc, text, options) => {
+  const style = withDefaults(options);
+  return toLines(doc, text, style).length * style.size * LINE_HEIGHT;
+};
+
+const SHARE_OF_SPARE_WIDTH = { center: 0.5, right: 1 };
+
+/** Draws text with its top left at x, y and answers its height. It never adds a page. */
+export const drawText = (doc, text, options) => {
+  const style = withDefaults(options);
+  const { size, width, align } = style;
+  const lines = toLines(doc, text, style);
+  doc.fillColor(style.color);
+  lines.forEach((line, index) => {
+    const share = SHARE_OF_SPARE_WIDTH[align];
+    let x = style.x + (share ? share * (width - widthOf(doc, line, style)) : 0);
+    const y = style.y + size * (index * LINE_HEIGHT + BASELINE);
+    for (const run of toRuns(doc, line, style.bold)) {
+      const advance = widthOfRun(doc, run, size);
+      doc.text(run.text, x, y, { lineBreak: false, baseline: 'alphabetic' });
+      x += advance;
+    }
+  });
+  return lines.length * size * LINE_HEIGHT;
+};

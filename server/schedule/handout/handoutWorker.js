@@ -1,0 +1,134 @@
+import { groupByPhase } from '#rules/progress.js';
+import { isFinished, isMilestone } from '#rules/scheduling.js';
+import { formatDate } from '#rules/time.js';
+import { createCalendar } from '#rules/workingDays.js';
+import { createPdf, INK, pdfBytes } from '../../platform/pdf/document.js';
+import { drawText, measureText } from '../../platform/pdf/text.js';
+import { createAxis } from './axis.js';
+import {
+  COLUMNS,
+  drawDiamond,
+  drawFooters,
+  drawGrid,
+  drawTableHead,
+  drawTitle,
+  PAGE,
+} from './page.js';
+
+const ROW_PADDING = 3.2;
+const TEXT_SIZE = 8.5;
+
+const nameStyle = row => ({
+  x: COLUMNS.name + (row.phase ? 8 : 0),
+  width: COLUMNS.start - COLUMNS.name - 14,
+  size: TEXT_SIZE,
+  bold: row.isPhase,
+  maxLines: 3,
+});
+
+const toRows = (doc, tasks) =>
+  groupByPhase(tasks)
+    .flatMap(({ name, progress, start_date, end_date, tasks: members }) => [
+      ...(name
+        ? [
+            {
+              name,
+              progress,
+              shown_start: start_date,
+              shown_end: end_date,
+              isPhase: true,
+            },
+          ]
+        : []),
+      ...members,
+    ])
+    .map(row => ({
+      ...row,
+      height: measureText(doc, row.name, nameStyle(row)) + 2 * ROW_PADDING,
+    }));
+
+/** Takes the rows that fit, leaving no phase heading alone at the foot. */
+const takePage = (rows, room) => {
+  let count = 0;
+  for (; count < rows.length && rows[count].height <= room; count++)
+    room -= rows[count].height;
+  return rows.splice(0, rows[count - 1].isPhase ? count - 1 : count);
+};
+
+const drawBar = (doc, axis, row, middle) => {
+  const left = axis.startOf(row.shown_start);
+  const width = Math.max(1.5, axis.endOf(row.shown_end) - left);
+  if (row.isPhase) return doc.rect(left, middle - 1, width, 2).fill(INK.soft);
+  if (isMilestone(row)) {
+    return drawDiamond(doc, left + width / 2, middle).fill(
+      isFinished(row) ? INK.brand : INK.text,
+    );
+  }
+  doc
+    .save()
+    .roundedRect(left, middle - 4.5, width, 9, Math.min(2.5, width / 2))
+    .clip();
+  doc.rect(left, middle - 4.5, width, 9).fill(INK.brandTint);
+  if (row.progress)
+    doc
+      .rect(left, middle - 4.5, (width * row.progress) / 100, 9)
+      .fill(INK.brand);
+  return doc.restore();
+};
+
+const drawRow = (doc, { axis, datePattern }, row, top) => {
+  const y = top + ROW_PADDING;
+  const bottom = top + row.height;
+  drawText(doc, row.name, { ...nameStyle(row), y });
+  const cells = {
+    start: formatDate(row.shown_start, datePattern),
+    end: formatDate(row.shown_end, datePattern),
+    done: row.progress ? `${row.progress}%` : '',
+  };
+  for (const [column, text] of Object.entries(cells)) {
+    drawText(doc, text, {
+      x: COLUMNS[column],
+      y: y + 0.5,
+      size: 8,
+      bold: row.isPhase,
+      color: INK.soft,
+    });
+  }
+  doc
+    .moveTo(PAGE.left, bottom)
+    .lineTo(PAGE.right, bottom)
+    .lineWidth(0.5)
+    .stroke(INK.hairline);
+  drawBar(doc, axis, row, top + row.height / 2);
+  return bottom;
+};
+
+export default function drawHandout(handout) {
+  const { project, tasks, today } = handout;
+  const doc = createPdf({
+    title: `${project.name}: schedule`,
+    layout: 'landscape',
+  });
+  const dates = tasks.flatMap(task => [task.shown_start, task.shown_end]);
+  const axis = createAxis(dates, COLUMNS.chart, PAGE.right - COLUMNS.chart);
+  const isWithinMonths = axis.dayWidth > 2;
+  const chart = {
+    axis,
+    today,
+    calendar: createCalendar(handout.calendar),
+    datePattern: isWithinMonths ? 'ddd D MMM' : 'D MMM YY',
+  };
+
+  const rows = toRows(doc, tasks);
+  let top = drawTitle(doc, handout);
+  while (rows.length) {
+    let y = drawTableHead(doc, axis, top);
+    const page = takePage(rows, PAGE.bottom - y);
+    drawGrid(doc, chart, y, y + page.reduce((sum, row) => sum + row.height, 0));
+    for (const row of page) y = drawRow(doc, chart, row, y);
+    if (rows.length) doc.addPage();
+    top = PAGE.top;
+  }
+  drawFooters(doc, today);
+  return pdfBytes(doc);
+}
