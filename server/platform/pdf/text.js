@@ -1,5 +1,5 @@
 // Wrapped text in whichever font has each character. pdfkit alone has no font fallback.
-import LineBreaker from 'linebreak';
+import { LineBreaker } from 'linebreak';
 import { INK } from './document.js';
 import { fontFor } from './fonts.js';
 
