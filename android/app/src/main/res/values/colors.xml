@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#085CA7</color>
+</resources>
