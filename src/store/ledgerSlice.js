@@ -1,0 +1,16 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Photo ids chosen for a ledger, in the order chosen, by project. */
+export const ledgerSlice = createSlice({
+  name: 'ledger',
+  initialState: {},
+  reducers: {
+    added: (state, { payload: { projectId, ids } }) => {
+      state[projectId] = [...new Set([...(state[projectId] ?? []), ...ids])];
+    },
+    removed: (state, { payload: { projectId, ids } }) => {
+      state[projectId] = state[projectId]?.filter(id => !ids.includes(id));
+    },
+    cleared: () => ({}),
+  },
+});
