@@ -1,0 +1,15 @@
+import { changesOfKind } from './changes.js';
+
+export const countOf = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "3 tasks and 12 bookings"; null when the changes hold neither. */
+export const describeReach = changes =>
+  [
+    ['task', 'task'],
+    ['event', 'booking'],
+  ]
+    .map(([kind, noun]) => [changesOfKind(changes, kind).length, noun])
+    .filter(([count]) => count > 0)
+    .map(([count, noun]) => countOf(count, noun))
+    .join(' and ') || null;

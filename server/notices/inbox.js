@@ -1,0 +1,70 @@
+import { pick } from '#rules/collections.js';
+import { notFound } from '#rules/errors.js';
+import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { mapPage, readPage } from '../platform/paging.js';
+import { announce } from '../platform/records.js';
+import { ownNotices } from './audience.js';
+
+const KEPT_DAYS = 400;
+
+const noticeView = notice => ({
+  ...pick(notice, [
+    'id',
+    'topic',
+    'project_id',
+    'title',
+    'body',
+    'link',
+    'read_at',
+    'updated_at',
+  ]),
+  lines: notice.lines.map(line =>
+    pick(line, ['key', 'label', 'before', 'after']),
+  ),
+});
+
+const unreadNotices = call => ownNotices(call).where('read_at', 'is', null);
+
+export const listNotices = async call => {
+  const notices = call.query.unread ? unreadNotices(call) : ownNotices(call);
+  const order = [
+    ['updated_at', 'desc'],
+    ['id', 'desc'],
+  ];
+  return mapPage(
+    await readPage(notices.selectAll(), call.query, order),
+    noticeView,
+  );
+};
+
+export const countNotices = async call => {
+  const { unread } = await unreadNotices(call)
+    .select(eb => eb.fn.countAll().as('unread'))
+    .executeTakeFirst();
+  return { unread: Number(unread) };
+};
+
+export const readNotice = async (call, id) =>
+  noticeView(
+    await ownNotices(call)
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound()),
+  );
+
+/** Marks those of a user's notices as read, or all of them without `ids`. */
+export const markRead = async (call, userId, ids) => {
+  const unread = call.db
+    .updateTable('notices')
+    .set({ read_at: call.now })
+    .where('user_id', '=', userId)
+    .where('read_at', 'is', null);
+  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+  announce(call, { kind: 'notices', user_ids: [userId] });
+};
+
+export const forgetOldNotices = ({ db, clock }) =>
+  db
+    .deleteFrom('notices')
+    .where('updated_at', '<', addMilliseconds(clock(), -KEPT_DAYS * DAY_MS))
+    .execute();

@@ -1,0 +1,70 @@
+import { BURST_MS, noticeText, wantsTopic } from '#rules/notices.js';
+import { addMilliseconds } from '#rules/time.js';
+import { enqueue } from '../platform/jobs.js';
+import { transact } from '../platform/transact.js';
+import { deliverable } from './audience.js';
+
+const MOST_MAILED_LINES = 100;
+
+export const mailAfterBurst = async (call, notices) => {
+  if (!call.platform.mailer.enabled || notices.length === 0) return;
+  const payload = {
+    company_id: call.company.id,
+    ids: notices.map(notice => notice.id),
+  };
+  await enqueue(call, 'notices.closeBursts', payload, {
+    runAt: addMilliseconds(call.now, BURST_MS),
+  });
+};
+
+// A notice that was added to since is left for the job of that later edit.
+const closeBursts = (platform, { company_id, ids }) =>
+  transact(platform, { company_id }, async call => {
+    const closed = await call.db
+      .updateTable('notices')
+      .set({ mailed: true })
+      .where('id', 'in', ids)
+      .where('mailed', '=', false)
+      .where('updated_at', '<=', addMilliseconds(call.now, -BURST_MS))
+      .returning('id')
+      .execute();
+    for (const { id } of closed)
+      await enqueue(call, 'notices.mail', { company_id, id });
+  });
+
+// Access is checked on every try, since a retry may come days later.
+const sendNotice = async (platform, { company_id, id }) => {
+  const { company, notice } = await transact(
+    platform,
+    { company_id },
+    async call => {
+      const rows = await call.db
+        .selectFrom('notices')
+        .selectAll()
+        .where('id', '=', id)
+        .execute();
+      return {
+        company: call.company,
+        notice: (await deliverable(call, rows))[0],
+      };
+    },
+  );
+  if (!notice?.user.email || !wantsTopic(notice.user, notice.topic)) return;
+  const { publicUrl } = platform.config;
+  await platform.mailer.send({
+    to: notice.user,
+    senderName: company.name,
+    subject: notice.title,
+    text: [
+      noticeText(notice, MOST_MAILED_LINES),
+      publicUrl
+        ? `Open it: ${publicUrl}/app/notices/${id}`
+        : 'Open it in the Renosite app.',
+    ].join('\n\n'),
+  });
+};
+
+export const mailJobs = {
+  'notices.closeBursts': closeBursts,
+  'notices.mail': sendNotice,
+};

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { unique } from '#rules/collections.js';
+import {
+  BURST_MS,
+  mergeLines,
+  noticeSummary,
+  noticeTarget,
+  wantsTopic,
+} from '#rules/notices.js';
+import { addMilliseconds } from '#rules/time.js';
+import { insertRows } from '../platform/database/rows.js';
+import { announce, sendFrame } from '../platform/records.js';
+import { deliverable } from './audience.js';
+import { mailAfterBurst } from './mail.js';
+
+const MERGED_COLUMNS = ['title', 'body', 'link', 'lines', 'updated_at'];
+
+const burstKey = (userId, group) => `${userId} ${group}`;
+
+// Once read, a notice is closed: its reader knows the newer values, so the next edit starts from those.
+const openBursts = async (call, userIds) => {
+  const notices = await call.db
+    .selectFrom('notices')
+    .selectAll()
+    .where('user_id', 'in', userIds)
+    .where('updated_at', '>', addMilliseconds(call.now, -BURST_MS))
+    .where('read_at', 'is', null)
+    .execute();
+  return new Map(
+    notices.map(notice => [burstKey(notice.user_id, notice.group_key), notice]),
+  );
+};
+
+const extend = (
+  call,
+  earlier,
+  {
+    user_id,
+    project_id = null,
+    topic,
+    group,
+    title,
+    body = '',
+    link = null,
+    lines = [],
+  },
+) => ({
+  id: earlier?.id ?? randomUUID(),
+  company_id: call.company.id,
+  user_id,
+  project_id,
+  topic,
+  group_key: group,
+  title,
+  body,
+  link,
+  lines: mergeLines(earlier?.lines ?? [], lines),
+  mailed: false,
+  read_at: null,
+  updated_at: call.now,
+});
+
+const store = (call, notices) =>
+  insertRows(call.db, 'notices', notices, statement =>
+    statement.onConflict(taken =>
+      taken
+        .column('id')
+        .doUpdateSet(eb =>
+          Object.fromEntries(
+            MERGED_COLUMNS.map(column => [
+              column,
+              eb.ref(`excluded.${column}`),
+            ]),
+          ),
+        ),
+    ),
+  );
+
+const push = (call, notice) =>
+  sendFrame(call, {
+    user_ids: [notice.user_id],
+    type: 'notice.new',
+    data: {
+      id: notice.id,
+      topic: notice.topic,
+      title: notice.title,
+      text: noticeSummary(notice),
+      link: noticeTarget(notice),
+    },
+  });
+
+const withdraw = async (call, notices) => {
+  if (notices.length === 0) return;
+  await call.db
+    .deleteFrom('notices')
+    .where(
+      'id',
+      'in',
+      notices.map(notice => notice.id),
+    )
+    .execute();
+  for (const { id, user_id } of notices)
+    sendFrame(call, { user_ids: [user_id], type: 'notice.gone', data: { id } });
+};
+
+/**
+ * Tells people, in their inbox and, if they want the topic, by push and email.
+ * Each message is `{user_id, topic, group, title, body?, project_id?, link?, lines?}`;
+ * a burst of them for one user and group makes one notice. Nobody is told of
+ * their own act. Answers the notices as they now stand.
+ */
+export const notify = async (call, messages) => {
+  const allowed = await deliverable(
+    call,
+    messages.filter(message => message.user_id !== call.viewer?.id),
+  );
+  if (allowed.length === 0) return [];
+  const userIds = unique(allowed.map(message => message.user_id));
+  const bursts = await openBursts(call, userIds);
+  const touched = new Map();
+  for (const message of allowed) {
+    const key = burstKey(message.user_id, message.group);
+    const notice = extend(call, bursts.get(key), message);
+    bursts.set(key, notice);
+    touched.set(key, {
+      notice,
+      isVoid: Boolean(message.lines) && notice.lines.length === 0,
+      isWanted: wantsTopic(message.user, message.topic),
+    });
+  }
+  const noticesWhere = test =>
+    [...touched.values()].filter(test).map(entry => entry.notice);
+  const standing = noticesWhere(entry => !entry.isVoid);
+  const wanted = noticesWhere(entry => !entry.isVoid && entry.isWanted);
+
+  await withdraw(
+    call,
+    noticesWhere(entry => entry.isVoid),
+  );
+  await store(call, standing);
+  announce(call, { kind: 'notices', user_ids: userIds });
+  for (const notice of wanted) push(call, notice);
+  await mailAfterBurst(call, wanted);
+  return standing;
+};
