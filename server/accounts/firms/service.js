@@ -1,0 +1,42 @@
+import { conflict } from '#rules/errors.js';
+import { isStillReferenced } from '../../platform/database/dialect.js';
+import { mapPage, readPage } from '../../platform/paging.js';
+import {
+  companyRecords,
+  deleteRecord,
+  findRecord,
+  insertRecord,
+  updateRecord,
+} from '../../platform/records.js';
+import { BY_NAME, withFoldedName } from '../named.js';
+import { firmRecordView } from './views.js';
+
+export const listFirms = async (call, page) =>
+  mapPage(
+    await readPage(companyRecords(call, 'firms').selectAll(), page, BY_NAME),
+    firmRecordView,
+  );
+
+export const createFirm = (call, fields) =>
+  insertRecord(call, 'firms', { trade: '', ...withFoldedName(fields) });
+
+export const changeFirm = async (call, id, { version, ...patch }) =>
+  updateRecord(
+    call,
+    'firms',
+    await findRecord(call, 'firms', id),
+    withFoldedName(patch),
+    { seenVersion: version, present: firmRecordView },
+  );
+
+export const deleteFirm = async (call, id) =>
+  deleteRecord(call, 'firms', await findRecord(call, 'firms', id)).catch(
+    error => {
+      throw isStillReferenced(error)
+        ? conflict(
+            'in_use',
+            'This firm has people or work on record, so it is kept.',
+          )
+        : error;
+    },
+  );

@@ -1,0 +1,130 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { pick } from '#rules/collections.js';
+import { accountDisabled, signedOut } from '#rules/errors.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '#rules/time.js';
+import { compileOnce } from '../../platform/database/compileOnce.js';
+import { closeSockets } from '../../platform/live/signals.js';
+
+const LIFETIME_MS = 30 * DAY_MS;
+const VIEWER_FIELDS = ['id', 'company_id', 'role', 'firm_id', 'name', 'email'];
+const COMPANY_COLUMNS = [
+  'time_zone',
+  'country',
+  'working_days',
+  'holidays',
+  'day_start',
+  'day_end',
+  'needs_setup',
+  'version',
+];
+
+const hashToken = token =>
+  createHash('sha256').update(token).digest('base64url');
+
+const callerByToken = compileOnce((db, tokenHash) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .innerJoin('companies', 'companies.id', 'users.company_id')
+    .select([
+      'sessions.id as session_id',
+      'may_set_password',
+      'revoked',
+      'last_used_at',
+      'users.active',
+      'companies.name as company_name',
+    ])
+    .select(VIEWER_FIELDS.map(field => `users.${field}`))
+    .select(COMPANY_COLUMNS.map(column => `companies.${column}`))
+    .where('token_hash', '=', tokenHash),
+);
+
+/** Who holds this token: `{viewer, company, session}`. */
+export const authenticate = async ({ db, now }, token) => {
+  const [row] =
+    typeof token === 'string' ? await callerByToken(db, hashToken(token)) : [];
+  const idleFor = row && Date.parse(now) - Date.parse(row.last_used_at);
+  if (!row || idleFor > LIFETIME_MS) throw signedOut();
+  if (!row.active) throw accountDisabled();
+  if (row.revoked) throw signedOut();
+  if (idleFor > HOUR_MS) {
+    // Reading goes on when the disk is too full to note it.
+    const touched = db
+      .updateTable('sessions')
+      .set({ last_used_at: now })
+      .where('id', '=', row.session_id)
+      .execute();
+    await (db.isTransaction ? touched : touched.catch(() => {}));
+  }
+  return {
+    viewer: pick(row, VIEWER_FIELDS),
+    company: {
+      id: row.company_id,
+      name: row.company_name,
+      ...pick(row, COMPANY_COLUMNS),
+    },
+    session: { id: row.session_id, may_set_password: row.may_set_password },
+  };
+};
+
+export const openSession = async (
+  { db, now },
+  userId,
+  { address = '', maySetPassword = false } = {},
+) => {
+  const token = randomBytes(32).toString('base64url');
+  const session = {
+    id: randomUUID(),
+    token_hash: hashToken(token),
+    user_id: userId,
+    address,
+    may_set_password: maySetPassword,
+    revoked: false,
+    last_used_at: now,
+  };
+  await db.insertInto('sessions').values(session).execute();
+  return { token, session };
+};
+
+export const hasSessionFrom = async (db, email, address) =>
+  Boolean(
+    await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.user_id')
+      .select('sessions.id')
+      .where('email', '=', email)
+      .where('address', '=', address)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+const endSessions = async (call, narrow) => {
+  const ended = await narrow(call.db.deleteFrom('sessions'))
+    .returning('id')
+    .execute();
+  closeSockets(call, { session_ids: ended.map(session => session.id) });
+};
+
+export const endOwnSession = call =>
+  endSessions(call, sessions => sessions.where('id', '=', call.session.id));
+
+export const endOtherSessions = (call, userId) =>
+  endSessions(call, sessions =>
+    sessions.where('user_id', '=', userId).where('id', '<>', call.session.id),
+  );
+
+/** Keeps the rows, so that their holders are told why they were signed out. */
+export const revokeSessions = async (call, userId) => {
+  await call.db
+    .updateTable('sessions')
+    .set({ revoked: true })
+    .where('user_id', '=', userId)
+    .execute();
+  closeSockets(call, { user_id: userId });
+};
+
+export const forgetOldSessions = ({ db, clock }) =>
+  db
+    .deleteFrom('sessions')
+    .where('last_used_at', '<', addMilliseconds(clock(), -LIFETIME_MS))
+    .execute();

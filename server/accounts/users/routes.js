@@ -1,0 +1,79 @@
+import {
+  profilePatch,
+  userCreate,
+  userPatch,
+  userQuery,
+} from '#rules/schemas/accounts.js';
+import { mapPage } from '../../platform/paging.js';
+import { findRecord } from '../../platform/records.js';
+import { hashPassword } from '../signIn/passwords.js';
+import { pageOfUsers } from './queries.js';
+import {
+  changeProfile,
+  changeUser,
+  createUser,
+  readProfile,
+} from './service.js';
+import { userView } from './views.js';
+
+const hashGivenPassword = ({ body }) =>
+  body.password && hashPassword(body.password);
+
+export const userRoutes = [
+  {
+    route: 'GET /me',
+    summary: 'Read the signed-in user',
+    allow: 'self.manage',
+    handle: readProfile,
+  },
+  {
+    route: 'PATCH /me',
+    summary: 'Change one’s own profile and notification toggles',
+    allow: 'self.manage',
+    body: profilePatch,
+    handle: call => changeProfile(call, call.body),
+  },
+  {
+    route: 'GET /users',
+    summary: 'List people',
+    allow: 'user.read',
+    query: userQuery,
+    handle: async call =>
+      mapPage(await pageOfUsers(call, call.query), userView),
+  },
+  {
+    route: 'POST /users',
+    summary: 'Issue an account',
+    allow: 'user.manage',
+    body: userCreate,
+    prepare: hashGivenPassword,
+    handle: async call =>
+      userView(await createUser(call, call.body, call.prepared)),
+  },
+  {
+    route: 'GET /users/:id',
+    summary: 'Read a person',
+    allow: 'user.read',
+    handle: async call =>
+      userView(await findRecord(call, 'users', call.params.id)),
+  },
+  {
+    route: 'PATCH /users/:id',
+    summary: 'Change, disable or enable an account',
+    allow: 'user.manage',
+    body: userPatch,
+    prepare: hashGivenPassword,
+    handle: async call =>
+      userView(
+        await changeUser(call, call.params.id, call.body, {
+          passwordHash: call.prepared,
+        }),
+      ),
+  },
+  {
+    route: 'DELETE /users/:id',
+    summary: 'Disable an account, keeping its history',
+    allow: 'user.manage',
+    handle: call => changeUser(call, call.params.id, { active: false }),
+  },
+];

@@ -1,0 +1,26 @@
+import { pick } from '#rules/collections.js';
+
+export const userView = user =>
+  pick(user, [
+    'id',
+    'company_id',
+    'firm_id',
+    'name',
+    'email',
+    'phone',
+    'role',
+    'active',
+    'trades',
+    'can_drive',
+    'on_board',
+    'first_sign_in_at',
+    'version',
+  ]);
+
+/** A user as they see themselves. */
+export const ownView = (user, session) => ({
+  ...userView(user),
+  notify: user.notify,
+  push_token: user.push_token,
+  may_set_password: session.may_set_password,
+});

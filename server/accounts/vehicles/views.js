@@ -1,0 +1,12 @@
+import { pick } from '#rules/collections.js';
+
+export const vehicleView = vehicle =>
+  pick(vehicle, [
+    'id',
+    'company_id',
+    'name',
+    'plate',
+    'capacity',
+    'active',
+    'version',
+  ]);

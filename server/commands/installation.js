@@ -1,0 +1,31 @@
+import moment from 'moment-timezone';
+import { listen, openInstallation } from '../server.js';
+
+export const machineZone = () => moment.tz.guess() ?? 'UTC';
+
+export const withInstallation = async (config, work) => {
+  const platform = await openInstallation(config);
+  await work(platform).finally(platform.close);
+};
+
+/** Serves until the process is told to stop, then finishes the requests under way. */
+export const serveUntilStopped = async platform => {
+  const { config } = platform;
+  const server = await listen(platform).catch(error => {
+    throw error.code === 'EADDRINUSE'
+      ? new Error(`Port ${config.port} is in use. Set PORT to another.`)
+      : error;
+  });
+  platform.jobs.start();
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(
+      signal,
+      () => (stopping ??= server.stop().then(() => process.exit(0))),
+    );
+  }
+  return [
+    `Renosite is at ${config.publicUrl ?? server.url}/app/`,
+    `Data folder: ${config.dataDir}`,
+  ];
+};

@@ -1,0 +1,97 @@
+import { createRequire } from 'node:module';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import { notFound, slowDown } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
+import { MINUTE_MS } from '#rules/time.js';
+import { serveBrowserApp } from './browserApp.js';
+import { endpoint } from './endpoint.js';
+import { refusalFor } from './failures.js';
+import { openApiDocument } from './openapi.js';
+import { socketRoute } from './socket.js';
+
+const { version } = createRequire(import.meta.url)('../../../package.json');
+
+const CONTENT_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    baseUri: ["'none'"],
+    objectSrc: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+    // react-native-web writes its style sheet at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'blob:', 'data:'],
+    mediaSrc: ["'self'", 'blob:'],
+    connectSrc: ["'self'", 'blob:', 'data:'],
+  },
+};
+
+// Clients often name JSON on a request that has no body.
+const acceptEmptyJson = app => {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text === '' ? done(null, undefined) : parse(request, text, done),
+  );
+};
+
+const limitRate = (app, perMinute) =>
+  app.register(rateLimit, {
+    max: perMinute,
+    timeWindow: MINUTE_MS,
+    hook: 'preParsing',
+    keyGenerator: request => request.caller?.viewer.id ?? request.ip,
+    allowList: request => request.url.startsWith('/app/'),
+    errorResponseBuilder: (_request, { ttl }) =>
+      slowDown(Math.ceil(ttl / 1000), 'Too many requests'),
+  });
+
+export const buildHttpApp = async (platform, authenticate) => {
+  const { config, log, areas } = platform;
+  const refuse = (error, request, reply) => {
+    const { status, body } = refusalFor(
+      log,
+      error,
+      `${request.method} ${request.routeOptions?.url}`,
+    );
+    if (body.retry_after) reply.header('retry-after', body.retry_after);
+    return reply.code(status).send(body);
+  };
+
+  // Requests are not logged: their addresses may hold tokens.
+  const app = Fastify({
+    bodyLimit: LIMITS.requestBytes,
+    trustProxy: config.trustProxy,
+    requestTimeout: 15 * MINUTE_MS,
+    routerOptions: { maxParamLength: 200 },
+    frameworkErrors: (_error, request, reply) =>
+      refuse(notFound('There is no such address.'), request, reply),
+  });
+  app.decorateRequest('caller', null);
+  app.setErrorHandler(refuse);
+  acceptEmptyJson(app);
+  await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: 128 * 1024 } });
+  if (config.rateLimit > 0) await limitRate(app, config.rateLimit);
+
+  const definitions = areas.flatMap(area => area.routes ?? []);
+  for (const definition of definitions)
+    app.route(endpoint(platform, authenticate, definition));
+  app.route(socketRoute(platform, authenticate));
+
+  let reference;
+  app.get(
+    '/openapi.json',
+    async () => (reference ??= openApiDocument(definitions, version)),
+  );
+  await serveBrowserApp(app);
+  return app;
+};

@@ -1,0 +1,97 @@
+import { forbidden } from '#rules/errors.js';
+import { roleMay } from '#rules/permissions.js';
+import { newCall, transact } from '../transact.js';
+import { Download } from './download.js';
+import { parseInput, parseParams } from './input.js';
+import { earlierAnswer, keepReceipt, receiptFor } from './receipts.js';
+
+const DEFAULT_STATUS = { POST: 201, DELETE: 204 };
+
+export const describeRoute = definition => {
+  const [method, url] = definition.route.split(' ');
+  return {
+    method,
+    url,
+    status: definition.status ?? DEFAULT_STATUS[method] ?? 200,
+  };
+};
+
+const bearerToken = request =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+/**
+ * Turns a route definition into Fastify's options. Every request takes the same
+ * path: identify, parse, prepare, then one transaction if it writes.
+ */
+export const endpoint = (platform, authenticate, definition) => {
+  const { method, url, status } = describeRoute(definition);
+  const { open, allow, prepare, handle } = definition;
+  const writes = method !== 'GET' && !definition.readOnly && !open;
+
+  const identify = async (db, request) => {
+    const caller = await authenticate(
+      newCall(platform, db),
+      bearerToken(request),
+    );
+    if (!roleMay(caller.viewer, allow)) throw forbidden();
+    return caller;
+  };
+
+  const write = async (request, call, input) => {
+    // An answer that holds a secret is never stored for repeats.
+    const receipt = definition.secret ? null : receiptFor(request, input.body);
+    const repeat = receipt && prepare && (await earlierAnswer(call, receipt));
+    if (repeat) return repeat;
+    const prepared = await prepare?.(call);
+    const scope = {
+      company_id: call.company.id,
+      identify: db => identify(db, request),
+    };
+    return transact(platform, scope, async transaction => {
+      Object.assign(transaction, input, { prepared });
+      const earlier = receipt && (await earlierAnswer(transaction, receipt));
+      if (earlier) return earlier;
+      const outcome = { status, answer: await handle(transaction) };
+      if (receipt) await keepReceipt(transaction, receipt, outcome);
+      return outcome;
+    });
+  };
+
+  const read = async call => {
+    call.prepared = await prepare?.(call);
+    return { status, answer: await handle(call) };
+  };
+
+  return {
+    method,
+    url,
+    config: { rateLimit: definition.unmetered ? false : undefined },
+    // Before the body is read, so that a stranger's upload costs nothing.
+    onRequest: async request => {
+      if (!open) request.caller = await identify(platform.db, request);
+    },
+    handler: async (request, reply) => {
+      let chosenStatus;
+      const input = {
+        request,
+        params: parseParams(request.params),
+        query: parseInput(definition.query, request.query),
+        body: parseInput(definition.body, request.body),
+        origin:
+          platform.config.publicUrl ?? `${request.protocol}://${request.host}`,
+        setStatus: code => (chosenStatus = code),
+      };
+      const call = Object.assign(
+        newCall(platform, platform.db, request.caller ?? {}),
+        input,
+      );
+      const outcome = await (writes ? write(request, call, input) : read(call));
+      reply
+        .code(chosenStatus ?? outcome.status)
+        .header('cache-control', 'no-store');
+      if (outcome.answer instanceof Download)
+        return outcome.answer.sendTo(reply);
+      return reply.send(reply.statusCode === 204 ? undefined : outcome.answer);
+    },
+  };
+};

@@ -1,0 +1,43 @@
+import { AppError, invalid, tooLarge, unavailable } from '#rules/errors.js';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+
+const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+// Network faults, SQLite's lock and I/O faults, and PostgreSQL's connection, resource and shutdown classes.
+const DATABASE_DOWN =
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|SQLITE_IOERR|08...$|53...$|57P)/;
+// The pg driver reports its own timeouts and lost connections without a code.
+const CONNECTION_LOST =
+  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|not queryable/;
+
+/** Any thrown thing as the refusal that the caller is told. */
+export const asAppError = error => {
+  if (error instanceof AppError) return error;
+  if (error.statusCode === 413)
+    return tooLarge(
+      `A request may hold at most ${LIMITS.requestBytes / MEGABYTE} MB.`,
+    );
+  if (error.statusCode >= 400 && error.statusCode < 500)
+    return invalid({ body: `The request could not be read: ${error.message}` });
+  if (DISK_FULL.test(error.code))
+    return new AppError(
+      507,
+      'disk_full',
+      'The server’s disk is full, so nothing was saved.',
+    );
+  if (DATABASE_DOWN.test(error.code) || CONNECTION_LOST.test(error.message)) {
+    return unavailable('The database is not answering. Try again in a moment.');
+  }
+  return new AppError(
+    500,
+    'server_fault',
+    'Something went wrong on the server.',
+  );
+};
+
+/** Logs what is the server's own fault, without the values that a database error may quote. */
+export const refusalFor = (log, error, where) => {
+  const { status, code, message, details } = asAppError(error);
+  if (status >= 500)
+    log.error({ where, cause: error.cause?.message }, error.stack);
+  return { status, body: { code, message, ...details } };
+};

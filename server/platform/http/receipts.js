@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { conflict, idTaken, invalid } from '#rules/errors.js';
+import { addMilliseconds, DAY_MS } from '#rules/time.js';
+
+const KEPT_DAYS = 30;
+const LONGEST_KEY = 200;
+
+const keyReused = () =>
+  conflict(
+    'key_reused',
+    'That Idempotency-Key was used for a different request.',
+  );
+
+/** What marks a write as a repeat: its Idempotency-Key, the id that a POST chose, or both. Null if it has neither. */
+export const receiptFor = (request, body) => {
+  const key = request.headers['idempotency-key'];
+  if (key?.length > LONGEST_KEY)
+    throw invalid({
+      'Idempotency-Key': `Use at most ${LONGEST_KEY} characters.`,
+    });
+  const ownId = request.method === 'POST' && body.id;
+  if (!key && !ownId) return null;
+  // A fast hash must never cover a password.
+  const { password, current_password, confirm_conflicts, ...content } = body;
+  return {
+    ownKey: ownId && `id ${ownId}`,
+    keys: [ownId && `id ${ownId}`, key && `key ${key}`].filter(Boolean),
+    fingerprint: createHash('sha256')
+      .update(JSON.stringify([request.method, request.url, content]))
+      .digest('base64url'),
+  };
+};
+
+/** The answer that this same request already got, if any. */
+export const earlierAnswer = async (call, { ownKey, keys, fingerprint }) => {
+  const rows = await call.db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('user_id', '=', call.viewer.id)
+    .where('key', 'in', keys)
+    .execute();
+  const different = rows.filter(row => row.fingerprint !== fingerprint);
+  if (different.length > 0)
+    throw different.some(row => row.key === ownKey) ? idTaken() : keyReused();
+  if (rows.length === 0) return null;
+  const [{ status, answer }] = rows;
+  return { status: status === 201 ? 200 : status, answer: answer ?? undefined };
+};
+
+export const keepReceipt = (
+  call,
+  { keys, fingerprint },
+  { status, answer = null },
+) =>
+  call.db
+    .insertInto('receipts')
+    .values(
+      keys.map(key => ({
+        user_id: call.viewer.id,
+        key,
+        fingerprint,
+        status,
+        answer,
+        at: call.now,
+      })),
+    )
+    .execute();
+
+export const forgetOldReceipts = ({ db, clock }) =>
+  db
+    .deleteFrom('receipts')
+    .where('at', '<', addMilliseconds(clock(), -KEPT_DAYS * DAY_MS))
+    .execute();

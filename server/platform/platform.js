@@ -1,0 +1,60 @@
+import { mkdir } from 'node:fs/promises';
+import pino from 'pino';
+import { migrate } from './database/migrate.js';
+import { createJobRunner } from './jobRunner.js';
+import { createLive } from './live/live.js';
+import { createMailer } from './mailer.js';
+import { createDiskStore } from './store/disk.js';
+import { createWorkers } from './workers/workers.js';
+
+// A driver is loaded only where it is used, to keep the process small.
+const openDatabase = async (config, log) =>
+  config.databaseUrl
+    ? (await import('./database/postgres.js')).openPostgres(
+        config.databaseUrl,
+        log,
+      )
+    : (await import('./database/sqlite.js')).openSqlite(config.sqlitePath);
+
+const openStore = async config =>
+  config.s3
+    ? (await import('./store/s3.js')).createS3Store(config.s3)
+    : createDiskStore(config);
+
+/** Opens and migrates the installation that `config` names. Nothing runs in the background yet. */
+export const openPlatform = async (
+  config,
+  {
+    areas,
+    membersOf,
+    clock = () => new Date().toISOString(),
+    log = pino({ level: 'warn' }, process.stderr),
+  },
+) => {
+  await mkdir(config.scratchDir, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(config, log);
+  await migrate(db).catch(async error => {
+    await db.destroy();
+    throw error;
+  });
+
+  const platform = {
+    config,
+    areas,
+    clock,
+    log,
+    db,
+    store: await openStore(config),
+    mailer: createMailer(config),
+    workers: createWorkers(),
+    async close() {
+      await platform.jobs.stop();
+      for (const area of areas) await area.close?.(platform);
+      await Promise.all([platform.live.stop(), platform.workers.stop()]);
+      await db.destroy();
+    },
+  };
+  platform.live = await createLive(platform, membersOf);
+  platform.jobs = createJobRunner(platform);
+  return platform;
+};

@@ -1,0 +1,71 @@
+import { groupBy } from '#rules/collections.js';
+import { notFound } from '#rules/errors.js';
+import { dateIn } from '#rules/time.js';
+import { holdLock } from './database/dialect.js';
+
+/** What a service is handed: who is calling, when, and on which database handle. */
+export const newCall = (
+  platform,
+  db,
+  { viewer = null, company = null, session = null } = {},
+) => {
+  const now = platform.clock();
+  return {
+    platform,
+    db,
+    viewer,
+    company,
+    session,
+    now,
+    today: company && dateIn(now, company.time_zone),
+  };
+};
+
+const loadCompany = async (db, id) => ({
+  company: await db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound()),
+});
+
+/**
+ * Lets later areas answer the changes logged so far, and then their own. It runs
+ * before every commit; a handler calls it sooner to see the results in its answer.
+ */
+export const settle = async call => {
+  while (call.effects.changes.length > 0) {
+    for (const [kind, changes] of groupBy(
+      call.effects.changes.splice(0),
+      change => change.kind,
+    )) {
+      for (const area of call.platform.areas)
+        await area.reactions?.[kind]?.(call, changes);
+    }
+  }
+};
+
+/**
+ * Runs `work` in one transaction under the company's write lock. The caller is
+ * read after the lock is held, so nothing that `work` checks can change under
+ * it. Live events and jobs go out only once the commit has succeeded.
+ */
+export const transact = async (
+  platform,
+  { company_id, identify = db => loadCompany(db, company_id) },
+  work,
+) => {
+  const effects = { changes: [], signals: [], hasJobs: false };
+  const broadcast = { company_id, signals: effects.signals };
+  const result = await platform.db.transaction().execute(async db => {
+    await holdLock(db, company_id);
+    const call = { ...newCall(platform, db, await identify(db)), effects };
+    const answer = await work(call);
+    await settle(call);
+    if (effects.signals.length > 0) await platform.live.relay(db, broadcast);
+    return answer;
+  });
+  if (effects.signals.length > 0) platform.live.deliver(broadcast);
+  if (effects.hasJobs) platform.jobs.wake();
+  return result;
+};

@@ -1,0 +1,14 @@
+import { AppError } from '#rules/errors.js';
+
+// An error loses its class and fields between threads, so a refusal crosses as data.
+export default async ({ module, input }) => {
+  const { default: work } = await import(module);
+  try {
+    return { result: await work(input) };
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    return {
+      refusal: [error.status, error.code, error.message, error.details],
+    };
+  }
+};

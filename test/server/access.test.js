@@ -1,0 +1,74 @@
+// Tries every route as six kinds of caller. Each file in access/ maps its routes to
+// `[who, world => ({url?, body?, file?})]`, which sets up fresh records for one try.
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { areas } from '../../server/areas.js';
+import { startFirm } from '../support/firm.js';
+
+const FOLDER = new URL('./access/', import.meta.url);
+const modules = await Promise.all(
+  (await readdir(FOLDER)).map(file => import(new URL(file, FOLDER))),
+);
+const known = Object.assign({}, ...modules.map(module => module.access));
+
+const firm = await startFirm();
+after(firm.stop);
+
+const CALLERS = [
+  'admin',
+  'staff',
+  'partner',
+  'otherPartner',
+  'stranger',
+  'nobody',
+];
+
+/** A project with the staff member and `partner` in it, and `otherPartner` outside it. */
+const newProject = async () => {
+  const project = await firm.admin.post('/projects', {
+    name: 'Shared job',
+    start_date: '2027-03-01',
+  });
+  for (const { user } of [firm.staff, firm.partner])
+    await firm.admin.post(`/projects/${project.id}/members`, {
+      user_id: user.id,
+    });
+  return project;
+};
+
+test('every route is in the access matrix, and no other', () => {
+  const routes = areas
+    .flatMap(area => area.routes ?? [])
+    .map(definition => definition.route);
+  assert.deepEqual(Object.keys(known).sort(), routes.sort());
+});
+
+for (const [route, [who, setUp = () => ({})]] of Object.entries(known)) {
+  test(route, async () => {
+    const [method, pattern] = route.split(' ');
+    const outcomes = {};
+    for (const name of CALLERS) {
+      const caller = firm[name];
+      const {
+        url = pattern,
+        body,
+        file,
+        as = caller,
+      } = await setUp({ ...firm, caller, newProject });
+      const { status } = await (file
+        ? as.try.upload(url, file)
+        : as.try[method.toLowerCase()](url, body));
+      const refused =
+        name === 'nobody' ? status === 401 : [403, 404].includes(status);
+      outcomes[name] =
+        (status < 300 && 'allowed') || (refused && 'refused') || status;
+    }
+    assert.deepEqual(
+      outcomes,
+      Object.fromEntries(
+        CALLERS.map(name => [name, who.includes(name) ? 'allowed' : 'refused']),
+      ),
+    );
+  });
+}

@@ -1,0 +1,41 @@
+// The app's stand-in: the real server on an in-memory database, behind a proxy that can spoil requests.
+// It prints one line of JSON with its addresses and sign-ins. `--empty` leaves the demo company out.
+import { randomUUID } from 'node:crypto';
+import Fastify from 'fastify';
+import { foundCompany } from '../../server/accounts/company/service.js';
+import { hashPassword } from '../../server/accounts/signIn/passwords.js';
+import { seedDemo } from '../../server/demo/index.js';
+import { startFaultProxy } from './faultProxy.js';
+import { startServer } from './installation.js';
+
+const password = 'stand-in password';
+const passwordHash = await hashPassword(password);
+const server = await startServer();
+const proxy = await startFaultProxy(server.url);
+
+const addCompany = async ({ time_zone = 'UTC', needs_setup = false } = {}) => {
+  const { email } = await foundCompany(server.platform, {
+    company: { name: 'Test Builders', time_zone, needs_setup },
+    admin: {
+      name: 'Ada Admin',
+      email: `admin-${randomUUID().slice(0, 8)}@example.com`,
+    },
+    passwordHash,
+  });
+  return { email, password };
+};
+
+const emails = process.argv.includes('--empty')
+  ? { admin: (await addCompany()).email }
+  : await seedDemo(server.platform, { password, timeZone: 'Europe/London' });
+server.platform.jobs.start();
+
+const control = Fastify()
+  .post('/company', request => addCompany(request.body ?? {}))
+  .post('/fault', async request => ({ faults: proxy.addFault(request.body) }))
+  .delete('/fault', async () => ({ faults: proxy.clearFaults().length }));
+const control_url = await control.listen({ host: '127.0.0.1', port: 0 });
+
+for (const signal of ['SIGINT', 'SIGTERM'])
+  process.on(signal, () => server.stop().finally(() => process.exit(0)));
+console.log(JSON.stringify({ url: proxy.url, control_url, password, emails }));
