@@ -1,0 +1,64 @@
+const fake = name => `<rootDir>/test/app/support/fakes/${name}.js`;
+
+// Libraries with native code, and what takes their place. The app's own phone files run unchanged.
+const FAKES = {
+  '@bam.tech/react-native-image-resizer': 'imageResizer',
+  '@notifee/react-native': 'notifee',
+  '@react-native-async-storage/async-storage': 'asyncStorage',
+  '@react-native-clipboard/clipboard': 'clipboard',
+  '@react-native-community/datetimepicker': 'dateTimePicker',
+  '@react-native-community/geolocation': 'geolocation',
+  '@react-native-community/netinfo': 'netInfo',
+  '@react-native-documents/picker': 'documentPicker',
+  'expo-image': 'expoImage',
+  'react-native-blob-util': 'blobUtil',
+  'react-native-image-crop-picker': 'cropPicker',
+  'react-native-image-picker': 'imagePicker',
+  'react-native-keychain': 'keychain',
+  'react-native-maps': 'maps',
+  'react-native-pager-view': 'pagerView',
+  'react-native-permissions': 'permissions',
+  'react-native-share': 'share',
+  'react-native-vision-camera': 'visionCamera',
+};
+
+const SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@rneui',
+  '@shopify',
+  '@flyerhq',
+  '@hookform',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uqr',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/app', '<rootDir>/src', '<rootDir>/rules'],
+  resolver: '<rootDir>/test/app/support/resolver.cjs',
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(FAKES).map(([library, name]) => [
+      `^${library}$`,
+      fake(name),
+    ]),
+  ),
+  transform: {
+    '^.+\\.(m?js|ts|tsx)$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+    '^.+\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
+  // The first test of a cold run compiles React Native on its way.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,7 @@
+import { phone } from '../phone';
+
+export default {
+  setString: text => {
+    phone.clipboard = text;
+  },
+};

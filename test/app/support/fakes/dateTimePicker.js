@@ -1,0 +1,4 @@
+import { View } from 'react-native';
+
+// A test picks a time with `fireEvent(field, 'valueChange', {}, date)`.
+export default View;

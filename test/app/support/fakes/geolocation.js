@@ -1,0 +1,17 @@
+import { phone } from '../phone';
+
+const locate = (onPosition, onError) => {
+  if (phone.position) {
+    onPosition({ coords: phone.position, timestamp: Date.now() });
+  } else {
+    onError({ code: 2, message: 'No location provider available.' });
+  }
+  return 0;
+};
+
+export default {
+  setRNConfiguration: () => {},
+  getCurrentPosition: locate,
+  watchPosition: locate,
+  clearWatch: () => {},
+};

@@ -1,0 +1,36 @@
+import { basename } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { phone } from '../phone';
+import { sharp } from '../pictures';
+
+// Like the real one it turns the picture upright, drops its metadata, and enlarges unless told not to.
+const createResizedImage = async (
+  uri,
+  maxWidth,
+  maxHeight,
+  _format,
+  quality,
+  ...rest
+) => {
+  const { onlyScaleDown } = rest[3] ?? {};
+  const { data, info } = await sharp(fileURLToPath(uri))
+    .autoOrient()
+    .resize(maxWidth, maxHeight, {
+      fit: 'inside',
+      withoutEnlargement: onlyScaleDown,
+    })
+    .jpeg({ quality })
+    .toBuffer({ resolveWithObject: true });
+  const path = phone.writeToCache(data);
+  const { width, height, size } = info;
+  return {
+    path,
+    uri: pathToFileURL(path).href,
+    name: basename(path),
+    width,
+    height,
+    size,
+  };
+};
+
+export default { createResizedImage };

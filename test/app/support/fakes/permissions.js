@@ -1,0 +1,21 @@
+import { phone } from '../phone';
+
+export const PERMISSIONS = {
+  IOS: { CAMERA: 'camera', LOCATION_WHEN_IN_USE: 'location' },
+  ANDROID: {},
+};
+
+export const RESULTS = {
+  GRANTED: 'granted',
+  BLOCKED: 'blocked',
+  UNAVAILABLE: 'unavailable',
+};
+
+export const checkMultiple = async names =>
+  Object.fromEntries(names.map(name => [name, phone.permissions[name]]));
+
+export const requestMultiple = checkMultiple;
+
+export const openSettings = async () => {
+  phone.settingsOpened += 1;
+};
