@@ -1,0 +1,29 @@
+import { api, resource } from './client';
+
+export const authApi = {
+  withPassword: credentials => api.post('/auth/login', credentials),
+  withCode: credentials => api.post('/auth/code', credentials),
+  askForCode: email => api.post('/auth/code', { email }),
+  signOut: () => api.post('/auth/logout', {}, { timeout: 4000 }),
+};
+
+export const profileApi = {
+  read: () => api.get('/me'),
+  change: patch => api.patch('/me', patch),
+  setPassword: passwords => api.post('/me/password', passwords),
+};
+
+export const companyApi = {
+  read: () => api.get('/company'),
+  change: patch => api.patch('/company', patch),
+  publicHolidays: filter => api.get('/company/public-holidays', filter),
+};
+
+export const usersApi = {
+  ...resource('/users'),
+  issueCode: id => api.post(`/users/${id}/code`),
+};
+
+export const firmsApi = resource('/firms');
+
+export const vehiclesApi = resource('/vehicles');

@@ -1,0 +1,87 @@
+import axios from 'axios';
+import { ACCOUNT_DISABLED } from '#rules/errors.js';
+
+const TIMEOUT_MS = 20_000;
+
+/** Every failed call rejects with one of these. Status 0 means that no answer came. */
+export class ApiError extends Error {
+  constructor(status, body) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields;
+    this.body = body;
+  }
+}
+
+export const unreachable = (
+  message = 'The server cannot be reached. Check your connection and try again.',
+) => new ApiError(0, { code: 'offline', message });
+
+// A proxy in front of the server answers in its own words, not in ours.
+const refusal = ({ status, data }) =>
+  new ApiError(
+    status,
+    data?.code && data.message
+      ? data
+      : {
+          code: 'unexpected',
+          message: `The server gave an unexpected answer (${status}). Try again in a moment.`,
+        },
+  );
+
+let connection = { server: '', token: null };
+
+/** `onRejected(error)` is told when the server no longer accepts this token. */
+export const connectTo = ({ server, token = null, onRejected }) => {
+  connection = { server, token, onRejected };
+};
+
+export const serverUrl = path => `${connection.server}${path}`;
+
+export const authHeaders = () =>
+  connection.token ? { Authorization: `Bearer ${connection.token}` } : {};
+
+const send = async ({ headers, ...request }) => {
+  const sentOn = connection;
+  try {
+    const response = await axios.request({
+      baseURL: sentOn.server,
+      timeout: TIMEOUT_MS,
+      headers: { ...authHeaders(), ...headers },
+      ...request,
+    });
+    return response.data;
+  } catch (failure) {
+    if (!axios.isAxiosError(failure)) throw failure;
+    const error = failure.response ? refusal(failure.response) : unreachable();
+    const rejected = error.status === 401 || error.code === ACCOUNT_DISABLED;
+    // A late answer to an earlier session must not end the present one.
+    if (rejected && sentOn === connection) sentOn.onRejected?.(error);
+    throw error;
+  }
+};
+
+const withBody =
+  method =>
+  (url, data = {}, config) =>
+    send({ method, url, data, ...config });
+
+export const api = {
+  get: (url, params, config) => send({ method: 'get', url, params, ...config }),
+  post: withBody('post'),
+  patch: withBody('patch'),
+  put: withBody('put'),
+  delete: (url, config) => send({ method: 'delete', url, ...config }),
+};
+
+export const resource = path => {
+  const one = id => `${path}/${encodeURIComponent(id)}`;
+  return {
+    list: params => api.get(path, params),
+    read: id => api.get(one(id)),
+    create: body => api.post(path, body),
+    change: (id, patch) => api.patch(one(id), patch),
+    remove: id => api.delete(one(id)),
+  };
+};

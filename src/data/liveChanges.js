@@ -1,0 +1,44 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onFrame, openSocket } from '../api/socket';
+import { queryClient, refreshAfter } from './queryClient';
+
+// One write can raise several frames; gathering them makes it one refetch.
+const GATHER_MS = 80;
+
+/** Keeps what is on screen current until the returned function is called. */
+export const followLiveChanges = connection => {
+  let gathered = [];
+  let timer;
+
+  const gather = change => {
+    if (gathered.push(change) > 1) return;
+    timer = setTimeout(() => {
+      refreshAfter(gathered);
+      gathered = [];
+    }, GATHER_MS);
+  };
+
+  const socket = openSocket(connection);
+  const stops = [
+    onFrame('change', gather),
+    // Whatever changed while the socket was down was never announced.
+    onFrame('socket.open', () =>
+      queryClient.invalidateQueries({}, { cancelRefetch: false }),
+    ),
+    // A socket is not told why it was refused; asking shows whether the session has ended.
+    onFrame('socket.closed', () =>
+      queryClient.invalidateQueries(
+        { queryKey: ['me'] },
+        { cancelRefetch: false },
+      ),
+    ),
+    onlineManager.subscribe(online => online && socket.wake()),
+    focusManager.subscribe(focused => focused && socket.wake()),
+  ];
+
+  return () => {
+    clearTimeout(timer);
+    stops.forEach(stop => stop());
+    socket.close();
+  };
+};

@@ -1,0 +1,42 @@
+import { firmsApi, usersApi, vehiclesApi } from '../api/accounts';
+import { useAll } from './reads';
+import { useCan } from './viewer';
+import { useWrite } from './writes';
+
+const useWholeList = (kind, calls, action, follows = [kind]) =>
+  useAll({
+    key: [kind, 'all'],
+    fetch: calls.list,
+    follows,
+    offline: true,
+    enabled: useCan()(action),
+  });
+
+export const usePeople = () =>
+  useWholeList('users', usersApi, 'user.read', ['users', 'firms']);
+
+export const useFirms = () => useWholeList('firms', firmsApi, 'firm.read');
+
+export const useVehicles = () =>
+  useWholeList('vehicles', vehiclesApi, 'vehicle.read');
+
+/** Changes the record when given the version that was seen, and otherwise creates it. */
+const useSave = (kind, calls) =>
+  useWrite(
+    ({ id, ...fields }) =>
+      fields.version
+        ? calls.change(id, fields)
+        : calls.create({ id, ...fields }),
+    { changes: [kind] },
+  );
+
+export const useSavePerson = () => useSave('users', usersApi);
+
+export const useSaveFirm = () => useSave('firms', firmsApi);
+
+export const useSaveVehicle = () => useSave('vehicles', vehiclesApi);
+
+export const useRemoveFirm = () =>
+  useWrite(firmsApi.remove, { changes: ['firms'] });
+
+export const useIssueCode = () => useWrite(usersApi.issueCode);

@@ -1,0 +1,100 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { LIMITS } from '#rules/limits.js';
+import { queryClient } from './queryClient';
+import { readCopy } from './savedCopies';
+
+const WEAK_SIGNAL_MS = 2500;
+
+const showSavedCopy = async (key, projectId) => {
+  const copy = await readCopy(key, projectId);
+  const state = queryClient.getQueryState(key);
+  if (copy && state?.fetchStatus === 'fetching' && state.data === undefined) {
+    queryClient.setQueryData(key, copy.data, { updatedAt: copy.fetchedAt });
+  }
+};
+
+/** Asks the server first, and shows the saved copy when the answer is slow or cannot come. */
+const withSavedCopy = (fetch, key, projectId) => async context => {
+  const slow = setTimeout(showSavedCopy, WEAK_SIGNAL_MS, key, projectId);
+  try {
+    return await fetch(context);
+  } catch (error) {
+    if (error.status === 0 || error.status >= 500) {
+      await showSavedCopy(key, projectId);
+    }
+    throw error;
+  } finally {
+    clearTimeout(slow);
+  }
+};
+
+const toQueryOptions = ({
+  key,
+  fetch,
+  follows,
+  projectId,
+  offline,
+  keepPrevious,
+  ...options
+}) => ({
+  queryKey: key,
+  queryFn: offline ? withSavedCopy(fetch, key, projectId) : fetch,
+  meta: { follows, projectId, offline },
+  placeholderData: keepPrevious ? keepPreviousData : undefined,
+  ...options,
+});
+
+/**
+ * Reads from the server and stays current: `follows` names the kinds of change
+ * that refetch it, narrowed to one project by `projectId`. With `offline`, a
+ * failed read still has `data`, from the copy saved on the device.
+ */
+export const useRead = read => useQuery(toQueryOptions(read));
+
+/** Reads ahead of need, so that the copy is there when the signal is not. */
+export const readAhead = read =>
+  queryClient.prefetchQuery(toQueryOptions(read));
+
+/** `fetch` is handed `{cursor}` and answers one page. */
+export const usePagedList = ({ fetch, ...read }) => {
+  const query = useInfiniteQuery({
+    ...toQueryOptions({
+      ...read,
+      fetch: ({ pageParam }) => fetch({ cursor: pageParam ?? undefined }),
+    }),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+  });
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
+  const loadMore = () => {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { ...query, items, loadMore };
+};
+
+export const readEveryPage = async fetch => {
+  const items = [];
+  let cursor;
+  do {
+    const page = await fetch({ cursor, limit: LIMITS.pageSizeMax });
+    items.push(...page.items);
+    cursor = page.next_cursor;
+  } while (cursor);
+  return items;
+};
+
+const NO_ITEMS = [];
+
+/** For lists that are searched or laid out whole. */
+export const useAll = ({ fetch, ...read }) => {
+  const query = useRead({ ...read, fetch: () => readEveryPage(fetch) });
+  return { ...query, items: query.data ?? NO_ITEMS };
+};

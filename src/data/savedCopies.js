@@ -1,0 +1,42 @@
+import { hashKey } from '@tanstack/react-query';
+import { DAY_MS } from '#rules/time.js';
+import { storage } from '../device/storage';
+
+// Answers kept on the device for a start with no signal, one storage key each.
+
+const PREFIX = 'read:';
+const KEPT_FOR_MS = 30 * DAY_MS;
+const MOST_KEPT = 500;
+
+const projectPrefix = projectId => `${PREFIX}${projectId ?? ''}:`;
+
+const keyFor = (queryKey, projectId) =>
+  `${projectPrefix(projectId)}${hashKey(queryKey)}`;
+
+// A full or unreadable store costs only the offline copy, never the answer on screen.
+export const saveCopy = (queryKey, projectId, data) =>
+  storage
+    .set(keyFor(queryKey, projectId), { data, fetchedAt: Date.now() })
+    .catch(() => {});
+
+export const readCopy = (queryKey, projectId) =>
+  storage.get(keyFor(queryKey, projectId)).catch(() => null);
+
+export const dropCopy = (queryKey, projectId) =>
+  storage.remove(keyFor(queryKey, projectId));
+
+export const dropProjectCopies = projectId =>
+  storage.removeAll(projectPrefix(projectId));
+
+export const dropAllCopies = () => storage.removeAll(PREFIX);
+
+export const dropOldCopies = async () => {
+  const newestFirst = (await storage.entries(PREFIX)).sort(
+    ([, a], [, b]) => b.fetchedAt - a.fetchedAt,
+  );
+  const old = newestFirst.filter(
+    ([, copy], rank) =>
+      rank >= MOST_KEPT || Date.now() - copy.fetchedAt > KEPT_FOR_MS,
+  );
+  await Promise.all(old.map(([key]) => storage.remove(key)));
+};

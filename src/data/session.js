@@ -1,0 +1,122 @@
+import { ACCOUNT_DISABLED } from '#rules/errors.js';
+import { authApi } from '../api/accounts';
+import { connectTo } from '../api/client';
+import { setMediaAccess } from '../device/mediaAccess';
+import { clearImageCache } from '../device/RemoteImage';
+import { tellOtherTabs, watchOtherTabs } from '../device/senderLock';
+import { DEFAULT_SERVER_URL } from '../device/serverAddress';
+import { clearSharedFiles } from '../device/share';
+import { storage } from '../device/storage';
+import { vault } from '../device/vault';
+import { store } from '../store';
+import { signedIn, signedOut, userChanged } from '../store/userSlice';
+import { followLiveChanges } from './liveChanges';
+import { queryClient } from './queryClient';
+import { dropAllCopies, dropOldCopies } from './savedCopies';
+
+const SESSION = 'session';
+
+const signOutListeners = new Set();
+let stopLiveChanges = null;
+
+export const onSignOut = listener => {
+  signOutListeners.add(listener);
+  return () => {
+    signOutListeners.delete(listener);
+  };
+};
+
+const disconnect = server => {
+  stopLiveChanges?.();
+  stopLiveChanges = null;
+  connectTo({ server });
+  setMediaAccess(null);
+};
+
+const leave = ({ server, notice }) => {
+  const wasSignedIn = store.getState().user.status === 'signedIn';
+  disconnect(server);
+  store.dispatch(signedOut({ server, notice }));
+  queryClient.clear();
+  if (wasSignedIn) signOutListeners.forEach(listener => listener());
+};
+
+// The notice is stored so that a disabled user still reads why after a relaunch.
+const endSession = async notice => {
+  const { server } = store.getState().user;
+  disconnect(server);
+  await storage.set(SESSION, { server, notice });
+  await vault.clear();
+  leave({ server, notice });
+  tellOtherTabs(SESSION);
+  await Promise.all([dropAllCopies(), clearImageCache(), clearSharedFiles()]);
+};
+
+const onRejected = error =>
+  endSession(
+    error.code === ACCOUNT_DISABLED
+      ? error.message
+      : 'Your session has ended. Sign in again to carry on.',
+  );
+
+const enter = ({ server, token, user, offerPassword }) => {
+  disconnect(server);
+  connectTo({ server, token, onRejected });
+  setMediaAccess({ baseUrl: server, token });
+  stopLiveChanges = followLiveChanges({ server, token });
+  store.dispatch(signedIn({ user, server, offerPassword }));
+};
+
+const restoreSession = async () => {
+  const [saved, token] = await Promise.all([
+    storage.get(SESSION),
+    vault.read(),
+  ]);
+  const server = DEFAULT_SERVER_URL ?? saved?.server ?? '';
+  if (store.getState().user.status === 'signedIn') leave({ server });
+  if (token && saved?.user) enter({ server, token, user: saved.user });
+  else leave({ server, notice: saved?.notice });
+};
+
+/** Picks up the stored session and follows other tabs' sign-ins. Answers a function that stops it. */
+export const startSession = () => {
+  restoreSession().then(dropOldCopies);
+  const stopWatching = watchOtherTabs(SESSION, restoreSession);
+  return () => {
+    stopWatching();
+    disconnect(store.getState().user.server);
+  };
+};
+
+export const signIn = async ({ server, email, password, code }) => {
+  connectTo({ server });
+  const { token, user } = await (code
+    ? authApi.withCode({ email, code })
+    : authApi.withPassword({ email, password }));
+  await dropAllCopies();
+  await vault.write(token);
+  await storage.set(SESSION, { server, user });
+  queryClient.clear();
+  enter({ server, token, user, offerPassword: Boolean(code) });
+  tellOtherTabs(SESSION);
+};
+
+export const askForCode = ({ server, email }) => {
+  connectTo({ server });
+  return authApi.askForCode(email);
+};
+
+export const signOut = async () => {
+  stopLiveChanges?.();
+  stopLiveChanges = null;
+  // With no signal the token cannot be revoked, but it still leaves this device.
+  await authApi.signOut().catch(() => {});
+  await endSession(null);
+};
+
+export const rememberUser = user => {
+  const { server, user: known } = store.getState().user;
+  if (known?.id !== user.id) return;
+  store.dispatch(userChanged(user));
+  storage.set(SESSION, { server, user });
+};

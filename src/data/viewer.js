@@ -1,0 +1,34 @@
+import { useCallback, useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { can } from '#rules/permissions.js';
+import { profileApi } from '../api/accounts';
+import { useRead } from './reads';
+import { rememberUser } from './session';
+import { useWrite } from './writes';
+
+export const useSession = () => useSelector(state => state.user);
+
+export const useViewer = () => useSelector(state => state.user.user);
+
+export const useCan = () => {
+  const viewer = useViewer();
+  return useCallback((action, facts) => can(viewer, action, facts), [viewer]);
+};
+
+/** Follows changes to the signed-in user's own record, such as a new role. */
+export const useViewerRefresh = () => {
+  const { data } = useRead({
+    key: ['me'],
+    fetch: profileApi.read,
+    follows: ['users'],
+  });
+  useEffect(() => {
+    if (data) rememberUser(data);
+  }, [data]);
+};
+
+export const useChangeProfile = () =>
+  useWrite(profileApi.change, { changes: ['users'], onSuccess: rememberUser });
+
+export const useSetPassword = () =>
+  useWrite(profileApi.setPassword, { changes: ['users'] });

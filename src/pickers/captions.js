@@ -1,0 +1,19 @@
+export const ROLE_LABELS = {
+  admin: 'Admin',
+  staff: 'Site staff',
+  partner: 'Partner',
+};
+
+const joined = parts => parts.filter(Boolean).join(' · ');
+
+export const personCaption = person =>
+  joined([
+    person.firm_name ?? ROLE_LABELS[person.role],
+    person.trades?.join(', '),
+  ]);
+
+export const vehicleCaption = ({ plate, capacity }) =>
+  joined([
+    plate,
+    capacity && `${capacity} ${capacity === 1 ? 'seat' : 'seats'}`,
+  ]);

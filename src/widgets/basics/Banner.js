@@ -1,0 +1,53 @@
+import { makeStyles, radius, space, toneColors, usePalette } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Column, Row } from './Stacks';
+import { Text } from './Text';
+
+export const TONE_ICONS = {
+  brand: 'information-circle',
+  neutral: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  error: 'alert-circle',
+};
+
+export const Banner = ({
+  tone = 'brand',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  action,
+  style,
+  children,
+}) => {
+  const styles = useStyles();
+  const { tint } = toneColors(usePalette(), tone);
+  return (
+    <Row
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: tint }, style]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Column gap={2} grow>
+        {title ? <Text variant="title">{title}</Text> : null}
+        {message ? <Text variant="small">{message}</Text> : null}
+        {children}
+      </Column>
+      {action && (
+        <Button
+          variant="text"
+          compact
+          title={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
+    </Row>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  banner: { padding: space.md, borderRadius: radius.sm },
+  action: { marginVertical: -space.md, marginRight: -space.sm },
+}));

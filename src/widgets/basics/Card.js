@@ -1,0 +1,101 @@
+import { View } from 'react-native';
+import { makeStyles, radius, space } from '../../theme';
+import { Button } from './Button';
+import { Icon, IconDisc } from './Icon';
+import { Row } from './Stacks';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const HeadingAction = ({ label, icon, onPress }) => (
+  <Button
+    variant="text"
+    compact
+    title={label}
+    icon={icon}
+    onPress={onPress}
+    style={useStyles().action}
+  />
+);
+
+export const SectionTitle = ({ title, action }) => {
+  const styles = useStyles();
+  return (
+    <Row between style={styles.section}>
+      <Text role="heading" aria-level={2} variant="label" tone="soft" bold>
+        {title}
+      </Text>
+      {action && <HeadingAction {...action} />}
+    </Row>
+  );
+};
+
+export const Card = ({
+  title,
+  icon,
+  action,
+  onPress,
+  label,
+  selected,
+  flush,
+  style,
+  children,
+  ...props
+}) => {
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame
+      {...(onPress && { onPress, label, 'aria-current': selected })}
+      {...props}
+      style={[
+        styles.card,
+        flush ? styles.flush : styles.padded,
+        selected && styles.selected,
+        style,
+      ]}
+    >
+      {title ? (
+        <Row style={flush && styles.flushHeading}>
+          {icon && <IconDisc icon={icon} size={30} />}
+          <Text variant="title" style={styles.title}>
+            {title}
+          </Text>
+          {action && <HeadingAction {...action} />}
+        </Row>
+      ) : null}
+      {children}
+    </Frame>
+  );
+};
+
+export const DetailLine = ({ icon, tone = 'soft', children, ...textProps }) => {
+  const styles = useStyles();
+  return (
+    <Row gap={6} style={styles.detail}>
+      <Icon name={icon} size={15} tone={tone} style={styles.detailIcon} />
+      <Text variant="small" tone={tone} {...textProps}>
+        {children}
+      </Text>
+    </Row>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  card: {
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  padded: { padding: space.md, gap: space.sm },
+  flush: { overflow: 'hidden' },
+  flushHeading: { padding: space.md, paddingBottom: space.xs },
+  selected: { borderColor: palette.brandText },
+  title: { flex: 1 },
+  section: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  // Keeps the full target without making the heading taller.
+  action: { marginVertical: -space.md, marginRight: -space.sm },
+  detail: { alignItems: 'flex-start' },
+  detailIcon: { lineHeight: 18 },
+}));

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { makeStyles, space } from '../../theme';
+
+export const Row = ({ gap = space.sm, wrap, between, style, ...props }) => {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.row,
+        { gap },
+        wrap && styles.wrap,
+        between && styles.between,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+export const Column = ({ gap = space.sm, grow, style, ...props }) => {
+  const styles = useStyles();
+  return <View style={[{ gap }, grow && styles.grow, style]} {...props} />;
+};
+
+export const Divider = () => <View style={useStyles().divider} />;
+
+const useStyles = makeStyles(palette => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  between: { justifyContent: 'space-between' },
+  grow: { flex: 1, minWidth: 0 },
+  divider: { height: 1, backgroundColor: palette.hairline },
+}));

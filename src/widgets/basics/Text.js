@@ -1,0 +1,47 @@
+import { Text as NativeText } from 'react-native';
+import { font, makeStyles, toneColors, usePalette } from '../../theme';
+
+export const Text = ({
+  variant = 'body',
+  tone,
+  bold,
+  center,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  const color = toneColors(usePalette(), tone).ink;
+  return (
+    <NativeText
+      style={[
+        styles[variant],
+        tone && { color },
+        bold && styles.bold,
+        center && styles.center,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const useStyles = makeStyles(palette => {
+  const type = (fontSize, lineHeight, weight) => ({
+    ...font(weight),
+    fontSize,
+    lineHeight,
+    color: palette.text,
+    flexShrink: 1,
+  });
+  return {
+    caption: type(12, 16, 500),
+    small: type(13, 18, 500),
+    body: type(14, 20, 500),
+    label: type(13, 18, 600),
+    title: type(14, 20, 700),
+    heading: type(16, 22, 700),
+    figure: { ...type(24, 30, 700), letterSpacing: -0.4 },
+    bold: font(700),
+    center: { textAlign: 'center' },
+  };
+});

@@ -1,0 +1,32 @@
+import { Pressable } from 'react-native';
+import { makeStyles } from '../../theme';
+
+export const Touchable = ({
+  label,
+  role = 'button',
+  disabled,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed, hovered }) => [
+        (hovered || pressed) && styles.hovered,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  hovered: { backgroundColor: palette.hover, opacity: 0.94 },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+}));

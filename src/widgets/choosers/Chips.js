@@ -1,0 +1,110 @@
+import { ScrollView, View } from 'react-native';
+import { makeStyles, radius, space, TARGET } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { CountBadge } from '../basics/Status';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+/** The pill is drawn smaller than the target that holds it. */
+export const Chip = ({
+  label,
+  count,
+  icon,
+  selected,
+  onPress,
+  onRemove,
+  role = 'button',
+  disabled,
+}) => {
+  const styles = useStyles();
+  const tone = selected ? 'onBrand' : undefined;
+  const counted = count != null;
+  const pill = (
+    <View
+      style={[
+        styles.pill,
+        counted && styles.counted,
+        selected && styles.selected,
+      ]}
+    >
+      {counted && (
+        <CountBadge count={count} tone={tone ?? 'brand'} style={styles.count} />
+      )}
+      {icon && <Icon name={icon} size={16} tone={tone ?? 'brand'} />}
+      <Text variant="label" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+      {onRemove && <Icon name="close" size={16} tone={tone ?? 'soft'} />}
+    </View>
+  );
+  if (!onPress && !onRemove) return pill;
+  const state =
+    role === 'button'
+      ? { 'aria-pressed': selected }
+      : { 'aria-checked': selected };
+  return (
+    <Touchable
+      role={role}
+      label={
+        onRemove ? `Remove ${label}` : counted ? `${label}, ${count}` : label
+      }
+      {...state}
+      disabled={disabled}
+      onPress={onRemove ?? onPress}
+      style={styles.target}
+    >
+      {pill}
+    </Touchable>
+  );
+};
+
+export const Chips = ({ options, value, onChange, style }) => {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={[styles.row, style]}
+    >
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          count={option.count}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: space.sm },
+  target: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    backgroundColor: 'transparent',
+  },
+  pill: {
+    minHeight: 36,
+    minWidth: TARGET,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    backgroundColor: palette.card,
+  },
+  counted: { paddingLeft: 5 },
+  count: { minWidth: 24, minHeight: 24 },
+  selected: { backgroundColor: palette.brand, borderColor: palette.brand },
+}));

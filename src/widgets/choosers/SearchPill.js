@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { font, makeStyles, space, TARGET, usePalette } from '../../theme';
+import { IconButton } from '../basics/Button';
+import { Icon } from '../basics/Icon';
+import { Row } from '../basics/Stacks';
+
+export const SearchPill = ({
+  value,
+  onChange,
+  label = 'Search',
+  style,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const tone = focused ? 'onBrand' : 'brand';
+  return (
+    <Row style={[styles.pill, focused && styles.inverted, style]}>
+      <Icon name="search" size={18} tone={tone} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={focused ? palette.onBrandSoft : palette.textSoft}
+        cursorColor={palette.onBrand}
+        selectionColor={palette.onBrandSoft}
+        value={value}
+        maxLength={200}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, focused && styles.invertedInput]}
+        {...inputProps}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          label="Clear"
+          size={18}
+          tone={tone}
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </Row>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  pill: {
+    paddingLeft: space.lg,
+    borderRadius: TARGET,
+    borderWidth: 1,
+    borderColor: palette.brandText,
+    backgroundColor: palette.card,
+  },
+  inverted: { backgroundColor: palette.brand, borderColor: palette.brand },
+  input: {
+    ...font(500),
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    fontSize: 14,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  invertedInput: { color: palette.onBrand },
+}));

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { makeStyles, radius, space, TARGET } from '../../theme';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+export const Segments = ({ options, value, onChange, label, style }) => {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.tray, style]}>
+      {options.map(option => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, selected && styles.selected]}>
+              <Text
+                variant="label"
+                tone={selected ? 'onBrand' : 'soft'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  tray: {
+    flexDirection: 'row',
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TARGET,
+    padding: space.xs,
+    borderRadius: radius.panel,
+  },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    borderRadius: radius.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: { backgroundColor: palette.brand },
+}));

@@ -1,0 +1,88 @@
+import { ScrollView, View } from 'react-native';
+import { TabView } from 'react-native-tab-view';
+import { makeStyles, space, TARGET, useLayout } from '../../theme';
+import { CountBadge } from '../basics/Status';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+export const TabStrip = ({ tabs, value, onChange }) => {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ key, title, count }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={key === value}
+            onPress={() => onChange(key)}
+            style={[
+              styles.tab,
+              wide ? styles.roomy : styles.stretched,
+              key === value && styles.current,
+            ]}
+          >
+            <Text variant="label" tone={key === value ? 'brand' : 'soft'}>
+              {title}
+            </Text>
+            {count != null && (
+              <CountBadge
+                count={count}
+                tone={key === value ? 'brand' : 'soft'}
+              />
+            )}
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+export const Tabs = ({ tabs, value, onChange, swipe = true }) => {
+  const shown = tabs.filter(Boolean);
+  const index = Math.max(
+    0,
+    shown.findIndex(tab => tab.key === value),
+  );
+  const strip = () => (
+    <TabStrip tabs={shown} value={shown[index].key} onChange={onChange} />
+  );
+  return (
+    <TabView
+      lazy
+      swipeEnabled={swipe}
+      navigationState={{ index, routes: shown }}
+      onIndexChange={next => onChange(shown[next].key)}
+      renderScene={({ route }) => route.render()}
+      renderTabBar={strip}
+    />
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  strip: {
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  tabs: { flexGrow: 1 },
+  tab: {
+    minHeight: TARGET,
+    paddingHorizontal: 10,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  stretched: { flexGrow: 1 },
+  roomy: { paddingHorizontal: space.xl },
+  current: { borderBottomColor: palette.brandText },
+}));

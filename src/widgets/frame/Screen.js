@@ -1,0 +1,102 @@
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space } from '../../theme';
+import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
+import { Icon } from '../basics/Icon';
+import { Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { ErrorBoundary } from '../states/States';
+import { Header } from './Header';
+import { PlaceContext } from './place';
+
+const COLUMN_WIDTH = 760;
+
+const OfflineStrip = () => {
+  const styles = useStyles();
+  if (useContext(PlaceContext).online) return null;
+  return (
+    <Row role="status" gap={6} style={styles.offline}>
+      <Icon name="cloud-offline-outline" size={15} tone="warning" />
+      <Text variant="caption" bold tone="warning">
+        No connection. Showing what is saved on this device.
+      </Text>
+    </Row>
+  );
+};
+
+/** A padded, centred column that scrolls clear of the home bar and the floating disc. */
+export const ScrollColumn = ({
+  maxWidth = COLUMN_WIDTH,
+  children,
+  ...props
+}) => {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.column, { maxWidth, paddingBottom }]}
+      {...props}
+    >
+      {children}
+    </ScrollView>
+  );
+};
+
+export const Screen = ({
+  header,
+  scroll,
+  maxWidth = COLUMN_WIDTH,
+  footer,
+  floating,
+  children,
+  ...headerProps
+}) => {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      {header ?? <Header {...headerProps} />}
+      <OfflineStrip />
+      <View style={styles.body}>
+        <ErrorBoundary>
+          {scroll ? (
+            <ScrollColumn maxWidth={maxWidth}>{children}</ScrollColumn>
+          ) : (
+            children
+          )}
+          {floating}
+        </ErrorBoundary>
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <View style={[styles.column, { maxWidth }]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.canvas },
+  body: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    alignSelf: 'center',
+    padding: space.md,
+    gap: space.md,
+  },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  offline: {
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    backgroundColor: palette.warningTint,
+  },
+}));

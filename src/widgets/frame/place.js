@@ -1,0 +1,16 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { createContext } from 'react';
+
+/** What the navigator tells each screen's frame: whether the drawer leads here, and whether there is signal. */
+export const PlaceContext = createContext({ fromDrawer: false, online: true });
+
+export const useGoBack = () => {
+  const navigation = useNavigation();
+  return () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home');
+};
+
+export const useOpenDrawer = () => {
+  const navigation = useNavigation();
+  return () => navigation.dispatch(DrawerActions.openDrawer());
+};

@@ -1,0 +1,38 @@
+export { Avatar, AvatarStack } from './basics/Avatar';
+export { Banner } from './basics/Banner';
+export { Button, IconButton } from './basics/Button';
+export { Card, DetailLine, SectionTitle } from './basics/Card';
+export { FLOATING_CLEARANCE, FloatingButton } from './basics/FloatingButton';
+export { Icon, IconDisc } from './basics/Icon';
+export { ListRow } from './basics/ListRow';
+export { Column, Divider, Row } from './basics/Stacks';
+export { Badge, CountBadge, ProgressBar, StatusWord } from './basics/Status';
+export { Text } from './basics/Text';
+export { Touchable } from './basics/Touchable';
+export { Chip, Chips } from './choosers/Chips';
+export { SearchPill } from './choosers/SearchPill';
+export { Segments } from './choosers/Segments';
+export { Tabs, TabStrip } from './choosers/Tabs';
+export { useGoBack } from './frame/place';
+export { Screen, ScrollColumn } from './frame/Screen';
+export { SplitView } from './frame/SplitView';
+export { ChipsField, ChoiceField, SwitchField } from './inputs/ChoiceField';
+export { DateField, DateSheet, TimeField } from './inputs/DateField';
+export { FieldButton, FieldFrame } from './inputs/FieldFrame';
+export { Field, FormError, FormSheet, useLeaveGuard } from './inputs/Form';
+export { EMAIL_INPUT, NumberField, TextField } from './inputs/TextField';
+export { useCalendarTheme } from './inputs/useCalendarTheme';
+export { PickSheet } from './overlays/PickSheet';
+export { ask, confirm } from './overlays/questions';
+export { ActionSheet, Sheet } from './overlays/Sheet';
+export { askAboutStaleEdit, saveOverStale } from './overlays/staleEdit';
+export { attempt, toast } from './overlays/toast';
+export { List } from './states/List';
+export {
+  EmptyState,
+  ErrorBoundary,
+  ErrorState,
+  Loaded,
+  Loading,
+  SavedCopyNote,
+} from './states/States';

@@ -1,0 +1,120 @@
+import { makeStyles, radius, space, TARGET } from '../../theme';
+import { IconButton } from '../basics/Button';
+import { Icon, IconDisc } from '../basics/Icon';
+import { Column, Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+export const FieldNote = ({ error, hint }) => {
+  if (!error && !hint) return null;
+  return (
+    <Text
+      role={error ? 'alert' : undefined}
+      variant="caption"
+      tone={error ? 'error' : 'soft'}
+    >
+      {error || hint}
+    </Text>
+  );
+};
+
+export const FieldFrame = ({
+  label,
+  icon,
+  error,
+  hint,
+  grow,
+  style,
+  children,
+}) => (
+  <Column gap={6} grow={grow} style={style}>
+    <Row gap={6}>
+      {icon && <IconDisc icon={icon} size={24} />}
+      <Text variant="label">{label}</Text>
+    </Row>
+    {children}
+    <FieldNote error={error} hint={hint} />
+  </Column>
+);
+
+/** The grey ground that an input sits in. */
+export const Well = ({ error, focused, disabled, children }) => {
+  const styles = useStyles();
+  return (
+    <Row
+      gap={0}
+      style={[
+        styles.well,
+        focused && styles.focused,
+        error && styles.invalid,
+        disabled && styles.disabled,
+      ]}
+    >
+      {children}
+    </Row>
+  );
+};
+
+/** A well that opens a sheet. It shows `text`, or its children in place of text. */
+export const FieldButton = ({
+  label,
+  text,
+  placeholder = 'Choose',
+  icon = 'chevron-down',
+  onPress,
+  onClear,
+  error,
+  disabled,
+  children,
+}) => {
+  const styles = useStyles();
+  const clearable = Boolean(onClear && text && !disabled);
+  return (
+    <Well error={error}>
+      <Touchable
+        label={text ? `${label}: ${text}` : label}
+        disabled={disabled}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <Column grow>
+          {children || (
+            <Text tone={text ? undefined : 'soft'}>{text || placeholder}</Text>
+          )}
+        </Column>
+        {!clearable && <Icon name={icon} size={18} tone="soft" />}
+      </Touchable>
+      {clearable && (
+        <IconButton
+          icon="close-circle"
+          label={`Clear ${label.toLowerCase()}`}
+          size={18}
+          tone="soft"
+          onPress={onClear}
+        />
+      )}
+    </Well>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  well: {
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: palette.well,
+    backgroundColor: palette.well,
+  },
+  focused: { borderColor: palette.brandText },
+  invalid: { borderColor: palette.error },
+  disabled: { opacity: 0.6 },
+  button: {
+    flex: 1,
+    minHeight: TARGET,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+}));

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import { Banner } from '../basics/Banner';
+import { Button } from '../basics/Button';
+import { confirm } from '../overlays/questions';
+import { Sheet } from '../overlays/Sheet';
+import { TextField } from './TextField';
+
+// An error inside a list or object is shown on the field that holds it.
+const firstMessage = error =>
+  error && typeof error === 'object'
+    ? (error.message ?? Object.values(error).map(firstMessage).find(Boolean))
+    : undefined;
+
+/** Binds an input to one value of a form. */
+export const Field = ({
+  form,
+  name,
+  as: Input = TextField,
+  onChange,
+  ...props
+}) => {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { shownFields } = form;
+  useEffect(() => {
+    shownFields.add(name);
+    return () => shownFields.delete(name);
+  }, [shownFields, name]);
+  const change = value => {
+    field.onChange(value);
+    onChange?.(value);
+  };
+  return (
+    <Input
+      ref={field.ref}
+      value={field.value}
+      onChange={change}
+      error={firstMessage(fieldState.error)}
+      {...props}
+    />
+  );
+};
+
+export const FormError = ({ form }) =>
+  form.error ? <Banner tone="error" message={form.error} /> : null;
+
+const askToDiscard = () =>
+  confirm({
+    title: 'Leave without saving?',
+    message: 'What you changed here will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    tone: 'error',
+  });
+
+/** Asks before a screen with unsaved typing is left. */
+export const useLeaveGuard = ({ wouldLoseTyping }) => {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async event => {
+        if (!wouldLoseTyping()) return;
+        event.preventDefault();
+        if (await askToDiscard()) navigation.dispatch(event.data.action);
+      }),
+    [navigation, wouldLoseTyping],
+  );
+};
+
+export const FormSheet = ({
+  form,
+  onClose,
+  submitLabel = 'Save',
+  footer,
+  ...sheetProps
+}) => {
+  const close = async () => {
+    if (form.dirty && !(await askToDiscard())) return;
+    form.reset();
+    onClose();
+  };
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={close}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title={submitLabel} busy={form.busy} onPress={form.submit} />
+          {footer}
+        </>
+      }
+    />
+  );
+};

@@ -1,0 +1,98 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { Calendar } from 'react-native-calendars';
+import { formatDate } from '#rules/time.js';
+import { makeStyles, TARGET } from '../../theme';
+import { IconButton } from '../basics/Button';
+import { Column, Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { useCalendarTheme } from './useCalendarTheme';
+
+const Day = ({ date: { dateString, day }, marking, state, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={formatDate(dateString, 'dddd D MMMM YYYY')}
+      aria-pressed={Boolean(marking?.selected)}
+      disabled={state === 'disabled'}
+      onPress={() => onPress(dateString)}
+      style={[
+        styles.day,
+        marking?.today && styles.today,
+        marking?.selected && styles.selected,
+      ]}
+    >
+      <Text
+        bold={marking?.selected}
+        tone={marking?.selected ? 'onBrand' : undefined}
+      >
+        {day}
+      </Text>
+    </Touchable>
+  );
+};
+
+const noHeading = () => null;
+
+export const MonthPicker = ({ value, today, min, onPick }) => {
+  const styles = useStyles();
+  const theme = useCalendarTheme();
+  const [month, setMonth] = useState(
+    value || min || today || moment().format('YYYY-MM-DD'),
+  );
+  const step = (icon, label, months) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      size={18}
+      onPress={() =>
+        setMonth(moment.utc(month).add(months, 'months').format('YYYY-MM-DD'))
+      }
+    />
+  );
+  const marks = { [today]: { today: true } };
+  if (value) marks[value] = { ...marks[value], selected: true };
+  return (
+    <Column gap={0}>
+      <Row gap={0}>
+        {step('play-back-outline', 'Previous year', -12)}
+        {step('chevron-back', 'Previous month', -1)}
+        <Text role="status" variant="title" center style={styles.month}>
+          {formatDate(month, 'MMMM YYYY')}
+        </Text>
+        {step('chevron-forward', 'Next month', 1)}
+        {step('play-forward-outline', 'Next year', 12)}
+      </Row>
+      <Calendar
+        key={month}
+        initialDate={month}
+        minDate={min ?? undefined}
+        firstDay={1}
+        hideArrows
+        hideExtraDays
+        renderHeader={noHeading}
+        markedDates={marks}
+        dayComponent={Day}
+        onDayPress={day => onPick(day.dateString)}
+        theme={{ ...theme, weekVerticalMargin: 0 }}
+        style={styles.grid}
+      />
+    </Column>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  month: { flex: 1 },
+  // Room for six weeks, so that the arrows stay under the thumb from month to month.
+  grid: { minHeight: 6 * TARGET + 44 },
+  day: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { borderWidth: 2, borderColor: palette.today },
+  selected: { backgroundColor: palette.brand },
+}));

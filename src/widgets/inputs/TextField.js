@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { font, makeStyles, space, TARGET, usePalette } from '../../theme';
+import { IconButton } from '../basics/Button';
+import { Text } from '../basics/Text';
+import { FieldFrame, Well } from './FieldFrame';
+
+/** The input alone, with an eye to show a `secret`, for a frame to hold. */
+export const BareInput = ({
+  label,
+  value,
+  onChange,
+  error,
+  disabled,
+  secret,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        value={value ?? ''}
+        onChangeText={onChange}
+        readOnly={disabled}
+        placeholderTextColor={palette.textSoft}
+        keyboardAppearance={palette.dark ? 'dark' : 'light'}
+        {...(secret && {
+          secureTextEntry: !revealed,
+          autoCapitalize: 'none',
+          autoCorrect: false,
+        })}
+        {...inputProps}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+      />
+      {secret && (
+        <IconButton
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+          size={20}
+          tone="soft"
+          onPress={() => setRevealed(!revealed)}
+        />
+      )}
+    </>
+  );
+};
+
+export const TextField = ({
+  icon,
+  hint,
+  unit,
+  grow,
+  style,
+  onBlur,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  const { label, error, disabled } = inputProps;
+  const blur = event => {
+    setFocused(false);
+    onBlur?.(event);
+  };
+  return (
+    <FieldFrame
+      label={label}
+      icon={icon}
+      error={error}
+      hint={hint}
+      grow={grow}
+      style={style}
+    >
+      <Well error={error} focused={focused} disabled={disabled}>
+        <BareInput
+          onFocus={() => setFocused(true)}
+          onBlur={blur}
+          {...inputProps}
+        />
+        {unit ? (
+          <Text variant="small" tone="soft" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </Well>
+    </FieldFrame>
+  );
+};
+
+// What is not a number is passed on as typed, for the form's schema to refuse in its own words.
+const parseNumber = text => {
+  const plain = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/,(?=\d{0,2}$)/, '.');
+  if (plain === '') return null;
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : text;
+};
+
+export const NumberField = ({
+  value = null,
+  onChange,
+  decimal,
+  signed,
+  ...props
+}) => {
+  const [typed, setTyped] = useState('');
+  const type = text => {
+    setTyped(text);
+    onChange(parseNumber(text));
+  };
+  const keypad = decimal ? 'decimal-pad' : 'number-pad';
+  return (
+    <TextField
+      value={parseNumber(typed) === value ? typed : String(value ?? '')}
+      onChange={type}
+      keyboardType={signed ? 'numbers-and-punctuation' : keypad}
+      {...props}
+    />
+  );
+};
+
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
+const useStyles = makeStyles(palette => ({
+  input: {
+    ...font(500),
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: space.md,
+    fontSize: 14,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
+  unit: { flexShrink: 0, paddingRight: space.md },
+}));

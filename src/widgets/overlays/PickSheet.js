@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { fold } from '#rules/text.js';
+import { makeStyles, radius, space, useLayout } from '../../theme';
+import { Button } from '../basics/Button';
+import { Icon } from '../basics/Icon';
+import { ListRow } from '../basics/ListRow';
+import { Row } from '../basics/Stacks';
+import { Badge } from '../basics/Status';
+import { Text } from '../basics/Text';
+import { SearchPill } from '../choosers/SearchPill';
+import { Sheet } from './Sheet';
+
+const SEARCH_FROM = 9;
+const MOST_SHOWN = 60;
+
+const MARKS = {
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+};
+
+const OptionRow = ({ option, role, checked, onPress }) => {
+  const styles = useStyles();
+  return (
+    <ListRow
+      last
+      role={role}
+      aria-checked={checked}
+      title={option.label}
+      subtitle={option.detail}
+      left={option.left}
+      disabled={option.disabled}
+      selected={checked}
+      onPress={onPress}
+      style={styles.option}
+      right={
+        <Icon
+          name={MARKS[role][checked ? 'on' : 'off']}
+          size={22}
+          tone={checked ? 'brand' : 'soft'}
+        />
+      }
+    >
+      {option.note ? (
+        <Row>
+          <Badge {...option.note} />
+        </Row>
+      ) : null}
+    </ListRow>
+  );
+};
+
+export const toggled = (values, value) =>
+  values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+
+const OpenPickSheet = ({
+  title,
+  options,
+  value,
+  multiple,
+  onChange,
+  onClose,
+  emptyMessage = 'There is nothing to choose from yet.',
+}) => {
+  const styles = useStyles();
+  const { height } = useLayout();
+  const [search, setSearch] = useState('');
+  const chosen = multiple ? (value ?? []) : [value];
+  const searchable = options.length >= SEARCH_FROM;
+  const wanted = fold(search.trim());
+  const matches = options.filter(option =>
+    fold(`${option.label} ${option.detail ?? ''}`).includes(wanted),
+  );
+
+  const choose = option => {
+    if (!multiple) onClose();
+    onChange(multiple ? toggled(chosen, option.value) : option.value);
+  };
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={multiple ? `${chosen.length} chosen` : undefined}
+      onClose={onClose}
+      top={searchable && <SearchPill value={search} onChange={setSearch} />}
+      footer={multiple && <Button title="Done" onPress={onClose} />}
+    >
+      {/* A steady height keeps the search field still while the list narrows. */}
+      <View style={[styles.options, searchable && { minHeight: height * 0.7 }]}>
+        {matches.slice(0, MOST_SHOWN).map(option => (
+          <OptionRow
+            key={String(option.value)}
+            option={option}
+            role={multiple ? 'checkbox' : 'radio'}
+            checked={chosen.includes(option.value)}
+            onPress={() => choose(option)}
+          />
+        ))}
+        {(matches.length === 0 || matches.length > MOST_SHOWN) && (
+          <Text variant="small" tone="soft" center style={styles.note}>
+            {matches.length
+              ? `${matches.length - MOST_SHOWN} more. Search to find them.`
+              : wanted
+                ? 'Nothing matches. Try fewer letters.'
+                : emptyMessage}
+          </Text>
+        )}
+      </View>
+    </Sheet>
+  );
+};
+
+export const PickSheet = ({ visible = true, ...props }) =>
+  visible ? <OpenPickSheet {...props} /> : null;
+
+const useStyles = makeStyles(() => ({
+  options: { gap: 2, marginHorizontal: -space.sm },
+  option: { minHeight: 48, borderRadius: radius.sm },
+  note: { padding: space.lg },
+}));

@@ -1,0 +1,162 @@
+import { useEffect, useRef } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import BottomSheet from 'react-native-actions-sheet';
+import { makeStyles, radius, space, useLayout } from '../../theme';
+import { IconButton } from '../basics/Button';
+import { Column, Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { ErrorBoundary } from '../states/States';
+import { ToastLayer } from './toast';
+
+const Centred = ({ title, onClose, roomy, overlay, children }) => {
+  const styles = useStyles();
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View style={styles.stage}>
+        <View style={[styles.dialog, roomy && styles.roomy]}>{children}</View>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          style={styles.scrim}
+          onPress={onClose}
+        />
+      </View>
+      {overlay}
+    </Modal>
+  );
+};
+
+const Rising = ({ onClose, draggable, overlay, children }) => {
+  const styles = useStyles();
+  const sheet = useRef(null);
+  useEffect(() => sheet.current.show(), []);
+  // The owner decides whether it closes, since it may hold unsaved typing.
+  const askOwner = () => {
+    onClose();
+    return false;
+  };
+  return (
+    <BottomSheet
+      ref={sheet}
+      headerAlwaysVisible
+      gestureEnabled={draggable}
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={0.5}
+      onRequestClose={askOwner}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      backdropProps={BACKDROP}
+      ExtraOverlayComponent={overlay}
+    >
+      {children}
+    </BottomSheet>
+  );
+};
+
+const BACKDROP = { 'aria-hidden': true, focusable: false };
+
+/** A sheet that rises from the foot of a phone, and a centred dialog on a wide screen. */
+export const SheetFrame = ({
+  title,
+  subtitle,
+  onClose,
+  top,
+  footer,
+  scroll = true,
+  wide: roomy,
+  draggable = false,
+  overlay,
+  children,
+}) => {
+  const styles = useStyles();
+  const { wide, height } = useLayout();
+  const Frame = wide ? Centred : Rising;
+  return (
+    <Frame
+      title={title}
+      onClose={onClose}
+      roomy={roomy}
+      draggable={draggable}
+      overlay={
+        <>
+          {overlay}
+          <ToastLayer />
+        </>
+      }
+    >
+      <View style={[styles.content, { maxHeight: height * 0.88 }]}>
+        <Row style={[styles.heading, wide && styles.dialogHeading]}>
+          <Column gap={0} grow>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" tone="soft">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <IconButton
+            icon="close"
+            label="Close"
+            tone="soft"
+            onPress={onClose}
+          />
+        </Row>
+        {top ? <View style={styles.top}>{top}</View> : null}
+        <ErrorBoundary>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.content]}>{children}</View>
+          )}
+        </ErrorBoundary>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Frame>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  dialog: {
+    zIndex: 1,
+    width: 480,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+    boxShadow: palette.raised,
+  },
+  roomy: { width: 720 },
+  sheet: {
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    marginBottom: 0,
+    backgroundColor: palette.brandText,
+  },
+  content: { flexShrink: 1 },
+  heading: { paddingLeft: space.lg, paddingRight: 6, paddingBottom: space.xs },
+  dialogHeading: { paddingTop: space.sm },
+  top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  body: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,70 @@
+import { Button } from '../basics/Button';
+import { Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { createLayers, createSignal } from './layers';
+import { SheetFrame } from './SheetFrame';
+
+const current = createSignal(null);
+const useIsTopLayer = createLayers();
+
+/** Resolves to the value of the answer pressed, or to null when the sheet is dismissed. */
+export const ask = ({ title, body, answers }) =>
+  new Promise(resolve => {
+    current.get()?.settle(null);
+    const settle = value => {
+      current.set(null);
+      resolve(value);
+    };
+    current.set({ title, body, answers, settle });
+  });
+
+export const dismissQuestion = () => current.get()?.settle(null);
+
+export const confirm = async ({
+  title,
+  message,
+  confirmLabel = 'OK',
+  cancelLabel = 'Cancel',
+  tone,
+}) => {
+  const answer = await ask({
+    title,
+    body:
+      typeof message === 'string' ? (
+        <Text tone="soft">{message}</Text>
+      ) : (
+        message
+      ),
+    answers: [
+      { value: false, title: cancelLabel, variant: 'outline' },
+      { value: true, title: confirmLabel, tone },
+    ],
+  });
+  return answer === true;
+};
+
+export const QuestionLayer = () => {
+  const question = current.useValue();
+  if (!useIsTopLayer() || !question) return null;
+  const { title, body, answers, settle } = question;
+  return (
+    <SheetFrame
+      title={title}
+      onClose={dismissQuestion}
+      footer={
+        <Row>
+          {answers.map(({ value, ...button }) => (
+            <Button
+              key={button.title}
+              grow
+              {...button}
+              onPress={() => settle(value)}
+            />
+          ))}
+        </Row>
+      }
+    >
+      {body}
+    </SheetFrame>
+  );
+};

@@ -1,0 +1,99 @@
+import { pick, sameValue } from '#rules/collections.js';
+import { makeStyles, radius, space } from '../../theme';
+import { Column, Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { ask } from './questions';
+
+const Side = ({ whose, value }) => (
+  <Column gap={2} grow style={useStyles().side}>
+    <Text variant="caption" tone="soft">
+      {whose}
+    </Text>
+    <Text selectable>{value}</Text>
+  </Column>
+);
+
+const Difference = ({ label, mine, theirs }) => (
+  <Column gap={space.xs}>
+    <Text variant="label">{label}</Text>
+    <Row style={useStyles().sides}>
+      <Side whose="Theirs" value={theirs} />
+      <Side whose="Yours" value={mine} />
+    </Row>
+  </Column>
+);
+
+/** Resolves to 'mine', 'theirs', or null to go on editing. */
+export const askAboutStaleEdit = ({ rows }) =>
+  ask({
+    title: 'Someone else changed this',
+    body: (
+      <>
+        <Text tone="soft">
+          It was saved while you were editing. Choose what stays.
+        </Text>
+        {rows.map(row => (
+          <Difference key={row.label} {...row} />
+        ))}
+      </>
+    ),
+    answers: [
+      { value: 'theirs', title: 'Keep theirs', variant: 'outline' },
+      { value: 'mine', title: 'Keep mine' },
+    ],
+  });
+
+const inWords = value => {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return [value].flat().join(', ') || 'Empty';
+};
+
+/**
+ * Calls `save(version, mine)`, and asks whose values stay when someone else got
+ * there first. Given `seen`, the record as editing began, edits that nobody
+ * disputes are saved either way. Resolves to the record, or to false when the
+ * user goes back to editing. `format(value, field)` words a value.
+ */
+export const saveOverStale = async edit => {
+  const { save, version, mine, seen, labels = {}, format } = edit;
+  try {
+    return await save(version, mine);
+  } catch (error) {
+    if (error.code !== 'stale') throw error;
+    const { current } = error.body;
+    const fields = Object.keys(mine);
+    const disputed = fields.filter(
+      field =>
+        !sameValue(mine[field], current[field]) &&
+        !(seen && sameValue(seen[field], current[field])),
+    );
+    const word = (record, field) =>
+      format?.(record[field], field) ?? inWords(record[field]);
+    const rows = disputed.map(field => ({
+      label: labels[field] ?? field.replace(/_/g, ' '),
+      mine: word(mine, field),
+      theirs: word(current, field),
+    }));
+    const answer = rows.length ? await askAboutStaleEdit({ rows }) : 'mine';
+    if (!answer) return false;
+    const kept = fields.filter(
+      field => answer === 'mine' || !disputed.includes(field),
+    );
+    if (answer === 'theirs' && !(seen && kept.length)) return current;
+    return saveOverStale({
+      ...edit,
+      version: current.version,
+      seen: seen && current,
+      mine: pick(mine, kept),
+    });
+  }
+};
+
+const useStyles = makeStyles(palette => ({
+  sides: { alignItems: 'stretch' },
+  side: {
+    padding: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: palette.well,
+  },
+}));

@@ -1,0 +1,99 @@
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { makeStyles, radius, space, toneColors, usePalette } from '../../theme';
+import { TONE_ICONS } from '../basics/Banner';
+import { Button } from '../basics/Button';
+import { Icon } from '../basics/Icon';
+import { Row } from '../basics/Stacks';
+import { Text } from '../basics/Text';
+import { createLayers, createSignal } from './layers';
+
+const BRIEF_MS = 3500;
+const LONG_MS = 9000;
+const BELOW_HEADER = 58;
+
+const current = createSignal(null);
+const useIsTopLayer = createLayers();
+
+const showing =
+  tone =>
+  (message, { action } = {}) =>
+    current.set({
+      tone,
+      action,
+      message: message?.message ?? message,
+      until: Date.now() + (action || tone === 'error' ? LONG_MS : BRIEF_MS),
+    });
+
+export const toast = {
+  success: showing('success'),
+  info: showing('brand'),
+  error: showing('error'),
+  hide: () => current.set(null),
+};
+
+/** Runs a write from a button and reports how it went. Resolves to whether it worked. */
+export const attempt = async (work, successMessage, options) => {
+  try {
+    await work();
+  } catch (error) {
+    toast.error(error);
+    return false;
+  }
+  if (successMessage) toast.success(successMessage, options);
+  return true;
+};
+
+const ToastCard = ({ tone, message, action }) => {
+  const styles = useStyles();
+  const { ink } = toneColors(usePalette(), tone);
+  const act = () => {
+    toast.hide();
+    action.onPress();
+  };
+  return (
+    <Row role="alert" style={[styles.card, { borderLeftColor: ink }]}>
+      <Icon name={TONE_ICONS[tone]} tone={tone} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" title={action.label} onPress={act} />}
+    </Row>
+  );
+};
+
+const CARDS = {
+  card: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
+};
+
+const ShownToast = () => {
+  const shown = current.useValue();
+  const topOffset = useSafeAreaInsets().top + BELOW_HEADER;
+  useEffect(() => {
+    const visibilityTime = shown ? shown.until - Date.now() : 0;
+    if (visibilityTime > 0) {
+      Toast.show({ type: 'card', props: shown, visibilityTime, topOffset });
+    } else {
+      Toast.hide();
+    }
+  }, [shown, topOffset]);
+  return <Toast config={CARDS} type="card" />;
+};
+
+export const ToastLayer = () => (useIsTopLayer() ? <ShownToast /> : null);
+
+const useStyles = makeStyles(palette => ({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    minHeight: 52,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.sm,
+    borderLeftWidth: 5,
+    backgroundColor: palette.dark ? palette.well : palette.card,
+    boxShadow: palette.raised,
+  },
+  message: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
+}));

@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space } from '../../theme';
+import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
+import { EmptyState, ErrorState, Loading, SavedCopyNote } from './States';
+
+// New rows at the top should come into view, not push the list down out of sight.
+const SCROLL_FREELY = { disabled: true };
+
+const Placeholder = ({ query, empty }) => {
+  if (!query || query.data !== undefined) return <EmptyState {...empty} />;
+  return query.isError ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Loading />
+  );
+};
+
+/** Takes its rows from `items`, or else from `query`, whose states and pages it handles. */
+export const List = ({
+  query,
+  items = query.items,
+  renderItem,
+  empty,
+  header,
+  keyOf = item => item.id,
+  gap = space.sm,
+  numColumns = 1,
+  ...listProps
+}) => {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
+  const [refreshing, setRefreshing] = useState(false);
+  const sideGap = numColumns > 1 ? gap / 2 : 0;
+
+  const refresh = async () => {
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  };
+
+  const renderCell = useCallback(
+    ({ item, index }) => (
+      <View style={{ paddingBottom: gap, paddingHorizontal: sideGap }}>
+        {renderItem(item, index)}
+      </View>
+    ),
+    [renderItem, gap, sideGap],
+  );
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={keyOf}
+      numColumns={numColumns}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={SCROLL_FREELY}
+      contentContainerStyle={{
+        paddingTop: space.md,
+        paddingHorizontal: space.md - sideGap,
+        paddingBottom,
+      }}
+      ListHeaderComponent={
+        <View style={{ paddingHorizontal: sideGap }}>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {query && <SavedCopyNote query={query} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          <Placeholder query={query} empty={empty} />
+        </View>
+      }
+      ListFooterComponent={query?.isFetchingNextPage ? <Loading /> : null}
+      onEndReached={query?.loadMore}
+      onEndReachedThreshold={1}
+      onRefresh={query && refresh}
+      refreshing={refreshing}
+      {...listProps}
+    />
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  header: { gap: space.sm, paddingBottom: space.sm },
+  placeholder: { minHeight: 320 },
+}));

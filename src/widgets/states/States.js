@@ -1,0 +1,145 @@
+import moment from 'moment';
+import { Component } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { reportError } from '../../device/crashReports';
+import { makeStyles, space, usePalette } from '../../theme';
+import { Button } from '../basics/Button';
+import { IconDisc } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export const Loading = () => (
+  <View style={useStyles().centred}>
+    <ActivityIndicator
+      aria-label="Loading"
+      size={28}
+      color={usePalette().brandText}
+    />
+  </View>
+);
+
+export const EmptyState = ({
+  icon = 'file-tray-outline',
+  tone,
+  title,
+  message,
+  action,
+}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.centred}>
+      <IconDisc icon={icon} size={64} tone={tone} />
+      <Text variant="heading" center style={styles.spaced}>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="soft" center style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action ? (
+        <Button
+          title={action.label}
+          icon={action.icon}
+          onPress={action.onPress}
+          style={styles.spaced}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+const FAILURES = {
+  0: { icon: 'cloud-offline-outline', title: 'No connection', tone: 'neutral' },
+  403: {
+    icon: 'lock-closed-outline',
+    title: 'Not for your role',
+    tone: 'neutral',
+  },
+  404: { icon: 'help-circle-outline', title: 'Not found', tone: 'neutral' },
+};
+
+export const ErrorState = ({ error, onRetry }) => (
+  <EmptyState
+    icon="alert-circle-outline"
+    title="This did not load"
+    tone="error"
+    {...FAILURES[error?.status]}
+    message={error?.message}
+    action={onRetry && { label: 'Try again', onPress: () => onRetry() }}
+  />
+);
+
+/** Says how old the data is when the server could not confirm it. */
+export const SavedCopyNote = ({ query }) => {
+  const styles = useStyles();
+  if (!query.isError || query.data === undefined) return null;
+  return (
+    <Text
+      role="status"
+      variant="caption"
+      tone="soft"
+      center
+      style={styles.note}
+    >
+      Saved copy, fetched {moment(query.dataUpdatedAt).fromNow()}
+    </Text>
+  );
+};
+
+/** Calls its child with the query's data, and stands in for it until there is some. */
+export const Loaded = ({ query, children }) => {
+  if (query.data !== undefined) {
+    return (
+      <>
+        <SavedCopyNote query={query} />
+        {children(query.data)}
+      </>
+    );
+  }
+  return query.isError ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Loading />
+  );
+};
+
+export class ErrorBoundary extends Component {
+  state = { failed: false };
+
+  static getDerivedStateFromError() {
+    return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    reportError(error);
+  }
+
+  render() {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <EmptyState
+        icon="construct-outline"
+        tone="error"
+        title="Something went wrong"
+        message="This part of the app stopped. What you saved is safe."
+        action={{
+          label: 'Try again',
+          onPress: () => this.setState({ failed: false }),
+        }}
+      />
+    );
+  }
+}
+
+const useStyles = makeStyles(() => ({
+  centred: {
+    flexGrow: 1,
+    padding: space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  spaced: { marginTop: space.md },
+  message: { maxWidth: 340 },
+  note: { flexShrink: 0, paddingVertical: space.xs },
+}));
