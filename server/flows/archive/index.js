@@ -1,0 +1,51 @@
+import { purgeTime } from '#rules/projects.js';
+import { pageQuery } from '#rules/schemas/common.js';
+import { mapPage, readPage } from '../../platform/paging.js';
+import { projectInPath } from '../../projects/access.js';
+import { presentSaved } from '../../projects/routes.js';
+import { projectSummary } from '../../projects/views.js';
+import {
+  archiveProject,
+  purgeExpiredProjects,
+  restorableProjects,
+  restoreProject,
+} from './service.js';
+
+const archivedView = project => ({
+  ...projectSummary(project),
+  archived_at: project.archived_at,
+  purge_at: purgeTime(project.archived_at),
+});
+
+export const routes = [
+  {
+    route: 'DELETE /projects/:id',
+    summary: 'Archive a project, to be removed for good after 30 days',
+    allow: 'project.manage',
+    handle: async call => archiveProject(call, await projectInPath(call)),
+  },
+  {
+    route: 'GET /projects/archived',
+    summary: 'List the projects that can still be restored',
+    allow: 'project.manage',
+    query: pageQuery,
+    handle: async call =>
+      mapPage(
+        await readPage(restorableProjects(call), call.query, [
+          ['archived_at', 'desc'],
+          ['id', 'desc'],
+        ]),
+        archivedView,
+      ),
+  },
+  {
+    route: 'POST /projects/:id/restore',
+    summary: 'Restore an archived project',
+    allow: 'project.manage',
+    status: 200,
+    handle: async call =>
+      presentSaved(call, await restoreProject(call, call.params.id)),
+  },
+];
+
+export const chores = { purgeExpiredProjects };

@@ -1,0 +1,98 @@
+import { pick, sameValue } from '#rules/collections.js';
+import { HISTORY_FIELDS } from '#rules/history.js';
+import { can } from '#rules/permissions.js';
+import { firmView, personView } from '../../projects/people.js';
+import { projectView } from '../../projects/views.js';
+
+const personOf = ({ viewer, users }, projectId, userId) =>
+  users.has(userId)
+    ? personView(viewer, projectId, users.get(userId))
+    : { name: 'a former user', hidden: true };
+
+/**
+ * For each kind, `(context, row)` answers the `subject` of a logged row and the
+ * `values` that the viewer may see, or null when they may not know of it at all.
+ */
+const READERS = {
+  projects: ({ viewer }, project) => ({
+    subject: project.name,
+    values: projectView(viewer, project),
+  }),
+
+  project_members: (context, member) => {
+    const { name, hidden } = personOf(
+      context,
+      member.project_id,
+      member.user_id,
+    );
+    return {
+      subject: name,
+      values: hidden ? pick(member, ['is_lead']) : member,
+    };
+  },
+
+  project_firms: ({ viewer, firms }, { project_id, firm_id }) => ({
+    subject: firms.has(firm_id)
+      ? firmView(viewer, project_id, firms.get(firm_id)).name
+      : 'a former partner firm',
+    values: {},
+  }),
+
+  project_contacts: ({ viewer, contacts, partyIds }, party) => {
+    const isShared = !party.internal && partyIds.has(party.contact_id);
+    if (!isShared && !can(viewer, 'project.readInternal')) return null;
+    return {
+      subject: contacts.get(party.contact_id)?.name ?? 'a former contact',
+      values: party,
+    };
+  },
+
+  tasks: (context, task) => ({
+    subject: task.name,
+    values: {
+      ...task,
+      assignee_ids: task.assignee_ids
+        .map(id => personOf(context, task.project_id, id).name)
+        .sort(),
+    },
+  }),
+};
+
+export const HISTORY_KINDS = Object.keys(READERS);
+
+const changedFields = (kind, before, after) =>
+  Object.keys(HISTORY_FIELDS[kind])
+    .filter(field => !sameValue(before[field], after[field]))
+    .map(field => ({ field, before: before[field], after: after[field] }));
+
+const archiveAction = ({ before, after }) => {
+  if (!before || !after || before.archived_at === after.archived_at)
+    return null;
+  return after.archived_at ? 'archive' : 'restore';
+};
+
+/** A logged change as the viewer may see it, or null when nothing of it is theirs to see. */
+export const historyEntry = (context, change) => {
+  const { seq, at, kind, project_id, actor_id } = change;
+  const sides = [change.before, change.after]
+    .filter(Boolean)
+    .map(row => READERS[kind](context, row));
+  if (sides.includes(null)) return null;
+
+  const action = archiveAction(change) ?? change.action;
+  const fields =
+    action === 'update'
+      ? changedFields(kind, sides[0].values, sides[1].values)
+      : [];
+  if (action === 'update' && fields.length === 0) return null;
+
+  return {
+    id: Number(seq),
+    at,
+    kind,
+    action,
+    actor: actor_id && personOf(context, project_id, actor_id),
+    subject: sides.at(-1).subject,
+    fields,
+  };
+};

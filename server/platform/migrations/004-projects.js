@@ -1,0 +1,141 @@
+import { RECORD_COLUMNS, createTable } from '../database/schema.js';
+
+const PROJECT_ID = 'text not null references projects(id) on delete cascade';
+const BLANK_TEXT = "text not null default ''";
+
+const SORT_COLUMNS = [
+  'sort_name',
+  'start_date',
+  'sort_end',
+  'late_days',
+  'progress',
+  'created_at',
+];
+
+export const up = async db => {
+  await createTable(
+    db,
+    'projects',
+    {
+      ...RECORD_COLUMNS,
+      archived_at: 'text',
+      status: "text not null default 'planned'",
+      name: 'text not null',
+      sort_name: BLANK_TEXT,
+      client_name: BLANK_TEXT,
+      address: BLANK_TEXT,
+      lat: 'real',
+      lng: 'real',
+      pin_source: 'text',
+      pin_problem: 'text',
+      start_date: 'text not null',
+      end_date: 'text',
+      sort_end: BLANK_TEXT,
+      progress: 'integer not null default 0',
+      progress_mode: "text not null default 'manual'",
+      working_days: 'json',
+      holidays: 'json',
+
+      // Derived from the tasks, so that the list filters and sorts by index.
+      task_count: 'integer not null default 0',
+      task_progress: 'integer',
+      planned_progress: 'integer',
+      finish_date: 'text',
+      forecast_finish: 'text',
+      late_days: 'integer not null default 0',
+      standing: 'text',
+      late_cause: 'text',
+      assessed_on: 'text',
+
+      access_notes: BLANK_TEXT,
+      parking_notes: BLANK_TEXT,
+      hours_notes: BLANK_TEXT,
+      internal_notes: BLANK_TEXT,
+    },
+    {
+      indexes: [
+        ...SORT_COLUMNS.map(column => [
+          'company_id',
+          column,
+          'id',
+          'archived_at',
+          'status',
+        ]),
+        ['company_id', 'status', 'late_days', 'archived_at'],
+        ['pin_problem', 'company_id'],
+      ],
+    },
+  );
+
+  // Folded text in narrow rows of its own, which a search scans quickly.
+  await createTable(
+    db,
+    'project_search',
+    {
+      project_id: PROJECT_ID,
+      company_id: 'text not null',
+      shared_text: 'text not null',
+      internal_text: 'text not null',
+    },
+    { primaryKey: ['project_id'] },
+  );
+
+  await createTable(
+    db,
+    'project_members',
+    {
+      project_id: PROJECT_ID,
+      user_id: 'text not null references users(id) on delete cascade',
+      role_in_project: BLANK_TEXT,
+      is_lead: 'boolean not null default false',
+    },
+    {
+      primaryKey: ['project_id', 'user_id'],
+      indexes: [['user_id', 'project_id']],
+    },
+  );
+
+  await createTable(
+    db,
+    'project_firms',
+    {
+      project_id: PROJECT_ID,
+      firm_id: 'text not null references firms(id) on delete cascade',
+    },
+    {
+      primaryKey: ['project_id', 'firm_id'],
+      indexes: [['firm_id', 'project_id']],
+    },
+  );
+
+  await createTable(
+    db,
+    'contacts',
+    {
+      ...RECORD_COLUMNS,
+      name: 'text not null',
+      kind: "text not null default 'other'",
+      organisation: BLANK_TEXT,
+      phone: 'text',
+      email: 'text',
+      note: BLANK_TEXT,
+      search_text: BLANK_TEXT,
+    },
+    { indexes: [['company_id', 'search_text', 'id']] },
+  );
+
+  await createTable(
+    db,
+    'project_contacts',
+    {
+      project_id: PROJECT_ID,
+      contact_id: 'text not null references contacts(id) on delete cascade',
+      role: BLANK_TEXT,
+      internal: 'boolean not null default false',
+    },
+    {
+      primaryKey: ['project_id', 'contact_id'],
+      indexes: [['contact_id', 'project_id']],
+    },
+  );
+};

@@ -1,0 +1,51 @@
+import { notFound } from '#rules/errors.js';
+import { isInHouse } from '#rules/permissions.js';
+
+export const projectIdsOfMember = (call, userId) =>
+  call.db
+    .selectFrom('project_members')
+    .select('project_members.project_id')
+    .where('project_members.user_id', '=', userId);
+
+/** Where every list and load starts. A job has no viewer, and sees its whole company. */
+export const visibleProjects = call => {
+  const projects = call.db
+    .selectFrom('projects')
+    .where('projects.company_id', '=', call.company.id)
+    .where('projects.archived_at', 'is', null);
+  return !call.viewer || isInHouse(call.viewer)
+    ? projects
+    : projects.where(
+        'projects.id',
+        'in',
+        projectIdsOfMember(call, call.viewer.id),
+      );
+};
+
+export const visibleProjectIds = call =>
+  visibleProjects(call).select('projects.id');
+
+export const loadProject = (call, id) =>
+  visibleProjects(call)
+    .selectAll('projects')
+    .where('projects.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound());
+
+/** The project of a `/projects/:id` route. */
+export const projectInPath = call => loadProject(call, call.params.id);
+
+export const isMember = async (call, projectId, userId) =>
+  Boolean(
+    await projectIdsOfMember(call, userId)
+      .where('project_id', '=', projectId)
+      .executeTakeFirst(),
+  );
+
+export const memberIds = async (call, projectId) => {
+  const members = await call.db
+    .selectFrom('project_members')
+    .select('user_id')
+    .where('project_id', '=', projectId)
+    .execute();
+  return members.map(member => member.user_id);
+};

@@ -1,0 +1,42 @@
+import { can } from '#rules/permissions.js';
+import { contains } from '../../platform/database/dialect.js';
+import { readPage } from '../../platform/paging.js';
+import { companyRecords } from '../../platform/records.js';
+import { visibleProjects } from '../access.js';
+import { searchWords } from '../search.js';
+
+export const listContacts = call => {
+  const { q, kind } = call.query;
+  return readPage(
+    companyRecords(call, 'contacts')
+      .selectAll()
+      .where(eb =>
+        eb.and(searchWords(q).map(word => contains('search_text', word))),
+      )
+      .$if(Boolean(kind), contacts => contacts.where('kind', '=', kind)),
+    call.query,
+    [
+      ['search_text', 'asc'],
+      ['id', 'asc'],
+    ],
+  );
+};
+
+/** A project's contacts that the viewer may see, each with the columns of its link. */
+export const partiesOf = (call, projectId) =>
+  call.db
+    .selectFrom('project_contacts')
+    .innerJoin('contacts', 'contacts.id', 'contact_id')
+    .selectAll()
+    .where('project_id', '=', projectId)
+    .$if(!can(call.viewer, 'project.readInternal'), parties =>
+      parties.where('internal', '=', false),
+    )
+    .orderBy('search_text')
+    .execute();
+
+export const projectsOfContact = (call, contactId) =>
+  visibleProjects(call)
+    .innerJoin('project_contacts', 'project_id', 'projects.id')
+    .select(['projects.id', 'name', 'status', 'role', 'start_date'])
+    .where('contact_id', '=', contactId);

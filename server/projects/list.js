@@ -1,0 +1,104 @@
+import { groupBy } from '#rules/collections.js';
+import { PROJECT_STATUSES } from '#rules/projects.js';
+import { readPage } from '../platform/paging.js';
+import { projectIdsOfMember, visibleProjects } from './access.js';
+import { membersOf } from './members/queries.js';
+import { memberBadges } from './members/views.js';
+import { isFirmHiddenFrom, isHiddenFrom, peopleByIds } from './people.js';
+import { projectsMatching, searchWords } from './search.js';
+import { SUMMARY_FIELDS, projectSummary } from './views.js';
+
+const SORTS = {
+  name: ['sort_name', 'asc'],
+  late: ['late_days', 'desc'],
+  start: ['start_date', 'asc'],
+  end: ['sort_end', 'asc'],
+  progress: ['progress', 'asc'],
+  newest: ['created_at', 'desc'],
+};
+
+const projectIdsOfFirm = (call, firmId) =>
+  call.db
+    .selectFrom('project_firms')
+    .select('project_id')
+    .where('firm_id', '=', firmId);
+
+const projectIdsOfAssignee = async (call, userId) => {
+  const user = (await peopleByIds(call, [userId])).get(userId);
+  return user && !isHiddenFrom(call.viewer, user)
+    ? projectIdsOfMember(call, userId)
+    : [];
+};
+
+/** Each filter as the ids that pass it. One that names somebody hidden from the viewer passes nothing. */
+const idFilters = async call => {
+  const { q, mine, assignee_id, firm_id } = call.query;
+  const words = searchWords(q);
+  return [
+    words.length > 0 && projectsMatching(call, words),
+    mine && projectIdsOfMember(call, call.viewer.id),
+    assignee_id && (await projectIdsOfAssignee(call, assignee_id)),
+    firm_id &&
+      (isFirmHiddenFrom(call.viewer, firm_id)
+        ? []
+        : projectIdsOfFirm(call, firm_id)),
+  ].filter(Boolean);
+};
+
+const filtered = (call, filters) =>
+  filters
+    .reduce(
+      (projects, ids) => projects.where('projects.id', 'in', ids),
+      visibleProjects(call),
+    )
+    .$if(Boolean(call.query.late), projects =>
+      projects.where('late_days', '>', 0).where('status', '!=', 'completed'),
+    );
+
+export const listProjects = async call => {
+  const { status, sort } = call.query;
+  const [column, direction] = SORTS[sort];
+  const page = await readPage(
+    filtered(call, await idFilters(call))
+      .select([...SUMMARY_FIELDS, 'sort_name', 'sort_end'])
+      .$if(Boolean(status), projects => projects.where('status', '=', status)),
+    call.query,
+    [
+      [column, direction],
+      ['id', direction],
+    ],
+  );
+  const members = groupBy(
+    await membersOf(
+      call,
+      page.items.map(project => project.id),
+    ),
+    member => member.project_id,
+  );
+  return {
+    ...page,
+    items: page.items.map(project => ({
+      ...projectSummary(project),
+      members: memberBadges(call.viewer, members.get(project.id) ?? []),
+    })),
+  };
+};
+
+export const countProjects = async call => {
+  const rows = await filtered(call, await idFilters(call))
+    .select(({ fn }) => [
+      'status',
+      fn.countAll().as('total'),
+      fn.countAll().filterWhere('late_days', '>', 0).as('late'),
+    ])
+    .groupBy('status')
+    .execute();
+  const counts = { all: 0, late: 0 };
+  for (const status of PROJECT_STATUSES) counts[status] = 0;
+  for (const { status, total, late } of rows) {
+    counts[status] = Number(total);
+    counts.all += Number(total);
+    if (status !== 'completed') counts.late += Number(late);
+  }
+  return counts;
+};

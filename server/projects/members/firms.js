@@ -1,0 +1,36 @@
+import { invalid } from '#rules/errors.js';
+import { recordsByIds } from '../../platform/records.js';
+import { firmLinks } from '../links.js';
+import { peopleByIds } from '../people.js';
+import { addMembers, removeMember } from './service.js';
+
+export const addFirm = async (
+  call,
+  project,
+  { firm_id, user_ids = [] },
+  field = 'firm_id',
+) => {
+  const firm = (await recordsByIds(call, 'firms', [firm_id])).get(firm_id);
+  if (!firm) throw invalid({ [field]: 'Choose one of your partner firms.' });
+  const users = await peopleByIds(call, user_ids);
+  if (user_ids.some(id => users.get(id)?.firm_id !== firm_id))
+    throw invalid({ user_ids: `Choose people who work for ${firm.name}.` });
+
+  await firmLinks.save(call, { project_id: project.id, firm_id });
+  await addMembers(call, project, user_ids);
+  return firm;
+};
+
+/** Its people leave with it. */
+export const removeFirm = async (call, link) => {
+  const members = await call.db
+    .selectFrom('project_members')
+    .innerJoin('users', 'users.id', 'user_id')
+    .selectAll('project_members')
+    .where('project_id', '=', link.project_id)
+    .where('firm_id', '=', link.firm_id)
+    .where('role', '=', 'partner')
+    .execute();
+  for (const member of members) await removeMember(call, member);
+  await firmLinks.remove(call, link);
+};

@@ -1,0 +1,35 @@
+import { byShownName, personView } from '../people.js';
+
+export const memberView = (viewer, member) => {
+  const person = personView(viewer, member.project_id, member);
+  const membership = { project_id: member.project_id, is_lead: member.is_lead };
+  // A role is free text, which may well name the hidden firm.
+  return person.hidden
+    ? { ...person, ...membership }
+    : {
+        ...person,
+        ...membership,
+        user_id: member.id,
+        role_in_project: member.role_in_project,
+        active: member.active,
+      };
+};
+
+const leadFirst = (a, b) => b.is_lead - a.is_lead || byShownName(a, b);
+
+export const memberViews = (viewer, members) =>
+  members.map(member => memberView(viewer, member)).sort(leadFirst);
+
+/** Just enough of each active member for a card. */
+export const memberBadges = (viewer, members) =>
+  members
+    .filter(member => member.active)
+    .map(member => {
+      const { id, alias, name, hidden } = personView(
+        viewer,
+        member.project_id,
+        member,
+      );
+      return { id, alias, name, hidden, is_lead: member.is_lead };
+    })
+    .sort(leadFirst);

@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { indexById, unique } from '#rules/collections.js';
+import { isInHouse } from '#rules/permissions.js';
+
+/** Users with what `personView` needs of them and of their firm. */
+export const people = call =>
+  call.db
+    .selectFrom('users')
+    .leftJoin('firms', 'firms.id', 'users.firm_id')
+    .select([
+      'users.id',
+      'users.name',
+      'users.role',
+      'users.firm_id',
+      'users.phone',
+      'users.email',
+      'users.active',
+      'firms.name as firm_name',
+      'firms.trade as firm_trade',
+    ])
+    .where('users.company_id', '=', call.company.id);
+
+export const peopleByIds = async (call, ids) => {
+  const wanted = unique(ids).filter(Boolean);
+  return indexById(
+    wanted.length === 0
+      ? []
+      : await people(call).where('users.id', 'in', wanted).execute(),
+  );
+};
+
+export const isFirmHiddenFrom = (viewer, firmId) =>
+  !isInHouse(viewer) && (!firmId || firmId !== viewer.firm_id);
+
+/** Partners know the company's people, their own firm's and themselves. */
+export const isHiddenFrom = (viewer, user) =>
+  !isInHouse(user) &&
+  user.id !== viewer.id &&
+  isFirmHiddenFrom(viewer, user.firm_id);
+
+// The alias differs from project to project, so nobody can be followed across them.
+const aliasView = (projectId, id, trade) => ({
+  alias: createHash('sha256')
+    .update(`${projectId}:${id}`)
+    .digest('hex')
+    .slice(0, 12),
+  name: trade ? `${trade} partner` : 'Partner',
+  hidden: true,
+});
+
+export const personView = (viewer, projectId, user) =>
+  isHiddenFrom(viewer, user)
+    ? aliasView(projectId, user.id, user.firm_trade)
+    : {
+        id: user.id,
+        name: user.name,
+        role: user.role,
+        firm_id: user.firm_id,
+        firm_name: user.firm_name,
+        phone: user.phone,
+        email: user.email,
+      };
+
+export const firmView = (viewer, projectId, firm) =>
+  isFirmHiddenFrom(viewer, firm.id)
+    ? { ...aliasView(projectId, firm.id, firm.trade), trade: firm.trade }
+    : { id: firm.id, name: firm.name, trade: firm.trade };
+
+/** Sorts views, not rows: the order of real names would give hidden ones away. */
+export const byShownName = (a, b) =>
+  Boolean(a.hidden) - Boolean(b.hidden) ||
+  a.name.localeCompare(b.name) ||
+  (a.id ?? a.alias).localeCompare(b.id ?? b.alias);

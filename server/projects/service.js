@@ -1,0 +1,68 @@
+import { invalid } from '#rules/errors.js';
+import { END_BEFORE_START, endsBeforeStart } from '#rules/projects.js';
+import { fold } from '#rules/text.js';
+import { insertRecords, updateRecords } from '../platform/records.js';
+import { addFirm } from './members/firms.js';
+import { addMembers } from './members/service.js';
+import { pinAfter } from './pins/service.js';
+
+const OPEN_ENDED = '9999-12-31';
+
+/** The columns that follow from what was typed. */
+const withDerived = (before, patch) => {
+  const after = { ...before, ...patch };
+  if (endsBeforeStart(after)) throw invalid({ end_date: END_BEFORE_START });
+  return {
+    ...patch,
+    ...pinAfter(before, patch),
+    sort_name: fold(after.name),
+    sort_end: after.end_date ?? OPEN_ENDED,
+  };
+};
+
+const givenFields = fields =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  );
+
+export const createProjects = (call, bodies) =>
+  insertRecords(
+    call,
+    'projects',
+    bodies.map(body => withDerived({}, givenFields(body))),
+  );
+
+export const createProject = async (
+  call,
+  { member_ids = [], firm_ids = [], ...fields },
+) => {
+  const [project] = await createProjects(call, [fields]);
+  for (const firm_id of firm_ids)
+    await addFirm(call, project, { firm_id }, 'firm_ids');
+  await addMembers(call, project, member_ids, 'member_ids');
+  return project;
+};
+
+/** Typing a figure takes progress off the tasks, until the mode is set back. */
+const progressModeAfter = (before, { progress, progress_mode }) => {
+  if (before.task_count === 0) return 'manual';
+  const typed = progress !== undefined && progress !== before.progress;
+  return progress_mode ?? (typed ? 'manual' : before.progress_mode);
+};
+
+/** Applies `[{before, patch}]`. */
+export const updateProjects = (call, edits) =>
+  updateRecords(
+    call,
+    'projects',
+    edits.map(({ before, patch }) => ({
+      before,
+      patch: {
+        ...withDerived(before, givenFields(patch)),
+        progress_mode: progressModeAfter(before, patch),
+      },
+    })),
+  );
+
+export const updateProject = async (call, before, patch) =>
+  (await updateProjects(call, [{ before, patch }]))[0];
