@@ -1,5 +1,6 @@
 import { groupBy } from './collections.js';
 import { dayUntil, isFinished, isMilestone } from './scheduling.js';
+import { countOf } from './text.js';
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
@@ -62,8 +63,7 @@ export const groupByPhase = tasks =>
       .reduce((a, b) => (b > a ? b : a)),
   }));
 
-export const countWorkingDays = days =>
-  `${days} working ${days === 1 ? 'day' : 'days'}`;
+export const countWorkingDays = days => countOf(days, 'working day');
 
 const STANDING_WORDS = {
   ahead: 'Ahead',

@@ -1,5 +1,6 @@
 // The critical path method over numbered working days, so that all the maths is on integers.
 import { inLinkOrder } from './taskLinks.js';
+import { formatDate } from './time.js';
 import { createCalendar } from './workingDays.js';
 
 export const isMilestone = task => task.duration_days === 0;
@@ -121,3 +122,9 @@ export const planTasks = (tasks, { start_date, calendar }) => {
     finish_date: steps.length ? calendar.dateAt(finishDay) : null,
   };
 };
+
+/** "Wed 3 Mar – Fri 5 Mar", or the one day. */
+export const describeDates = ({ start_date, end_date }) =>
+  start_date === end_date
+    ? formatDate(start_date)
+    : `${formatDate(start_date)} – ${formatDate(end_date)}`;

@@ -1,4 +1,5 @@
 import { indexById } from './collections.js';
+import { countOf } from './text.js';
 
 const followerLists = tasks => {
   const followers = new Map(tasks.map(task => [task.id, []]));
@@ -58,7 +59,7 @@ export const followersOf = (tasks, taskId) => {
 export const describeLink = ({ kind, lag_days }, otherName) => {
   const days = Math.abs(lag_days);
   const lag = days
-    ? ` ${lag_days > 0 ? '+' : '−'} ${days} ${days === 1 ? 'day' : 'days'}`
+    ? ` ${lag_days > 0 ? '+' : '−'} ${countOf(days, 'day')}`
     : '';
   return `${kind === 'start_start' ? 'With' : 'After'} ${otherName}${lag}`;
 };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import {
   date,
+  flag,
   id,
   idList,
   instant,
@@ -65,7 +66,10 @@ export const taskInput = taskFields.extend({
 
 export const taskPatch = taskFields.partial().extend({ version, ...joining });
 
-export const taskQuery = pageQuery.extend({ project_id: id.optional() });
+export const taskQuery = pageQuery.extend({
+  project_id: id.optional(),
+  mine: flag,
+});
 
 export const progressReport = z.object({
   progress,

@@ -15,7 +15,7 @@ import {
   PAGE,
 } from './page.js';
 
-const ROW_PADDING = 3.2;
+const ROW_PADDING = 2.7;
 const TEXT_SIZE = 8.5;
 
 const nameStyle = row => ({

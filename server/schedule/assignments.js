@@ -1,0 +1,80 @@
+import { unique } from '#rules/collections.js';
+import { isInHouse } from '#rules/permissions.js';
+import { insertRows } from '../platform/database/rows.js';
+import { visibleProjectIds } from '../projects/access.js';
+import { dateTasks } from './plans.js';
+import { taskIdsAssignedTo } from './queries.js';
+
+const firmOf = viewer => (isInHouse(viewer) ? null : viewer.firm_id);
+
+/** A partner who can see a task is a member of its project, so their firm's tasks are theirs. */
+export const isAssigned = (viewer, task) =>
+  task.assignee_ids.includes(viewer.id) ||
+  (task.firm_id !== null && task.firm_id === firmOf(viewer));
+
+export const visibleTasks = call =>
+  call.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('project_id', 'in', visibleProjectIds(call));
+
+/** The caller's unfinished tasks in projects that are planned or under way. */
+export const myOpenTasks = call => {
+  const own = taskIdsAssignedTo(call, call.viewer.id);
+  const firmId = firmOf(call.viewer);
+  const ofFirm = call.db
+    .selectFrom('tasks')
+    .select('id as task_id')
+    .where('firm_id', '=', firmId);
+  const liveProject = visibleProjectIds(call)
+    .whereRef('projects.id', '=', 'tasks.project_id')
+    .where('projects.status', 'in', ['planned', 'active']);
+  return call.db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', 'in', firmId ? own.union(ofFirm) : own)
+    .where('progress', '<', 100)
+    .where(({ exists }) => exists(liveProject));
+};
+
+export const openTasksOf = async (call, userId, { projectId } = {}) => {
+  const rows = await call.db
+    .selectFrom('tasks')
+    .select(['id', 'project_id'])
+    .where('id', 'in', taskIdsAssignedTo(call, userId))
+    .where('progress', '<', 100)
+    .$if(Boolean(projectId), query => query.where('project_id', '=', projectId))
+    .execute();
+  const tasks = await dateTasks(call, rows);
+  return tasks.sort((a, b) => a.start_date.localeCompare(b.start_date));
+};
+
+export const newAssignees = ({ before, after }) =>
+  after.assignee_ids.filter(id => !before?.assignee_ids.includes(id));
+
+/** Keeps the table that finds a person's tasks in step with their `assignee_ids`. */
+export const indexAssignees = async (call, edits) => {
+  const tasks = edits
+    .filter(({ before, after }) => before?.assignee_ids !== after.assignee_ids)
+    .map(edit => edit.after);
+  if (tasks.length === 0) return;
+  await call.db
+    .deleteFrom('task_assignees')
+    .where(
+      'task_id',
+      'in',
+      tasks.map(task => task.id),
+    )
+    .execute();
+  await insertRows(
+    call.db,
+    'task_assignees',
+    tasks.flatMap(({ id, project_id, assignee_ids }) =>
+      unique(assignee_ids).map(user_id => ({
+        task_id: id,
+        project_id,
+        user_id,
+      })),
+    ),
+  );
+};

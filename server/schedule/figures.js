@@ -1,0 +1,140 @@
+// Projects carry a copy of what their tasks add up to, so that the list can filter and sort on it.
+import { chunk, groupBy, sameValue } from '#rules/collections.js';
+import { projectCalendar } from '#rules/scheduling.js';
+import { dateIn } from '#rules/time.js';
+import { announce } from '../platform/records.js';
+import { newCall, transact } from '../platform/transact.js';
+import { visibleProjects } from '../projects/access.js';
+import { tellAssignees } from './dateNotices.js';
+import { loadPlans } from './plans.js';
+
+const PROJECTS_PER_BATCH = 200;
+const DATE_INPUTS = ['start_date', 'working_days', 'holidays'];
+const PROJECT_INPUTS = [
+  ...DATE_INPUTS,
+  'end_date',
+  'status',
+  'progress',
+  'progress_mode',
+  'archived_at',
+];
+const COMPANY_INPUTS = ['working_days', 'holidays', 'time_zone'];
+
+const touches = (fields, { before, after }) =>
+  fields.some(field => !sameValue(before[field], after[field]));
+
+/** The first task starts the roll-up, unless a figure was typed; losing the last one ends it. */
+export const withProgressMode = (project, countBefore, countAfter) => {
+  if (countBefore === 0 && project.progress === 0)
+    return { ...project, progress_mode: 'auto' };
+  if (countAfter === 0 && project.progress_mode === 'auto')
+    return { ...project, progress: 0 };
+  return project;
+};
+
+const figuresOf = (call, plan) => ({
+  task_count: plan.tasks.length,
+  progress: plan.progress,
+  progress_mode: plan.tasks.length ? plan.project.progress_mode : 'manual',
+  task_progress: plan.task_progress,
+  planned_progress: plan.planned_progress,
+  finish_date: plan.finish_date,
+  forecast_finish: plan.forecast_finish,
+  late_days: plan.late_days,
+  standing: plan.standing,
+  late_cause: plan.cause?.name ?? null,
+  assessed_on: call.today,
+});
+
+/** Nobody edited these, so they raise no version and leave no history. */
+export const saveFigures = async (call, plans) => {
+  for (const alike of groupBy(plans, plan =>
+    JSON.stringify(figuresOf(call, plan)),
+  ).values()) {
+    await call.db
+      .updateTable('projects')
+      .set(figuresOf(call, alike[0]))
+      .where(
+        'id',
+        'in',
+        alike.map(plan => plan.project.id),
+      )
+      .execute();
+  }
+};
+
+const reassess = async (call, projectIds) => {
+  const projects = await call.db
+    .selectFrom('projects')
+    .selectAll()
+    .where('id', 'in', projectIds)
+    .execute();
+  const plans = [...(await loadPlans(call, projects)).values()];
+  await saveFigures(call, plans);
+  return plans;
+};
+
+const tellOfNewDates = (call, plan, project, company) =>
+  tellAssignees(
+    call,
+    { project, tasks: plan.tasks, calendar: projectCalendar(project, company) },
+    plan,
+  );
+
+export const followProjects = async (call, changes) => {
+  const relevant = changes.filter(
+    change =>
+      change.after && (!change.before || touches(PROJECT_INPUTS, change)),
+  );
+  const byProject = groupBy(relevant, change => change.record_id);
+  for (const ids of chunk([...byProject.keys()], PROJECTS_PER_BATCH)) {
+    for (const plan of await reassess(call, ids)) {
+      const [{ before }] = byProject.get(plan.project.id);
+      if (before && touches(DATE_INPUTS, { before, after: plan.project })) {
+        await tellOfNewDates(call, plan, before, call.company);
+      }
+    }
+  }
+};
+
+const inBatches = async query =>
+  chunk(
+    (await query.select('projects.id').execute()).map(row => row.id),
+    PROJECTS_PER_BATCH,
+  );
+
+export const followCompany = async (caller, changes) => {
+  const [{ before }, { after }] = [changes[0], changes.at(-1)];
+  if (!before || !touches(COMPANY_INPUTS, { before, after })) return;
+  const call = {
+    ...caller,
+    company: after,
+    today: dateIn(caller.now, after.time_zone),
+  };
+  for (const ids of await inBatches(visibleProjects(call))) {
+    for (const plan of await reassess(call, ids))
+      await tellOfNewDates(call, plan, plan.project, before);
+  }
+  announce(call, { kind: 'projects' });
+};
+
+/** A job grows later by the day without anyone touching it. */
+export const reassessDaily = async platform => {
+  for (const company of await platform.db
+    .selectFrom('companies')
+    .selectAll()
+    .execute()) {
+    const reader = newCall(platform, platform.db, { company });
+    const batches = await inBatches(
+      visibleProjects(reader)
+        .where('status', '!=', 'completed')
+        .where('assessed_on', 'is distinct from', reader.today),
+    );
+    for (const ids of batches) {
+      await transact(platform, { company_id: company.id }, async call => {
+        await reassess(call, ids);
+        if (ids === batches.at(-1)) announce(call, { kind: 'projects' });
+      });
+    }
+  }
+};

@@ -1,0 +1,67 @@
+// Actions on a project's plan as a whole. Each answers the new plan.
+import { replanFromToday } from '#rules/assessment.js';
+import { conflict, notFound } from '#rules/errors.js';
+import { announce, logChanges } from '../platform/records.js';
+import { saveFigures } from './figures.js';
+import { loadPlan } from './plans.js';
+import { tasksOfProjects } from './queries.js';
+import { saveTasks } from './taskService.js';
+
+export const loadPlanWithTasks = async (call, project) => {
+  const plan = await loadPlan(call, project);
+  if (plan.tasks.length === 0)
+    throw conflict('no_tasks', 'Add some tasks to the schedule first.');
+  return plan;
+};
+
+export const replan = async (call, project) => {
+  const { tasks, calendar } = await loadPlan(call, project);
+  const update = replanFromToday(project, tasks, {
+    calendar,
+    today: call.today,
+  });
+  return saveTasks(call, project, { update });
+};
+
+/** A baseline edits no task, so it is one entry in the history and makes no open form stale. */
+export const saveBaseline = async (call, project) => {
+  const { tasks, finish_date, baseline_finish } = await loadPlanWithTasks(
+    call,
+    project,
+  );
+  for (const task of tasks) {
+    await call.db
+      .updateTable('tasks')
+      .set({
+        baseline_start: task.start_date,
+        baseline_end: task.end_date,
+        estimate_days: task.duration_days + task.idle_days,
+      })
+      .where('id', '=', task.id)
+      .execute();
+  }
+  const before = baseline_finish && { finish_date: baseline_finish };
+  await logChanges(call, [
+    {
+      kind: 'baselines',
+      record_id: project.id,
+      project_id: project.id,
+      before,
+      after: { finish_date },
+    },
+  ]);
+  announce(call, { kind: 'tasks', project_id: project.id });
+  const plan = await loadPlan(call, project);
+  await saveFigures(call, [plan]);
+  return plan;
+};
+
+export const renamePhase = async (call, project, { from, name }) => {
+  const tasks = (await tasksOfProjects(call, [project.id])).filter(
+    task => task.phase === from,
+  );
+  if (tasks.length === 0) throw notFound('This project has no such phase.');
+  return saveTasks(call, project, {
+    update: tasks.map(({ id }) => ({ id, phase: name })),
+  });
+};

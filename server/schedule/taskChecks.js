@@ -1,0 +1,106 @@
+// What must hold before tasks are written. An edit is `{before, after}`, with no `before` if new.
+import { invalid } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
+import { isInHouse } from '#rules/permissions.js';
+import { layOutSteps } from '#rules/scheduling.js';
+import { findLoop } from '#rules/taskLinks.js';
+import { recordsByIds } from '../platform/records.js';
+import { memberIds } from '../projects/access.js';
+import { peopleByIds } from '../projects/people.js';
+import { newAssignees } from './assignments.js';
+
+const MOST_NAMES_IN_A_LOOP = 12;
+// Keeps every derived date within four-digit years, on any calendar.
+const MOST_PLANNED_DAYS = 100_000;
+
+/** `taskId` lets a bulk caller name the row at fault. */
+export const refuseTask = (task, fields) =>
+  Object.assign(invalid(fields), { taskId: task.id });
+
+const nameLoop = loop => {
+  const names = loop.map(task => task.name);
+  if (names.length > MOST_NAMES_IN_A_LOOP)
+    names.splice(MOST_NAMES_IN_A_LOOP - 1, Infinity, '…', names[0]);
+  return `These links make a loop: ${names.join(' → ')}.`;
+};
+
+export const checkCount = count => {
+  if (count <= LIMITS.tasksPerProject) return;
+  const most = LIMITS.tasksPerProject.toLocaleString('en');
+  throw invalid({ project_id: `A project holds at most ${most} tasks.` });
+};
+
+export const checkLinks = (tasks, edits) => {
+  const relinked = edits
+    .filter(({ before, after }) => before?.depends_on !== after.depends_on)
+    .map(edit => edit.after);
+  if (relinked.length === 0) return;
+
+  const ids = new Set(tasks.map(task => task.id));
+  const stray = relinked.find(task =>
+    task.depends_on.some(link => !ids.has(link.task_id)),
+  );
+  if (stray)
+    throw refuseTask(stray, {
+      depends_on: 'Link only to tasks of this project.',
+    });
+
+  const loop = findLoop(tasks);
+  if (!loop) return;
+  const looped = new Set(loop.map(task => task.id));
+  throw refuseTask(
+    relinked.findLast(task => looped.has(task.id)),
+    { depends_on: nameLoop(loop) },
+  );
+};
+
+export const checkLength = (project, tasks, calendar) => {
+  const { finishDay } = layOutSteps(tasks, {
+    start_date: project.start_date,
+    calendar,
+  });
+  if (finishDay - calendar.indexOf(project.start_date) < MOST_PLANNED_DAYS)
+    return;
+  const most = MOST_PLANNED_DAYS.toLocaleString('en');
+  throw invalid({
+    duration_days: `A plan can span at most ${most} working days.`,
+  });
+};
+
+const assigneeProblem = (user, members) => {
+  if (!user) return 'Choose people of this company.';
+  if (!user.active) return `${user.name}’s account is disabled.`;
+  if (isInHouse(user) || members.has(user.id)) return null;
+  return `${user.name} is a partner, and must be a member of the project first.`;
+};
+
+export const checkAssignees = async (call, project, edits, joining) => {
+  const ids = edits.flatMap(newAssignees);
+  if (ids.length === 0) return;
+  const users = await peopleByIds(call, ids);
+  const members = new Set(joining ? ids : await memberIds(call, project.id));
+  for (const edit of edits) {
+    const problem = newAssignees(edit)
+      .map(id => assigneeProblem(users.get(id), members))
+      .find(Boolean);
+    if (problem) throw refuseTask(edit.after, { assignee_ids: problem });
+  }
+};
+
+export const checkFirms = async (call, edits) => {
+  const tasks = edits
+    .filter(
+      ({ before, after }) => after.firm_id && after.firm_id !== before?.firm_id,
+    )
+    .map(edit => edit.after);
+  const firms = await recordsByIds(
+    call,
+    'firms',
+    tasks.map(task => task.firm_id),
+  );
+  const stray = tasks.find(task => !firms.has(task.firm_id));
+  if (stray)
+    throw refuseTask(stray, {
+      firm_id: 'Choose one of this company’s partner firms.',
+    });
+};

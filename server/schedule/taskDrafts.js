@@ -1,0 +1,111 @@
+// Works out what a project's tasks become, before anything is checked or written.
+import { randomUUID } from 'node:crypto';
+import { indexById } from '#rules/collections.js';
+import { idTaken, notFound } from '#rules/errors.js';
+import { applyProgress } from '#rules/progress.js';
+import { taskFields } from '#rules/schemas/schedule.js';
+import { refuseTask } from './taskChecks.js';
+
+const EDITABLE = Object.keys(taskFields.shape);
+
+const BLANK_TASK = {
+  phase: null,
+  trade: null,
+  note: '',
+  idle_days: 0,
+  depends_on: [],
+  not_before: null,
+  pinned_start: null,
+  assignee_ids: [],
+  firm_id: null,
+  progress: 0,
+  actual_start: null,
+  actual_finish: null,
+  baseline_start: null,
+  baseline_end: null,
+};
+
+const givenFields = fields =>
+  Object.fromEntries(
+    EDITABLE.filter(key => fields[key] !== undefined).map(key => [
+      key,
+      fields[key],
+    ]),
+  );
+
+const actualDatesProblem = (given, task, today) => {
+  for (const field of ['actual_start', 'actual_finish']) {
+    if (given[field] > today) return { [field]: 'This cannot be after today.' };
+  }
+  if (given.actual_start && !task.actual_start)
+    return { actual_start: 'Give the task some progress too.' };
+  if (given.actual_finish && !task.actual_finish)
+    return { actual_finish: 'Only a task at 100% has finished.' };
+  if (task.actual_finish < task.actual_start)
+    return { actual_finish: 'The finish cannot be before the start.' };
+  return null;
+};
+
+const patched = (task, fields, { today, reportedOn }) => {
+  const given = givenFields(fields);
+  const merged = { ...task, ...given };
+  const progress =
+    given.progress ?? (given.actual_finish ? 100 : task.progress);
+  Object.assign(
+    merged,
+    applyProgress(merged, progress, given.actual_finish ?? reportedOn),
+  );
+  const problem = actualDatesProblem(given, merged, today);
+  if (problem) throw refuseTask(merged, problem);
+  return merged;
+};
+
+/** Answers `tasks` as they will be, the `edits` that lead there and the `removed` rows. */
+export const draftTasks = (
+  project,
+  rows,
+  { create = [], update = [], remove = [] },
+  dates,
+) => {
+  const stored = indexById(rows);
+  const drafts = new Map(stored);
+  const existing = id => {
+    if (!drafts.has(id)) throw notFound();
+    return drafts.get(id);
+  };
+
+  let position = rows.at(-1)?.position ?? 0;
+  for (const fields of create) {
+    const id = fields.id ?? randomUUID();
+    if (drafts.has(id)) throw idTaken();
+    const blank = {
+      ...BLANK_TASK,
+      id,
+      project_id: project.id,
+      position: ++position,
+    };
+    drafts.set(
+      id,
+      patched({ ...blank, estimate_days: fields.duration_days }, fields, dates),
+    );
+  }
+  for (const fields of update)
+    drafts.set(fields.id, patched(existing(fields.id), fields, dates));
+
+  const removed = remove.map(existing);
+  const gone = new Set(remove);
+  for (const [id, task] of gone.size ? drafts : []) {
+    const depends_on = task.depends_on.filter(link => !gone.has(link.task_id));
+    if (gone.has(id)) drafts.delete(id);
+    else if (depends_on.length < task.depends_on.length)
+      drafts.set(id, { ...task, depends_on });
+  }
+
+  const tasks = [...drafts.values()];
+  const edits = tasks.map(after => ({ before: stored.get(after.id), after }));
+  return {
+    tasks,
+    removed,
+    edits: edits.filter(edit => edit.before !== edit.after),
+  };
+};

@@ -1,0 +1,100 @@
+import { indexById, unique } from '#rules/collections.js';
+import { projectCalendar } from '#rules/scheduling.js';
+import { dateIn } from '#rules/time.js';
+import {
+  announce,
+  deleteRecords,
+  insertRecords,
+  updateRecords,
+} from '../platform/records.js';
+import { addFirm } from '../projects/members/firms.js';
+import { addMembers } from '../projects/members/service.js';
+import { indexAssignees, newAssignees } from './assignments.js';
+import { tellAssignees } from './dateNotices.js';
+import { saveFigures, withProgressMode } from './figures.js';
+import { toPlan } from './plans.js';
+import { recordProgress } from './progress/history.js';
+import { tasksOfProjects } from './queries.js';
+import {
+  checkAssignees,
+  checkCount,
+  checkFirms,
+  checkLength,
+  checkLinks,
+} from './taskChecks.js';
+import { draftTasks } from './taskDrafts.js';
+
+const addToProject = async (call, project, edits) => {
+  await addMembers(
+    call,
+    project,
+    unique(edits.flatMap(newAssignees)),
+    'assignee_ids',
+  );
+  for (const firm_id of unique(edits.map(edit => edit.after.firm_id))) {
+    if (firm_id) await addFirm(call, project, { firm_id });
+  }
+};
+
+const writeDrafts = async (call, { tasks, edits, removed }) => {
+  const added = edits.filter(edit => !edit.before).map(edit => edit.after);
+  const changed = edits
+    .filter(edit => edit.before)
+    .map(({ before, after }) => ({ before, patch: after }));
+  const written = indexById([
+    ...(await insertRecords(call, 'tasks', added)),
+    ...(await updateRecords(call, 'tasks', changed)),
+  ]);
+  if (removed.length > 0) await deleteRecords(call, 'tasks', removed);
+  await indexAssignees(call, edits);
+  return tasks
+    .map(task => written.get(task.id) ?? task)
+    .sort((a, b) => a.position - b.position);
+};
+
+/**
+ * The one way to write tasks. It checks the whole plan first, reschedules once, tells those
+ * whose dates moved, and answers the new plan. The caller has already authorised.
+ */
+export const saveTasks = async (call, project, changes, options = {}) => {
+  const {
+    notify = true,
+    joining = false,
+    report = { note: '', reported_at: call.now },
+  } = options;
+  const calendar = projectCalendar(project, call.company);
+  const rows = await tasksOfProjects(call, [project.id]);
+  checkCount(
+    rows.length + (changes.create?.length ?? 0) - (changes.remove?.length ?? 0),
+  );
+
+  const reportedOn = dateIn(report.reported_at, call.company.time_zone);
+  const draft = draftTasks(project, rows, changes, {
+    today: call.today,
+    reportedOn,
+  });
+  checkLinks(draft.tasks, draft.edits);
+  checkLength(project, draft.tasks, calendar);
+  await checkAssignees(call, project, draft.edits, joining);
+  await checkFirms(call, draft.edits);
+
+  if (joining) await addToProject(call, project, draft.edits);
+  const tasks = await writeDrafts(call, draft);
+  await recordProgress(call, draft.edits, report);
+
+  const plan = toPlan(
+    call,
+    withProgressMode(project, rows.length, tasks.length),
+    tasks,
+    calendar,
+  );
+  await saveFigures(call, [plan]);
+  announce(call, {
+    kind: 'projects',
+    project_id: project.id,
+    ids: [project.id],
+  });
+  if (notify)
+    await tellAssignees(call, { project, tasks: rows, calendar }, plan);
+  return plan;
+};

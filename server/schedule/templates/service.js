@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { pick, unique } from '#rules/collections.js';
+import { invalid } from '#rules/errors.js';
+import { layOutSteps, projectCalendar } from '#rules/scheduling.js';
+import { createCalendar } from '#rules/workingDays.js';
+import { insertRecord, recordsByIds } from '../../platform/records.js';
+import { loadPlanWithTasks } from '../planService.js';
+import { saveTasks } from '../taskService.js';
+import { SHIPPED_TEMPLATES } from './shipped.js';
+
+const KEPT_FIELDS = ['name', 'phase', 'trade', 'duration_days', 'depends_on'];
+
+/** A template's tasks laid out from a date. `offset_days` holds one back that no link does. */
+const datedFrom = (template, startDate, calendar) =>
+  template.tasks.map(({ key, offset_days = 0, ...task }) => ({
+    ...task,
+    id: key,
+    not_before: calendar.dateAt(calendar.indexOf(startDate) + offset_days),
+  }));
+
+export const templateView = (call, template) => {
+  const calendar = createCalendar(call.company);
+  const tasks = datedFrom(template, call.today, calendar);
+  const { finishDay } = layOutSteps(tasks, {
+    start_date: call.today,
+    calendar,
+  });
+  return {
+    id: template.id,
+    name: template.name,
+    shipped: SHIPPED_TEMPLATES.includes(template),
+    task_count: tasks.length,
+    working_days: finishDay - calendar.indexOf(call.today) + 1,
+    phases: unique(tasks.flatMap(task => task.phase ?? [])),
+  };
+};
+
+/** Keeps the shape of a plan, and none of its people, notes, dates or progress. */
+export const saveAsTemplate = async (call, project, { id, name }) => {
+  const { tasks, calendar } = await loadPlanWithTasks(call, project);
+  const offsetOf = date =>
+    date ? Math.max(0, calendar.between(project.start_date, date)) : 0;
+  return insertRecord(call, 'templates', {
+    id,
+    name,
+    tasks: tasks.map(task => ({
+      key: task.id,
+      ...pick(task, KEPT_FIELDS),
+      offset_days: offsetOf(task.pinned_start ?? task.not_before),
+    })),
+  });
+};
+
+const findTemplate = async (call, id) => {
+  const template =
+    SHIPPED_TEMPLATES.find(shipped => shipped.id === id) ??
+    (await recordsByIds(call, 'templates', [id])).get(id);
+  if (!template) throw invalid({ template_id: 'Choose one of the templates.' });
+  return template;
+};
+
+export const applyTemplate = async (
+  call,
+  project,
+  { template_id, start_date },
+) => {
+  const template = await findTemplate(call, template_id);
+  const from = start_date ?? project.start_date;
+  if (from < project.start_date)
+    throw invalid({ start_date: 'This is before the project starts.' });
+
+  const calendar = projectCalendar(project, call.company);
+  const ids = new Map(template.tasks.map(task => [task.key, randomUUID()]));
+  const firstDay = calendar.onOrAfter(from);
+  // Only what its links would not hold gets a date, so the plan still follows the project's start.
+  const needsDate = task =>
+    task.not_before > firstDay ||
+    (task.depends_on.length === 0 && from > project.start_date);
+  const create = datedFrom(template, from, calendar).map(task => ({
+    ...task,
+    id: ids.get(task.id),
+    not_before: needsDate(task) ? task.not_before : null,
+    depends_on: task.depends_on.map(link => ({
+      ...link,
+      task_id: ids.get(link.task_id),
+    })),
+  }));
+  return saveTasks(call, project, { create });
+};

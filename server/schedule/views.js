@@ -1,0 +1,103 @@
+import { pick, unique } from '#rules/collections.js';
+import { can } from '#rules/permissions.js';
+import { calendarSettings } from '#rules/scheduling.js';
+import { recordsByIds } from '../platform/records.js';
+import {
+  byShownName,
+  firmView,
+  peopleByIds,
+  personView,
+} from '../projects/people.js';
+import { isAssigned } from './assignments.js';
+
+const taskView = (viewer, task, { people, firms }) => {
+  const assignees = task.assignee_ids.map(id =>
+    personView(viewer, task.project_id, people.get(id)),
+  );
+  const firm =
+    task.firm_id && firmView(viewer, task.project_id, firms.get(task.firm_id));
+  return {
+    id: task.id,
+    version: task.version,
+    project_id: task.project_id,
+    project_name: task.project_name,
+    name: task.name,
+    phase: task.phase,
+    trade: task.trade,
+    note: task.note,
+    position: task.position,
+    duration_days: task.duration_days,
+    idle_days: task.idle_days,
+    estimate_days: task.estimate_days,
+    depends_on: task.depends_on,
+    not_before: task.not_before,
+    pinned_start: task.pinned_start,
+    start_date: task.start_date,
+    end_date: task.end_date,
+    slack_days: task.slack_days,
+    critical: task.critical,
+    broken_links: task.broken_links,
+    progress: task.progress,
+    actual_start: task.actual_start,
+    actual_finish: task.actual_finish,
+    shown_start: task.shown_start,
+    shown_end: task.shown_end,
+    forecast_start: task.forecast_start,
+    forecast_end: task.forecast_end,
+    baseline_start: task.baseline_start,
+    baseline_end: task.baseline_end,
+    slip_days: task.slip_days,
+    assignee_ids: assignees.flatMap(person => person.id ?? []),
+    assignees: assignees.sort(byShownName),
+    firm_id: firm?.id ?? null,
+    firm,
+    can_report: can(viewer, 'task.progress', {
+      assigned: isAssigned(viewer, task),
+    }),
+  };
+};
+
+export const taskViews = async (call, tasks) => {
+  const people = await peopleByIds(
+    call,
+    tasks.flatMap(task => task.assignee_ids),
+  );
+  const firms = await recordsByIds(
+    call,
+    'firms',
+    unique(tasks.flatMap(task => task.firm_id ?? [])),
+  );
+  return tasks.map(task => taskView(call.viewer, task, { people, firms }));
+};
+
+export const plannedTaskView = async (call, plan, taskId) =>
+  (
+    await taskViews(
+      call,
+      plan.tasks.filter(task => task.id === taskId),
+    )
+  )[0];
+
+const STANDING_FIELDS = [
+  'finish_date',
+  'forecast_finish',
+  'baseline_finish',
+  'progress',
+  'task_progress',
+  'planned_progress',
+  'standing',
+  'late_days',
+  'cause',
+];
+
+export const scheduleView = async (call, plan) => ({
+  project_id: plan.project.id,
+  project_name: plan.project.name,
+  ...pick(plan.project, ['start_date', 'end_date', 'status']),
+  progress_mode: plan.tasks.length ? plan.project.progress_mode : 'manual',
+  today: call.today,
+  calendar: calendarSettings(plan.project, call.company),
+  ...pick(plan, STANDING_FIELDS),
+  can_edit: can(call.viewer, 'schedule.manage'),
+  tasks: await taskViews(call, plan.tasks),
+});
