@@ -1,0 +1,46 @@
+import { findClashes, slotOfAbsence } from '#rules/conflicts.js';
+import { invalid } from '#rules/errors.js';
+import { END_BEFORE_START } from '#rules/schemas/dispatch.js';
+import { deleteRecord, insertRecord, updateRecord } from '../../platform/records.js';
+import { dropAbsenceSlot, slotsAround, storeSlots } from '../bookings.js';
+import { lookUp } from '../directory.js';
+import { checkAvailable } from '../events/checks.js';
+import { presentAbsence } from './views.js';
+
+/** An absence is a fact and is never refused: the bookings that it covers become clashes. */
+const holdSlot = async (call, absence) => {
+  const slots = [slotOfAbsence(absence)];
+  await storeSlots(call, slots, findClashes(slots, await slotsAround(call, slots)));
+};
+
+export const createAbsence = async (call, fields) => {
+  const { id, user_id = null, vehicle_id = null, starts_at, ends_at } = fields;
+  const [field, table] = user_id ? ['user_id', 'users'] : ['vehicle_id', 'vehicles'];
+  const ids = [fields[field]];
+  checkAvailable(field, ids, await lookUp(call, table, ids));
+  const absence = await insertRecord(call, 'absences', {
+    id,
+    user_id,
+    vehicle_id,
+    starts_at,
+    ends_at,
+    reason: fields.reason ?? '',
+  });
+  await holdSlot(call, absence);
+  return absence;
+};
+
+export const changeAbsence = async (call, before, { version, ...patch }) => {
+  const absence = await updateRecord(call, 'absences', before, patch, {
+    seenVersion: version,
+    present: row => presentAbsence(call, row),
+  });
+  if (absence.ends_at <= absence.starts_at) {
+    throw invalid({ ends_at: END_BEFORE_START });
+  }
+  await dropAbsenceSlot(call, absence.id);
+  await holdSlot(call, absence);
+  return absence;
+};
+
+export const deleteAbsence = (call, absence) => deleteRecord(call, 'absences', absence);

@@ -1,0 +1,62 @@
+import { pick, unique } from '#rules/collections.js';
+import { envelopeOf, isLong } from '#rules/eventTimes.js';
+import { DAY_MS, addMilliseconds } from '#rules/time.js';
+import { insertRows } from '../platform/database/rows.js';
+import { runAmong } from './among.js';
+
+// `bookings` and `clashes` are indexes over events and absences, kept here alone.
+
+const SLOT = ['resource_id', 'event_id', 'absence_id', 'starts_at', 'ends_at'];
+
+/**
+ * Slots of a day or less end within a day of the span, so only the few long
+ * ones need a search that is open at one end.
+ */
+export const slotsWithin = (db, resourceIds, span) => {
+  const slots = long =>
+    db
+      .selectFrom('bookings')
+      .select(SLOT)
+      .where('resource_id', 'in', resourceIds)
+      .where('is_long', '=', long)
+      .where('ends_at', '>', span.starts_at)
+      .where('starts_at', '<', span.ends_at);
+  return slots(false)
+    .where('ends_at', '<', addMilliseconds(span.ends_at, DAY_MS))
+    .unionAll(slots(true));
+};
+
+/** What is already booked around these slots, for the same people and vehicles. */
+export const slotsAround = (call, slots) => {
+  const span = envelopeOf(slots);
+  return runAmong(unique(slots.map(slot => slot.resource_id)), ids =>
+    slotsWithin(call.db, ids, span),
+  );
+};
+
+export const storeSlots = async (call, slots, clashes) => {
+  await insertRows(
+    call.db,
+    'bookings',
+    slots.map(slot => ({ ...pick(slot, SLOT), is_long: isLong(slot) })),
+  );
+  await insertRows(
+    call.db,
+    'clashes',
+    clashes.map(clash => ({ ...clash, company_id: call.company.id })),
+  );
+};
+
+const deleteAmong = (call, table, column, ids) =>
+  runAmong(ids, some => call.db.deleteFrom(table).where(column, 'in', some));
+
+export const dropEventSlots = async (call, ids) => {
+  await deleteAmong(call, 'bookings', 'event_id', ids);
+  await deleteAmong(call, 'clashes', 'event_id', ids);
+  await deleteAmong(call, 'clashes', 'other_event_id', ids);
+};
+
+export const dropAbsenceSlot = async (call, id) => {
+  await deleteAmong(call, 'bookings', 'absence_id', [id]);
+  await deleteAmong(call, 'clashes', 'absence_id', [id]);
+};

@@ -1,0 +1,79 @@
+import { pick } from '#rules/collections.js';
+import { invalid } from '#rules/errors.js';
+import { can } from '#rules/permissions.js';
+import { runAmong } from '../among.js';
+import { visibleProjects } from '../../projects/access.js';
+import { loadPlans } from '../../schedule/plans.js';
+import { absencesMatching } from '../absences/queries.js';
+import { absenceViews } from '../absences/views.js';
+import { filterOf } from '../events/filters.js';
+import { visibleEvents } from '../events/queries.js';
+import { eventViews } from '../events/views.js';
+
+const MOST_EVENTS = 25_000;
+
+const inOrder = query => query.orderBy('starts_at').orderBy('id');
+
+export const readCalendar = async call => {
+  const events = await inOrder(visibleEvents(call, filterOf(call)))
+    .limit(MOST_EVENTS + 1)
+    .execute();
+  if (events.length > MOST_EVENTS) {
+    throw invalid({
+      to: `These days hold over ${MOST_EVENTS.toLocaleString('en')} events. Ask for fewer days.`,
+    });
+  }
+  const absences = can(call.viewer, 'dispatch.read')
+    ? await inOrder(absencesMatching(call, call.query)).execute()
+    : [];
+  return {
+    events: await eventViews(call, events),
+    absences: await absenceViews(call, absences),
+  };
+};
+
+/** The tasks to which somebody, or some firm, has been sent. */
+const bookedAmong = async (call, tasks) => {
+  const events = await runAmong(
+    tasks.map(task => task.id),
+    ids =>
+      call.db
+        .selectFrom('events')
+        .select(['task_id', 'user_ids', 'firm_id'])
+        .where('task_id', 'in', ids),
+  );
+  return new Set(
+    events
+      .filter(event => event.firm_id || event.user_ids.length > 0)
+      .map(event => event.task_id),
+  );
+};
+
+const TASK_FIELDS = ['id', 'project_id', 'name', 'duration_days', 'progress'];
+
+const needsCrew = task => !task.booked && task.duration_days > 0 && task.progress < 100;
+
+/** Tasks and milestones of running projects that touch the days asked for. */
+export const readCalendarTasks = async call => {
+  const { from, to, unbooked } = call.query;
+  const projects = await visibleProjects(call)
+    .selectAll('projects')
+    .where('projects.task_count', '>', 0)
+    .where('projects.start_date', '<=', to)
+    .where('projects.status', 'in', unbooked ? ['planned', 'active'] : ['planned', 'active', 'completed'])
+    .execute();
+  const plans = await loadPlans(call, projects);
+  const tasks = [...plans.values()].flatMap(({ project, tasks: all }) =>
+    all
+      .filter(task => task.shown_start <= to && task.shown_end >= from)
+      .map(task => ({ ...task, project_name: project.name })),
+  );
+  const booked = await bookedAmong(call, tasks);
+  const items = tasks.map(task => ({
+    ...pick(task, [...TASK_FIELDS, 'project_name', 'assignee_ids', 'firm_id']),
+    start_date: task.shown_start,
+    end_date: task.shown_end,
+    booked: booked.has(task.id),
+  }));
+  return { items: unbooked ? items.filter(needsCrew) : items };
+};

@@ -1,0 +1,55 @@
+import { indexById } from '#rules/collections.js';
+import { runAmong } from '../among.js';
+import { lookUp } from '../directory.js';
+
+export const clashesOfEvents = (call, eventIds) =>
+  runAmong(eventIds, ids =>
+    call.db
+      .selectFrom('clashes')
+      .selectAll()
+      .where('event_id', 'in', ids)
+      .orderBy('starts_at')
+      .orderBy('id'),
+  );
+
+/**
+ * Clashes as the API tells them: who, with what, where and when. `events` are
+ * rows at hand, saved or not. Work on an archived project clashes with nothing.
+ */
+export const conflictViews = async (call, clashes, events) => {
+  const column = name => clashes.map(clash => clash[name]);
+  const atHand = indexById(events);
+  const others = await lookUp(
+    call,
+    'events',
+    column('other_event_id').filter(id => !atHand.has(id)),
+  );
+  const eventOf = id => atHand.get(id) ?? others.get(id);
+  const projects = await lookUp(
+    call,
+    'projects',
+    column('other_event_id').map(id => eventOf(id)?.project_id),
+  );
+  const absences = await lookUp(call, 'absences', column('absence_id'));
+  const users = await lookUp(call, 'users', column('resource_id'));
+  const vehicles = await lookUp(call, 'vehicles', column('resource_id'));
+
+  return clashes.flatMap(clash => {
+    const other =
+      eventOf(clash.other_event_id) ?? absences.get(clash.absence_id);
+    const project = projects.get(other?.project_id);
+    if (!other || project?.archived_at) return [];
+    const user = users.get(clash.resource_id);
+    return {
+      [user ? 'user_id' : 'vehicle_id']: clash.resource_id,
+      name: (user ?? vehicles.get(clash.resource_id)).name,
+      event_id: clash.other_event_id,
+      absence_id: clash.absence_id,
+      title: other.title ?? null,
+      project_name: project?.name ?? null,
+      starts_at: other.starts_at,
+      ends_at: other.ends_at,
+      own_event_id: clash.event_id,
+    };
+  });
+};

@@ -1,0 +1,37 @@
+import { indexById, unique } from '#rules/collections.js';
+import { runAmong } from './among.js';
+
+const COLUMNS = {
+  users: ['name', 'role', 'firm_id', 'active', 'can_drive'],
+  vehicles: ['name', 'plate', 'capacity', 'active'],
+  firms: ['name'],
+  projects: ['name', 'archived_at'],
+  tasks: ['project_id'],
+  events: ['title', 'project_id', 'starts_at', 'ends_at'],
+  absences: ['starts_at', 'ends_at'],
+};
+
+/** Id -> the few fields that dispatch needs, for those of `ids` that are this company's. */
+export const lookUp = async (call, table, ids) => {
+  const rows = await runAmong(unique(ids).filter(Boolean), some =>
+    call.db
+      .selectFrom(table)
+      .select(['id', 'company_id', ...COLUMNS[table]])
+      .where('id', 'in', some),
+  );
+  // In the query, this test would draw SQLite away from the primary key.
+  return indexById(rows.filter(row => row.company_id === call.company.id));
+};
+
+export const lookUpCrews = async (call, crews) => ({
+  users: await lookUp(
+    call,
+    'users',
+    crews.flatMap(crew => crew.user_ids),
+  ),
+  vehicles: await lookUp(
+    call,
+    'vehicles',
+    crews.flatMap(crew => crew.vehicle_ids),
+  ),
+});

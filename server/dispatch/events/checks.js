@@ -1,0 +1,146 @@
+import { unique } from '#rules/collections.js';
+import { driversAboard } from '#rules/crew.js';
+import { invalid, notFound } from '#rules/errors.js';
+import { END_BEFORE_START } from '#rules/schemas/dispatch.js';
+import { runAmong } from '../among.js';
+import { lookUp, lookUpCrews } from '../directory.js';
+
+// Only what a change brings in is checked, so that an old event with a retired
+// van or a former worker can still be edited.
+
+const isNew = ({ before, after }, field) =>
+  after[field] !== null && after[field] !== before?.[field];
+
+export const newlyBooked = ({ before, after }, field) =>
+  after[field].filter(id => !before?.[field].includes(id));
+
+/** Those who come to the event's project with this change. */
+export const newcomers = change =>
+  change.after.project_id === change.before?.project_id
+    ? newlyBooked(change, 'user_ids')
+    : change.after.user_ids;
+
+export const loadMemberships = async (call, projectIds) => {
+  const rows = await runAmong(unique(projectIds).filter(Boolean), ids =>
+    call.db
+      .selectFrom('project_members')
+      .select(['project_id', 'user_id'])
+      .where('project_id', 'in', ids),
+  );
+  const pairs = new Set(rows.map(row => row.project_id + row.user_id));
+  return (projectId, userId) => pairs.has(projectId + userId);
+};
+
+export const checkAvailable = (field, ids, records) => {
+  const [missing, inactive] =
+    field.startsWith('user')
+      ? ['One of these people does not exist.', 'is disabled']
+      : ['One of these vehicles does not exist.', 'is retired'];
+  for (const id of ids) {
+    const record = records.get(id);
+    if (!record) throw invalid({ [field]: missing });
+    if (!record.active) throw invalid({ [field]: `${record.name} ${inactive}.` });
+  }
+};
+
+const checkPartners = (change, { users, isMember }) => {
+  const { project_id } = change.after;
+  const outsiders = newcomers(change)
+    .map(id => users.get(id))
+    .filter(user => user?.role === 'partner' && !isMember(project_id, user.id));
+  if (outsiders.length === 0) return;
+  const names = outsiders.map(user => user.name).join(', ');
+  if (!project_id) {
+    throw invalid({
+      user_ids: `An event with no project is for in-house people only, not ${names}.`,
+    });
+  }
+  throw invalid(
+    { user_ids: `Add ${names} to the project before booking them.` },
+    { non_members: outsiders.map(({ id, name }) => ({ id, name })) },
+  );
+};
+
+const checkChange = (change, known) => {
+  const { after } = change;
+  if (after.ends_at <= after.starts_at) {
+    throw invalid({ ends_at: END_BEFORE_START });
+  }
+  const project = known.projects.get(after.project_id);
+  if (isNew(change, 'project_id') && (!project || project.archived_at)) {
+    throw notFound();
+  }
+  const task = known.tasks.get(after.task_id);
+  if (after.task_id && task?.project_id !== after.project_id) {
+    throw invalid({ task_id: 'Choose a task of this project.' });
+  }
+  if (after.firm_id && !known.firms.has(after.firm_id)) {
+    throw invalid({ firm_id: 'This firm does not exist.' });
+  }
+  if (after.firm_id && !after.project_id) {
+    throw invalid({ firm_id: 'Choose a project to book a partner firm.' });
+  }
+  checkAvailable('user_ids', newlyBooked(change, 'user_ids'), known.users);
+  checkAvailable('vehicle_ids', newlyBooked(change, 'vehicle_ids'), known.vehicles);
+  checkPartners(change, known);
+};
+
+/** A stand-in who cannot drive takes the seat but not the wheel. */
+const ableDrivers = ({ before, after }, users) =>
+  Object.fromEntries(
+    Object.entries(driversAboard(after)).filter(
+      ([vehicleId, userId]) =>
+        before?.drivers[vehicleId] === userId || users.get(userId)?.can_drive,
+    ),
+  );
+
+/** Refuses what may not be stored, and gives the changes with their drivers settled. */
+export const checkEvents = async (call, changes) => {
+  const events = changes.map(change => change.after).filter(Boolean);
+  const column = name => events.map(event => event[name]);
+  const crews = await lookUpCrews(call, events);
+  const hasPartners = [...crews.users.values()].some(
+    user => user.role === 'partner',
+  );
+  const known = {
+    ...crews,
+    projects: await lookUp(call, 'projects', column('project_id')),
+    tasks: await lookUp(call, 'tasks', column('task_id')),
+    firms: await lookUp(call, 'firms', column('firm_id')),
+    isMember: await loadMemberships(
+      call,
+      hasPartners ? column('project_id') : [],
+    ),
+  };
+  return changes.map(change => {
+    if (!change.after) return change;
+    checkChange(change, known);
+    const drivers = ableDrivers(change, known.users);
+    return { ...change, after: { ...change.after, drivers } };
+  });
+};
+
+/** Drivers that were asked for by name are refused aloud, not dropped. */
+export const checkDrivers = async (call, { before, after }, asked = {}) => {
+  const named = Object.entries(asked).filter(
+    ([vehicleId, userId]) => before?.drivers[vehicleId] !== userId,
+  );
+  const aboard = driversAboard(after);
+  const users = await lookUp(
+    call,
+    'users',
+    named.map(([, userId]) => userId),
+  );
+  for (const [vehicleId, userId] of named) {
+    const user = users.get(userId);
+    if (!user || !aboard[vehicleId]) {
+      throw invalid({ drivers: 'Book both the driver and the vehicle.' });
+    }
+    if (!user.can_drive) {
+      throw invalid({ drivers: `${user.name} is not marked as able to drive.` });
+    }
+    if (Object.values(aboard).filter(id => id === userId).length > 1) {
+      throw invalid({ drivers: `${user.name} can drive only one vehicle.` });
+    }
+  }
+};

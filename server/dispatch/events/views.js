@@ -1,0 +1,63 @@
+import { groupBy } from '#rules/collections.js';
+import { seatsShort } from '#rules/crew.js';
+import { can } from '#rules/permissions.js';
+import { isHiddenFrom } from '../../projects/people.js';
+import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
+import { lookUp, lookUpCrews } from '../directory.js';
+
+const eventView = (viewer, event, { users, vehicles, projects, firms, conflicts }) => {
+  const seesDispatch = can(viewer, 'dispatch.read');
+  const seesFirm = seesDispatch || event.firm_id === viewer.firm_id;
+  const people = event.user_ids
+    .map(id => users.get(id))
+    .filter(user => user && !isHiddenFrom(viewer, user))
+    .map(({ id, name }) => ({ id, name }));
+  const fleet = (seesDispatch ? event.vehicle_ids : [])
+    .map(id => vehicles.get(id))
+    .filter(Boolean)
+    .map(({ id, name, plate, capacity }) => ({ id, name, plate, capacity }));
+  const firm = seesFirm ? firms.get(event.firm_id) : undefined;
+  return {
+    id: event.id,
+    version: event.version,
+    project_id: event.project_id,
+    project_name: projects.get(event.project_id)?.name ?? null,
+    task_id: event.task_id,
+    series_id: event.series_id,
+    repeats: event.repeats,
+    title: event.title,
+    note: event.note,
+    starts_at: event.starts_at,
+    ends_at: event.ends_at,
+    user_ids: people.map(person => person.id),
+    vehicle_ids: fleet.map(vehicle => vehicle.id),
+    drivers: seesDispatch ? event.drivers : {},
+    firm_id: firm?.id ?? null,
+    firm_name: firm?.name ?? null,
+    headcount: firm ? event.headcount : null,
+    people,
+    vehicles: fleet,
+    conflicts: conflicts.get(event.id) ?? [],
+    seats_short: seatsShort(people.length, fleet),
+  };
+};
+
+export const eventViews = async (call, events) => {
+  const column = name => events.map(event => event[name]);
+  const clashes = can(call.viewer, 'dispatch.read')
+    ? await clashesOfEvents(call, column('id'))
+    : [];
+  const related = {
+    ...(await lookUpCrews(call, events)),
+    projects: await lookUp(call, 'projects', column('project_id')),
+    firms: await lookUp(call, 'firms', column('firm_id')),
+    conflicts: groupBy(
+      await conflictViews(call, clashes, events),
+      conflict => conflict.own_event_id,
+    ),
+  };
+  return events.map(event => eventView(call.viewer, event, related));
+};
+
+export const presentEvent = async (call, event) =>
+  (await eventViews(call, [event]))[0];

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { indexById, pick, sameValue } from '#rules/collections.js';
+import { describeConflict, findClashes, slotsOfEvent } from '#rules/conflicts.js';
+import { replaceResource } from '#rules/crew.js';
+import { conflict } from '#rules/errors.js';
+import { isLong } from '#rules/eventTimes.js';
+import { deleteRecords, insertRecords, refuseStale, updateRecords } from '../../platform/records.js';
+import { dropEventSlots, slotsAround, storeSlots } from '../bookings.js';
+import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
+import { checkEvents } from './checks.js';
+import { loadEvents } from './queries.js';
+import { presentEvent } from './views.js';
+
+// A change is `{before, after}`: whole events, with null for "not there".
+
+const DEFAULTS = {
+  project_id: null,
+  task_id: null,
+  series_id: null,
+  repeats: null,
+  note: '',
+  user_ids: [],
+  vehicle_ids: [],
+  drivers: {},
+  firm_id: null,
+};
+
+const PLACEMENT = ['starts_at', 'ends_at', 'user_ids', 'vehicle_ids'];
+
+/** The event as its row holds it, whatever else `fields` carries. */
+export const completeEvent = fields => {
+  const event = {
+    id: fields.id ?? randomUUID(),
+    ...pick(fields, ['title', 'starts_at', 'ends_at']),
+    headcount: fields.firm_id ? (fields.headcount ?? 1) : null,
+    is_long: isLong(fields),
+  };
+  for (const [field, fallback] of Object.entries(DEFAULTS)) {
+    event[field] = fields[field] ?? fallback;
+  }
+  return event;
+};
+
+const completeChange = change => ({
+  ...change,
+  after:
+    change.after &&
+    completeEvent({ ...change.after, id: change.before?.id ?? change.after.id }),
+});
+
+const isReplaced = ({ before, after }) =>
+  !before || !after || PLACEMENT.some(field => !sameValue(before[field], after[field]));
+
+/** The slots and clashes that the changes bring, and the conflicts that were not there before. */
+const assess = async (call, changes) => {
+  const moved = changes.filter(isReplaced);
+  const vacated = moved.map(change => change.before?.id).filter(Boolean);
+  const placed = moved.map(change => change.after).filter(Boolean);
+  const slots = placed.flatMap(slotsOfEvent);
+  const isVacated = new Set(vacated);
+  const standing = await slotsAround(call, slots);
+  const clashes = findClashes(
+    slots,
+    standing.filter(slot => !isVacated.has(slot.event_id)),
+  );
+  const earlier = await clashesOfEvents(call, clashes.length ? vacated : []);
+  const known = new Set(earlier.map(clash => clash.id));
+  const order = new Map(placed.map((event, index) => [event.id, index]));
+  // Where both events are among the changes, the pair is told once.
+  const added = clashes.filter(
+    clash =>
+      !known.has(clash.id) &&
+      order.get(clash.event_id) > (order.get(clash.other_event_id) ?? -1),
+  );
+  const events = changes.map(change => change.after).filter(Boolean);
+  const conflicts = await conflictViews(call, added, events);
+  return { vacated, slots, clashes, conflicts };
+};
+
+export const addedConflicts = async (call, changes) =>
+  (await assess(call, changes.map(completeChange))).conflicts;
+
+const storeRecords = async (call, changes) => {
+  const created = changes.filter(({ before }) => !before);
+  const edited = changes.filter(({ before, after }) => before && after);
+  const removed = changes.filter(({ after }) => !after);
+  const present = event => presentEvent(call, event);
+  for (const { before, after, seenVersion } of edited) {
+    await refuseStale(call, 'events', before, after, { seenVersion, present });
+  }
+  if (removed.length > 0) {
+    await deleteRecords(call, 'events', removed.map(({ before }) => before));
+  }
+  const stored = indexById([
+    ...(await insertRecords(call, 'events', created.map(({ after }) => after))),
+    ...(await updateRecords(call, 'events', edited.map(({ before, after }) => ({ before, patch: after })))),
+  ]);
+  return changes.map(({ before, after }) => ({
+    before: before ?? null,
+    after: after ? stored.get(after.id) : null,
+  }));
+};
+
+/**
+ * The one way to write events. The company's write lock is held, so of two
+ * bookings made at the same moment the second always sees the first.
+ */
+export const writeEvents = async (call, changes, { confirm } = {}) => {
+  const checked = await checkEvents(call, changes.map(completeChange));
+  const stored = await storeRecords(call, checked);
+  const { vacated, slots, clashes, conflicts } = await assess(call, checked);
+  if (conflicts.length > 0 && !confirm) {
+    const message = describeConflict(conflicts[0], call.company.time_zone);
+    throw conflict('dispatch_conflict', message, { conflicts });
+  }
+  await dropEventSlots(call, vacated);
+  await storeSlots(call, slots, clashes);
+  return stored;
+};
+
+/** Takes a person or vehicle off the events that have not ended, or hands those over. */
+export const releaseBookings = async (
+  call,
+  { resource_id, project_id, replacement_id = null },
+) => {
+  const events = await loadEvents(call, { resource_id, project_id, from: call.now });
+  const changes = events.map(before => ({
+    before,
+    after: { ...before, ...replaceResource(before, resource_id, replacement_id) },
+  }));
+  return writeEvents(call, changes, { confirm: true });
+};

@@ -1,0 +1,78 @@
+import { groupBy } from '#rules/collections.js';
+import { overlaps, placeOf } from '#rules/conflicts.js';
+import { envelopeOf } from '#rules/eventTimes.js';
+import { runAmong } from '../among.js';
+import { slotsWithin } from '../bookings.js';
+import { lookUp } from '../directory.js';
+
+/** Everybody and everything that can be booked, by name. */
+export const loadRoster = async ({ db, company }) => ({
+  people: await db
+    .selectFrom('users')
+    .leftJoin('firms', 'firms.id', 'users.firm_id')
+    .select([
+      'users.id',
+      'users.name',
+      'users.role',
+      'users.firm_id',
+      'firms.name as firm_name',
+      'users.trades',
+      'users.can_drive',
+      'users.on_board',
+    ])
+    .where('users.company_id', '=', company.id)
+    .where('users.active', '=', true)
+    .orderBy('users.name')
+    .execute(),
+  vehicles: await db
+    .selectFrom('vehicles')
+    .select(['id', 'name', 'plate', 'capacity'])
+    .where('company_id', '=', company.id)
+    .where('active', '=', true)
+    .orderBy('name')
+    .execute(),
+});
+
+/** The slots of these resources that touch one of the spans, each with what holds it. */
+export const slotsDuring = async (call, resources, spans) => {
+  const envelope = envelopeOf(spans);
+  const around = await runAmong(
+    resources.map(resource => resource.id),
+    ids => slotsWithin(call.db, ids, envelope),
+  );
+  const slots = around.filter(slot => spans.some(span => overlaps(slot, span)));
+  const events = await lookUp(call, 'events', slots.map(slot => slot.event_id));
+  const projects = await lookUp(
+    call,
+    'projects',
+    [...events.values()].map(event => event.project_id),
+  );
+  return slots.flatMap(slot => {
+    const event = events.get(slot.event_id);
+    const project = projects.get(event?.project_id);
+    if (project?.archived_at) return [];
+    const place = event && placeOf({ title: event.title, project_name: project?.name });
+    return { ...slot, place };
+  });
+};
+
+const stateOf = (slots = []) => {
+  const absence = slots.find(slot => slot.absence_id);
+  const slot = absence ?? slots[0];
+  if (!slot) return { state: 'free', busy_with: null };
+  const { place = null, starts_at, ends_at } = slot;
+  return {
+    state: absence ? 'off' : 'busy',
+    busy_with: { place, starts_at, ends_at },
+  };
+};
+
+/** The roster with each one marked free, busy or off by the slots given. */
+export const markRoster = ({ people, vehicles }, slots, isMember) => {
+  const held = groupBy(slots, slot => slot.resource_id);
+  const mark = resource => ({ ...resource, ...stateOf(held.get(resource.id)) });
+  return {
+    people: people.map(person => ({ ...mark(person), is_member: isMember(person.id) })),
+    vehicles: vehicles.map(mark),
+  };
+};

@@ -1,0 +1,24 @@
+import { availabilityRequest, suggestionRequest } from '#rules/schemas/dispatch.js';
+import { suggestCrew } from '#rules/suggestions.js';
+import { availability } from './service.js';
+
+export const suggestionRoutes = [
+  {
+    route: 'POST /dispatch/availability',
+    summary: 'Mark each person and vehicle free, busy or off for a booking',
+    allow: 'dispatch.read',
+    body: availabilityRequest,
+    status: 200,
+    readOnly: true,
+    handle: call => availability(call, call.body),
+  },
+  {
+    route: 'POST /dispatch/suggestion',
+    summary: 'Propose a free crew and vehicle for a booking, with reasons',
+    allow: 'dispatch.manage',
+    body: suggestionRequest,
+    status: 200,
+    readOnly: true,
+    handle: async call => suggestCrew(await availability(call, call.body), call.body),
+  },
+];

@@ -1,0 +1,55 @@
+import { overlaps } from '#rules/conflicts.js';
+import { rankStandIns, rankVehicles } from '#rules/suggestions.js';
+import { loadProject } from '../../projects/access.js';
+import { loadMemberships } from '../events/checks.js';
+import { spansOfBooking } from '../events/service.js';
+import { loadRoster, markRoster, slotsDuring } from './availability.js';
+
+/** Who and what is free for a booking. The event being edited is not in its own way. */
+export const availability = async (call, booking) => {
+  const { project_id, event_id } = booking;
+  if (project_id) await loadProject(call, project_id);
+  const roster = await loadRoster(call);
+  const slots = await slotsDuring(
+    call,
+    [...roster.people, ...roster.vehicles],
+    await spansOfBooking(call, booking),
+  );
+  const isMember = await loadMemberships(call, [project_id]);
+  return markRoster(
+    roster,
+    slots.filter(slot => !event_id || slot.event_id !== event_id),
+    userId => isMember(project_id, userId),
+  );
+};
+
+/** Reads once what is needed to find stand-ins for any of these events. */
+export const standInFinder = async (call, allEvents) => {
+  const roster = await loadRoster(call);
+  const slots = await slotsDuring(call, [...roster.people, ...roster.vehicles], allEvents);
+  const isMember = await loadMemberships(
+    call,
+    allEvents.map(event => event.project_id),
+  );
+  return (events, resourceId) => {
+    const { people, vehicles } = markRoster(
+      roster,
+      slots.filter(slot => events.some(event => overlaps(slot, event))),
+      userId => events.every(event => isMember(event.project_id, userId)),
+    );
+    if (events.some(event => event.vehicle_ids.includes(resourceId))) {
+      const shares = events.map(event =>
+        Math.ceil(event.user_ids.length / event.vehicle_ids.length),
+      );
+      return rankVehicles(vehicles, Math.max(1, ...shares));
+    }
+    const absent = people.find(person => person.id === resourceId);
+    return rankStandIns(people, absent ?? { trades: [], firm_id: null }, {
+      mustDrive: events.some(event => Object.values(event.drivers).includes(resourceId)),
+    });
+  };
+};
+
+/** Who, or which vehicle, could take a resource's place in all of these events. */
+export const standIns = async (call, events, resourceId) =>
+  events.length === 0 ? [] : (await standInFinder(call, events))(events, resourceId);
