@@ -31,9 +31,9 @@ export const presetOf = key => PRESETS.find(preset => preset.key === key);
 
 export const isUpright = crop => crop.h > crop.w;
 
-/** Width over height for a preset held one way or the other; null for Free. */
+/** Width over height of a preset held either way; null when it has none. */
 export const presetRatio = (size, key, upright) => {
-  if (key === 'free') return null;
+  if (key === 'free' || !presetOf(key)) return null;
   const { ratio, wideOnly } = presetOf(key);
   const wide =
     ratio ??

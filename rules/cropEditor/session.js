@@ -31,7 +31,7 @@ const EDITS = {
   }),
   turn: (size, step, { direction }) => {
     const crop = turnFrame(size, step.crop, direction);
-    if (!presetOf(step.preset).wideOnly) {
+    if (!presetOf(step.preset)?.wideOnly) {
       return { ...step, crop, wanted: turnFrame(size, step.wanted, direction) };
     }
     return EDITS.preset(size, { ...step, crop }, { key: step.preset });
@@ -47,6 +47,8 @@ const EDITS = {
     const ratio = presetRatio(size, preset, !isUpright(crop));
     return framed(step, reshapeFrame(size, crop, ratio ?? crop.h / crop.w));
   },
+  match: (size, step, { ratio }) =>
+    framed({ preset: 'match' }, reshapeFrame(size, step.crop, ratio)),
   restore: (size, _step, { crop }) => stepFor(size, crop),
 };
 

@@ -1,0 +1,9 @@
+export {
+  useOutboxItems,
+  useOutboxService,
+  usePendingCount,
+  useSignOutWarning,
+  useUploads,
+  useWithPending,
+} from './hooks';
+export { outbox } from './outbox';

@@ -1,0 +1,7 @@
+// A kind says how one sort of item is sent and described: see docs/offline.md.
+import { photoAdd } from './photoAdd';
+import { photoEdit } from './photoEdit';
+
+export const KINDS = Object.fromEntries(
+  [photoAdd, photoEdit].map(kind => [kind.name, kind]),
+);

@@ -1,0 +1,35 @@
+import { PART_LABELS } from '#rules/schemas/photos.js';
+import { photosApi } from '../../../api/photos';
+import { refreshPhotos, rememberPhoto } from '../../photos/cache';
+
+const WORDS = {
+  crop: crop => (crop ? `Crop ${crop.w} × ${crop.h}` : 'No crop'),
+  caption: caption => (caption ? `Caption “${caption}”` : 'No caption'),
+  part: part => PART_LABELS[part],
+};
+
+const summary = (changes, values) =>
+  Object.keys(changes)
+    .map(field => WORDS[field](values[field]))
+    .join(', ');
+
+export const photoEdit = {
+  name: 'photo.edit',
+
+  send: async ({ subject, payload: { changes, version } }, request) => {
+    const patch = { ...changes, version };
+    rememberPhoto(await photosApi.change(subject, patch, request()));
+  },
+
+  refresh: refreshPhotos,
+
+  describe: ({ payload: { changes } }) => ({
+    icon: 'crop' in changes ? 'crop-outline' : 'create-outline',
+    title: 'Photo edit',
+    detail: summary(changes, changes),
+  }),
+
+  rebase: (payload, current) => ({ ...payload, version: current.version }),
+
+  describeTheirs: (current, { changes }) => summary(changes, current),
+};

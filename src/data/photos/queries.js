@@ -1,0 +1,111 @@
+import { useMemo } from 'react';
+import { photosApi } from '../../api/photos';
+import { useCompany, usePagedList, useRead, useViewer } from '..';
+import { useOutboxItems, useWithPending } from '../outbox';
+import { listedPhoto, photoKey } from './cache';
+import { matchesFilters, newestFirst, photoLayers } from './pendingLayers';
+
+const NONE = [];
+const follows = ['photos'];
+
+const useWithPendingPhotos = photos => {
+  const viewer = useViewer();
+  const zone = useCompany().time_zone;
+  const layers = useMemo(() => photoLayers(viewer, zone), [viewer, zone]);
+  return useWithPending(photos ?? NONE, layers);
+};
+
+/** Newest first, with queued photos in their place and unsent edits applied. */
+export const usePhotos = filters => {
+  const zone = useCompany().time_zone;
+  const { project_id, part, from, to, uploader_id, q, trashed } = filters;
+  const wanted = useMemo(
+    () => ({ project_id, part, from, to, uploader_id, q, trashed }),
+    [project_id, part, from, to, uploader_id, q, trashed],
+  );
+  const query = usePagedList({
+    key: ['photos', 'list', wanted],
+    fetch: page => photosApi.list({ ...wanted, ...page }),
+    follows,
+    projectId: project_id,
+  });
+  const laid = useWithPendingPhotos(query.items);
+  const photos = useMemo(
+    () =>
+      laid.some(photo => photo.file)
+        ? laid
+            .filter(photo => !photo.file || matchesFilters(photo, wanted, zone))
+            .sort(newestFirst)
+        : laid,
+    [laid, wanted, zone],
+  );
+  return { ...query, photos };
+};
+
+/** `photo` is undefined until it is known; a queued photo is known at once. */
+export const usePhoto = id => {
+  const isUnsent = useOutboxItems().some(
+    item =>
+      item.kind === 'photo.add' && item.subject === id && item.state !== 'done',
+  );
+  const query = useRead({
+    key: photoKey(id),
+    fetch: () => photosApi.read(id),
+    follows,
+    enabled: Boolean(id) && !isUnsent,
+    initialData: () => listedPhoto(id),
+    initialDataUpdatedAt: 0,
+  });
+  const isGone = query.error?.status === 404;
+  const fetched = useMemo(
+    () => (query.data && !isGone ? [query.data] : NONE),
+    [query.data, isGone],
+  );
+  const photo = useWithPendingPhotos(fetched).find(other => other.id === id);
+  return { ...query, photo };
+};
+
+// Keeps each request's address well inside what servers and proxies accept.
+const IDS_PER_REQUEST = 100;
+
+const readByIds = async ids => {
+  const requests = [];
+  for (let start = 0; start < ids.length; start += IDS_PER_REQUEST) {
+    const batch = ids.slice(start, start + IDS_PER_REQUEST);
+    requests.push(photosApi.list({ ids: batch.join(), limit: batch.length }));
+  }
+  return { items: (await Promise.all(requests)).flatMap(page => page.items) };
+};
+
+/** The photos in the order of `ids`, without any that have gone. */
+export const usePhotosByIds = ids => {
+  const query = useRead({
+    key: ['photos', 'list', { ids }],
+    fetch: () => readByIds(ids),
+    follows,
+    initialData: () => {
+      const items = ids.map(listedPhoto).filter(Boolean);
+      return items.length ? { items } : undefined;
+    },
+    initialDataUpdatedAt: 0,
+  });
+  const laid = useWithPendingPhotos(query.data?.items);
+  const byId = new Map(laid.map(photo => [photo.id, photo]));
+  return { ...query, photos: ids.map(id => byId.get(id)).filter(Boolean) };
+};
+
+export const usePhotoCounts = projectId =>
+  useRead({
+    key: ['photos', 'counts', projectId],
+    fetch: () => photosApi.counts(projectId),
+    follows,
+    projectId,
+  });
+
+export const useCropHistory = photo =>
+  useRead({
+    key: ['photos', 'crops', photo.id],
+    fetch: () => photosApi.crops(photo.id),
+    follows,
+    projectId: photo.project_id,
+  });

@@ -1,0 +1,42 @@
+import { useLayoutEffect, useMemo } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { fitScale, useViewSize } from '../useViewSize';
+import { confine, zoomed } from './camera';
+
+const boundsFor = (content, viewport, padding, maxZoom) => {
+  const minScale = fitScale(content, {
+    width: Math.max(viewport.width - 2 * padding, 1),
+    height: Math.max(viewport.height - 2 * padding, 1),
+  });
+  return { content, viewport, padding, minScale, maxScale: minScale * maxZoom };
+};
+
+/**
+ * The state of a PanZoom. `camera` is a shared value, so moving it renders
+ * nothing; it returns to the whole content when either size changes.
+ */
+export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
+  const { width, height } = content;
+  const [viewport, onLayout] = useViewSize();
+  const camera = useSharedValue({ scale: 0, x: 0, y: 0 });
+  const bounds = useMemo(
+    () => viewport && boundsFor({ width, height }, viewport, padding, maxZoom),
+    [width, height, viewport, padding, maxZoom],
+  );
+
+  useLayoutEffect(() => {
+    if (bounds) {
+      camera.value = confine({ scale: bounds.minScale, x: 0, y: 0 }, bounds);
+    }
+  }, [bounds, camera]);
+
+  return useMemo(() => {
+    const zoomBy = (factor, about) => {
+      if (!bounds) return;
+      const { viewport: room } = bounds;
+      const point = about ?? { x: room.width / 2, y: room.height / 2 };
+      camera.value = zoomed(camera.value, bounds, factor, point, point);
+    };
+    return { camera, bounds, onLayout, zoomBy };
+  }, [bounds, camera, onLayout]);
+};

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { TARGET, makeStyles, radius, space, usePalette } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const UPLOAD_STATES = {
+  queued: { label: 'Queued', icon: 'time-outline', tone: 'neutral' },
+  uploading: { label: 'Uploading', icon: 'arrow-up', tone: 'brand' },
+  done: { label: 'Done', icon: 'checkmark', tone: 'success' },
+  failed: { label: 'Failed', icon: 'refresh', tone: 'error' },
+};
+
+/** An upload's state, to lie over a picture. Failed is also the retry button. */
+export const UploadBadge = ({ state, onRetry, style }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { label, icon } = UPLOAD_STATES[state];
+  const badge = (
+    <View style={[styles.badge, styles[state]]} aria-label={label}>
+      <Icon name={icon} size={14} color={palette.onStage} />
+      {state !== 'done' && (
+        <Text variant="caption" tone="onBrand" bold>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+  return state === 'failed' && onRetry ? (
+    <Touchable
+      label="Upload failed. Retry"
+      onPress={onRetry}
+      style={[styles.target, style]}
+    >
+      {badge}
+    </Touchable>
+  ) : (
+    <View style={[styles.passive, style]}>{badge}</View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 22,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: palette.scrim,
+  },
+  uploading: { backgroundColor: palette.brand },
+  done: { paddingHorizontal: space.xs },
+  failed: { backgroundColor: palette.errorFill },
+  target: { minHeight: TARGET },
+  passive: { pointerEvents: 'none' },
+}));
