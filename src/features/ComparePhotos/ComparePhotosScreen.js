@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatInstant } from '#rules/time.js';
+import { useCompany, useViewer } from '../../data';
+import { pairPhoto } from '../../data/photos/actions';
+import { usePhoto } from '../../data/photos/queries';
+import { canEditPhoto } from '../../data/photos/rights';
+import { space } from '../../theme';
+import { attempt, useGoBack } from '../../widgets';
+import { PhotoPending } from '../../widgets/PhotoPending';
+import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
+import { BeforePhotoChooser } from './sections/BeforePhotoChooser';
+import { CompareSlider } from './sections/CompareSlider';
+
+const TITLE = 'Before and after';
+
+export const ComparePhotosScreen = ({ navigation, route }) => {
+  const goBack = useGoBack();
+  const viewer = useViewer();
+  const zone = useCompany().time_zone;
+  const [choosing, setChoosing] = useState(false);
+  const { photo: after, ...afterQuery } = usePhoto(route.params.photoId);
+  const { photo: before, ...beforeQuery } = usePhoto(after?.before_photo_id);
+
+  if (!after) return <PhotoPending title={TITLE} query={afterQuery} />;
+
+  const mayEdit = canEditPhoto(viewer, after);
+  const isUnpaired =
+    !after.before_photo_id || beforeQuery.error?.status === 404;
+  if (mayEdit && (choosing || isUnpaired)) {
+    const choose = async chosen => {
+      if (await attempt(() => pairPhoto(after, chosen.id))) setChoosing(false);
+    };
+    return (
+      <BeforePhotoChooser
+        after={after}
+        onChoose={choose}
+        onBack={choosing ? () => setChoosing(false) : goBack}
+      />
+    );
+  }
+  if (!before) {
+    return (
+      <PhotoPending
+        title={TITLE}
+        query={isUnpaired ? afterQuery : beforeQuery}
+      />
+    );
+  }
+
+  const unpair = async () => {
+    if (await attempt(() => pairPhoto(after, null), 'Unpaired')) goBack();
+  };
+  const dayOf = photo => formatInstant(photo.taken_at, zone, 'D MMM YYYY');
+  return (
+    <Stage
+      title={TITLE}
+      subtitle={`${dayOf(before)} to ${dayOf(after)}`}
+      left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
+    >
+      <CompareSlider before={before} after={after} />
+      {mayEdit && (
+        <StagePanel>
+          <View style={styles.actions}>
+            <StageButton
+              icon="crop-outline"
+              title="Line up"
+              style={styles.action}
+              onPress={() => navigation.navigate('Crop', { photoId: after.id })}
+            />
+            <StageButton
+              icon="images-outline"
+              title="Change"
+              label="Change the before photo"
+              style={styles.action}
+              onPress={() => setChoosing(true)}
+            />
+            <StageButton
+              icon="unlink-outline"
+              title="Unpair"
+              style={styles.action}
+              onPress={unpair}
+            />
+          </View>
+        </StagePanel>
+      )}
+    </Stage>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: space.sm,
+  },
+  action: { width: 96, minHeight: 52 },
+});

@@ -1,0 +1,49 @@
+import { tidyCrop } from '#rules/crop.js';
+import { useViewer } from '../../data';
+import { usePhoto } from '../../data/photos/queries';
+import { EmptyState, Screen } from '../../widgets';
+import { PhotoPending } from '../../widgets/PhotoPending';
+import { StageButton } from '../../widgets/Stage';
+import { cropRefusal } from './cropRefusal';
+import { CropEditor } from './sections/CropEditor';
+import { CropFooter } from './sections/CropFooter';
+import { useCropSessions } from './useCropSessions';
+
+const SingleCrop = ({ photo }) => {
+  const { drafts, saving, edit, save, cancel } = useCropSessions([photo]);
+  const [{ session }] = drafts;
+  const footer = (
+    <CropFooter>
+      <StageButton title="Cancel" onPress={cancel} />
+      <StageButton
+        title="Reset"
+        disabled={!tidyCrop(photo, session.step.crop)}
+        onPress={() => edit({ type: 'restore', crop: null })}
+      />
+      <StageButton title="Save" primary busy={saving} onPress={save} />
+    </CropFooter>
+  );
+  return (
+    <CropEditor
+      title="Crop"
+      photo={photo}
+      session={session}
+      onEdit={edit}
+      footer={footer}
+    />
+  );
+};
+
+export const CropScreen = ({ route }) => {
+  const viewer = useViewer();
+  const { photo, ...query } = usePhoto(route.params.photoId);
+  if (!photo) return <PhotoPending title="Crop" query={query} />;
+  const refusal = cropRefusal(viewer, photo);
+  return refusal ? (
+    <Screen title="Crop">
+      <EmptyState icon="crop-outline" title="Cannot crop" message={refusal} />
+    </Screen>
+  ) : (
+    <SingleCrop key={photo.id} photo={photo} />
+  );
+};

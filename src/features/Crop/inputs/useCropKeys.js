@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeyDown } from '../../../device/browserEvents';
+import { moveBy, nudgeStep, resizeBy } from './nudges';
+
+export const KEY_HINT =
+  'Arrows move  ·  Shift resizes  ·  Alt by one pixel  ·  [ ] turn  ·  , . straighten  ·  Wheel zooms';
+
+const ARROWS = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};
+const TURNS = { '[': -1, ']': 1 };
+const TILTS = { ',': -0.1, '.': 0.1 };
+const ZOOMS = { '+': 1.25, '=': 1.25, '-': 0.8 };
+
+const editFor = ({ key, shiftKey, altKey, ctrlKey, metaKey }, session) => {
+  if (ctrlKey || metaKey) {
+    if (key.toLowerCase() === 'z') return { type: shiftKey ? 'redo' : 'undo' };
+    return key === 'y' ? { type: 'redo' } : null;
+  }
+  if (key in ARROWS) {
+    const step = altKey ? 1 : nudgeStep(session.size);
+    return (shiftKey ? resizeBy : moveBy)(...ARROWS[key], step);
+  }
+  if (key in TURNS) return { type: 'turn', direction: TURNS[key] };
+  if (key in TILTS) {
+    const degrees = session.step.crop.straighten + TILTS[key];
+    return { type: 'straighten', degrees };
+  }
+  return null;
+};
+
+export const useCropKeys = ({ session, view, onEdit, enabled }) => {
+  const isFocused = useIsFocused();
+  useKeyDown(event => {
+    const edit = editFor(event, session);
+    if (edit) {
+      event.preventDefault();
+      onEdit(edit);
+    } else if (event.key in ZOOMS && !event.ctrlKey && !event.metaKey) {
+      view.zoomBy(ZOOMS[event.key]);
+    }
+  }, enabled && isFocused);
+};

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { shownSize } from '#rules/crop.js';
+import { printWarning } from '#rules/ledgerLayout.js';
+import {
+  makeStyles,
+  radius,
+  space,
+  useLayout,
+  usePalette,
+} from '../../../theme';
+import { Icon, Row, Touchable } from '../../../widgets';
+import { PhotoImage } from '../../../widgets/PhotoImage';
+import { Stage, StageNote, StagePanel } from '../../../widgets/Stage';
+import { PresetChips } from '../inputs/PresetChips';
+import { TurnButton } from '../inputs/TurnButton';
+
+const Result = ({ draft: { photo, session }, number, onPress }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { crop } = session.step;
+  const warning = printWarning(shownSize(photo, crop));
+  return (
+    <Touchable
+      label={`Adjust photo ${number}. ${warning ?? ''}`.trim()}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <View style={styles.well}>
+        <PhotoImage
+          photo={{ ...photo, crop, crop_pending: true }}
+          fit="contain"
+          style={styles.fill}
+        />
+      </View>
+      <Row gap={space.xs} style={styles.centred}>
+        {warning && <Icon name="warning" size={14} color={palette.warning} />}
+        <StageNote>{`${crop.w} × ${crop.h}`}</StageNote>
+      </Row>
+    </Touchable>
+  );
+};
+
+/** Every photo as it will come out, over the controls that change them all. */
+export const BatchOverview = ({ drafts, skipped, onEdit, onOpen, footer }) => {
+  const styles = useStyles();
+  const columns = useLayout().wide ? 4 : 2;
+  return (
+    <Stage
+      title={
+        drafts.length === 1 ? 'Crop 1 photo' : `Crop ${drafts.length} photos`
+      }
+      subtitle={
+        skipped
+          ? `${skipped} left out: not yours, or not uploaded`
+          : 'Tap one to adjust it'
+      }
+    >
+      <FlashList
+        key={columns}
+        data={drafts}
+        numColumns={columns}
+        keyExtractor={({ photo }) => photo.id}
+        contentContainerStyle={styles.grid}
+        renderItem={({ item, index }) => (
+          <Result
+            draft={item}
+            number={index + 1}
+            onPress={() => onOpen(index)}
+          />
+        )}
+      />
+      <StagePanel>
+        <Row gap={space.lg} style={styles.centred}>
+          <TurnButton direction={-1} onEdit={onEdit} />
+          <StageNote>Turn or shape them all</StageNote>
+          <TurnButton direction={1} onEdit={onEdit} />
+        </Row>
+        <PresetChips step={drafts[0].session.step} onEdit={onEdit} />
+        {footer}
+      </StagePanel>
+    </Stage>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  grid: { padding: space.sm },
+  cell: { flex: 1, gap: space.xs, padding: space.sm },
+  well: {
+    aspectRatio: 1,
+    padding: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: `${palette.onStage}14`,
+  },
+  fill: { flex: 1 },
+  centred: { justifyContent: 'center' },
+}));

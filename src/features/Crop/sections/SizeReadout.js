@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { shownSize } from '#rules/crop.js';
+import { printWarning } from '#rules/ledgerLayout.js';
+import { makeStyles, radius, space, usePalette } from '../../../theme';
+import { Icon, Text } from '../../../widgets';
+import { LiveText } from '../inputs/LiveText';
+
+const inPixels = ({ w, h }) => {
+  'worklet';
+  return `${Math.round(w)} × ${Math.round(h)} px`;
+};
+
+export const SizeReadout = ({ session, live }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { crop } = session.step;
+  const text = useDerivedValue(() => inPixels(live.value));
+  const warning = printWarning(shownSize(session.size, crop));
+  const spoken = `Crop is ${crop.w} by ${crop.h} pixels, from ${crop.x} across and ${crop.y} down`;
+  return (
+    <View style={styles.row}>
+      <View accessible role="status" aria-live="polite" aria-label={spoken}>
+        <LiveText
+          text={text}
+          initial={inPixels(crop)}
+          style={styles.size}
+          testID="crop-size"
+        />
+      </View>
+      {warning && (
+        <View style={styles.warning} role="alert">
+          <Icon name="warning" size={14} color={palette.onWarning} />
+          <Text variant="caption" bold style={styles.warningText}>
+            {warning}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 32,
+    paddingHorizontal: space.sm,
+  },
+  size: { width: 120 },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: palette.warning,
+  },
+  warningText: { flexShrink: 1, color: palette.onWarning },
+}));

@@ -1,0 +1,134 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { formatInstant } from '#rules/time.js';
+import { useCompany, useViewer } from '../../data';
+import { canEditPhoto } from '../../data/photos/rights';
+import { HAS_POINTER, useKeyDown } from '../../device/browserEvents';
+import { TARGET, makeStyles, space } from '../../theme';
+import { Banner, useGoBack } from '../../widgets';
+import { PhotoPending } from '../../widgets/PhotoPending';
+import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
+import { UploadBadge } from '../../widgets/UploadBadge';
+import { PhotoActions } from './sections/PhotoActions';
+import { PhotoFacts } from './sections/PhotoFacts';
+import { PhotoPager } from './sections/PhotoPager';
+import { ThumbnailStrip } from './sections/ThumbnailStrip';
+import { usePreviewedPhoto } from './usePreviewedPhoto';
+
+const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
+export const PhotoPreviewScreen = ({ navigation, route }) => {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const viewer = useViewer();
+  const zone = useCompany().time_zone;
+  const { photos, index, hasMore, loadMore, query } = usePreviewedPhoto(
+    route.params,
+  );
+  const photo = photos[index];
+
+  const select = chosen =>
+    chosen && navigation.setParams({ photoId: chosen.id });
+  const step = by => select(photos[index + by]);
+
+  useKeyDown(
+    ({ key }) => key in KEY_STEPS && step(KEY_STEPS[key]),
+    useIsFocused(),
+  );
+
+  // After a deletion, the address follows the photo that took its place.
+  useEffect(() => {
+    if (photo && photo.id !== route.params.photoId) {
+      navigation.setParams({ photoId: photo.id });
+    }
+  }, [navigation, photo, route.params.photoId]);
+
+  if (!photo) return <PhotoPending title="Photo" query={query} />;
+
+  const mayCompare = photo.before_photo_id || canEditPhoto(viewer, photo);
+  return (
+    <Stage
+      title={`${index + 1} of ${photos.length}${hasMore ? '+' : ''}`}
+      subtitle={formatInstant(photo.taken_at, zone, 'ddd D MMM YYYY, HH:mm')}
+      left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
+      right={
+        mayCompare && (
+          <StageButton
+            icon="git-compare-outline"
+            label="Before and after"
+            primary={Boolean(photo.before_photo_id)}
+            onPress={() =>
+              navigation.navigate('ComparePhotos', { photoId: photo.id })
+            }
+          />
+        )
+      }
+    >
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onSelect={select}
+        onClose={goBack}
+      >
+        {HAS_POINTER && index > 0 && (
+          <StageButton
+            icon="chevron-back"
+            label="Previous photo"
+            style={[styles.arrow, styles.previous]}
+            onPress={() => step(-1)}
+          />
+        )}
+        {HAS_POINTER && index < photos.length - 1 && (
+          <StageButton
+            icon="chevron-forward"
+            label="Next photo"
+            style={[styles.arrow, styles.next]}
+            onPress={() => step(1)}
+          />
+        )}
+        {photo.upload_state === 'failed' ? (
+          <View style={styles.failure}>
+            <Banner
+              tone="error"
+              title="Not sent"
+              message={photo.upload_error}
+              action={{
+                label: 'Review',
+                onPress: () => navigation.navigate('Uploads'),
+              }}
+            />
+          </View>
+        ) : (
+          photo.upload_state !== 'done' && (
+            <UploadBadge state={photo.upload_state} style={styles.badge} />
+          )
+        )}
+      </PhotoPager>
+      <StagePanel>
+        <PhotoFacts photo={photo} />
+        <ThumbnailStrip
+          photos={photos}
+          index={index}
+          onSelect={select}
+          onEndReached={loadMore}
+        />
+        <PhotoActions photo={photo} />
+      </StagePanel>
+    </Stage>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  arrow: {
+    position: 'absolute',
+    top: '50%',
+    marginTop: -TARGET / 2,
+    borderRadius: TARGET / 2,
+    backgroundColor: palette.scrim,
+  },
+  previous: { left: space.lg },
+  next: { right: space.lg },
+  badge: { position: 'absolute', top: space.sm, right: space.lg },
+  failure: { position: 'absolute', top: 0, left: space.sm, right: space.sm },
+}));

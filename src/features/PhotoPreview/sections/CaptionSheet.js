@@ -1,0 +1,39 @@
+import { PARTS, PART_LABELS, photoDetails } from '#rules/schemas/photos.js';
+import { useForm } from '../../../data';
+import { editPhoto } from '../../../data/photos/actions';
+import { ChipsField, Field, FormSheet, TextField } from '../../../widgets';
+
+const PART_OPTIONS = PARTS.map(value => ({ value, label: PART_LABELS[value] }));
+
+/** Mount it with the photo as it was when opened, which the edit is saved against. */
+export const CaptionSheet = ({ photo, onClose }) => {
+  const form = useForm({
+    schema: photoDetails,
+    defaults: { caption: photo.caption, part: photo.part },
+    onSubmit: async (_values, { changed }) => {
+      if (Object.keys(changed).length) await editPhoto(photo, changed);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} visible onClose={onClose} title="Caption and part">
+      <Field
+        form={form}
+        name="caption"
+        as={TextField}
+        label="Caption"
+        icon="create-outline"
+        multiline
+        autoFocus
+      />
+      <Field
+        form={form}
+        name="part"
+        as={ChipsField}
+        label="Building part"
+        icon="home-outline"
+        options={PART_OPTIONS}
+      />
+    </FormSheet>
+  );
+};

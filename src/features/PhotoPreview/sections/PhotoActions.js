@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '#rules/limits.js';
+import { useViewer } from '../../../data';
+import {
+  deletePhoto,
+  isUnsent,
+  restorePhoto,
+} from '../../../data/photos/actions';
+import { useLedgerSelection } from '../../../data/photos/ledgerSelection';
+import { canDeletePhoto, canEditPhoto } from '../../../data/photos/rights';
+import { space } from '../../../theme';
+import { attempt, confirm, toast } from '../../../widgets';
+import { StageButton } from '../../../widgets/Stage';
+import { CaptionSheet } from './CaptionSheet';
+import { ShareButton } from './ShareButton';
+
+const askToDelete = async photo => {
+  const isFinal = isUnsent(photo);
+  const confirmed = await confirm({
+    title: 'Delete this photo?',
+    message: isFinal
+      ? 'It has not uploaded yet, so it cannot be brought back.'
+      : `It stays in the project's trash for ${LIMITS.trashDays} days.`,
+    confirmLabel: 'Delete',
+    tone: 'error',
+  });
+  if (!confirmed || !(await attempt(() => deletePhoto(photo)))) return;
+  const undo = {
+    label: 'Undo',
+    onPress: () => attempt(() => restorePhoto(photo)),
+  };
+  toast.success('Photo deleted', isFinal ? {} : { action: undo });
+};
+
+export const PhotoActions = ({ photo }) => {
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const ledger = useLedgerSelection(photo.project_id);
+  const [captioning, setCaptioning] = useState(null);
+  const place = ledger.ids.indexOf(photo.id) + 1;
+
+  return (
+    <View style={styles.actions}>
+      {canEditPhoto(viewer, photo) && (
+        <>
+          <StageButton
+            icon="crop-outline"
+            title="Crop"
+            style={styles.action}
+            onPress={() => navigation.navigate('Crop', { photoId: photo.id })}
+          />
+          <StageButton
+            icon="create-outline"
+            title="Caption"
+            style={styles.action}
+            onPress={() => setCaptioning(photo)}
+          />
+        </>
+      )}
+      <StageButton
+        icon={place ? 'albums' : 'albums-outline'}
+        title={place ? `Ledger ${place}` : 'Ledger'}
+        label={
+          place ? 'Remove from ledger selection' : 'Add to ledger selection'
+        }
+        primary={place > 0}
+        style={styles.action}
+        onPress={() => ledger.toggle(photo.id)}
+      />
+      <ShareButton photo={photo} style={styles.action} />
+      {canDeletePhoto(viewer, photo) && (
+        <StageButton
+          icon="trash-outline"
+          title="Delete"
+          style={styles.action}
+          onPress={() => askToDelete(photo)}
+        />
+      )}
+      {captioning && (
+        <CaptionSheet photo={captioning} onClose={() => setCaptioning(null)} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+  action: { flex: 1, maxWidth: 104, minHeight: 52 },
+});

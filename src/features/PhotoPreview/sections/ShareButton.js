@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { SHARE_VERB, shareDownload } from '../../../device/share';
+import { ActionSheet, attempt } from '../../../widgets';
+import { StageButton } from '../../../widgets/Stage';
+
+/** Shares only the cropped pixels, unless the original is asked for. */
+export const ShareButton = ({ photo, style }) => {
+  const zone = useCompany().time_zone;
+  const [choosing, setChoosing] = useState(false);
+  const name = `photo-${formatInstant(photo.taken_at, zone, 'YYYY-MM-DD-HHmmss')}`;
+
+  const share = (url, suffix = '') =>
+    attempt(async () => {
+      // Until an edit is sent, the server's picture shows what was cropped away.
+      if (photo.file || photo.crop_pending) {
+        throw new Error('Wait until this photo and its crop have uploaded.');
+      }
+      await shareDownload({
+        url,
+        filename: `${name}${suffix}.jpg`,
+        mime: 'image/jpeg',
+      });
+    });
+
+  const choices = photo.crop && [
+    {
+      icon: 'crop-outline',
+      label: 'Cropped photo',
+      detail: `${photo.crop.w} × ${photo.crop.h}, only what is in the frame`,
+      onPress: () => share(photo.image_url),
+    },
+    {
+      icon: 'image-outline',
+      label: 'Original',
+      detail: `${photo.width} × ${photo.height}, with what was cropped away`,
+      onPress: () => share(photo.original_url, '-original'),
+    },
+  ];
+
+  return (
+    <>
+      <StageButton
+        icon="share-outline"
+        title={SHARE_VERB}
+        style={style}
+        onPress={() => (choices ? setChoosing(true) : share(photo.image_url))}
+      />
+      <ActionSheet
+        title={SHARE_VERB}
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        actions={choices ?? []}
+      />
+    </>
+  );
+};

@@ -1,0 +1,107 @@
+import { StyleSheet } from 'react-native';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { outbox } from '../../../data/outbox';
+import { radius, space } from '../../../theme';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  IconDisc,
+  Row,
+  StatusWord,
+  Text,
+  attempt,
+  confirm,
+} from '../../../widgets';
+import { PhotoImage } from '../../../widgets/PhotoImage';
+import { UPLOAD_STATES } from '../../../widgets/UploadBadge';
+
+const askToDiscard = async upload => {
+  const confirmed = await confirm({
+    title: `Discard “${upload.title}”?`,
+    message: 'It is only on this device, so it cannot be brought back.',
+    confirmLabel: 'Discard',
+    tone: 'error',
+  });
+  if (confirmed) attempt(() => outbox.discard(upload.id));
+};
+
+const Remedy = ({ upload }) => {
+  const run = action => () => attempt(() => action(upload.id));
+  if (upload.theirs) {
+    return (
+      <>
+        <Banner
+          tone="warning"
+          title="Someone else changed this first"
+          message={`Theirs: ${upload.theirs}`}
+        />
+        <Row>
+          <Button
+            grow
+            variant="outline"
+            title="Keep theirs"
+            onPress={run(outbox.discard)}
+          />
+          <Button grow title="Keep mine" onPress={run(outbox.keepMine)} />
+        </Row>
+      </>
+    );
+  }
+  return (
+    <Banner
+      tone="error"
+      message={upload.error.message}
+      action={
+        upload.unreadable
+          ? undefined
+          : { label: 'Retry', onPress: run(outbox.retry) }
+      }
+    />
+  );
+};
+
+export const UploadRow = ({ upload }) => {
+  const zone = useCompany().time_zone;
+  const { label, tone } = UPLOAD_STATES[upload.state];
+  const facts = [upload.detail, formatInstant(upload.created_at, zone)];
+  return (
+    <Card>
+      <Row gap={space.md}>
+        {upload.photo ? (
+          <PhotoImage photo={upload.photo} style={styles.thumb} />
+        ) : (
+          <IconDisc icon={upload.icon} size={48} />
+        )}
+        <Column gap={2} grow>
+          <Text variant="title" numberOfLines={2}>
+            {upload.title}
+          </Text>
+          <Text variant="caption" tone="soft" numberOfLines={3}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          {upload.blocked && (
+            <Text variant="caption" tone="warning">
+              Waiting for a failed upload above
+            </Text>
+          )}
+        </Column>
+        <StatusWord label={label} tone={tone} />
+        <IconButton
+          icon="trash-outline"
+          label={`Discard ${upload.title}`}
+          disabled={upload.state === 'uploading'}
+          onPress={() => askToDiscard(upload)}
+        />
+      </Row>
+      {upload.state === 'failed' && <Remedy upload={upload} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  thumb: { width: 48, height: 48, borderRadius: radius.sm },
+});

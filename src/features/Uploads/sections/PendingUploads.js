@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { usePendingCount } from '../../../data/outbox';
+import { space } from '../../../theme';
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  IconDisc,
+  ListRow,
+  Row,
+  Text,
+} from '../../../widgets';
+import { useUploadSummary } from '../useUploadSummary';
+
+export const PendingUploads = () => {
+  const navigation = useNavigation();
+  const { uploads, tone, icon, title, advice } = useUploadSummary();
+  if (!uploads.length) return null;
+  return (
+    <Card
+      label={`${title}. ${advice}`}
+      onPress={() => navigation.navigate('Uploads')}
+    >
+      <Row gap={space.md}>
+        <IconDisc icon={icon} tone={tone} />
+        <Column gap={2} grow>
+          <Text variant="title">{title}</Text>
+          <Text variant="small" tone="soft">
+            {advice}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" tone="soft" />
+      </Row>
+    </Card>
+  );
+};
+
+export const PendingUploadsRow = props => {
+  const navigation = useNavigation();
+  const count = usePendingCount();
+  return (
+    <ListRow
+      icon="cloud-upload-outline"
+      title="Pending uploads"
+      right={
+        <Badge label={String(count)} tone={count ? 'warning' : 'neutral'} />
+      }
+      chevron
+      onPress={() => navigation.navigate('Uploads')}
+      {...props}
+    />
+  );
+};

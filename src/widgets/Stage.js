@@ -1,0 +1,140 @@
+// The black stage that photos are viewed and cropped on, and its controls.
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TARGET, makeStyles, radius, space, usePalette } from '../theme';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const Stage = ({ title, subtitle, left, right, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const clear = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <View style={[styles.stage, clear]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>{left}</View>
+        <View style={styles.titles}>
+          <Text variant="title" tone="onBrand" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <StageNote numberOfLines={1}>{subtitle}</StageNote>
+          ) : null}
+        </View>
+        <View style={[styles.side, styles.end]}>{right}</View>
+      </View>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+};
+
+export const StageNote = ({ style, ...props }) => {
+  const styles = useStyles();
+  return <Text variant="caption" style={[styles.note, style]} {...props} />;
+};
+
+/** A column of controls under the picture, kept narrow on a wide screen. */
+export const StagePanel = ({ children }) => (
+  <View style={useStyles().panel}>{children}</View>
+);
+
+/** An icon, a word, or an icon over a word. `label` names it when they do not. */
+export const StageButton = ({
+  icon,
+  title,
+  label = title,
+  selected,
+  primary,
+  busy,
+  style,
+  ...pressProps
+}) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Touchable
+      label={label}
+      aria-pressed={selected}
+      {...pressProps}
+      disabled={pressProps.disabled || busy}
+      style={[
+        styles.button,
+        !icon && styles.word,
+        (selected || primary) && styles.filled,
+        pressProps.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator color={palette.onStage} />}
+      {icon && !busy && <Icon name={icon} size={22} color={palette.onStage} />}
+      {title && !busy && (
+        <Text variant={icon ? 'caption' : 'title'} tone="onBrand">
+          {title}
+        </Text>
+      )}
+    </Touchable>
+  );
+};
+
+/** A short label that lies over the picture. */
+export const StageTag = ({ children, style }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, style]}>
+      <Text variant="caption" tone="onBrand" bold>
+        {children}
+      </Text>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  stage: { flex: 1, backgroundColor: palette.stage },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.xs,
+  },
+  side: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 2 * TARGET,
+  },
+  end: { justifyContent: 'flex-end' },
+  titles: { alignItems: 'center', flexShrink: 1 },
+  note: { color: palette.onStage, opacity: 0.75 },
+  panel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 760,
+    paddingBottom: space.sm,
+  },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    borderRadius: radius.sm,
+  },
+  word: { paddingHorizontal: space.lg },
+  filled: { backgroundColor: palette.brand },
+  disabled: { opacity: 0.4 },
+  tag: {
+    position: 'absolute',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: palette.scrim,
+    pointerEvents: 'none',
+  },
+}));
