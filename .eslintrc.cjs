@@ -1,6 +1,14 @@
 // Imports run one way: each layer may use only those listed after it.
 const APP_LAYERS = {
-  navigation: ['features', 'pickers', 'widgets', 'data', 'store', 'theme', 'device'],
+  navigation: [
+    'features',
+    'pickers',
+    'widgets',
+    'data',
+    'store',
+    'theme',
+    'device',
+  ],
   features: ['pickers', 'widgets', 'data', 'store', 'theme', 'device'],
   pickers: ['widgets', 'data', 'theme', 'device'],
   widgets: ['theme', 'device'],
@@ -15,8 +23,8 @@ const APP_LAYERS = {
 const SERVER_AREAS = [
   'platform',
   'accounts',
-  'files',
   'projects',
+  'files',
   'notices',
   'schedule',
   'dispatch',
@@ -59,7 +67,10 @@ module.exports = {
   },
   rules: {
     eqeqeq: ['error', 'smart'],
-    'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    'no-unused-vars': [
+      'error',
+      { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+    ],
     'prefer-const': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
@@ -74,16 +85,25 @@ module.exports = {
       extends: ['@react-native'],
       rules: {
         'react/react-in-jsx-scope': 'off',
-        'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+        'no-unused-vars': [
+          'error',
+          { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+        ],
       },
     },
-    { files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+    {
+      files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'],
+      env: { browser: true },
+    },
     { files: ['test/app/**'], env: { jest: true } },
     {
       files: ['rules/**'],
       env: { node: false },
       rules: {
-        'no-restricted-imports': ['error', { patterns: ['node:*', 'react', 'react-*'] }],
+        'no-restricted-imports': [
+          'error',
+          { patterns: ['node:*', 'react', 'react-*'] },
+        ],
         'no-restricted-properties': [
           'error',
           { object: 'Date', property: 'now', message: 'Rules have no clock.' },

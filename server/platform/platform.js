@@ -4,6 +4,7 @@ import { migrate } from './database/migrate.js';
 import { createJobRunner } from './jobRunner.js';
 import { createLive } from './live/live.js';
 import { createMailer } from './mailer.js';
+import { createRenderCache } from './renderCache.js';
 import { createDiskStore } from './store/disk.js';
 import { createWorkers } from './workers/workers.js';
 
@@ -45,6 +46,7 @@ export const openPlatform = async (
     log,
     db,
     store: await openStore(config),
+    renders: createRenderCache(config),
     mailer: createMailer(config),
     workers: createWorkers(),
     async close() {

@@ -24,19 +24,6 @@ const CALLERS = [
   'nobody',
 ];
 
-/** A project with the staff member and `partner` in it, and `otherPartner` outside it. */
-const newProject = async () => {
-  const project = await firm.admin.post('/projects', {
-    name: 'Shared job',
-    start_date: '2027-03-01',
-  });
-  for (const { user } of [firm.staff, firm.partner])
-    await firm.admin.post(`/projects/${project.id}/members`, {
-      user_id: user.id,
-    });
-  return project;
-};
-
 test('every route is in the access matrix, and no other', () => {
   const routes = areas
     .flatMap(area => area.routes ?? [])
@@ -55,7 +42,7 @@ for (const [route, [who, setUp = () => ({})]] of Object.entries(known)) {
         body,
         file,
         as = caller,
-      } = await setUp({ ...firm, caller, newProject });
+      } = await setUp({ ...firm, caller });
       const { status } = await (file
         ? as.try.upload(url, file)
         : as.try[method.toLowerCase()](url, body));

@@ -48,7 +48,7 @@ export const startFirm = async ({ timeZone = 'UTC', now, ...options } = {}) => {
       ...fields,
     });
 
-  return {
+  const firm = {
     ...server,
     admin,
     staff: await addUser({ name: 'Sam Staff', email: 'staff@example.com' }),
@@ -67,6 +67,19 @@ export const startFirm = async ({ timeZone = 'UTC', now, ...options } = {}) => {
     nobody: apiClient(url),
     addUser,
     signIn,
+    /** A project with `staff` and `partner` in it, and `otherPartner` outside it. */
+    async newProject(fields) {
+      const project = await admin.post('/projects', {
+        name: 'Shared job',
+        start_date: '2027-03-01',
+        ...fields,
+      });
+      for (const { user } of [firm.staff, firm.partner])
+        await admin.post(`/projects/${project.id}/members`, {
+          user_id: user.id,
+        });
+      return project;
+    },
     /** Moves the clock. Sessions are kept alive across the jump unless told otherwise. */
     async setNow(instant, { keepSessions = true } = {}) {
       fixedNow = instant;
@@ -82,4 +95,5 @@ export const startFirm = async ({ timeZone = 'UTC', now, ...options } = {}) => {
         throw error;
       }),
   };
+  return firm;
 };

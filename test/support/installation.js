@@ -31,7 +31,7 @@ export const startServer = async ({ env, onDisk = false, ...options } = {}) => {
     async stop() {
       await server.stop();
       await database.drop();
-      await rm(DATA_DIR, { recursive: true, force: true });
+      await rm(DATA_DIR, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 };

@@ -6,15 +6,11 @@ export class Download {
   }
 
   sendTo(reply) {
-    const { bytes, stream, mime, filename, size, immutable } = this.content;
+    const { bytes, stream, mime, filename, size } = this.content;
     reply
       .type(mime)
       .header('content-security-policy', "default-src 'none'; sandbox");
     if (size) reply.header('content-length', size);
-    if (immutable)
-      reply
-        .header('cache-control', 'private, max-age=31536000, immutable')
-        .header('vary', 'authorization');
     if (filename)
       reply.header(
         'content-disposition',
@@ -31,5 +27,5 @@ export class Download {
   }
 }
 
-/** A handler's answer that is a file: `{bytes or stream, mime, filename?, size?, immutable?}`. */
+/** A handler's answer that is a file: `{bytes or stream, mime, filename?, size?}`. */
 export const download = content => new Download(content);

@@ -1,0 +1,5 @@
+import { sweepFiles } from './sweep.js';
+
+export { routes } from './routes.js';
+
+export const chores = { sweepFiles };

@@ -1,0 +1,42 @@
+import { availableParallelism } from 'node:os';
+import { LIMITS } from '#rules/limits.js';
+import { createBoundedQueue } from '../../platform/boundedQueue.js';
+
+let loading;
+
+/** sharp, loaded at first use. Each picture is seen once, so its cache would only hold memory. */
+export const loadSharp = () =>
+  (loading ??= import('sharp').then(({ default: sharp }) => {
+    sharp.cache(false);
+    return (input, options) =>
+      sharp(input, {
+        failOn: 'error',
+        limitInputPixels: LIMITS.imagePixels,
+        ...options,
+      });
+  }));
+
+// Three at most leaves one of Node's four pool threads for reading files.
+export const inPictureQueue = createBoundedQueue({
+  atOnce: Math.min(availableParallelism(), 3),
+  mostWaiting: 500,
+});
+
+/** For pictures so large that two at once would take too much memory. */
+export const inHeavyQueue = createBoundedQueue({ atOnce: 1, mostWaiting: 100 });
+
+export const fitWithin = edge => ({
+  width: edge,
+  height: edge,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
+
+export const PHOTO_JPEG = { quality: 90 };
+
+export const thumbnailOf = (picture, size = fitWithin(LIMITS.thumbEdge)) =>
+  picture
+    .resize(size)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 78 })
+    .toBuffer();

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { oneOf } from '#rules/schemas/common.js';
+import { withUpload } from '../platform/http/upload.js';
+import { thumbKey } from './keys.js';
+import { serveMedia } from './serving.js';
+import { confirmStored, readUploaded, storeFile } from './storing.js';
+
+const UPLOAD = {
+  limit: LIMITS.imageBytes,
+  tooLargeMessage: `This file is over ${LIMITS.imageBytes / MEGABYTE} MB.`,
+};
+
+const fileView = ({ key, mime, facts }) => ({
+  storage_key: key,
+  thumb_key: thumbKey(key),
+  mime,
+  width: facts.width,
+  height: facts.height,
+});
+
+export const routes = [
+  {
+    route: 'POST /media',
+    summary:
+      'Upload a file. A picture is made upright and, unless it is a document, at most 2048 px',
+    allow: 'media.upload',
+    upload: true,
+    query: z.object({ as: oneOf('as', ['photo', 'document']).optional() }),
+    prepare: call =>
+      withUpload(call, UPLOAD, async upload =>
+        storeFile(
+          call,
+          await readUploaded(call.platform, upload, {
+            asDocument: call.query.as === 'document',
+          }),
+        ),
+      ),
+    handle: async call => fileView(await confirmStored(call, call.prepared)),
+  },
+  {
+    route: 'GET /media/:key',
+    summary: 'Read a stored file, its thumbnail or a crop of it',
+    allow: 'media.read',
+    // One gallery page asks for dozens at once.
+    unmetered: true,
+    handle: call => serveMedia(call, call.params.key),
+  },
+];

@@ -1,0 +1,43 @@
+import { cropFits } from '#rules/crop.js';
+import { notFound } from '#rules/errors.js';
+import { download } from '../platform/http/download.js';
+import { imageKey, readKey, thumbKey } from './keys.js';
+import { renderCrop } from './pictures/renderCrop.js';
+import { readableFile } from './references.js';
+
+/** The JPEG of a stored photo as its crop shows it. */
+export const croppedBytes = (
+  { store, renders },
+  fileKey,
+  size,
+  crop,
+  { isThumb = false } = {},
+) => {
+  const key = (isThumb ? thumbKey : imageKey)(fileKey, crop);
+  return crop
+    ? renders.get(fileKey, key, () =>
+        renderCrop(() => store.read(fileKey), size, crop, { isThumb }),
+      )
+    : store.read(key);
+};
+
+export const serveMedia = async (call, key) => {
+  const { fileKey, crop, isThumb } = readKey(key) ?? {};
+  const file = fileKey && (await readableFile(call, fileKey));
+  if (!file || (crop && !(file.kind === 'photo' && cropFits(file.facts, crop))))
+    throw notFound();
+  const content =
+    crop || isThumb
+      ? {
+          mime: 'image/jpeg',
+          bytes: await croppedBytes(call.platform, fileKey, file.facts, crop, {
+            isThumb,
+          }),
+        }
+      : {
+          mime: file.mime,
+          size: file.size,
+          stream: await call.platform.store.stream(key),
+        };
+  return download(content);
+};

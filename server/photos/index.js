@@ -1,0 +1,5 @@
+import { emptyOldTrash } from './trash.js';
+
+export { routes } from './routes.js';
+
+export const chores = { emptyOldTrash };

@@ -1,0 +1,114 @@
+import { sameValue } from '#rules/collections.js';
+import { notFound } from '#rules/errors.js';
+import { can } from '#rules/permissions.js';
+import { fold } from '#rules/text.js';
+import { addDays, instantAt } from '#rules/time.js';
+import { contains } from '../platform/database/dialect.js';
+import { readPage } from '../platform/paging.js';
+import { visibleProjects } from '../projects/access.js';
+import {
+  byShownName,
+  isHiddenFrom,
+  peopleByIds,
+  personView,
+} from '../projects/people.js';
+
+const NEWEST_FIRST = [
+  ['photos.taken_at', 'desc'],
+  ['photos.id', 'desc'],
+];
+
+const photosInReach = call =>
+  visibleProjects(call).innerJoin('photos', 'photos.project_id', 'projects.id');
+
+export const visiblePhotos = call =>
+  photosInReach(call).where('trashed_at', 'is', null);
+
+/** The trash shows each user what they could restore. */
+export const trashedPhotos = call =>
+  photosInReach(call)
+    .where('trashed_at', 'is not', null)
+    .$if(!can(call.viewer, 'photo.remove'), photos =>
+      photos.where('uploader_id', '=', call.viewer.id),
+    );
+
+export const loadPhoto = (call, id, among = visiblePhotos) =>
+  among(call)
+    .selectAll('photos')
+    .where('photos.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound());
+
+const mayFilterBy = async (call, userId) => {
+  const user = (await peopleByIds(call, [userId])).get(userId);
+  return user && !isHiddenFrom(call.viewer, user);
+};
+
+export const pageOfPhotos = async (
+  call,
+  { project_id, part, from, to, uploader_id, q, ids, trashed, ...page },
+) => {
+  if (uploader_id && !(await mayFilterBy(call, uploader_id)))
+    return { items: [], next_cursor: null };
+  const startOf = date => instantAt(date, '00:00', call.company.time_zone);
+  let photos = (trashed ? trashedPhotos : visiblePhotos)(call).selectAll(
+    'photos',
+  );
+  if (project_id) photos = photos.where('photos.project_id', '=', project_id);
+  else if (!ids)
+    photos = photos.where('photos.company_id', '=', call.company.id);
+  if (ids) photos = photos.where('photos.id', 'in', ids);
+  if (part) photos = photos.where('part', '=', part);
+  if (uploader_id) photos = photos.where('uploader_id', '=', uploader_id);
+  if (from) photos = photos.where('taken_at', '>=', startOf(from));
+  if (to) photos = photos.where('taken_at', '<', startOf(addDays(to, 1)));
+  if (q) photos = photos.where(contains('folded_caption', fold(q)));
+  return readPage(photos, page, NEWEST_FIRST);
+};
+
+export const photoCounts = async (call, project) => {
+  const { viewer } = call;
+  const tallies = await call.db
+    .selectFrom('photos')
+    .select(({ fn }) => [
+      'uploader_id',
+      fn.countAll().as('all'),
+      fn.count('trashed_at').as('trashed'),
+    ])
+    .where('project_id', '=', project.id)
+    .groupBy('uploader_id')
+    .execute();
+  const sum = (rows, count) =>
+    rows.reduce((total, row) => total + count(row), 0);
+  const people = await peopleByIds(
+    call,
+    tallies
+      .filter(tally => tally.all > tally.trashed)
+      .map(tally => tally.uploader_id),
+  );
+  const restorable = tallies.filter(tally =>
+    can(viewer, 'photo.remove', { own: tally.uploader_id === viewer.id }),
+  );
+  return {
+    total: sum(tallies, tally => tally.all - tally.trashed),
+    trashed: sum(restorable, tally => tally.trashed),
+    uploaders: [...people.values()]
+      .map(user => personView(viewer, project.id, user))
+      .filter(person => !person.hidden)
+      .sort(byShownName),
+  };
+};
+
+/** The log's entries that set this photo's crop, newest first, down to its upload. */
+export const cropChanges = async (call, photo) => {
+  const changes = await call.db
+    .selectFrom('changes')
+    .select(['before', 'after', 'actor_id', 'at'])
+    .where('record_id', '=', photo.id)
+    .where('kind', '=', 'photos')
+    .orderBy('seq', 'desc')
+    .execute();
+  return changes.filter(
+    ({ before, after }) =>
+      after && (!before || !sameValue(before.crop, after.crop)),
+  );
+};

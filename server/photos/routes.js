@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import {
+  date,
+  flag,
+  id,
+  idList,
+  pageQuery,
+  searchText,
+} from '#rules/schemas/common.js';
+import { part, photoCreate, photoPatch } from '#rules/schemas/photos.js';
+import { projectInPath } from '../projects/access.js';
+import {
+  cropChanges,
+  loadPhoto,
+  pageOfPhotos,
+  photoCounts,
+} from './queries.js';
+import { addPhoto, changePhoto } from './service.js';
+import { restorePhoto, trashPhoto } from './trash.js';
+import { presentCropHistory, presentPhoto, presentPhotos } from './views.js';
+
+const photoQuery = pageQuery.extend(
+  z
+    .object({
+      project_id: id,
+      part,
+      from: date,
+      to: date,
+      uploader_id: id,
+      q: searchText,
+      ids: z
+        .string()
+        .transform(list => list.split(',').filter(Boolean))
+        .pipe(idList),
+      trashed: flag,
+    })
+    .partial().shape,
+);
+
+export const routes = [
+  {
+    route: 'GET /photos',
+    summary: 'List photos, newest first',
+    allow: 'photo.read',
+    query: photoQuery,
+    handle: async call => {
+      const page = await pageOfPhotos(call, call.query);
+      return { ...page, items: await presentPhotos(call, page.items) };
+    },
+  },
+  {
+    route: 'POST /photos',
+    summary: 'File an uploaded picture under a project',
+    allow: 'photo.add',
+    body: photoCreate,
+    handle: async call => presentPhoto(call, await addPhoto(call, call.body)),
+  },
+  {
+    route: 'GET /photos/:id',
+    summary: 'Read a photo',
+    allow: 'photo.read',
+    handle: async call =>
+      presentPhoto(call, await loadPhoto(call, call.params.id)),
+  },
+  {
+    route: 'PATCH /photos/:id',
+    summary: 'Crop, caption, pair or move a photo',
+    allow: 'photo.edit',
+    body: photoPatch,
+    handle: async call =>
+      presentPhoto(call, await changePhoto(call, call.params.id, call.body)),
+  },
+  {
+    route: 'DELETE /photos/:id',
+    summary: 'Put a photo in the trash for 30 days',
+    allow: 'photo.remove',
+    handle: call => trashPhoto(call, call.params.id),
+  },
+  {
+    route: 'POST /photos/:id/restore',
+    summary: 'Take a photo out of the trash',
+    allow: 'photo.remove',
+    status: 200,
+    handle: async call =>
+      presentPhoto(call, await restorePhoto(call, call.params.id)),
+  },
+  {
+    route: 'GET /photos/:id/crops',
+    summary: 'List every crop that a photo has had, newest first',
+    allow: 'photo.read',
+    handle: async call => {
+      const photo = await loadPhoto(call, call.params.id);
+      return {
+        items: await presentCropHistory(
+          call,
+          photo,
+          await cropChanges(call, photo),
+        ),
+        next_cursor: null,
+      };
+    },
+  },
+  {
+    route: 'GET /projects/:id/photo-counts',
+    summary: 'Count a project’s photos and list who took them',
+    allow: 'photo.read',
+    handle: async call => photoCounts(call, await projectInPath(call)),
+  },
+];

@@ -1,0 +1,139 @@
+import { cropProblem } from '#rules/crop.js';
+import { invalid } from '#rules/errors.js';
+import { fold } from '#rules/text.js';
+import { instantAt } from '#rules/time.js';
+import { attachableFile, holdFiles } from '../files/references.js';
+import { authorise } from '../platform/authorise.js';
+import {
+  companyRecords,
+  insertRecord,
+  updateRecord,
+  updateRecords,
+} from '../platform/records.js';
+import { loadProject } from '../projects/access.js';
+import { loadPhoto, visiblePhotos } from './queries.js';
+import { presentPhoto } from './views.js';
+
+export const authoriseRemoval = (call, photo) =>
+  authorise(
+    call,
+    'photo.remove',
+    { own: photo.uploader_id === call.viewer.id },
+    'Only its uploader or an admin may move or delete a photo.',
+  );
+
+export const holdOriginal = (call, photo) =>
+  holdFiles(call, 'photos', photo, [photo.storage_key], {
+    audience: photo.trashed_at ? 'author' : 'project',
+    author_id: photo.uploader_id,
+  });
+
+const checkCrop = (size, crop) => {
+  const problem = crop && cropProblem(size, crop);
+  if (problem) throw invalid({ crop: problem });
+};
+
+const withFoldedCaption = fields =>
+  fields.caption === undefined
+    ? fields
+    : { ...fields, folded_caption: fold(fields.caption) };
+
+// A time with no offset is the camera's wall clock, which is taken to be the company's.
+const asInstant = (time, zone) =>
+  /(Z|[+-]\d\d:\d\d)$/.test(time)
+    ? new Date(time).toISOString()
+    : instantAt(...time.split('T'), zone);
+
+export const addPhoto = async (call, { taken_at, lat, lng, ...fields }) => {
+  await loadProject(call, fields.project_id);
+  const { kind, facts } = await attachableFile(
+    call,
+    fields.storage_key,
+    fields.project_id,
+  );
+  if (kind !== 'photo')
+    throw invalid({
+      storage_key: 'This file was uploaded as a document, not as a photo.',
+    });
+  if ((lat == null) !== (lng == null))
+    throw invalid({
+      [lat == null ? 'lat' : 'lng']: 'Give both coordinates, or neither.',
+    });
+  checkCrop(facts, fields.crop);
+  const photo = await insertRecord(call, 'photos', {
+    part: 'other',
+    ...withFoldedCaption({ caption: '', ...fields }),
+    uploader_id: call.viewer.id,
+    width: facts.width,
+    height: facts.height,
+    taken_at: asInstant(
+      taken_at ?? facts.taken_at ?? call.now,
+      call.company.time_zone,
+    ),
+    lat: lat ?? facts.lat,
+    lng: lng ?? facts.lng,
+  });
+  await holdOriginal(call, photo);
+  return photo;
+};
+
+const checkPair = async (call, photo, beforeId) => {
+  const other =
+    beforeId !== photo.id &&
+    (await visiblePhotos(call)
+      .select('photos.id')
+      .where('photos.id', '=', beforeId)
+      .where('project_id', '=', photo.project_id)
+      .executeTakeFirst());
+  if (!other)
+    throw invalid({
+      before_photo_id: 'Choose another photo of the same project.',
+    });
+};
+
+/** A pair holds only while both photos are in one project's gallery. */
+export const unpairFrom = async (call, photo) => {
+  const afters = await companyRecords(call, 'photos')
+    .selectAll()
+    .where('before_photo_id', '=', photo.id)
+    .execute();
+  await updateRecords(
+    call,
+    'photos',
+    afters.map(before => ({ before, patch: { before_photo_id: null } })),
+  );
+};
+
+export const changePhoto = async (call, id, { version, ...patch }) => {
+  const before = await loadPhoto(call, id);
+  authorise(
+    call,
+    'photo.edit',
+    { own: before.uploader_id === call.viewer.id },
+    'Partners may edit only their own photos.',
+  );
+  const moves = patch.project_id && patch.project_id !== before.project_id;
+  if (moves) {
+    authoriseRemoval(call, before);
+    await loadProject(call, patch.project_id);
+    patch.before_photo_id ??= null;
+  }
+  checkCrop(before, patch.crop);
+  if (patch.before_photo_id)
+    await checkPair(call, { ...before, ...patch }, patch.before_photo_id);
+  const photo = await updateRecord(
+    call,
+    'photos',
+    before,
+    withFoldedCaption(patch),
+    {
+      seenVersion: version,
+      present: current => presentPhoto(call, current),
+    },
+  );
+  if (moves) {
+    await holdOriginal(call, photo);
+    await unpairFrom(call, photo);
+  }
+  return photo;
+};

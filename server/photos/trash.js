@@ -1,0 +1,47 @@
+import { LIMITS } from '#rules/limits.js';
+import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { releaseFiles } from '../files/references.js';
+import { updateRecord } from '../platform/records.js';
+import { transact } from '../platform/transact.js';
+import { loadPhoto, trashedPhotos } from './queries.js';
+import { authoriseRemoval, holdOriginal, unpairFrom } from './service.js';
+
+const setTrashed = async (call, before, trashed_at) => {
+  authoriseRemoval(call, before);
+  const photo = await updateRecord(call, 'photos', before, { trashed_at });
+  await holdOriginal(call, photo);
+  return photo;
+};
+
+export const trashPhoto = async (call, id) =>
+  unpairFrom(call, await setTrashed(call, await loadPhoto(call, id), call.now));
+
+export const restorePhoto = async (call, id) =>
+  setTrashed(call, await loadPhoto(call, id, trashedPhotos), null);
+
+export const emptyOldTrash = async platform => {
+  const isOld = statement =>
+    statement.where(
+      'trashed_at',
+      '<',
+      addMilliseconds(platform.clock(), -LIMITS.trashDays * DAY_MS),
+    );
+  const old = await isOld(
+    platform.db.selectFrom('photos').select('company_id').distinct(),
+  ).execute();
+  for (const { company_id } of old) {
+    await transact(platform, { company_id }, async call => {
+      const gone = await isOld(call.db.deleteFrom('photos'))
+        .where('company_id', '=', company_id)
+        .returning('id')
+        .execute();
+      const ids = gone.map(photo => photo.id);
+      await releaseFiles(call, 'photos', ids);
+      await call.db
+        .deleteFrom('changes')
+        .where('kind', '=', 'photos')
+        .where('record_id', 'in', ids)
+        .execute();
+    });
+  }
+};

@@ -1,0 +1,58 @@
+import { pick } from '#rules/collections.js';
+import { pictureUrls, thumbKey } from '../files/keys.js';
+import { peopleByIds, personView } from '../projects/people.js';
+
+const FIELDS = [
+  'id',
+  'project_id',
+  'storage_key',
+  'width',
+  'height',
+  'taken_at',
+  'caption',
+  'part',
+  'crop',
+  'lat',
+  'lng',
+  'before_photo_id',
+  'trashed_at',
+  'version',
+  'created_at',
+];
+
+const photoView = (viewer, photo, user) => {
+  const uploader = personView(viewer, photo.project_id, user);
+  return {
+    ...pick(photo, FIELDS),
+    ...pictureUrls(photo.storage_key, photo.crop),
+    thumb_key: thumbKey(photo.storage_key, photo.crop),
+    uploader_id: uploader.id ?? null,
+    uploader,
+    upload_state: 'done',
+  };
+};
+
+export const presentPhotos = async (call, photos) => {
+  const people = await peopleByIds(
+    call,
+    photos.map(photo => photo.uploader_id),
+  );
+  return photos.map(photo =>
+    photoView(call.viewer, photo, people.get(photo.uploader_id)),
+  );
+};
+
+export const presentPhoto = async (call, photo) =>
+  (await presentPhotos(call, [photo]))[0];
+
+export const presentCropHistory = async (call, photo, changes) => {
+  const people = await peopleByIds(
+    call,
+    changes.map(change => change.actor_id),
+  );
+  return changes.map(({ after, at, actor_id }) => ({
+    crop: after.crop,
+    at,
+    by: personView(call.viewer, photo.project_id, people.get(actor_id)),
+  }));
+};
