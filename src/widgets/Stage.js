@@ -2,10 +2,10 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TARGET, makeStyles, radius, space, usePalette } from '../theme';
-import { ErrorBoundary } from './ErrorBoundary';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ErrorBoundary } from './states/States';
+import { Icon } from './basics/Icon';
+import { Text } from './basics/Text';
+import { Touchable } from './basics/Touchable';
 
 export const Stage = ({ title, subtitle, left, right, children }) => {
   const styles = useStyles();
@@ -68,7 +68,6 @@ export const StageButton = ({
         styles.button,
         !icon && styles.word,
         (selected || primary) && styles.filled,
-        pressProps.disabled && styles.disabled,
         style,
       ]}
     >
@@ -128,7 +127,6 @@ const useStyles = makeStyles(palette => ({
   },
   word: { paddingHorizontal: space.lg },
   filled: { backgroundColor: palette.brand },
-  disabled: { opacity: 0.4 },
   tag: {
     position: 'absolute',
     paddingHorizontal: space.md,

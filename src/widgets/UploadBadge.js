@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { TARGET, makeStyles, radius, space, usePalette } from '../theme';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from './basics/Icon';
+import { Text } from './basics/Text';
+import { Touchable } from './basics/Touchable';
 
 export const UPLOAD_STATES = {
   queued: { label: 'Queued', icon: 'time-outline', tone: 'neutral' },

@@ -1,9 +1,18 @@
-import { queryClient } from '../queryClient';
+import { queryClient, refreshKinds } from '../queryClient';
 
 export const photoKey = id => ['photos', 'one', id];
 
-export const refreshPhotos = () =>
-  queryClient.invalidateQueries({ queryKey: ['photos'] });
+export const refreshPhotos = () => refreshKinds(['photos']);
+
+/** Rejects if the signal went first, so the outbox keeps showing what it sent. */
+export const refreshAfterSending = async () => {
+  await refreshPhotos();
+  const cutOff = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['photos', 'list'], type: 'active' })
+    .find(query => query.state.error?.status === 0);
+  if (cutOff) throw cutOff.state.error;
+};
 
 export const rememberPhoto = photo =>
   queryClient.setQueryData(photoKey(photo.id), photo);

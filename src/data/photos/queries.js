@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
+import { chunk, indexById } from '#rules/collections.js';
 import { photosApi } from '../../api/photos';
-import { useCompany, usePagedList, useRead, useViewer } from '..';
+import { useCompany } from '../company';
 import { useOutboxItems, useWithPending } from '../outbox';
+import { usePagedList, useRead } from '../reads';
+import { useViewer } from '../viewer';
 import { listedPhoto, photoKey } from './cache';
 import { matchesFilters, newestFirst, photoLayers } from './pendingLayers';
 
@@ -56,10 +59,9 @@ export const usePhoto = id => {
     initialData: () => listedPhoto(id),
     initialDataUpdatedAt: 0,
   });
-  const isGone = query.error?.status === 404;
   const fetched = useMemo(
-    () => (query.data && !isGone ? [query.data] : NONE),
-    [query.data, isGone],
+    () => (query.data ? [query.data] : NONE),
+    [query.data],
   );
   const photo = useWithPendingPhotos(fetched).find(other => other.id === id);
   return { ...query, photo };
@@ -69,11 +71,9 @@ export const usePhoto = id => {
 const IDS_PER_REQUEST = 100;
 
 const readByIds = async ids => {
-  const requests = [];
-  for (let start = 0; start < ids.length; start += IDS_PER_REQUEST) {
-    const batch = ids.slice(start, start + IDS_PER_REQUEST);
-    requests.push(photosApi.list({ ids: batch.join(), limit: batch.length }));
-  }
+  const requests = chunk(ids, IDS_PER_REQUEST).map(batch =>
+    photosApi.list({ ids: batch.join(), limit: batch.length }),
+  );
   return { items: (await Promise.all(requests)).flatMap(page => page.items) };
 };
 
@@ -90,7 +90,7 @@ export const usePhotosByIds = ids => {
     initialDataUpdatedAt: 0,
   });
   const laid = useWithPendingPhotos(query.data?.items);
-  const byId = new Map(laid.map(photo => [photo.id, photo]));
+  const byId = indexById(laid);
   return { ...query, photos: ids.map(id => byId.get(id)).filter(Boolean) };
 };
 

@@ -1,3 +1,4 @@
+import { countOf } from '#rules/text.js';
 import { useOnline } from '../../data';
 import { useUploads } from '../../data/outbox';
 
@@ -18,7 +19,7 @@ export const useUploadSummary = () => {
     failed,
     tone: failed ? 'error' : 'brand',
     icon: online ? 'cloud-upload-outline' : 'cloud-offline-outline',
-    title: `${uploads.length} pending ${uploads.length === 1 ? 'upload' : 'uploads'}`,
+    title: countOf(uploads.length, 'pending upload'),
     advice: adviceFor(failed, online),
   };
 };

@@ -1,7 +1,7 @@
 import { PART_LABELS } from '#rules/schemas/photos.js';
 import { photosApi, uploadMedia } from '../../../api/photos';
 import { dropFile, keptFile } from '../../../device/files';
-import { refreshPhotos, rememberPhoto } from '../../photos/cache';
+import { refreshAfterSending, rememberPhoto } from '../../photos/cache';
 
 export const photoAdd = {
   name: 'photo.add',
@@ -14,7 +14,7 @@ export const photoAdd = {
     rememberPhoto(await photosApi.create(body, request()));
   },
 
-  refresh: refreshPhotos,
+  refresh: refreshAfterSending,
 
   release: ({ payload }) => dropFile(payload.file),
 

@@ -1,6 +1,6 @@
 import { PART_LABELS } from '#rules/schemas/photos.js';
 import { photosApi } from '../../../api/photos';
-import { refreshPhotos, rememberPhoto } from '../../photos/cache';
+import { refreshAfterSending, rememberPhoto } from '../../photos/cache';
 
 const WORDS = {
   crop: crop => (crop ? `Crop ${crop.w} × ${crop.h}` : 'No crop'),
@@ -21,7 +21,7 @@ export const photoEdit = {
     rememberPhoto(await photosApi.change(subject, patch, request()));
   },
 
-  refresh: refreshPhotos,
+  refresh: refreshAfterSending,
 
   describe: ({ payload: { changes } }) => ({
     icon: 'crop' in changes ? 'crop-outline' : 'create-outline',

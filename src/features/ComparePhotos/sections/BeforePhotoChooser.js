@@ -25,7 +25,8 @@ export const BeforePhotoChooser = ({ after, onChoose, onBack }) => {
     <Screen title="Choose the before photo" onBack={onBack}>
       <List
         key={columns}
-        query={{ ...query, items: others }}
+        query={query}
+        items={others}
         numColumns={columns}
         header={header}
         empty={{
@@ -53,6 +54,6 @@ export const BeforePhotoChooser = ({ after, onChoose, onBack }) => {
 const styles = StyleSheet.create({
   after: { width: 64, height: 64, borderRadius: radius.sm },
   lead: { flex: 1 },
-  tile: { gap: 2, paddingHorizontal: 2 },
+  tile: { gap: 2 },
   picture: { width: '100%', aspectRatio: 1, borderRadius: radius.sm },
 });

@@ -74,7 +74,7 @@ const useStyles = makeStyles(palette => ({
     paddingHorizontal: space.md,
     paddingVertical: 7,
     borderRadius: radius.pill,
-    backgroundColor: `${palette.onStage}24`,
+    backgroundColor: palette.onBrandTint,
   },
   selected: { backgroundColor: palette.brand },
 }));

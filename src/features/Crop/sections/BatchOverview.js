@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { shownSize } from '#rules/crop.js';
 import { printWarning } from '#rules/ledgerLayout.js';
+import { countOf } from '#rules/text.js';
 import {
   makeStyles,
   radius,
@@ -47,9 +48,7 @@ export const BatchOverview = ({ drafts, skipped, onEdit, onOpen, footer }) => {
   const columns = useLayout().wide ? 4 : 2;
   return (
     <Stage
-      title={
-        drafts.length === 1 ? 'Crop 1 photo' : `Crop ${drafts.length} photos`
-      }
+      title={`Crop ${countOf(drafts.length, 'photo')}`}
       subtitle={
         skipped
           ? `${skipped} left out: not yours, or not uploaded`
@@ -90,7 +89,7 @@ const useStyles = makeStyles(palette => ({
     aspectRatio: 1,
     padding: space.sm,
     borderRadius: radius.sm,
-    backgroundColor: `${palette.onStage}14`,
+    backgroundColor: palette.onBrandTint,
   },
   fill: { flex: 1 },
   centred: { justifyContent: 'center' },
