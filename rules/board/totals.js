@@ -1,0 +1,92 @@
+import { spansOverlap } from '../timeline/lanes.js';
+import { countOf } from '../text.js';
+import { formatDate } from '../time.js';
+import { clockOf, describeMinutes, joined } from '../timeline/words.js';
+import { gapsIn, minutesIn } from './freeTime.js';
+import { onAxis } from './period.js';
+
+const tally = (lanes, index) => {
+  const days = lanes.filter(lane => lane.days).map(lane => lane.days[index]);
+  const idle = days.filter(day => day.busy.length === 0);
+  return {
+    all: days.length,
+    out: days.length - idle.length,
+    free: idle.filter(day => day.free.length > 0).length,
+    off: idle.filter(day => day.off.length > 0 && day.free.length === 0).length,
+    minutes: minutesIn(days.flatMap(day => day.busy)),
+  };
+};
+
+/** For each day: how many of the firm's own people and vehicles are out, free and off. */
+export const dailyTotals = (sections, period) =>
+  period.days.map(day => {
+    const span = onAxis(period, day);
+    return {
+      people: tally(sections.people, day.index),
+      vehicles: tally(sections.vehicles, day.index),
+      clash: sections.projects.some(lane =>
+        lane.bars.some(bar => bar.clash && spansOverlap(bar, span)),
+      ),
+    };
+  });
+
+const describeTally = ({ out, free, off }, withOff) =>
+  joined(
+    [
+      out && `${out} out`,
+      free && `${free} free`,
+      withOff && off && `${off} off`,
+    ],
+    ' · ',
+  );
+
+export const describeDay = ({ people, vehicles }) =>
+  joined(
+    [
+      describeTally(people, true) || 'Nobody out',
+      people.minutes && describeMinutes(people.minutes),
+      vehicles.all && `${vehicles.out} of ${vehicles.all} vehicles`,
+    ],
+    ' · ',
+  );
+
+export const describeWeek = totals => {
+  const minutes = totals.reduce((sum, day) => sum + day.people.minutes, 0);
+  const free = totals.reduce((sum, day) => sum + day.people.free, 0);
+  return `${describeMinutes(minutes)} booked · ${countOf(free, 'free day')}`;
+};
+
+const weekRuler = (period, { totals, today, view }) => ({
+  columns: period.days.map(({ date, index }) => {
+    const total = totals[index];
+    return {
+      start: index,
+      end: index + 1,
+      date,
+      label: formatDate(date, 'ddd D'),
+      caption: describeTally(
+        view === 'vehicles' ? total.vehicles : total.people,
+      ),
+      current: date === today,
+      warning: total.clash,
+      pressLabel: `${formatDate(date)}: ${describeDay(total)}${total.clash ? ', with clashes' : ''}`,
+    };
+  }),
+  shades: period.days.filter(day => !day.hours).map(day => onAxis(period, day)),
+});
+
+const dayRuler = ({ days: [day] }, { fine }) => ({
+  columns: Array.from({ length: 24 }, (_, hour) => ({
+    start: hour * 60,
+    end: (hour + 1) * 60,
+    label: clockOf(hour * 60).slice(0, fine ? 5 : 2),
+    leading: true,
+  })),
+  shades: gapsIn(day, day.hours ? [day.hours] : []),
+});
+
+/** The board's column headings, and its time outside working hours. */
+export const boardRuler = (period, options) => ({
+  groups: [],
+  ...(period.span === 'week' ? weekRuler : dayRuler)(period, options),
+});

@@ -1,0 +1,6 @@
+export const surfaceStyles = {
+  // A browser scrolls a 'hidden' box to show whatever takes the focus.
+  clipped: { overflow: 'clip' },
+  movable: { cursor: 'grab' },
+  resizable: { cursor: 'ew-resize' },
+};

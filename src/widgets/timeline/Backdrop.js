@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { useChart } from './chartContext';
+
+/** Shaded time off and the lines between columns, as tall as the screen. */
+export const Backdrop = memo(({ columns, shades }) => {
+  const styles = useStyles();
+  const { unitWidth } = useChart();
+  return (
+    <>
+      {shades.map(({ start, end }) => (
+        <View
+          key={`shade ${start}`}
+          style={[
+            styles.shade,
+            { left: start * unitWidth, width: (end - start) * unitWidth },
+          ]}
+        />
+      ))}
+      {columns.map(({ start }) => (
+        <View key={start} style={[styles.line, { left: start * unitWidth }]} />
+      ))}
+    </>
+  );
+});
+
+/** Upright lines at `{id, unit}`: today in orange, a deadline in red. */
+export const Markers = memo(({ markers }) => {
+  const styles = useStyles();
+  const { unitWidth } = useChart();
+  return markers.map(({ id, unit }) => (
+    <View
+      key={id}
+      testID={`marker-${id}`}
+      style={[styles.marker, styles[id], { left: unit * unitWidth - 1 }]}
+    />
+  ));
+});
+
+const upright = { position: 'absolute', top: 0, bottom: 0 };
+
+const useStyles = makeStyles(palette => ({
+  shade: { ...upright, backgroundColor: palette.dayOff },
+  line: {
+    ...upright,
+    width: 1,
+    backgroundColor: palette.hairline,
+    opacity: 0.7,
+  },
+  marker: { ...upright, width: 2 },
+  now: { backgroundColor: palette.today },
+  deadline: { backgroundColor: palette.error, opacity: 0.6 },
+}));

@@ -1,0 +1,193 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { lanesBetween } from '#rules/timeline/lanes.js';
+import { linksInView, routeLinks } from '#rules/timeline/links.js';
+import { makeStyles } from '../../theme';
+import { Backdrop, Markers } from './Backdrop';
+import { ChartContext } from './chartContext';
+import { Ghost } from './Ghost';
+import { Lane } from './Lane';
+import { LaneLabel } from './LaneLabel';
+import { Links } from './Links';
+import { Pane } from './Pane';
+import { Ruler } from './Ruler';
+import { Scrollbars } from './Scrollbars';
+import { Tray } from './Tray';
+import { dropHandler, useChartWheel, useGuardedPress } from './useChartEvents';
+import { useChartGestures } from './useChartGestures';
+import { useDrag } from './useDrag';
+import { useGrid } from './useGrid';
+import { usePressGuard } from './usePressGuard';
+import { useScroll } from './useScroll';
+import { offsetOf, useScrollKeeping } from './useScrollKeeping';
+import { useSteady } from './useSteady';
+import { useVisibleArea } from './useVisibleArea';
+
+const useOnScreen = (geometry, area, { links, rulerOf }) => {
+  const { axis, layout, unitWidth } = geometry;
+  const start = Math.max(0, area.left / unitWidth);
+  const end = Math.min(axis.length, area.right / unitWidth);
+  const routes = useMemo(
+    () => routeLinks(links, layout, unitWidth),
+    [layout, links, unitWidth],
+  );
+  return {
+    start,
+    end,
+    routes: linksInView(routes, area),
+    ruler: useMemo(() => rulerOf({ start, end }), [end, rulerOf, start]),
+    lanes: useMemo(
+      () => lanesBetween(layout, area.top, area.bottom),
+      [area.bottom, area.top, layout],
+    ),
+  };
+};
+
+export const Chart = ({ ref, geometry, BarFace, ...props }) => {
+  const styles = useStyles();
+  const { body, content, layout } = geometry;
+  const frameRef = useAnimatedRef();
+  const [initial] = useState(() => offsetOf(props.startAt, geometry));
+  const scroll = useScroll(body, content, initial);
+  const uncover = useScrollKeeping(ref, scroll, geometry);
+  const area = useVisibleArea(scroll, body, initial);
+  const { start, end, lanes, routes, ruler } = useOnScreen(
+    geometry,
+    area,
+    props,
+  );
+
+  const { grid, targets } = useGrid(geometry, lanes);
+  const onDrop = dropHandler(props);
+  const { drag, held } = useDrag({ grid, scroll, body, layout, onDrop });
+  const pressGuard = usePressGuard();
+  const gesture = useChartGestures({
+    ...{ geometry, grid, targets, scroll, drag, pressGuard },
+    onZoom: useSteady(props.onZoom),
+    onTapEmpty: useSteady(slot =>
+      props.onDraw({ ...slot, lane: layout.lanes[slot.lane] }),
+    ),
+  });
+  useChartWheel(frameRef, scroll, props.onZoom);
+
+  const pressBar = useGuardedPress(pressGuard, props.onPressBar);
+  const pressLane = useGuardedPress(pressGuard, props.onPressLane);
+  const pressColumn = useGuardedPress(pressGuard, props.onPressColumn);
+  const pressItem = useGuardedPress(pressGuard, props.onPressItem);
+  const chart = useMemo(
+    () => ({
+      ...geometry,
+      ...{ BarFace, scroll, uncover, pressGuard },
+      ...{ pressBar, pressLane, pressColumn, pressItem },
+    }),
+    [
+      BarFace,
+      geometry,
+      pressBar,
+      pressColumn,
+      pressGuard,
+      pressItem,
+      pressLane,
+      scroll,
+      uncover,
+    ],
+  );
+
+  return (
+    <ChartContext value={chart}>
+      <GestureDetector gesture={gesture}>
+        <Animated.View
+          ref={frameRef}
+          style={{ height: body.top + body.height }}
+        >
+          <View style={[styles.corner, { width: body.left, height: body.top }]}>
+            {props.corner}
+          </View>
+          <Pane
+            box={{ ...body, top: 0, height: body.top }}
+            size={{ width: content.width, height: body.top }}
+            x={scroll.x}
+            style={styles.ruler}
+          >
+            <Ruler groups={ruler.groups} columns={ruler.columns} />
+          </Pane>
+          <Pane
+            box={body}
+            size={{ width: content.width, height: body.height }}
+            x={scroll.x}
+          >
+            <Backdrop columns={ruler.columns} shades={ruler.shades} />
+            <Markers markers={props.markers} />
+          </Pane>
+          <Pane
+            box={{ ...body, left: 0, width: body.left }}
+            size={{ width: body.left, height: content.height }}
+            y={scroll.y}
+            style={styles.labels}
+          >
+            {lanes.map(lane => (
+              <LaneLabel key={lane.id} lane={lane} />
+            ))}
+          </Pane>
+          <Pane
+            testID="timeline-body"
+            box={body}
+            size={content}
+            x={scroll.x}
+            y={scroll.y}
+            overlay={
+              <>
+                {held && <Ghost held={held} grid={grid} drag={drag} />}
+                <Scrollbars scroll={scroll} body={body} content={content} />
+              </>
+            }
+          >
+            <Links routes={routes} />
+            {lanes.map(lane => (
+              <Lane
+                key={lane.id}
+                lane={lane}
+                start={start}
+                end={end}
+                liftedId={held?.lane?.id === lane.id ? held.bar?.id : undefined}
+              />
+            ))}
+          </Pane>
+        </Animated.View>
+      </GestureDetector>
+      {layout.lanes.length === 0 && (
+        <View style={[styles.empty, { top: body.top, height: body.height }]}>
+          {props.empty}
+        </View>
+      )}
+      {props.trayItems.length > 0 && (
+        <Tray
+          title={props.trayTitle}
+          items={props.trayItems}
+          drag={drag}
+          held={held}
+          frameRef={frameRef}
+        />
+      )}
+    </ChartContext>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  corner: {
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  empty: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    backgroundColor: palette.card,
+  },
+  ruler: { borderBottomWidth: 1, borderColor: palette.hairline },
+  labels: { borderRightWidth: 1, borderColor: palette.hairline },
+}));

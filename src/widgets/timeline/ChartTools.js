@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { ZOOMS } from '#rules/timeline/axis.js';
+import { makeStyles, space, TARGET } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { Segments } from '../choosers/Segments';
+
+const ZOOM_LABELS = { day: 'Day', week: 'Week', month: 'Month' };
+
+export const ZoomSegments = ({ zooms = ZOOMS, value, onChange }) => (
+  <Segments
+    label="Zoom"
+    options={zooms.map(zoom => ({ value: zoom, label: ZOOM_LABELS[zoom] }))}
+    value={value}
+    onChange={onChange}
+  />
+);
+
+/** The control in a timeline's corner, above the lane labels. */
+export const CornerButton = ({ title, label, icon, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.corner}>
+      <Text variant="label" tone="brand" numberOfLines={1}>
+        {title}
+      </Text>
+      <Icon name={icon} size={14} tone="brand" />
+    </Touchable>
+  );
+};
+
+/** The strip of controls above a timeline. */
+export const ChartToolbar = ({ children }) => {
+  const styles = useStyles();
+  return <View style={styles.toolbar}>{children}</View>;
+};
+
+const useStyles = makeStyles(() => ({
+  corner: {
+    flex: 1,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.sm,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+}));

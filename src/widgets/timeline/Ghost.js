@@ -1,0 +1,134 @@
+import { TextInput } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { clamp } from '#rules/timeline/drag.js';
+import { spanLabel } from '#rules/timeline/words.js';
+import { font, makeStyles, radius, space } from '../../theme';
+import { Text } from '../basics/Text';
+import { useChart } from './chartContext';
+
+// The one text that can change without a React render.
+const LiveText = Animated.createAnimatedComponent(TextInput);
+
+const HINT_HEIGHT = 28;
+const HINT_WIDTHS = { minutes: 112, days: 196 };
+// Clear of the finger that holds the bar.
+const HINT_LIFT = 44;
+
+/** Where the held bar would land, with its lane lit and its times written above it. */
+export const Ghost = ({ held, grid, drag: { landing, pointer } }) => {
+  const styles = useStyles();
+  const { axis, body, layout, minBarWidth, scroll, unitWidth } = useChart();
+  const { grab, bar, item } = held;
+  const { x, y } = scroll;
+  const { originDay } = axis;
+  const { padding, rowHeight } = layout;
+  const hintWidth = HINT_WIDTHS[originDay === undefined ? 'minutes' : 'days'];
+  const fixedHint = item?.hint;
+
+  const topOf = place => {
+    'worklet';
+    return place.lane === grab.lane && grab.top !== undefined
+      ? grab.top
+      : grid.get().tops[place.lane] + padding;
+  };
+
+  const laneLight = useAnimatedStyle(() => {
+    const place = landing.get();
+    if (!place) return { opacity: 0 };
+    const { tops } = grid.get();
+    return {
+      opacity: 1,
+      top: tops[place.lane] - y.get(),
+      height: tops[place.lane + 1] - tops[place.lane],
+    };
+  });
+
+  const outline = useAnimatedStyle(() => {
+    const place = landing.get();
+    if (!place) return { opacity: 0 };
+    return {
+      opacity: 1,
+      left: place.start * unitWidth - x.get(),
+      top: topOf(place) - y.get() + 2,
+      width: Math.max(minBarWidth, (place.end - place.start) * unitWidth),
+    };
+  });
+
+  const hintPlace = useAnimatedStyle(() => {
+    const place = landing.get();
+    const point = pointer.get();
+    if (!place || !point) return { opacity: 0 };
+    const top = topOf(place) - y.get();
+    return {
+      opacity: 1,
+      left: clamp(point.x - hintWidth / 2, 4, body.width - hintWidth - 4),
+      top: top > HINT_LIFT ? top - HINT_LIFT : top + rowHeight + space.lg,
+    };
+  });
+
+  const hintText = useAnimatedProps(() => {
+    const place = landing.get();
+    return {
+      text: place ? (fixedHint ?? spanLabel({ originDay }, place)) : '',
+    };
+  });
+
+  return (
+    <>
+      <Animated.View style={[styles.laneLight, laneLight]} />
+      <Animated.View
+        testID="timeline-ghost"
+        style={[styles.outline, { height: rowHeight - 4 }, outline]}
+      >
+        <Text variant="caption" bold tone="onBrand" numberOfLines={1}>
+          {(bar ?? item)?.title}
+        </Text>
+      </Animated.View>
+      <Animated.View style={[styles.hint, { width: hintWidth }, hintPlace]}>
+        <LiveText
+          testID="timeline-hint"
+          aria-label="Lands on"
+          readOnly
+          animatedProps={hintText}
+          style={styles.hintText}
+        />
+      </Animated.View>
+    </>
+  );
+};
+
+const floating = { position: 'absolute', pointerEvents: 'none' };
+
+const useStyles = makeStyles(palette => ({
+  laneLight: {
+    ...floating,
+    left: 0,
+    right: 0,
+    backgroundColor: `${palette.brandText}14`,
+  },
+  outline: {
+    ...floating,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: `${palette.brand}E6`,
+    boxShadow: palette.raised,
+  },
+  hint: {
+    ...floating,
+    borderRadius: radius.pill,
+    backgroundColor: palette.text,
+  },
+  hintText: {
+    ...font(700),
+    height: HINT_HEIGHT,
+    padding: 0,
+    fontSize: 13,
+    textAlign: 'center',
+    color: palette.card,
+  },
+}));

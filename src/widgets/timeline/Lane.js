@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { reachOf, spansOverlap } from '#rules/timeline/lanes.js';
+import { surfaceStyles } from '../../device/surfaceStyles';
+import { makeStyles } from '../../theme';
+import { Touchable } from '../basics/Touchable';
+import { useChart } from './chartContext';
+import { barBox } from './useGrid';
+import { Zone } from './Zone';
+
+export const CAPTION_WIDTH = 260;
+
+const Bar = memo(({ lane, bar, lifted }) => {
+  const styles = useStyles();
+  const chart = useChart();
+  const { BarFace, pressBar, uncover } = chart;
+  const box = barBox(lane, bar, chart);
+  const width = box.right - box.left;
+  return (
+    <Touchable
+      label={bar.label}
+      testID="timeline-bar"
+      onPress={() => pressBar(bar, lane)}
+      onFocus={() => uncover(box)}
+      style={[
+        styles.bar,
+        bar.canMove && surfaceStyles.movable,
+        lifted && styles.lifted,
+        {
+          left: box.left,
+          top: box.top - lane.top,
+          width,
+          height: box.bottom - box.top,
+        },
+      ]}
+    >
+      <BarFace bar={bar} left={box.left} width={width} />
+      {bar.canResizeStart && <View style={[styles.handle, styles.start]} />}
+      {bar.canResizeEnd && <View style={[styles.handle, styles.end]} />}
+    </Touchable>
+  );
+});
+
+/** One lane's share of the chart, from unit `start` to `end`. */
+export const Lane = memo(({ lane, start, end, liftedId }) => {
+  const styles = useStyles();
+  const { unitWidth } = useChart();
+  const inView = span => spansOverlap(span, { start, end });
+  return (
+    <View
+      style={[
+        styles.lane,
+        lane.heading && styles.heading,
+        { top: lane.top, height: lane.height },
+      ]}
+    >
+      {lane.zones?.filter(inView).map(zone => (
+        <Zone key={`${zone.kind} ${zone.start}`} zone={zone} />
+      ))}
+      {lane.bars
+        .filter(bar => inView(reachOf(bar, CAPTION_WIDTH / unitWidth)))
+        .map(bar => (
+          <Bar
+            key={bar.id}
+            lane={lane}
+            bar={bar}
+            lifted={bar.id === liftedId}
+          />
+        ))}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(palette => ({
+  lane: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  heading: { backgroundColor: palette.canvas },
+  bar: { position: 'absolute' },
+  lifted: { opacity: 0.4 },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 20,
+    maxWidth: '33%',
+    ...surfaceStyles.resizable,
+  },
+  start: { left: 0 },
+  end: { right: 0 },
+}));

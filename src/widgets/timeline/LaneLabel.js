@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { makeStyles, space } from '../../theme';
+import { Avatar } from '../basics/Avatar';
+import { Icon, IconDisc } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { useChart } from './chartContext';
+
+// Narrower labels give all their room to the name.
+const ROOMY_WIDTH = 180;
+const TWO_LINES_AND_DETAIL = 52;
+
+const Emblem = ({ lane, roomy }) => {
+  const styles = useStyles();
+  if (lane.collapsed !== undefined) {
+    const name = lane.collapsed ? 'chevron-forward' : 'chevron-down';
+    return <Icon name={name} size={14} tone="soft" />;
+  }
+  if (lane.color) {
+    return <View style={[styles.swatch, { backgroundColor: lane.color }]} />;
+  }
+  if (!roomy) return null;
+  if (lane.icon) return <IconDisc icon={lane.icon} size={32} />;
+  return lane.avatar ? <Avatar name={lane.title} size={32} /> : null;
+};
+
+export const LaneLabel = memo(({ lane }) => {
+  const styles = useStyles();
+  const { body, pressLane, uncover } = useChart();
+  const box = { top: lane.top, height: lane.height };
+  const roomy = body.left >= ROOMY_WIDTH;
+
+  if (lane.heading) {
+    return (
+      <View style={[styles.label, styles.heading, box]}>
+        <Text
+          variant="caption"
+          bold
+          tone="soft"
+          role="heading"
+          numberOfLines={1}
+        >
+          {lane.title}
+        </Text>
+      </View>
+    );
+  }
+  const showsDetail = roomy || lane.height >= TWO_LINES_AND_DETAIL;
+  return (
+    <Touchable
+      label={lane.label}
+      testID="timeline-lane"
+      aria-expanded={lane.collapsed === undefined ? undefined : !lane.collapsed}
+      onPress={() => pressLane(lane)}
+      onFocus={() => uncover({ top: lane.top, bottom: lane.top + lane.height })}
+      style={[
+        styles.label,
+        roomy && styles.roomy,
+        roomy && lane.nested && styles.nested,
+        lane.collapsed !== undefined && styles.heading,
+        box,
+      ]}
+    >
+      <Emblem lane={lane} roomy={roomy} />
+      <View style={styles.words}>
+        <Text
+          variant={roomy ? 'small' : 'caption'}
+          bold={!lane.plain}
+          numberOfLines={roomy ? 1 : 2}
+        >
+          {lane.title}
+        </Text>
+        {showsDetail && Boolean(lane.detail) && (
+          <Text variant="caption" tone={lane.tone ?? 'soft'} numberOfLines={1}>
+            {(roomy && lane.longDetail) || lane.detail}
+          </Text>
+        )}
+      </View>
+      {lane.warning && <Icon name="warning" size={14} tone="warning" />}
+    </Touchable>
+  );
+});
+
+const useStyles = makeStyles(palette => ({
+  label: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.xs,
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  roomy: { gap: space.sm, paddingLeft: space.md, paddingRight: space.sm },
+  nested: { paddingLeft: space.md + 14 + space.sm },
+  heading: { backgroundColor: palette.canvas },
+  words: { flex: 1 },
+  swatch: { width: 4, height: 32, borderRadius: 2 },
+}));

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, space, TARGET } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+import { useChart } from './chartContext';
+import { Pinned } from './Pinned';
+
+export const GROUP_HEIGHT = 24;
+export const COLUMN_HEIGHT = TARGET;
+
+const Group = memo(({ left, width, label }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, { left, width }]}>
+      <Pinned left={left} width={width} style={styles.groupLabel}>
+        <Text variant="caption" bold numberOfLines={1}>
+          {label}
+        </Text>
+      </Pinned>
+    </View>
+  );
+});
+
+const Column = memo(({ left, width, date, label, caption, ...marks }) => {
+  const styles = useStyles();
+  const { pressColumn } = useChart();
+  const { current, warning, pressLabel, leading } = marks;
+  const box = [styles.column, leading && styles.leading, { left, width }];
+  const face = (
+    <>
+      <View style={[styles.name, current && styles.current]}>
+        <Text
+          variant="caption"
+          bold
+          numberOfLines={1}
+          style={current && styles.currentText}
+        >
+          {label}
+        </Text>
+        {warning && <Icon name="warning" size={14} tone="warning" />}
+      </View>
+      {Boolean(caption) && (
+        <Text variant="caption" tone="soft" numberOfLines={1}>
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+  return pressLabel ? (
+    <Touchable label={pressLabel} onPress={() => pressColumn(date)} style={box}>
+      {face}
+    </Touchable>
+  ) : (
+    <View style={box}>{face}</View>
+  );
+});
+
+/** The headings over the chart: months or years on top, then a heading per column. */
+export const Ruler = memo(({ groups, columns }) => {
+  const { unitWidth } = useChart();
+  const draw = Cell =>
+    function drawCell({ start, end, ...cell }) {
+      return (
+        <Cell
+          key={start}
+          left={start * unitWidth}
+          width={(end - start) * unitWidth}
+          {...cell}
+        />
+      );
+    };
+  return (
+    <>
+      {groups.map(draw(Group))}
+      {columns.map(draw(Column))}
+    </>
+  );
+});
+
+const useStyles = makeStyles(palette => ({
+  group: {
+    position: 'absolute',
+    top: 0,
+    height: GROUP_HEIGHT,
+    justifyContent: 'flex-end',
+    borderLeftWidth: 1,
+    borderColor: palette.hairline,
+  },
+  groupLabel: { paddingHorizontal: space.sm },
+  column: {
+    position: 'absolute',
+    bottom: 0,
+    height: COLUMN_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  leading: { alignItems: 'flex-start' },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+  },
+  current: { backgroundColor: palette.today, paddingHorizontal: space.sm },
+  currentText: { color: palette.onWarning },
+}));

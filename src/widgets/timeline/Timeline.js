@@ -1,0 +1,97 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layOutLanes } from '#rules/timeline/lanes.js';
+import { surfaceStyles } from '../../device/surfaceStyles';
+import { makeStyles } from '../../theme';
+import { Chart } from './Chart';
+import { COLUMN_HEIGHT, GROUP_HEIGHT } from './Ruler';
+import { TRAY_HEIGHT } from './Tray';
+
+const NONE = [];
+
+const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
+  const { labelWidth, rowHeight, padding = 0, minBarWidth = 0 } = sizes;
+  const { fontScale } = useWindowDimensions();
+  const top = COLUMN_HEIGHT + (axis.zoom ? GROUP_HEIGHT : 0);
+  const bottom = trayItems.length > 0 ? TRAY_HEIGHT : 0;
+
+  const body = useMemo(
+    () => ({
+      left: labelWidth,
+      top,
+      width: size.width - labelWidth,
+      height: size.height - top - bottom,
+    }),
+    [bottom, labelWidth, size, top],
+  );
+  const unitWidth = Math.max(axis.minUnitWidth, body.width / axis.fitUnits);
+
+  const layout = useMemo(
+    () =>
+      layOutLanes(lanes, {
+        rowHeight: Math.round(rowHeight * Math.max(1, fontScale)),
+        padding,
+        minUnits: minBarWidth / unitWidth,
+      }),
+    [fontScale, lanes, minBarWidth, padding, rowHeight, unitWidth],
+  );
+
+  const geometry = useMemo(
+    () => ({
+      axis,
+      body,
+      layout,
+      unitWidth,
+      minBarWidth,
+      content: { width: axis.length * unitWidth, height: layout.height },
+    }),
+    [axis, body, layout, minBarWidth, unitWidth],
+  );
+
+  return <Chart geometry={geometry} trayItems={trayItems} {...props} />;
+};
+
+/**
+ * Lanes of bars along an axis: the Gantt, the portfolio and the board. It fills
+ * its parent and draws only what is on screen. See rules/timeline for the
+ * shapes of `axis`, `lanes` and `links`.
+ *
+ * - `rulerOf(range)` gives the headings and shading of a stretch of the axis.
+ * - `BarFace` draws a bar; `corner` sits above the lane labels.
+ * - `startAt`, like `ref.show()`, takes `{unit, share?, laneId?}`.
+ * - `onChange` gets a moved or resized bar, `onDraw` a stretch of empty time and
+ *   `onPlace` a tray item. The outline stays until the promise they return ends.
+ */
+export const Timeline = ({
+  links = NONE,
+  markers = NONE,
+  trayItems = NONE,
+  ...props
+}) => {
+  const styles = useStyles();
+  const [size, setSize] = useState(null);
+  const marginBottom = useSafeAreaInsets().bottom;
+  const measure = ({ nativeEvent: { layout } }) => {
+    // A screen that is covered by another measures as nothing.
+    if (layout.width > 0)
+      setSize({ width: layout.width, height: layout.height });
+  };
+  return (
+    <View
+      testID="timeline"
+      style={[styles.timeline, { marginBottom }]}
+      onLayout={measure}
+    >
+      {size && <Measured {...{ size, links, markers, trayItems }} {...props} />}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  timeline: {
+    flex: 1,
+    ...surfaceStyles.clipped,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import { useWheel } from '../../device/browserEvents';
+import { useSteady } from './useSteady';
+
+// How far a wheel turns, or a trackpad is pinched, for one step of zoom.
+const ZOOM_TRAVEL = 80;
+
+/** The wheel scrolls; with Shift it scrolls sideways, and with Ctrl it zooms. */
+export const useChartWheel = (frameRef, scroll, onZoom) => {
+  const travel = useRef(0);
+  useWheel(
+    frameRef,
+    ({ deltaX, deltaY, ctrlKey, shiftKey, preventDefault }) => {
+      if (ctrlKey && !onZoom) return;
+      preventDefault();
+      if (ctrlKey) {
+        travel.current += deltaY;
+        if (Math.abs(travel.current) < ZOOM_TRAVEL) return;
+        onZoom(Math.sign(travel.current));
+        travel.current = 0;
+      } else if (shiftKey) scroll.by(deltaX || deltaY, 0);
+      else scroll.by(deltaX, deltaY);
+    },
+  );
+};
+
+export const useGuardedPress = (pressGuard, onPress) =>
+  useSteady((...input) => pressGuard.allows() && onPress?.(...input));
+
+/** Hands a finished drag to whichever handler it is for. */
+export const dropHandler =
+  ({ onChange, onDraw, onPlace, onPressBar }) =>
+  drop => {
+    const { mode, bar, lane, fromLane, start, end } = drop;
+    if (mode === 'draw') return onDraw(drop);
+    if (mode === 'place') return onPlace(drop);
+    if (lane !== fromLane || start !== bar.start || end !== bar.end) {
+      return onChange(drop);
+    }
+    // Held and let go in one spot is a slow press.
+    return drop.stayed && onPressBar(bar, lane);
+  };

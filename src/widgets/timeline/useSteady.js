@@ -1,0 +1,8 @@
+import { useCallback } from 'react';
+import { useLatest } from '../../device/useLatest';
+
+/** A function that never changes and calls the latest `callback`, so gestures and rows need no rebuilding. */
+export const useSteady = callback => {
+  const latest = useLatest(callback);
+  return useCallback((...input) => latest.current?.(...input), [latest]);
+};
