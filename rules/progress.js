@@ -45,9 +45,14 @@ export const applyProgress = (task, progress, date) => {
   };
 };
 
-/** The figures offered for a report in one tap. */
-export const progressSteps = task =>
-  isMilestone(task) ? [0, 100] : [0, 25, 50, 75, 100];
+const QUARTERS = [0, 25, 50, 75];
+const TENTHS = [0, 10, 20, 30, 40, 50, 60, 70, 80, 90];
+
+/** The figures short of done that one tap can report: fine enough to show a day's work. */
+export const progressSteps = task => {
+  if (isMilestone(task)) return [];
+  return task.duration_days > QUARTERS.length ? TENTHS : QUARTERS;
+};
 
 /** Phases in the order of their first task; tasks with no phase form one named null. */
 export const groupByPhase = tasks =>

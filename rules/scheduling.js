@@ -124,7 +124,7 @@ export const planTasks = (tasks, { start_date, calendar }) => {
 };
 
 /** "Wed 3 Mar – Fri 5 Mar", or the one day. */
-export const describeDates = ({ start_date, end_date }) =>
+export const describeDates = ({ start_date, end_date }, pattern) =>
   start_date === end_date
-    ? formatDate(start_date)
-    : `${formatDate(start_date)} – ${formatDate(end_date)}`;
+    ? formatDate(start_date, pattern)
+    : `${formatDate(start_date, pattern)} – ${formatDate(end_date, pattern)}`;

@@ -1,5 +1,13 @@
 // What dragging, stretching or nudging a task asks of the server. Null means no change.
-import { dayUntil, isFinished, isMilestone, isStarted } from './scheduling.js';
+import { indexById } from './collections.js';
+import {
+  dayUntil,
+  isFinished,
+  isMilestone,
+  isStarted,
+  planTasks,
+} from './scheduling.js';
+import { createCalendar } from './workingDays.js';
 
 /** A started task shows its actual start, which no plan can move. */
 export const canMoveTask = task => !isStarted(task);
@@ -15,7 +23,7 @@ export const moveTaskTo = (task, date, calendar) => {
   return task.pinned_start ? { pinned_start: start } : { not_before: start };
 };
 
-export const resizeTaskBy = (task, days) => {
+const resizeTaskBy = (task, days) => {
   const duration_days = Math.max(1, task.duration_days + days);
   return duration_days === task.duration_days ? null : { duration_days };
 };
@@ -25,3 +33,19 @@ export const resizeTaskTo = (task, endDate, calendar) =>
     task,
     dayUntil(calendar, endDate) - dayUntil(calendar, task.shown_end),
   );
+
+/** The plan that `patches` (each with its task's id) would give, and the tasks whose dates they change. */
+export const previewPatches = ({ tasks, start_date, calendar }, patches) => {
+  const byId = indexById(patches);
+  const plan = planTasks(
+    tasks.map(task => ({ ...task, ...byId.get(task.id) })),
+    { start_date, calendar: createCalendar(calendar) },
+  );
+  const moved = tasks.filter(task => {
+    const dates = plan.dates.get(task.id);
+    return (
+      dates.start_date !== task.start_date || dates.end_date !== task.end_date
+    );
+  });
+  return { ...plan, moved };
+};

@@ -1,7 +1,8 @@
 // A kind says how one sort of item is sent and described: see docs/offline.md.
 import { photoAdd } from './photoAdd';
 import { photoEdit } from './photoEdit';
+import { taskProgress } from './taskProgress';
 
 export const KINDS = Object.fromEntries(
-  [photoAdd, photoEdit].map(kind => [kind.name, kind]),
+  [photoAdd, photoEdit, taskProgress].map(kind => [kind.name, kind]),
 );

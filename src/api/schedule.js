@@ -1,0 +1,22 @@
+import { api, resource } from './client';
+
+export const tasksApi = {
+  ...resource('/tasks'),
+  report: (id, report, config) =>
+    api.post(`/tasks/${id}/progress`, report, config),
+  reports: (id, page) => api.get(`/tasks/${id}/progress`, page),
+};
+
+export const templatesApi = resource('/templates');
+
+export const scheduleApi = {
+  read: projectId => api.get(`/projects/${projectId}/schedule`),
+  curve: projectId => api.get(`/projects/${projectId}/progress-curve`),
+  replan: projectId => api.post(`/projects/${projectId}/replan`),
+  saveBaseline: projectId => api.post(`/projects/${projectId}/baseline`),
+  renamePhase: ({ projectId, ...names }) =>
+    api.patch(`/projects/${projectId}/phases`, names),
+  applyTemplate: ({ projectId, ...choice }) =>
+    api.post(`/projects/${projectId}/schedule/template`, choice),
+  pdfUrl: projectId => `/projects/${projectId}/schedule.pdf`,
+};

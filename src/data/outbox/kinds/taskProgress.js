@@ -1,0 +1,19 @@
+import { tasksApi } from '../../../api/schedule';
+import { refreshKinds } from '../../queryClient';
+
+export const taskProgress = {
+  name: 'task.progress',
+
+  send: ({ subject, payload }, request) =>
+    tasksApi.report(subject, payload.report, request()),
+
+  refresh: () => refreshKinds(['tasks', 'projects']),
+
+  describe: ({ payload: { name, report } }) => ({
+    icon: 'checkmark-done-outline',
+    title: name,
+    detail: [`Progress ${report.progress}%`, report.note]
+      .filter(Boolean)
+      .join(' · '),
+  }),
+};

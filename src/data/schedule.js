@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { scheduleApi, tasksApi, templatesApi } from '../api/schedule';
+import { shareDownload } from '../device/share';
+import { useWithPending } from './outbox/hooks';
+import { useAll, useRead } from './reads';
+import { PENDING_IN_SCHEDULE, PENDING_IN_TASKS } from './taskProgress';
+import { useWrite } from './writes';
+
+// Dates come from the tasks, their project and the company's calendar.
+const DATE_SOURCES = ['tasks', 'projects', 'companies'];
+const CHANGES_PLAN = { changes: ['tasks', 'projects'] };
+
+export const scheduleRead = projectId => ({
+  key: ['schedule', projectId],
+  fetch: () => scheduleApi.read(projectId),
+  follows: [...DATE_SOURCES, 'users', 'firms'],
+  projectId,
+  offline: true,
+});
+
+export const useSchedule = projectId => {
+  const query = useRead(scheduleRead(projectId));
+  return { ...query, data: useWithPending(query.data, PENDING_IN_SCHEDULE) };
+};
+
+export const useProgressCurve = projectId =>
+  useRead({
+    key: ['progress-curve', projectId],
+    fetch: () => scheduleApi.curve(projectId),
+    follows: DATE_SOURCES,
+    projectId,
+  });
+
+/** The viewer's unfinished tasks, soonest first. */
+export const useMyTasks = () => {
+  const query = useAll({
+    key: ['my-tasks'],
+    fetch: page => tasksApi.list({ mine: true, ...page }),
+    follows: [...DATE_SOURCES, 'project_members'],
+    offline: true,
+  });
+  const tasks = useWithPending(query.items, PENDING_IN_TASKS);
+  const items = useMemo(
+    () => [...tasks].sort((a, b) => a.shown_start.localeCompare(b.shown_start)),
+    [tasks],
+  );
+  return { ...query, items };
+};
+
+export const useSaveTask = () =>
+  useWrite(
+    ({ taskId, ...fields }) =>
+      taskId ? tasksApi.change(taskId, fields) : tasksApi.create(fields),
+    {
+      changes: [...CHANGES_PLAN.changes, 'project_members', 'project_firms'],
+    },
+  );
+
+export const useDeleteTask = () => useWrite(tasksApi.remove, CHANGES_PLAN);
+
+export const useReplan = () => useWrite(scheduleApi.replan, CHANGES_PLAN);
+
+export const useSaveBaseline = () =>
+  useWrite(scheduleApi.saveBaseline, CHANGES_PLAN);
+
+export const useRenamePhase = () =>
+  useWrite(scheduleApi.renamePhase, CHANGES_PLAN);
+
+export const useTemplates = options =>
+  useAll({
+    key: ['templates'],
+    fetch: templatesApi.list,
+    follows: ['templates'],
+    ...options,
+  });
+
+export const useSaveTemplate = () =>
+  useWrite(templatesApi.create, { changes: ['templates'] });
+
+export const useDeleteTemplate = () =>
+  useWrite(templatesApi.remove, { changes: ['templates'] });
+
+export const useApplyTemplate = () =>
+  useWrite(scheduleApi.applyTemplate, CHANGES_PLAN);
+
+export const shareSchedulePdf = ({ project_id, project_name }) =>
+  shareDownload({
+    url: scheduleApi.pdfUrl(project_id),
+    filename: `${project_name} schedule.pdf`,
+    mime: 'application/pdf',
+  });
