@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { sameCrop, tidyCrop } from '#rules/crop.js';
 import { editSession, openSession } from '#rules/cropEditor/session.js';
 import { editPhoto } from '../../data/photos/actions';
@@ -21,20 +21,18 @@ export const useCropSessions = photos => {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const [drafts, setDrafts] = useState(() => photos.map(open));
-  const [status, setStatus] = useState('editing');
+  const [saving, setSaving] = useState(false);
+  const isSaved = useRef(false);
   const changed = drafts.filter(isChanged);
 
-  useLeaveGuard({ dirty: changed.length > 0 && status !== 'saved' });
+  useLeaveGuard({
+    wouldLoseTyping: () => changed.length > 0 && !isSaved.current,
+  });
 
   useEffect(() => {
     // The swipe back would take drags meant for the left handles.
     navigation.setOptions({ gestureEnabled: false });
   }, [navigation]);
-
-  useEffect(() => {
-    if (status === 'saved') goBack();
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- leave once only
-  }, [status]);
 
   /** Edits the photo at `index`, or every photo when there is none. */
   const edit = useCallback(
@@ -50,14 +48,15 @@ export const useCropSessions = photos => {
   );
 
   const save = async () => {
-    setStatus('saving');
+    setSaving(true);
     try {
       for (const { opened, session } of changed) {
         await editPhoto(opened, { crop: tidyCrop(opened, session.step.crop) });
       }
-      setStatus('saved');
+      isSaved.current = true;
+      goBack();
     } catch (error) {
-      setStatus('editing');
+      setSaving(false);
       toast.error(error);
     }
   };
@@ -69,7 +68,7 @@ export const useCropSessions = photos => {
       session,
     })),
     changedCount: changed.length,
-    saving: status !== 'editing',
+    saving,
     edit,
     save,
     cancel: goBack,
