@@ -3,17 +3,16 @@ import { useAll } from './reads';
 import { useCan } from './viewer';
 import { useWrite } from './writes';
 
-const useWholeList = (kind, calls, action, follows = [kind]) =>
+const useWholeList = (kind, calls, action) =>
   useAll({
     key: [kind, 'all'],
     fetch: calls.list,
-    follows,
+    follows: [kind],
     offline: true,
     enabled: useCan()(action),
   });
 
-export const usePeople = () =>
-  useWholeList('users', usersApi, 'user.read', ['users', 'firms']);
+export const usePeople = () => useWholeList('users', usersApi, 'user.read');
 
 export const useFirms = () => useWholeList('firms', firmsApi, 'firm.read');
 

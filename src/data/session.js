@@ -44,10 +44,9 @@ const leave = ({ server, notice }) => {
 // The notice is stored so that a disabled user still reads why after a relaunch.
 const endSession = async notice => {
   const { server } = store.getState().user;
-  disconnect(server);
+  leave({ server, notice });
   await storage.set(SESSION, { server, notice });
   await vault.clear();
-  leave({ server, notice });
   tellOtherTabs(SESSION);
   await Promise.all([dropAllCopies(), clearImageCache(), clearSharedFiles()]);
 };

@@ -6,9 +6,11 @@ export const ROLE_LABELS = {
 
 const joined = parts => parts.filter(Boolean).join(' · ');
 
-export const personCaption = person =>
+export const personCaption = (person, firms) =>
   joined([
-    person.firm_name ?? ROLE_LABELS[person.role],
+    person.firm_name ??
+      firms.find(firm => firm.id === person.firm_id)?.name ??
+      ROLE_LABELS[person.role],
     person.trades?.join(', '),
   ]);
 

@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 
 const ASSET_NAMES = {
-  400: 'Inter-Regular',
   500: 'Inter-Medium',
   600: 'Inter-SemiBold',
   700: 'Inter-Bold',

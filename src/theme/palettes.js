@@ -8,6 +8,7 @@ const shared = {
   onWarning: '#121820',
   today: '#FF6600',
   switchOff: '#8B8D92',
+  overPhoto: 'rgba(0, 0, 0, 0.62)',
   stage: '#000000',
   onStage: '#FFFFFF',
   // Fills for telling records apart; white text keeps AA contrast on each.

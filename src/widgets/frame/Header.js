@@ -7,7 +7,7 @@ import { Column, Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
 import { PlaceContext, useGoBack, useOpenDrawer } from './place';
 
-export const WayOut = ({ onBack }) => {
+const WayOut = ({ onBack }) => {
   const { fromDrawer } = useContext(PlaceContext);
   const { wide } = useLayout();
   const goBack = useGoBack();
@@ -34,7 +34,7 @@ export const WayOut = ({ onBack }) => {
   );
 };
 
-export const Header = ({ title, subtitle, actions = [], onBack }) => {
+export const Header = ({ title, subtitle, actions = [], trailing, onBack }) => {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const shown = actions.filter(Boolean);
@@ -70,6 +70,7 @@ export const Header = ({ title, subtitle, actions = [], onBack }) => {
           ) : null}
         </Column>
         <Row gap={0} style={[styles.trailing, { width: sideWidth }]}>
+          {trailing}
           {shown.map(action => (
             <IconButton key={action.label} tone="onBrand" {...action} />
           ))}

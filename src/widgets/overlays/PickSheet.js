@@ -88,7 +88,11 @@ const OpenPickSheet = ({
       footer={multiple && <Button title="Done" onPress={onClose} />}
     >
       {/* A steady height keeps the search field still while the list narrows. */}
-      <View style={[styles.options, searchable && { minHeight: height * 0.7 }]}>
+      <View
+        role="group"
+        aria-label={`${title} options`}
+        style={[styles.options, searchable && { minHeight: height * 0.7 }]}
+      >
         {matches.slice(0, MOST_SHOWN).map(option => (
           <OptionRow
             key={String(option.value)}

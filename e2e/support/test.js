@@ -1,0 +1,72 @@
+import { test as base, expect } from '@playwright/test';
+import { launchStandIn } from '../../test/support/launchStandIn.js';
+import { openSignedIn } from './session.js';
+
+export { expect };
+
+export const test = base.extend({
+  standIn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the names in this pattern.
+    async ({}, use) => {
+      const standIn = await launchStandIn({ demo: true });
+      await use(standIn);
+      await standIn.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  baseURL: ({ standIn }, use) => use(standIn.url),
+
+  /** A company of the test's own, with only its admin: `{admin, addUser}`. */
+  company: async ({ standIn }, use) => use(await standIn.newCompany()),
+
+  /** The demo company's `{admin, staff, partner}`, which a worker's tests share. */
+  demo: [
+    async ({ standIn }, use) => {
+      const [admin, staff, partner] = await Promise.all(
+        ['admin', 'staff', 'partner'].map(standIn.demoClient),
+      );
+      await use({ admin, staff, partner });
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Fails the test for anything that a page throws or that the security policy blocks. */
+  watchErrors: [
+    async ({ context, standIn }, use) => {
+      const errors = [];
+      const watch = watched => {
+        watched.on('weberror', report => errors.push(report.error().stack));
+        watched.on('console', message => {
+          // React logs what an error boundary catches; the browser logs every refused request.
+          const text = message.text();
+          if (
+            message.type() === 'error' &&
+            /^\w*Error\b|Content Security Policy/.test(text)
+          )
+            errors.push(text);
+        });
+      };
+      watch(context);
+      await use(watch);
+      await standIn.clearFaults();
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  openAs: ({ page, standIn }, use) =>
+    use((client, path) => openSignedIn(page, standIn.url, client, path)),
+
+  /** Like `openAs`, in a browser of its own, as a second person would have. */
+  openAnother: async ({ browser, standIn, watchErrors }, use) => {
+    const contexts = [];
+    await use(async (client, path) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      watchErrors(context);
+      return openSignedIn(await context.newPage(), standIn.url, client, path);
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});

@@ -1,0 +1,5 @@
+import './src/device/absoluteFill';
+import { AppRegistry } from 'react-native';
+import { App } from './src/App';
+
+AppRegistry.registerComponent('Renosite', () => App);

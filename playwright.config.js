@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const onPath = name =>
+  process.env.PATH.split(path.delimiter)
+    .map(folder => path.join(folder, name))
+    .find(existsSync);
+
+/** The machine's own Chromium; undefined leaves Playwright to use the one that it installs. */
+export const chromiumPath =
+  process.env.CHROMIUM_PATH ?? onPath('chromium') ?? onPath('google-chrome');
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: chromiumPath },
+    actionTimeout: 30_000,
+    locale: 'en-GB',
+    // Far from the companies' zones, so that a date taken from the device's clock shows up.
+    timezoneId: 'Pacific/Honolulu',
+    // Tests of starting offline allow it; for the rest it would only fetch every screen ahead.
+    serviceWorkers: 'block',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      name: 'phone',
+      use: {
+        viewport: { width: 390, height: 844 },
+        hasTouch: true,
+        isMobile: true,
+      },
+    },
+    { name: 'desktop', use: { viewport: { width: 1440, height: 900 } } },
+  ],
+});

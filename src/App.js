@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { watchDevice } from './data/network';
+import { queryClient } from './data/queryClient';
+import { startSession } from './data/session';
+import { restoreTheme, useThemeChoice } from './data/themeChoice';
+import { Entrance } from './navigation/Entrance';
+import { store } from './store';
+import { PaletteProvider } from './theme';
+import { QuestionLayer } from './widgets/overlays/questions';
+import { ToastLayer } from './widgets/overlays/toast';
+
+const Themed = () => (
+  <PaletteProvider choice={useThemeChoice()}>
+    <Entrance />
+    <QuestionLayer />
+    <ToastLayer />
+  </PaletteProvider>
+);
+
+export const App = () => {
+  useEffect(watchDevice, []);
+  useEffect(startSession, []);
+  useEffect(() => {
+    restoreTheme();
+  }, []);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <Themed />
+          </QueryClientProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

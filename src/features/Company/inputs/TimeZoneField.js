@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { unique } from '#rules/collections.js';
+import { formatInstant, timeZoneNames } from '#rules/time.js';
+import { ChoiceField } from '../../../widgets';
+
+const PLACE_ZONE =
+  /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
+export const TimeZoneField = ({ value, ...props }) => {
+  const options = useMemo(
+    () =>
+      unique([
+        value,
+        'UTC',
+        ...timeZoneNames().filter(zone => PLACE_ZONE.test(zone)),
+      ]).map(zone => ({
+        value: zone,
+        label: zone.replace(/_/g, ' '),
+        detail: formatInstant(Date.now(), zone, 'HH:mm [now, UTC]Z'),
+      })),
+    [value],
+  );
+  return (
+    <ChoiceField
+      label="Time zone"
+      icon="globe-outline"
+      hint="Decides “today” and every booking’s time, wherever a phone is."
+      options={options}
+      value={value}
+      {...props}
+    />
+  );
+};

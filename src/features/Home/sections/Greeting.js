@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatDate, timeIn } from '#rules/time.js';
+import { useCompany, useToday, useViewer } from '../../../data';
+import { makeStyles, space, useLayout } from '../../../theme';
+import { Avatar, Column, Row, Text, Touchable } from '../../../widgets';
+import { Header } from '../../../widgets/frame/Header';
+import { NoticeBell } from './NoticeBell';
+
+const greetingAt = time =>
+  time < '12:00'
+    ? 'Good morning'
+    : time < '18:00'
+      ? 'Good afternoon'
+      : 'Good evening';
+
+export const HomeBar = () => <Header title="Home" trailing={<NoticeBell />} />;
+
+export const Greeting = () => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const company = useCompany();
+  const today = useToday();
+  const { wide } = useLayout();
+  return (
+    <View style={styles.block}>
+      <Row gap={space.md} style={[styles.content, wide && styles.roomy]}>
+        <Touchable
+          label="Your profile"
+          style={styles.ring}
+          onPress={() => navigation.navigate('Settings')}
+        >
+          <Avatar name={viewer.name} size={48} />
+        </Touchable>
+        <Column gap={0} grow>
+          <Text variant="small" tone="onBrandSoft">
+            {greetingAt(timeIn(Date.now(), company.time_zone))}
+          </Text>
+          <Text
+            variant="heading"
+            tone="onBrand"
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {viewer.name}
+          </Text>
+        </Column>
+        <Column gap={0} style={styles.date}>
+          <Text variant="caption" tone="onBrandSoft">
+            {formatDate(today, 'dddd')}
+          </Text>
+          <Text variant="heading" tone="onBrand">
+            {formatDate(today, 'D MMM')}
+          </Text>
+        </Column>
+      </Row>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  block: {
+    borderBottomLeftRadius: space.xl,
+    borderBottomRightRadius: space.xl,
+    backgroundColor: palette.brand,
+  },
+  content: {
+    width: '100%',
+    maxWidth: 1120,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: 20,
+  },
+  roomy: { paddingHorizontal: space.xl },
+  ring: { borderRadius: 999, borderWidth: 2, borderColor: palette.onBrand },
+  name: { fontSize: 20, lineHeight: 26 },
+  date: {
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: space.md,
+    backgroundColor: palette.onBrandTint,
+  },
+}));

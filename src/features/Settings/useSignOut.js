@@ -1,0 +1,18 @@
+import { useSignOutWarning } from '../../data/outbox';
+import { signOut } from '../../data/session';
+import { confirm } from '../../widgets';
+
+/** Signs out, asking first when something on this device has not been sent. */
+export const useSignOut = () => {
+  const message = useSignOutWarning();
+  return async () => {
+    const agreed =
+      !message ||
+      (await confirm({
+        title: 'Sign out?',
+        message,
+        confirmLabel: 'Sign out',
+      }));
+    if (agreed) await signOut();
+  };
+};

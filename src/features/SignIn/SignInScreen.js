@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { readInvitation, serverAddress } from '#rules/invitation.js';
+import { codeSignIn, passwordSignIn } from '#rules/schemas/accounts.js';
+import { useForm } from '../../data';
+import { askForCode, signIn } from '../../data/session';
+import { useSession } from '../../data/viewer';
+import { ASKS_FOR_SERVER } from '../../device/serverAddress';
+import {
+  attempt,
+  Banner,
+  Button,
+  DetailLine,
+  EMAIL_INPUT,
+  Field,
+  FormError,
+  Segments,
+  toast,
+} from '../../widgets';
+import { UnderlinedField } from './inputs/UnderlinedField';
+import { Doorway } from './sections/Doorway';
+import { useInvitation } from './useInvitation';
+
+const WAYS = [
+  { value: 'password', label: 'Password' },
+  { value: 'code', label: 'One-time code' },
+];
+
+const SCHEMAS = {
+  password: passwordSignIn.extend({ server: serverAddress }),
+  code: codeSignIn.extend({ server: serverAddress }),
+};
+
+const codeRequest = SCHEMAS.code.omit({ code: true });
+
+export const SignInScreen = () => {
+  const { server, notice } = useSession();
+  const [way, setWay] = useState('password');
+  const form = useForm({
+    schema: SCHEMAS[way],
+    defaults: { server, email: '', password: '', code: '' },
+    onSubmit: signIn,
+  });
+
+  const accept = invitation => {
+    if (ASKS_FOR_SERVER && invitation.server)
+      form.setValue('server', invitation.server);
+    form.setValue('email', invitation.email);
+    form.setValue('code', invitation.code);
+    setWay('code');
+  };
+  useInvitation(accept);
+
+  const acceptPasted = text => {
+    const invitation = readInvitation(text);
+    if (invitation) accept(invitation);
+  };
+
+  const emailCode = async () => {
+    if (!(await form.trigger(['server', 'email']))) return;
+    await attempt(async () => {
+      const { emailed } = await askForCode(codeRequest.parse(form.getValues()));
+      toast.info(
+        emailed
+          ? 'If that email has an account, a code is on its way. It works for 10 minutes.'
+          : 'No code was emailed: this server sends no mail. Ask your administrator for one.',
+      );
+    });
+  };
+
+  const shared = { form, as: UnderlinedField, onSubmitEditing: form.submit };
+  return (
+    <Doorway title="Renosite" message="Sign in to see today’s work.">
+      {notice && !form.error ? (
+        <Banner tone="warning" message={notice} />
+      ) : null}
+      <Segments
+        label="Sign in with"
+        options={WAYS}
+        value={way}
+        onChange={setWay}
+      />
+      {ASKS_FOR_SERVER && (
+        <Field
+          {...shared}
+          {...EMAIL_INPUT}
+          name="server"
+          label="Server address"
+          icon="server-outline"
+          inputMode="url"
+          hint="Or paste your invitation link here."
+          onChange={acceptPasted}
+        />
+      )}
+      <Field
+        {...shared}
+        {...EMAIL_INPUT}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus(way)}
+      />
+      {way === 'password' ? (
+        <Field
+          key="password"
+          {...shared}
+          secret
+          name="password"
+          label="Password"
+          icon="lock-closed-outline"
+          autoComplete="current-password"
+          enterKeyHint="go"
+        />
+      ) : (
+        <Field
+          key="code"
+          {...shared}
+          name="code"
+          label="Code"
+          icon="keypad-outline"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          enterKeyHint="go"
+        />
+      )}
+      <FormError form={form} />
+      <Button title="Sign in" busy={form.busy} onPress={form.submit} />
+      {way === 'code' && (
+        <Button variant="text" title="Email me a code" onPress={emailCode} />
+      )}
+      <DetailLine icon="help-circle-outline">
+        Accounts are issued by your company. Ask your administrator for one, or
+        for a code if you have forgotten your password.
+      </DetailLine>
+    </Doorway>
+  );
+};

@@ -1,0 +1,73 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space, useLayout } from '../../../theme';
+import { Column, Text } from '../../../widgets';
+import { SitePicture } from './SitePicture';
+
+/** The frame of the screens that come before the app: a picture above the form, or beside it. */
+export const Doorway = ({ title, message, children }) => {
+  const styles = useStyles();
+  const { wide, width } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <View style={[styles.statusBar, { height: top }]} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, wide && styles.sideBySide]}
+      >
+        <View style={wide ? styles.panel : styles.banner}>
+          <SitePicture width={wide ? Math.min(560, width * 0.4) : 300} />
+          {wide && (
+            <Text variant="figure" tone="onBrand" center style={styles.motto}>
+              Every project, crew and site photo in one place
+            </Text>
+          )}
+        </View>
+        <View
+          style={[
+            styles.side,
+            wide && styles.centred,
+            { paddingBottom: bottom },
+          ]}
+        >
+          <Column gap={space.lg} style={styles.form}>
+            <Column gap={space.xs}>
+              <Text role="heading" aria-level={1} variant="figure" tone="brand">
+                {title}
+              </Text>
+              <Text tone="soft">{message}</Text>
+            </Column>
+            {children}
+          </Column>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.card },
+  statusBar: { backgroundColor: palette.brand },
+  page: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  banner: {
+    alignItems: 'center',
+    paddingTop: 36,
+    paddingBottom: space.xl,
+    borderBottomLeftRadius: space.xl,
+    borderBottomRightRadius: space.xl,
+    backgroundColor: palette.brand,
+  },
+  panel: {
+    width: '52%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 32,
+    backgroundColor: palette.brand,
+  },
+  motto: { maxWidth: 380 },
+  side: { alignItems: 'center' },
+  centred: { flex: 1, justifyContent: 'center' },
+  form: { width: '100%', maxWidth: 420, padding: space.xl },
+}));

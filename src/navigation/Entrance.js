@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, View } from 'react-native';
+import { CompanyContext, useCompanyRead } from '../data/company';
+import { useSession, useViewerRefresh } from '../data/viewer';
+import { SetUpScreen } from '../features/Company/SetUpScreen';
+import { SignInScreen } from '../features/SignIn/SignInScreen';
+import { makeStyles } from '../theme';
+import { ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
+import { dismissQuestion } from '../widgets/overlays/questions';
+import { Navigator } from './Navigator';
+
+const SignedIn = ({ user, startsAtHome, onEntered }) => {
+  const company = useCompanyRead();
+  useViewerRefresh();
+  useEffect(
+    () => () => {
+      // Nothing addressed to this user may be left for the next.
+      dismissQuestion();
+      toast.hide();
+    },
+    [],
+  );
+  if (!company.data) {
+    return company.isError ? (
+      <ErrorState error={company.error} onRetry={company.refetch} />
+    ) : (
+      <Loading />
+    );
+  }
+  return (
+    <CompanyContext value={company.data}>
+      {company.data.needs_setup && user.role === 'admin' ? (
+        <SetUpScreen />
+      ) : (
+        <Navigator startsAtHome={startsAtHome} onReady={onEntered} />
+      )}
+    </CompanyContext>
+  );
+};
+
+/** Shows Sign-in, first-run set-up or the app itself. */
+export const Entrance = () => {
+  const styles = useStyles();
+  const { status, user } = useSession();
+  // The address that the app was opened at is honoured once; a later sign-in lands on Home.
+  const [entered, setEntered] = useState(false);
+  return (
+    <View style={styles.ground}>
+      <StatusBar barStyle="light-content" />
+      <ErrorBoundary>
+        {status === 'signedOut' && <SignInScreen />}
+        {status === 'signedIn' && (
+          <SignedIn
+            key={`${user.id} ${user.role}`}
+            user={user}
+            startsAtHome={entered}
+            onEntered={() => setEntered(true)}
+          />
+        )}
+      </ErrorBoundary>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  ground: { flex: 1, backgroundColor: palette.canvas },
+}));

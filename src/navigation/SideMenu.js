@@ -1,0 +1,126 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { CommonActions } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCompany, useViewer } from '../data';
+import { useSignOut } from '../features/Settings/useSignOut';
+import { ROLE_LABELS } from '../pickers/captions';
+import { makeStyles, radius, space, useLayout } from '../theme';
+import {
+  Avatar,
+  Column,
+  Divider,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../widgets';
+import { menuFor } from './routes';
+
+const MenuRow = ({ icon, title, current, quiet, ...props }) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-current={current ? 'page' : undefined}
+      style={[styles.row, current && styles.current]}
+      {...props}
+    >
+      <Icon name={icon} tone={quiet ? 'soft' : 'brand'} />
+      <Text
+        bold={current}
+        tone={current ? 'brand' : quiet ? 'soft' : undefined}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+};
+
+// A menu choice starts afresh above Home, which keeps its place.
+const startAt = (name, stack) =>
+  CommonActions.reset({
+    routes: [stack.routes[0], ...(name === 'Home' ? [] : [{ name }])],
+  });
+
+export const SideMenu = ({ navigation, state }) => {
+  const styles = useStyles();
+  const viewer = useViewer();
+  const company = useCompany();
+  const signOut = useSignOut();
+  const { top, bottom } = useSafeAreaInsets();
+  const { wide } = useLayout();
+  const hidden = useDrawerStatus() === 'closed' && !wide;
+  const menu = menuFor(viewer);
+  const stack = state.routes[0].state;
+  const current = stack?.routes
+    .map(route => route.name)
+    .filter(name => menu.some(entry => entry.name === name))
+    .pop();
+
+  const open = name => {
+    navigation.closeDrawer();
+    navigation.dispatch(
+      stack?.key
+        ? { ...startAt(name, stack), target: stack.key }
+        : CommonActions.navigate('Main', { screen: name }, { pop: true }),
+    );
+  };
+
+  return (
+    <View
+      role="navigation"
+      aria-hidden={hidden}
+      style={[styles.menu, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <Row gap={space.md} style={styles.person}>
+        <Avatar name={viewer.name} size={44} />
+        <Column gap={0} grow>
+          <Text variant="title" numberOfLines={2}>
+            {viewer.name}
+          </Text>
+          <Text variant="caption" tone="soft" numberOfLines={2}>
+            {ROLE_LABELS[viewer.role]} · {company.name}
+          </Text>
+        </Column>
+      </Row>
+      <Divider />
+      <ScrollView contentContainerStyle={styles.rows}>
+        {menu.map(({ name, title, icon }) => (
+          <MenuRow
+            key={name}
+            icon={icon}
+            title={title}
+            current={name === (current ?? 'Home')}
+            tabIndex={hidden ? -1 : 0}
+            onPress={() => open(name)}
+          />
+        ))}
+      </ScrollView>
+      <Divider />
+      <View style={styles.rows}>
+        <MenuRow
+          quiet
+          icon="log-out-outline"
+          title="Sign out"
+          tabIndex={hidden ? -1 : 0}
+          onPress={signOut}
+        />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  menu: { flex: 1 },
+  person: { padding: space.lg },
+  rows: { padding: space.sm, gap: 2 },
+  row: {
+    minHeight: 46,
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  current: { backgroundColor: palette.brandTint },
+}));

@@ -1,0 +1,33 @@
+import { roleMay } from '#rules/permissions.js';
+import { accountRoutes } from './accounts';
+import { captureRoutes } from './capture';
+import { dispatchRoutes } from './dispatch';
+import { importRoutes } from './imports';
+import { moveRoutes } from './moves';
+import { photoRoutes } from './photos';
+import { projectRoutes } from './projects';
+import { scheduleRoutes } from './schedule';
+import { timelineRoutes } from './timeline';
+
+/**
+ * Every screen: `{name, path, title, load}`, with `allow` for the action that
+ * its user must have, and `menu` for a row in the drawer and a tile on Home.
+ */
+export const ROUTES = [
+  ...accountRoutes,
+  ...projectRoutes,
+  ...scheduleRoutes,
+  ...timelineRoutes,
+  ...dispatchRoutes,
+  ...moveRoutes,
+  ...photoRoutes,
+  ...captureRoutes,
+  ...importRoutes,
+];
+
+export const mayOpen = (viewer, { allow }) => !allow || roleMay(viewer, allow);
+
+export const menuFor = viewer =>
+  ROUTES.filter(route => route.menu && mayOpen(viewer, route))
+    .sort((a, b) => a.menu.order - b.menu.order)
+    .map(({ name, title, menu }) => ({ name, title, icon: menu.icon }));

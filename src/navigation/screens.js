@@ -1,0 +1,56 @@
+import { useNavigationState } from '@react-navigation/native';
+import { lazy, Suspense, useMemo } from 'react';
+import { useOnline, useViewer } from '../data';
+import { EmptyState, ErrorBoundary, Loading, Screen } from '../widgets';
+import { PlaceContext } from '../widgets/frame/place';
+import { mayOpen, menuFor, ROUTES } from './routes';
+
+const Barred = ({ title, navigation }) => (
+  <Screen title={title}>
+    <EmptyState
+      icon="lock-closed-outline"
+      title="Not for your role"
+      message="Ask your administrator if you need this screen."
+      action={{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }}
+    />
+  </Screen>
+);
+
+/** Loads a route's screen when it is first opened, and tells its frame where it stands. */
+const hostFor = entry => {
+  const Content = lazy(async () => ({ default: await entry.load() }));
+  return function ScreenHost({ navigation, route }) {
+    const viewer = useViewer();
+    const online = useOnline();
+    const nearRoot = useNavigationState(state =>
+      state.routes.slice(0, 2).some(({ key }) => key === route.key),
+    );
+    const place = useMemo(
+      () => ({
+        fromDrawer: nearRoot && Boolean(entry.menu),
+        menu: menuFor(viewer),
+        online,
+      }),
+      [nearRoot, viewer, online],
+    );
+    return (
+      <PlaceContext value={place}>
+        <ErrorBoundary>
+          <Suspense fallback={<Loading />}>
+            {mayOpen(viewer, entry) ? (
+              <Content navigation={navigation} route={route} />
+            ) : (
+              <Barred title={entry.title} navigation={navigation} />
+            )}
+          </Suspense>
+        </ErrorBoundary>
+      </PlaceContext>
+    );
+  };
+};
+
+export const SCREENS = ROUTES.map(entry => ({
+  name: entry.name,
+  component: hostFor(entry),
+  options: { title: entry.title, ...entry.options },
+}));

@@ -1,0 +1,60 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import {
+  nativePictures,
+  nativeSource,
+  replaceFile,
+} from './web/build/nativeSource.js';
+import { precompress, serviceWorker } from './web/build/release.js';
+
+const here = path => fileURLToPath(new URL(path, import.meta.url));
+
+const BASE = '/app/';
+const EXTENSIONS = ['.js', '.mjs', '.jsx', '.ts', '.tsx'];
+
+// `vite build --mode draft` skips minifying and compressing, for a quick look.
+export default defineConfig(({ mode }) => ({
+  root: here('web'),
+  base: BASE,
+  plugins: [
+    nativeSource({
+      cacheFolder: here('node_modules/.cache/renosite-worklets'),
+    }),
+    nativePictures(),
+    // zod's messages in fifty other languages are never shown.
+    replaceFile(
+      /zod\/v4\/locales\/index\.js$/,
+      "export { default as en } from './en.js';",
+    ),
+    // The icon set would bring Expo along to load a font that page.css already loads.
+    replaceFile(/node_modules\/expo-font\//, ''),
+    serviceWorker({ source: here('web/serviceWorker.js'), base: BASE }),
+    mode !== 'draft' && precompress(),
+  ],
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [
+      ...EXTENSIONS.map(extension => `.web${extension}`),
+      ...EXTENSIONS,
+      '.json',
+    ],
+  },
+  define: {
+    global: 'globalThis',
+    __DEV__: 'false',
+    'process.env.EXPO_OS': '"web"',
+  },
+  // Without this, default imports of CommonJS libraries are silently undefined.
+  legacy: { inconsistentCjsInterop: true },
+  build: {
+    outDir: here('dist'),
+    emptyOutDir: true,
+    minify: mode !== 'draft',
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false, pluginTimings: false },
+    },
+  },
+}));

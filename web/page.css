@@ -1,0 +1,49 @@
+@import '@fontsource-variable/inter/wght.css';
+
+@font-face {
+  font-family: Ionicons;
+  font-display: block;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+body {
+  background: #f1f2f7;
+  -webkit-font-smoothing: antialiased;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    background: #040303;
+  }
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #8b8d9280 transparent;
+}
+
+:focus-visible {
+  outline: 2px solid #ff8f00;
+  outline-offset: -2px;
+}
+
+/* Safari on a phone zooms the page into any field with smaller type. */
+@supports (-webkit-touch-callout: none) {
+  input,
+  textarea {
+    font-size: 16px !important;
+  }
+}
