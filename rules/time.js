@@ -54,6 +54,12 @@ export const instantAt = (date, time, zone) => {
   ).toISOString();
 };
 
+/** An ISO time as an instant. One with no offset, as cameras write it, is on the zone's clocks. */
+export const asInstant = (time, zone) =>
+  /(Z|[+-]\d\d:\d\d)$/.test(time)
+    ? new Date(time).toISOString()
+    : instantAt(...time.split('T'), zone);
+
 export const formatDate = (date, pattern = 'ddd D MMM') =>
   moment.utc(date).format(pattern);
 

@@ -1,7 +1,7 @@
 import { cropProblem } from '#rules/crop.js';
 import { invalid } from '#rules/errors.js';
 import { fold } from '#rules/text.js';
-import { instantAt } from '#rules/time.js';
+import { asInstant } from '#rules/time.js';
 import { attachableFile, holdFiles } from '../files/references.js';
 import { authorise } from '../platform/authorise.js';
 import {
@@ -37,12 +37,6 @@ const withFoldedCaption = fields =>
   fields.caption === undefined
     ? fields
     : { ...fields, folded_caption: fold(fields.caption) };
-
-// A time with no offset is the camera's wall clock, which is taken to be the company's.
-const asInstant = (time, zone) =>
-  /(Z|[+-]\d\d:\d\d)$/.test(time)
-    ? new Date(time).toISOString()
-    : instantAt(...time.split('T'), zone);
 
 export const addPhoto = async (call, { taken_at, lat, lng, ...fields }) => {
   await loadProject(call, fields.project_id);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { groupBy } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
 import { dateIn } from '#rules/time.js';
@@ -20,6 +21,8 @@ export const newCall = (
     today: company && dateIn(now, company.time_zone),
   };
 };
+
+const noEffects = () => ({ changes: [], signals: [], hasJobs: false });
 
 const loadCompany = async (db, id) => ({
   company: await db
@@ -55,7 +58,7 @@ export const transact = async (
   { company_id, identify = db => loadCompany(db, company_id) },
   work,
 ) => {
-  const effects = { changes: [], signals: [], hasJobs: false };
+  const effects = noEffects();
   const broadcast = { company_id, signals: effects.signals };
   const result = await platform.db.transaction().execute(async db => {
     await holdLock(db, company_id);
@@ -67,5 +70,16 @@ export const transact = async (
   });
   if (effects.signals.length > 0) platform.live.deliver(broadcast);
   if (effects.hasJobs) platform.jobs.wake();
+  return result;
+};
+
+/** Runs `work` and takes back all that it wrote and signalled, so that a preview meets every check. */
+export const rehearse = async (call, work) => {
+  const { effects } = call;
+  call.effects = noEffects();
+  await sql`savepoint rehearsal`.execute(call.db);
+  const result = await work();
+  await sql`rollback to savepoint rehearsal`.execute(call.db);
+  call.effects = effects;
   return result;
 };
