@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { holidays, workingDays } from './accounts.js';
 import {
   date,
   flag,
@@ -93,4 +94,10 @@ export const templateInput = templateName.extend({
 export const templateUse = z.object({
   template_id: line('Template'),
   start_date: orBlank(date),
+});
+
+/** A project's own calendar, where null follows the company's. */
+export const ownCalendar = z.object({
+  working_days: workingDays.nullable(),
+  holidays: holidays.nullable(),
 });

@@ -1,19 +1,15 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { addDays } from '#rules/time.js';
 import { startFirm } from '../support/firm.js';
 import { march, MONDAY_MORNING, newPlan } from '../support/plans.js';
-
-const { SAMPLES_DIR } = process.env;
-const withSamples = { skip: !SAMPLES_DIR && 'SAMPLES_DIR is not set' };
+import { readSample, withSamples } from '../support/samples.js';
 
 const firm = await startFirm({ now: MONDAY_MORNING });
 after(firm.stop);
 
-const sample = name => readFile(join(SAMPLES_DIR, 'schedules', name), 'utf8');
+const sample = async name => String(await readSample(`schedules/${name}`));
 const workingDay = count =>
   addDays(march(1), 7 * Math.floor(count / 5) + (count % 5));
 

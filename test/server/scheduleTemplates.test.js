@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startFirm } from '../support/firm.js';
+import { readPdf } from '../support/pdf.js';
 import { march, MONDAY_MORNING, newPlan, spansOf } from '../support/plans.js';
 
 const firm = await startFirm({ now: MONDAY_MORNING });
@@ -87,4 +88,24 @@ test('a phase is renamed on all its tasks', async () => {
     tasks.slice(0, 3).map(task => task.phase),
     ['Demolition', 'Demolition', 'First fix'],
   );
+});
+
+test('the client’s PDF lists every task over as many pages as it takes, and no people or notes', async () => {
+  const plan = await newPlan(firm, { name: '髙橋邸 refit' });
+  const url = `${plan.path}/schedule.pdf`;
+  assert.equal((await admin.try.get(url)).body.code, 'no_tasks');
+  await apply(plan, { template_id: 'flat' });
+  await apply(plan, { template_id: 'kitchen' });
+  await plan.add('Survey', 1, {
+    assignee_ids: [firm.staff.user.id],
+    note: 'Client is fussy',
+  });
+
+  const pages = readPdf(await admin.get(url));
+  const text = pages.map(page => page.text).join();
+  assert.equal(pages.length, 2);
+  assert.match(pages[0].text, /髙橋邸 refit.*Expected finish\s+3 May 2027/s);
+  for (const { name } of (await plan.schedule()).tasks)
+    assert.ok(text.includes(name), name);
+  assert.doesNotMatch(text, /Sam|fussy/);
 });
