@@ -1,4 +1,4 @@
-import { indexById } from '../collections.js';
+import { groupBy, indexById, unique } from '../collections.js';
 import { firstDay } from '../eventTimes.js';
 import { isFinished } from '../scheduling.js';
 import { inLinkOrder } from '../taskLinks.js';
@@ -59,4 +59,32 @@ export const planShift = (plan, events, request, zone) => {
     return spared.has(event.task_id) ? pushed.get(event.task_id) : working_days;
   };
   return [...taskChanges, ...moveBookings(events, daysOf, { calendar, zone })];
+};
+
+/** What a shift from `date` would stop that day: tasks, and bookings that belong to none. */
+export const workOfDay = (tasks, events, date, zone) => {
+  const byTask = groupBy(
+    events.filter(event => firstDay(event, zone) === date),
+    event => event.task_id,
+  );
+  const headsOn = bookings =>
+    unique(bookings.flatMap(event => event.user_ids)).length;
+  const isOnDay = task =>
+    byTask.has(task.id) || (task.start_date <= date && date <= task.end_date);
+  return [
+    ...tasks
+      .filter(task => !isFixed(task) && isOnDay(task))
+      .map(({ id, name }) => ({
+        kind: 'task',
+        id,
+        name,
+        people: headsOn(byTask.get(id) ?? []),
+      })),
+    ...(byTask.get(null) ?? []).map(event => ({
+      kind: 'event',
+      id: event.id,
+      name: event.title,
+      people: headsOn([event]),
+    })),
+  ];
 };

@@ -1,7 +1,5 @@
+import { countOf } from '../text.js';
 import { changesOfKind } from './changes.js';
-
-export const countOf = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "3 tasks and 12 bookings"; null when the changes hold neither. */
 export const describeReach = changes =>

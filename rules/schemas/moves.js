@@ -132,7 +132,7 @@ export const answerNote = z.object({ note: optionalLine() });
 
 export const answerRequest = answerNote.extend({
   ids: z
-    .array(id, 'Give a list of ids.')
+    .array(z.int('This is not a valid id.'), 'Give a list of ids.')
     .min(1, 'Choose at least one change.')
     .max(MOST_MOVED_BOOKINGS, `Choose at most ${MOST_MOVED_BOOKINGS}.`),
   answer: oneOf('Answer', ANSWERS),

@@ -1,9 +1,6 @@
 import { forgetOldNotices } from './inbox.js';
-import { mailJobs } from './mail.js';
-import { noticeRoutes } from './routes.js';
 
-export const noticesArea = {
-  routes: noticeRoutes,
-  jobs: mailJobs,
-  chores: { forgetOldNotices },
-};
+export { mailJobs as jobs } from './mail.js';
+export { noticeRoutes as routes } from './routes.js';
+
+export const chores = { forgetOldNotices };

@@ -1,5 +1,6 @@
 import { BURST_MS, noticeText, wantsTopic } from '#rules/notices.js';
 import { addMilliseconds } from '#rules/time.js';
+import { sendMail } from '../accounts/mail.js';
 import { enqueue } from '../platform/jobs.js';
 import { transact } from '../platform/transact.js';
 import { deliverable } from './audience.js';
@@ -34,33 +35,25 @@ const closeBursts = (platform, { company_id, ids }) =>
 
 // Access is checked on every try, since a retry may come days later.
 const sendNotice = async (platform, { company_id, id }) => {
-  const { company, notice } = await transact(
-    platform,
-    { company_id },
-    async call => {
-      const rows = await call.db
+  const [notice] = await transact(platform, { company_id }, async call =>
+    deliverable(
+      call,
+      await call.db
         .selectFrom('notices')
         .selectAll()
         .where('id', '=', id)
-        .execute();
-      return {
-        company: call.company,
-        notice: (await deliverable(call, rows))[0],
-      };
-    },
+        .execute(),
+    ),
   );
-  if (!notice?.user.email || !wantsTopic(notice.user, notice.topic)) return;
+  if (!notice || !wantsTopic(notice.user, notice.topic)) return;
   const { publicUrl } = platform.config;
-  await platform.mailer.send({
-    to: notice.user,
-    senderName: company.name,
+  const closing = publicUrl
+    ? `Open it: ${publicUrl}/app/notices/${id}`
+    : 'Open it in the Renosite app.';
+  await sendMail(platform, {
+    user_id: notice.user_id,
     subject: notice.title,
-    text: [
-      noticeText(notice, MOST_MAILED_LINES),
-      publicUrl
-        ? `Open it: ${publicUrl}/app/notices/${id}`
-        : 'Open it in the Renosite app.',
-    ].join('\n\n'),
+    text: `${noticeText(notice, MOST_MAILED_LINES)}\n\n${closing}`,
   });
 };
 

@@ -15,6 +15,9 @@ import { mailAfterBurst } from './mail.js';
 
 const MERGED_COLUMNS = ['title', 'body', 'link', 'lines', 'updated_at'];
 
+// A long notice takes no more, so that a day of steady edits never rewrites an ever longer row.
+const MOST_LINES_TO_EXTEND = 100;
+
 const burstKey = (userId, group) => `${userId} ${group}`;
 
 // Once read, a notice is closed: its reader knows the newer values, so the next edit starts from those.
@@ -27,7 +30,9 @@ const openBursts = async (call, userIds) => {
     .where('read_at', 'is', null)
     .execute();
   return new Map(
-    notices.map(notice => [burstKey(notice.user_id, notice.group_key), notice]),
+    notices
+      .filter(notice => notice.lines.length < MOST_LINES_TO_EXTEND)
+      .map(notice => [burstKey(notice.user_id, notice.group_key), notice]),
   );
 };
 

@@ -1,0 +1,64 @@
+import { unique } from './collections.js';
+import { describeSpan } from './eventTimes.js';
+import { isInHouse } from './permissions.js';
+import { countOf } from './text.js';
+
+// `known` holds the zone, Maps by id of users, vehicles and projects, and
+// `firmPeople(event)`: the ids of the booked firm's people on that project.
+
+const audienceOf = (event, known) =>
+  event ? [...event.user_ids, ...known.firmPeople(event)] : [];
+
+const describeFor = (user, event, when, { projects, vehicles }) =>
+  [
+    when,
+    projects.get(event.project_id)?.name,
+    event.firm_id &&
+      event.firm_id === user.firm_id &&
+      countOf(event.headcount, 'person', 'people'),
+    ...(isInHouse(user) ? event.vehicle_ids : []).map(
+      id =>
+        `${vehicles.get(id).name}${event.drivers[id] === user.id ? ' (you drive)' : ''}`,
+    ),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+const sideOf = (event, known) => {
+  const audience = new Set(audienceOf(event, known));
+  const when = event && describeSpan(event, known.zone);
+  return {
+    audience,
+    textFor: user =>
+      audience.has(user.id) ? describeFor(user, event, when, known) : null,
+  };
+};
+
+/** What one change to an event means for each person: a line of a notice, in terms that they may know. */
+export const bookingLines = ({ before, after }, known) => {
+  const [was, is] = [sideOf(before, known), sideOf(after, known)];
+  return unique([...was.audience, ...is.audience]).flatMap(id => {
+    const user = known.users.get(id);
+    const [from, to] = [was.textFor(user), is.textFor(user)];
+    if (from === to) return [];
+    const {
+      id: key,
+      title: label,
+      project_id,
+      starts_at,
+      ends_at,
+    } = to ? after : before;
+    return {
+      user,
+      line: {
+        key,
+        label,
+        before: from,
+        after: to,
+        project_id,
+        starts_at,
+        ends_at,
+      },
+    };
+  });
+};

@@ -1,0 +1,43 @@
+import { calendarQuery } from '#rules/schemas/dispatch.js';
+import { answerRequest, ownAnswerQuery } from '#rules/schemas/moves.js';
+import {
+  answerChanges,
+  listOpenAnswers,
+  listOwnAnswers,
+  listStates,
+} from './service.js';
+import { tellCrews, tellOfArchiving } from './tellCrews.js';
+
+export const routes = [
+  {
+    route: 'GET /answers',
+    summary: 'List how each booked person answered, for the days given',
+    allow: 'dispatch.read',
+    query: calendarQuery,
+    handle: listStates,
+  },
+  {
+    route: 'GET /answers/open',
+    summary: 'List who has not answered a change or cannot make it',
+    allow: 'dispatch.manage',
+    handle: listOpenAnswers,
+  },
+  {
+    route: 'GET /answers/mine',
+    summary:
+      'List the changes that wait for your answer, or those of one notice',
+    allow: 'notice.read',
+    query: ownAnswerQuery,
+    handle: listOwnAnswers,
+  },
+  {
+    route: 'POST /answers',
+    summary: 'Answer changes with "Got it" or "Can\'t make it"',
+    allow: 'notice.read',
+    body: answerRequest,
+    status: 200,
+    handle: call => answerChanges(call, call.body),
+  },
+];
+
+export const reactions = { events: tellCrews, projects: tellOfArchiving };

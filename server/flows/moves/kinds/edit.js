@@ -1,0 +1,41 @@
+import { indexById } from '#rules/collections.js';
+import { invalid, notFound } from '#rules/errors.js';
+import { changeOf } from '#rules/moves/changes.js';
+import { countOf } from '#rules/text.js';
+import { loadEvents } from '../../../dispatch/events/queries.js';
+import {
+  plannedCreation,
+  plannedUpdate,
+} from '../../../dispatch/events/service.js';
+import { refuseOversize } from '../size.js';
+
+const titleOf = changes => {
+  const [{ before, after } = {}] = changes;
+  const names = new Set(
+    changes.map(change => (change.after ?? change.before).title),
+  );
+  const what =
+    names.size === 1 ? [...names][0] : countOf(changes.length, 'booking');
+  if (!before) return `${what} booked`;
+  return `${what} ${after ? 'changed' : 'removed'}`;
+};
+
+export const edit = async (call, { create, update, remove }) => {
+  const ids = [...update.map(patch => patch.id), ...remove];
+  const events = indexById(await loadEvents(call, { ids }));
+  if (events.size < ids.length) throw notFound();
+
+  const planned = remove.map(id => ({ before: events.get(id), after: null }));
+  const add = more => refuseOversize(planned.push(...more));
+  for (const patch of update)
+    add(await plannedUpdate(call, events.get(patch.id), patch));
+  for (const fields of create) add(await plannedCreation(call, fields));
+
+  const changes = planned.map(change => ({
+    ...change,
+    ...changeOf('event', change.before, change.after),
+  }));
+  if (indexById(changes).size < changes.length)
+    throw invalid({ update: 'Name each booking once.' });
+  return { title: titleOf(changes), changes };
+};

@@ -1,0 +1,42 @@
+import { unique } from '#rules/collections.js';
+import { notFound } from '#rules/errors.js';
+import { planShift } from '#rules/moves/shift.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { instantsOf, loadEvents } from '../../../dispatch/events/queries.js';
+import { visibleProjects } from '../../../projects/access.js';
+import { loadPlans } from '../../../schedule/plans.js';
+
+export const shift = async (call, request) => {
+  const {
+    project_id = [],
+    project_ids = [],
+    from_date,
+    working_days,
+  } = request;
+  const ids = unique(project_ids.concat(project_id));
+  const projects = await visibleProjects(call)
+    .selectAll('projects')
+    .where('projects.id', 'in', ids)
+    .orderBy('projects.id')
+    .execute();
+  if (projects.length < ids.length) throw notFound();
+
+  const { from } = instantsOf(call, { from: from_date });
+  const changesByProject = [];
+  for (const plan of (await loadPlans(call, projects)).values()) {
+    const events = await loadEvents(call, {
+      project_id: plan.project.id,
+      from,
+    });
+    changesByProject.push(
+      planShift(plan, events, request, call.company.time_zone),
+    );
+  }
+  const what =
+    projects.length === 1 ? projects[0].name : countOf(projects.length, 'job');
+  return {
+    title: `${what} put back ${countOf(working_days, 'working day')} from ${formatDate(from_date)}`,
+    changes: changesByProject.flat(),
+  };
+};

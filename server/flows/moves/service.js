@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { conflict, idTaken } from '#rules/errors.js';
+import { changesOfKind } from '#rules/moves/changes.js';
+import { describeReach } from '#rules/moves/summary.js';
+import { checkEvents } from '../../dispatch/events/checks.js';
+import { addBookedMembers } from '../../dispatch/events/service.js';
+import { addedConflicts } from '../../dispatch/events/write.js';
+import { announce } from '../../platform/records.js';
+import { fingerprintOf } from './fingerprint.js';
+import { absence } from './kinds/absence.js';
+import { copy } from './kinds/copy.js';
+import { edit } from './kinds/edit.js';
+import { shift } from './kinds/shift.js';
+import { slip } from './kinds/slip.js';
+import { refuseOversize } from './size.js';
+import { clashKeysBefore } from './undo.js';
+import { changeViews } from './views.js';
+import { writeChanges } from './write.js';
+
+// Each reads the records and answers `{title, changes, details?}`, writing nothing.
+const PLANNERS = { shift, absence, slip, copy, edit };
+
+const remember = async (call, move) => {
+  const stored = await call.db
+    .insertInto('moves')
+    .values({
+      ...move,
+      company_id: call.company.id,
+      actor_id: call.viewer.id,
+      created_at: call.now,
+    })
+    .onConflict(taken => taken.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!stored) throw idTaken();
+  announce(call, { kind: 'moves', ids: [move.id] });
+};
+
+export const makeMove = async (call, request) => {
+  const { kind, id = randomUUID() } = request;
+  const { title, changes, details } = await PLANNERS[kind](call, request);
+  const events = changesOfKind(changes, 'event');
+  refuseOversize(events.length);
+  if (request.preview && !request.add_members) await checkEvents(call, events);
+
+  const conflicts = await addedConflicts(call, events);
+  const fingerprint = fingerprintOf(changes, conflicts);
+  const preview = {
+    id: null,
+    kind,
+    title,
+    changes: await changeViews(call, changes),
+    conflicts,
+    fingerprint,
+    ...details,
+  };
+  if (request.preview) return preview;
+  if (request.fingerprint && request.fingerprint !== fingerprint) {
+    throw conflict(
+      'move_changed',
+      'Something changed while you were looking. Check the new preview.',
+      { preview },
+    );
+  }
+
+  if (request.add_members) await addBookedMembers(call, events);
+  const earlier_clashes = await clashKeysBefore(call, events);
+  const stored = await writeChanges(call, changes, {
+    confirm: request.confirm_conflicts,
+  });
+  await remember(call, {
+    id,
+    kind,
+    title,
+    reach: describeReach(stored),
+    changes: stored,
+    earlier_clashes,
+  });
+  return { ...preview, id };
+};

@@ -1,0 +1,102 @@
+import { indexById } from '#rules/collections.js';
+import { conflict } from '#rules/errors.js';
+import { changesOfKind } from '#rules/moves/changes.js';
+import { planUndo } from '#rules/moves/undo.js';
+import { countOf } from '#rules/text.js';
+import { clashesOfEvents } from '../../dispatch/clashes/conflicts.js';
+import { loadEvents } from '../../dispatch/events/queries.js';
+import { addedConflicts } from '../../dispatch/events/write.js';
+import { announce, findRecord, recordsByIds } from '../../platform/records.js';
+import { changeViews } from './views.js';
+import { writeChanges } from './write.js';
+
+const clashKey = (...ids) => ids.join(' ');
+
+/** The clashes of the bookings before a move. Its undo may bring these back without asking. */
+export const clashKeysBefore = async (call, events) => {
+  const clashes = await clashesOfEvents(
+    call,
+    events.flatMap(({ before }) => before?.id ?? []),
+  );
+  return clashes.map(clash =>
+    clashKey(
+      clash.event_id,
+      clash.resource_id,
+      clash.other_event_id ?? clash.absence_id,
+    ),
+  );
+};
+
+const freshConflicts = (conflicts, move) => {
+  const known = new Set(move.earlier_clashes);
+  const own = new Set(move.changes.map(change => change.id));
+  return conflicts.filter(
+    each =>
+      !own.has(each.absence_id) &&
+      !known.has(
+        clashKey(
+          each.own_event_id,
+          each.user_id ?? each.vehicle_id,
+          each.event_id ?? each.absence_id,
+        ),
+      ),
+  );
+};
+
+const currentRecords = async (call, changes) => {
+  const idsOf = kind => changesOfKind(changes, kind).map(change => change.id);
+  const records = {
+    event: indexById(await loadEvents(call, { ids: idsOf('event') })),
+    task: await recordsByIds(call, 'tasks', idsOf('task')),
+    absence: await recordsByIds(call, 'absences', idsOf('absence')),
+  };
+  return ({ kind, id }) => records[kind].get(id);
+};
+
+const editedSince = edited => {
+  const [{ before, after }] = edited;
+  const { title, name = 'The time off' } = after ?? before;
+  const others =
+    edited.length > 1
+      ? ` and ${countOf(edited.length - 1, 'other')} have`
+      : ' has';
+  return conflict(
+    'edited_since',
+    `${title ?? name}${others} been changed since. Undoing would overwrite that, so nothing was undone.`,
+    {
+      edited: edited.map(({ kind, id }) => ({ kind, id })),
+    },
+  );
+};
+
+export const undoMove = async (call, id, { confirm_conflicts }) => {
+  const move = await findRecord(call, 'moves', id);
+  if (move.undone_at)
+    throw conflict('already_undone', 'This was undone already.');
+  const { changes, edited } = planUndo(
+    move.changes,
+    await currentRecords(call, move.changes),
+  );
+  if (edited.length > 0) throw editedSince(edited);
+
+  const conflicts = freshConflicts(
+    await addedConflicts(call, changesOfKind(changes, 'event')),
+    move,
+  );
+  const stored = await writeChanges(call, changes, {
+    confirm: confirm_conflicts || conflicts.length === 0,
+  });
+  await call.db
+    .updateTable('moves')
+    .set({ undone_at: call.now })
+    .where('id', '=', id)
+    .execute();
+  announce(call, { kind: 'moves', ids: [id] });
+  return {
+    id,
+    kind: 'undo',
+    title: move.title,
+    changes: await changeViews(call, stored),
+    conflicts,
+  };
+};

@@ -1,0 +1,42 @@
+import { groupBy } from '#rules/collections.js';
+import {
+  changeOf,
+  changesOfKind,
+  patchOf,
+  touchedInputs,
+} from '#rules/moves/changes.js';
+import {
+  createAbsence,
+  deleteAbsence,
+} from '../../dispatch/absences/service.js';
+import { writeEvents } from '../../dispatch/events/write.js';
+import { loadProject } from '../../projects/access.js';
+import { saveTasks } from '../../schedule/taskService.js';
+
+const writeTasks = async (call, changes) => {
+  const edits = changes.filter(change => touchedInputs(change).length > 0);
+  for (const [projectId, own] of groupBy(
+    edits,
+    change => change.after.project_id,
+  )) {
+    const update = own.map(change => ({ id: change.id, ...patchOf(change) }));
+    await saveTasks(call, await loadProject(call, projectId), { update });
+  }
+};
+
+/** Writes a move's changes through each area's own service, and answers them as stored. */
+export const writeChanges = async (call, changes, { confirm }) => {
+  const tasks = changesOfKind(changes, 'task');
+  const absences = changesOfKind(changes, 'absence');
+  await writeTasks(call, tasks);
+  for (const { before, after } of absences)
+    await (after ? createAbsence(call, after) : deleteAbsence(call, before));
+  const events = await writeEvents(call, changesOfKind(changes, 'event'), {
+    confirm,
+  });
+  return [
+    ...tasks,
+    ...absences,
+    ...events.map(({ before, after }) => changeOf('event', before, after)),
+  ];
+};
