@@ -39,3 +39,5 @@ export const captureFacts = bytes => {
   const { exif, gps } = readTags(bytes);
   return { ...captureTime(exif), ...capturePlace(gps) };
 };
+
+export const isHeic = bytes => readTags(bytes).file?.FileType?.value === 'heic';

@@ -1,5 +1,5 @@
 import { blobFile } from './blobFile';
-import { captureFacts } from './captureFacts';
+import { captureFacts, isHeic } from './captureFacts';
 import { JPEG_QUALITY, LONG_EDGE } from './photoSize';
 
 const drawScaled = bitmap => {
@@ -19,10 +19,14 @@ const drawScaled = bitmap => {
 };
 
 export const shrinkPhoto = async photo => {
-  const facts = captureFacts(await photo.blob.arrayBuffer());
+  const bytes = await photo.blob.arrayBuffer();
+  const facts = captureFacts(bytes);
   const bitmap = await createImageBitmap(photo.blob).catch(() => null);
   if (!bitmap) {
-    // Most browsers cannot decode HEIC. The server can, and refuses what is not a picture.
+    if (!isHeic(bytes)) {
+      throw new Error('It is not a JPEG, PNG, WebP or HEIC picture.');
+    }
+    // Most browsers cannot decode HEIC; the server can.
     return { ...facts, ...photo, ...blobFile(photo.blob, photo.name) };
   }
   const canvas = drawScaled(bitmap);

@@ -16,8 +16,8 @@ import { pickPhotos } from '../../src/device/photoLibrary';
 import { quickCrop } from '../../src/device/quickCrop';
 import { shrinkPhoto } from '../../src/device/shrinkPhoto';
 import { storage } from '../../src/device/storage';
+import { jpeg, quarters } from '../support/pictures.js';
 import { phone } from './support/phone';
-import { makePicture } from './support/pictures';
 
 afterEach(() => phone.wipe());
 
@@ -26,8 +26,10 @@ const pick = async bytes => {
   return (await pickPhotos())[0];
 };
 
-const shrink = async options =>
-  shrinkPhoto(await pick(await makePicture(options)));
+const shrink = async ({ width, height, exif = {} }) =>
+  shrinkPhoto(
+    await pick(await quarters(width, height).withExif(exif).jpeg().toBuffer()),
+  );
 
 test('a photo shrinks to a long edge of 2048 and is never enlarged', async () => {
   expect(await shrink({ width: 3000, height: 4000 })).toMatchObject({
@@ -86,7 +88,7 @@ test('C5: a capture time with no offset stays a wall-clock time, and an unset cl
 );
 
 test('a kept file outlives the cache and a move of the app, until it is dropped', async () => {
-  const bytes = await makePicture();
+  const bytes = await jpeg();
   const name = await keepFile(await pick(bytes), 'a.jpg');
   phone.emptyCache();
   phone.moveAppFolder();
@@ -103,7 +105,7 @@ test('a kept file outlives the cache and a move of the app, until it is dropped'
 test('cancelling a picker or the cropper is not an error', async () => {
   expect(await pickPhotos()).toEqual([]);
   expect(await pickDocuments({ kinds: ['pdf', 'sheet'] })).toEqual([]);
-  expect(await quickCrop(await pick(await makePicture()))).toBeNull();
+  expect(await quickCrop(await pick(await jpeg()))).toBeNull();
 });
 
 test('there is no position when location is denied or has no fix', async () => {

@@ -1,24 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import axios from 'axios';
 import NodeWebSocket from 'ws';
 import { phone } from './phone';
 
-/** For the test's own calls, which work while the phone is offline. */
-export const directFetch = global.fetch;
-
-const phoneFetch = (...request) =>
+/** Only the app calls through this, so a test can still ask the server while the phone is offline. */
+export const phoneFetch = (...request) =>
   phone.online
-    ? directFetch(...request)
+    ? fetch(...request)
     : Promise.reject(new TypeError('Network request failed'));
 
 /** React Native's FormData reads a `{uri, name, type}` part from the disk. */
 class PhoneFormData extends FormData {
-  append(field, value) {
+  append(field, value, ...filename) {
     if (value?.uri) {
       const bytes = readFileSync(fileURLToPath(value.uri));
       super.append(field, new Blob([bytes], { type: value.type }), value.name);
     } else {
-      super.append(field, value);
+      super.append(field, value, ...filename);
     }
   }
 }
@@ -35,9 +34,7 @@ class PhoneWebSocket extends NodeWebSocket {
   }
 }
 
-export const connectPhoneNetwork = () =>
-  Object.assign(global, {
-    fetch: phoneFetch,
-    FormData: PhoneFormData,
-    WebSocket: PhoneWebSocket,
-  });
+export const connectPhoneNetwork = () => {
+  Object.assign(global, { FormData: PhoneFormData, WebSocket: PhoneWebSocket });
+  Object.assign(axios.defaults.env, { fetch: phoneFetch });
+};

@@ -20,4 +20,13 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({
 configure({ asyncUtilTimeout: 30_000 });
 connectPhoneNetwork();
 
+// A real server answers when it likes, outside act(); and the navigators use a deprecated helper.
+const EXPECTED_NOISE =
+  /not wrapped in act|suspended inside an `act`|InteractionManager has been/;
+for (const level of ['warn', 'error']) {
+  const print = console[level];
+  console[level] = (...parts) =>
+    EXPECTED_NOISE.test(parts[0]) || print(...parts);
+}
+
 afterAll(() => phone.wipe());

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import * as disk from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { phoneFetch } from '../network';
 import { phone } from '../phone';
 
 const fs = {
@@ -31,7 +32,7 @@ const fs = {
 
 const config = ({ path }) => ({
   fetch: async (method, url, headers) => {
-    const response = await fetch(url, { method, headers });
+    const response = await phoneFetch(url, { method, headers });
     await disk.mkdir(dirname(path), { recursive: true });
     await disk.writeFile(path, Buffer.from(await response.arrayBuffer()));
     return { info: () => ({ status: response.status }) };

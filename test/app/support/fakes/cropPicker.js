@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import sharp from 'sharp';
 import { phone } from '../phone';
-import { sharp } from '../pictures';
 
 export const openCropper = async ({ path }) => {
   const { autoOrient } = await sharp(fileURLToPath(path)).metadata();

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import sharp from 'sharp';
 import { phone } from '../phone';
-import { sharp } from '../pictures';
 
 // Like the real one it turns the picture upright, drops its metadata, and enlarges unless told not to.
 const createResizedImage = async (

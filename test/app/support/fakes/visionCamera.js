@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
+import { jpeg } from '../../../support/pictures.js';
 import { phone } from '../phone';
-import { makePicture } from '../pictures';
 
 const device = { id: 'back', hasFlash: true };
 
@@ -10,7 +10,7 @@ let scene;
 const output = {
   capturePhotoToFile: async settings => {
     phone.shots.push(settings);
-    scene ??= makePicture({ width: 4032, height: 3024 });
+    scene ??= jpeg(4032, 3024);
     return { filePath: phone.writeToCache(await scene) };
   },
 };

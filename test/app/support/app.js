@@ -1,0 +1,58 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../../src/App';
+import { queryClient } from '../../../src/data/queryClient';
+import { signIn, signOut } from '../../../src/data/session';
+import { toast } from '../../../src/widgets';
+import { launchStandIn } from '../../support/launchStandIn.js';
+import { phone } from './phone';
+
+let running = null;
+
+const quitApp = async () => {
+  await running?.unmountAsync();
+  running = null;
+  toast.hide();
+  queryClient.clear();
+};
+
+/** Starts the app, or starts it again, on what the phone has stored. `at` is an address, as in the browser. */
+export const launchApp = async ({ at } = {}) => {
+  await quitApp();
+  Linking.getInitialURL.mockResolvedValue(at ? `renosite://app${at}` : null);
+  running = render(<App />);
+};
+
+export const setOnline = online => act(async () => phone.setOnline(online));
+
+/**
+ * Call once at the top of a test file. Gives the stand-in (see launchStandIn.js) and
+ * `renderApp({as: client, at})`. Every test starts on a wiped phone with no faults set.
+ */
+export const setUpApp = options => {
+  const standIn = {};
+
+  beforeAll(async () => Object.assign(standIn, await launchStandIn(options)));
+  afterEach(async () => {
+    await standIn.clearFaults();
+    await quitApp();
+    await signOut();
+    phone.wipe();
+  });
+  afterAll(() => standIn.stop());
+
+  const renderApp = async ({ as: { email, password }, at }) => {
+    await quitApp();
+    await signIn({ server: standIn.url, email, password });
+    await launchApp({ at });
+  };
+
+  return { standIn, renderApp };
+};
+
+/** Waits for the control to be there and enabled, then presses it. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
