@@ -106,3 +106,16 @@ export const spansByDay = (spans, { from, to }, zone) => {
   }
   return days;
 };
+
+/** A span as a form holds it: dates and times on the zone's clocks. */
+export const toClockSpan = ({ starts_at, ends_at }, zone) => ({
+  start_date: dateIn(starts_at, zone),
+  start_time: timeIn(starts_at, zone),
+  end_date: dateIn(ends_at, zone),
+  end_time: timeIn(ends_at, zone),
+});
+
+export const fromClockSpan = (clock, zone) => ({
+  starts_at: instantAt(clock.start_date, clock.start_time, zone),
+  ends_at: instantAt(clock.end_date, clock.end_time, zone),
+});

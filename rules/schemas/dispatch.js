@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { REPEAT_KINDS } from '../series.js';
 import { daysBetween } from '../time.js';
 import {
+  clockTime,
   date,
   flag,
   id,
@@ -40,7 +41,7 @@ const withinCalendarLimit = schema =>
       error: `Ask for at most ${LIMITS.calendarDays} days at a time.`,
     });
 
-export const repeatCount = wholeNumber(
+const repeatCount = wholeNumber(
   'The number of bookings',
   1,
   LIMITS.eventsPerSeries,
@@ -71,7 +72,9 @@ export const eventFields = z.object({
 
 const consents = {
   confirm_conflicts: yesOrNo.optional(),
-  add_members: yesOrNo.optional(),
+  add_members: z
+    .union([yesOrNo, idList], 'Use true, or a list of people.')
+    .optional(),
 };
 
 export const eventCreate = endsAfterStart(
@@ -85,6 +88,40 @@ export const eventCreate = endsAfterStart(
 
 export const eventPatch = endsAfterStart(
   eventFields.extend({ version, scope, ...consents }).partial(),
+);
+
+/** Forms hold a span as the company's clocks show it. */
+const clockSpan = {
+  start_date: date,
+  start_time: clockTime,
+  end_date: date,
+  end_time: clockTime,
+};
+
+const clockEndsAfterStart = schema =>
+  schema
+    .refine(form => form.end_date >= form.start_date, {
+      path: ['end_date'],
+      error: END_BEFORE_START,
+    })
+    .refine(
+      form =>
+        form.end_date !== form.start_date ||
+        form.whole_days ||
+        form.end_time > form.start_time,
+      {
+        path: ['end_time'],
+        error: END_BEFORE_START,
+      },
+    );
+
+export const eventForm = clockEndsAfterStart(
+  eventFields.omit({ starts_at: true, ends_at: true }).extend({
+    ...clockSpan,
+    repeat_kind: z.enum(REPEAT_KINDS).nullable(),
+    repeat_count: repeatCount,
+    join_project: yesOrNo,
+  }),
 );
 
 export const eventRemoval = z.object({ scope });
@@ -128,7 +165,7 @@ export const suggestionRequest = endsAfterStart(
   }),
 );
 
-export const absenceFields = z.object({ ...span, reason: optionalLine() });
+const absenceFields = z.object({ ...span, reason: optionalLine() });
 
 export const absenceCreate = endsAfterStart(
   absenceFields.extend({
@@ -140,6 +177,15 @@ export const absenceCreate = endsAfterStart(
   path: ['user_id'],
   error: 'Choose one person or one vehicle.',
 });
+
+export const absenceForm = clockEndsAfterStart(
+  z.object({
+    ...clockSpan,
+    whole_days: yesOrNo,
+    resource_id: id,
+    reason: absenceFields.shape.reason,
+  }),
+);
 
 export const absencePatch = endsAfterStart(
   absenceFields.extend({ version }).partial(),

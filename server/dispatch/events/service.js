@@ -6,15 +6,22 @@ import { projectCalendar } from '#rules/scheduling.js';
 import { carryEdit, spansOfSeries } from '#rules/series.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { loadProject } from '../../projects/access.js';
-import { addMember } from '../../projects/members/service.js';
+import { addMembers } from '../../projects/members/service.js';
 import { lookUp } from '../directory.js';
-import { checkAvailable, checkDrivers, loadMemberships, newcomers } from './checks.js';
+import {
+  checkAvailable,
+  checkDrivers,
+  loadMemberships,
+  newcomers,
+} from './checks.js';
 import { loadEvents } from './queries.js';
 import { completeEvent, writeEvents } from './write.js';
 
 const seriesContext = async (call, projectId) => ({
   zone: call.company.time_zone,
-  calendar: projectId ? projectCalendar(await loadProject(call, projectId), call.company) : createCalendar(call.company),
+  calendar: projectId
+    ? projectCalendar(await loadProject(call, projectId), call.company)
+    : createCalendar(call.company),
 });
 
 /** When a booking would take place: once, or on each day of its repeat. */
@@ -40,7 +47,9 @@ const placeInProject = async (call, fields, before) => {
 export const plannedCreation = async (call, body) => {
   const fields = await placeInProject(call, body);
   const spans = await spansOfBooking(call, fields);
-  if (spans.some((span, index) => index > 0 && overlaps(spans[index - 1], span))) {
+  if (
+    spans.some((span, index) => index > 0 && overlaps(spans[index - 1], span))
+  ) {
     throw invalid({ repeat: 'Each booking must end before the next begins.' });
   }
   const series = spans.length > 1 && {
@@ -70,7 +79,11 @@ const laterInSeries = async (call, event, scope) => {
 
 /** The changes that an edit amounts to, this event's first. Nothing is written. */
 export const plannedUpdate = async (call, before, body) => {
-  const { version, scope, ...fields } = await placeInProject(call, body, before);
+  const { version, scope, ...fields } = await placeInProject(
+    call,
+    body,
+    before,
+  );
   const after = completeEvent({ ...before, ...fields });
   const change = { before, after, seenVersion: version };
   await checkDrivers(call, change, body.drivers);
@@ -92,8 +105,8 @@ export const plannedRemoval = async (call, event, scope) =>
     after: null,
   }));
 
-/** Makes those whom the changes book onto a project its members. */
-export const addBookedMembers = async (call, changes) => {
+/** Makes those whom the changes book onto a project its members: all, or those in a list. */
+export const addBookedMembers = async (call, changes, who = true) => {
   const byProject = groupBy(
     changes.filter(change => change.after?.project_id),
     change => change.after.project_id,
@@ -102,16 +115,17 @@ export const addBookedMembers = async (call, changes) => {
   for (const [projectId, bookings] of byProject) {
     const project = await loadProject(call, projectId);
     const joining = unique(bookings.flatMap(newcomers)).filter(
-      id => !isMember(projectId, id),
+      id => !isMember(projectId, id) && (who === true || who.includes(id)),
     );
     checkAvailable('user_ids', joining, await lookUp(call, 'users', joining));
-    for (const user_id of joining) await addMember(call, project, { user_id });
+    await addMembers(call, project, joining);
   }
 };
 
 /** Writes what a request planned, and gives the first event. */
 export const saveEvents = async (call, changes, consents) => {
-  if (consents.add_members) await addBookedMembers(call, changes);
+  if (consents.add_members)
+    await addBookedMembers(call, changes, consents.add_members);
   const [first] = await writeEvents(call, changes, {
     confirm: consents.confirm_conflicts,
   });

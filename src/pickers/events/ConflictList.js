@@ -1,0 +1,22 @@
+import { describeConflict } from '#rules/conflicts.js';
+import { useCompany } from '../../data';
+import { Banner, Text } from '../../widgets';
+
+const MOST_SHOWN = 8;
+
+export const ConflictList = ({ conflicts, title }) => {
+  const zone = useCompany().time_zone;
+  if (conflicts.length === 0) return null;
+  return (
+    <Banner tone="warning" title={title}>
+      {conflicts.slice(0, MOST_SHOWN).map((conflict, index) => (
+        <Text key={index} variant="small">
+          {describeConflict(conflict, zone)}
+        </Text>
+      ))}
+      {conflicts.length > MOST_SHOWN && (
+        <Text variant="label">And {conflicts.length - MOST_SHOWN} more.</Text>
+      )}
+    </Banner>
+  );
+};

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeSpan } from '#rules/eventTimes.js';
+import { countOf } from '#rules/text.js';
+import { useCan, useCompany } from '../../data';
+import { useDeleteEvent } from '../../data/events';
+import {
+  ActionSheet,
+  attempt,
+  Banner,
+  Button,
+  Column,
+  confirm,
+  DetailLine,
+  Row,
+} from '../../widgets';
+import { vehicleCaption } from '../captions';
+import { ConflictList } from './ConflictList';
+import { askForScope } from './consent';
+import { crewLine, seatsNotice } from './eventWords';
+
+const REPEATS = {
+  weekly: 'Repeats weekly',
+  working_days: 'One of several working days',
+};
+
+const describeVehicle = (vehicle, { drivers, people }) => {
+  const driver = people.find(person => person.id === drivers[vehicle.id]);
+  return [
+    vehicle.name,
+    vehicleCaption(vehicle),
+    driver && `${driver.name} drives`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
+const Details = ({ event }) => {
+  const lines = [
+    ['time-outline', describeSpan(event, useCompany().time_zone)],
+    ['repeat-outline', REPEATS[event.repeats]],
+    ['people-outline', crewLine(event) || 'Nobody booked yet'],
+    ...event.vehicles.map(vehicle => [
+      'car-outline',
+      describeVehicle(vehicle, event),
+    ]),
+    ['document-text-outline', event.note],
+  ];
+  return (
+    <Column>
+      {lines
+        .filter(([, text]) => text)
+        .map(([icon, text]) => (
+          <DetailLine
+            key={icon + text}
+            icon={icon}
+            tone={null}
+            variant="body"
+            selectable
+          >
+            {text}
+          </DetailLine>
+        ))}
+    </Column>
+  );
+};
+
+const askToDelete = async event => {
+  if (event.series_id) return askForScope('Delete which?', 'error');
+  const agreed = await confirm({
+    title: `Delete “${event.title}”?`,
+    message: 'The people booked on it will be told.',
+    confirmLabel: 'Delete',
+    tone: 'error',
+  });
+  return agreed ? 'one' : null;
+};
+
+/** An event's details and what can be done with it. It is closed while `event` is absent. */
+export const EventSheet = ({ event, onClose, actions = [], children }) => {
+  const navigation = useNavigation();
+  const manages = useCan()('dispatch.manage');
+  const deletion = useDeleteEvent();
+  if (!event) return null;
+
+  const edit = () => {
+    onClose();
+    navigation.navigate('EventEdit', { id: event.id });
+  };
+  const remove = async () => {
+    const scope = await askToDelete(event);
+    if (!scope) return;
+    onClose();
+    await attempt(() => deletion.run({ id: event.id, scope }), 'Event deleted');
+  };
+
+  return (
+    <ActionSheet
+      title={event.title}
+      subtitle={event.project_name ?? 'No project'}
+      onClose={onClose}
+      actions={[
+        ...actions,
+        event.project_id && {
+          icon: 'briefcase-outline',
+          label: 'Open project',
+          onPress: () =>
+            navigation.navigate('ProjectDetail', {
+              projectId: event.project_id,
+            }),
+        },
+      ]}
+      footer={
+        manages && (
+          <Row>
+            <Button
+              grow
+              variant="outline"
+              tone="error"
+              icon="trash-outline"
+              title="Delete"
+              onPress={remove}
+            />
+            <Button grow icon="create-outline" title="Edit" onPress={edit} />
+          </Row>
+        )
+      }
+    >
+      <ConflictList
+        title={countOf(event.conflicts.length, 'conflict')}
+        conflicts={event.conflicts}
+      />
+      <Details event={event} />
+      {event.seats_short > 0 && (
+        <Banner tone="neutral" message={`${seatsNotice(event.seats_short)}.`} />
+      )}
+      {children}
+    </ActionSheet>
+  );
+};

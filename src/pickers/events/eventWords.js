@@ -1,0 +1,29 @@
+import { describeHours } from '#rules/eventTimes.js';
+import { placeOf } from '#rules/conflicts.js';
+import { countOf } from '#rules/text.js';
+
+export const crewLine = ({ people, firm_name, headcount }) =>
+  [
+    ...people.map(person => person.name),
+    firm_name && `${firm_name} × ${headcount}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+export const vehicleLine = ({ vehicles }) =>
+  vehicles.map(vehicle => vehicle.name).join(', ');
+
+export const seatsNotice = short =>
+  `${countOf(short, 'person has', 'people have')} no seat`;
+
+/** What a screen reader says for an event, wherever it is drawn. */
+export const eventLabel = (event, zone) =>
+  [
+    placeOf(event),
+    describeHours(event, zone),
+    crewLine(event),
+    vehicleLine(event),
+    event.conflicts.length > 0 && 'has a conflict',
+  ]
+    .filter(Boolean)
+    .join(', ');
