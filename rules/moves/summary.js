@@ -1,13 +1,29 @@
+import { describeSpan, firstDay } from '../eventTimes.js';
 import { countOf } from '../text.js';
+import { formatDate } from '../time.js';
 import { changesOfKind } from './changes.js';
+
+const NOUNS = { task: 'task', event: 'booking' };
 
 /** "3 tasks and 12 bookings"; null when the changes hold neither. */
 export const describeReach = changes =>
-  [
-    ['task', 'task'],
-    ['event', 'booking'],
-  ]
+  Object.entries(NOUNS)
     .map(([kind, noun]) => [changesOfKind(changes, kind).length, noun])
     .filter(([count]) => count > 0)
     .map(([count, noun]) => countOf(count, noun))
     .join(' and ') || null;
+
+const describeDays = ({ start_date, end_date }) =>
+  start_date === end_date
+    ? formatDate(start_date)
+    : `${formatDate(start_date, 'D MMM')} – ${formatDate(end_date, 'D MMM')}`;
+
+/** A task or booking that changes days, or is new, in words. */
+export const describeChange = ({ kind, before, after }, zone) =>
+  kind === 'task'
+    ? { name: after.name, from: describeDays(before), to: describeDays(after) }
+    : {
+        name: after.title,
+        from: before && formatDate(firstDay(before, zone)),
+        to: describeSpan(after, zone),
+      };

@@ -1,0 +1,6 @@
+import { api } from './client';
+
+export const homeApi = {
+  read: () => api.get('/home'),
+  counts: () => api.get('/home/counts'),
+};

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { groupBy } from '#rules/collections.js';
+import { answersApi } from '../api/notices';
+import { refreshKinds } from './queryClient';
+import { useRead } from './reads';
+import { useCan } from './viewer';
+import { useWrite } from './writes';
+
+const WORST_FIRST = ['cant_make_it', 'waiting', 'got_it'];
+
+const itemsOf = list => list.items;
+
+/** `answersTo(eventId)` lists each person's; `stateOf(eventId, userId?)` is one person's, or the crew's worst. */
+export const useAnswers = ({ from, to }) => {
+  const { data } = useRead({
+    key: ['answers', from, to],
+    fetch: () => answersApi.states({ from, to }),
+    follows: ['answers'],
+    enabled: useCan()('dispatch.read'),
+  });
+  return useMemo(() => {
+    const byEvent = groupBy(data?.items ?? [], answer => answer.event_id);
+    const answersTo = eventId => byEvent.get(eventId) ?? [];
+    const stateOf = (eventId, userId) => {
+      const answers = answersTo(eventId).filter(
+        answer => !userId || answer.user_id === userId,
+      );
+      return (
+        WORST_FIRST.find(state =>
+          answers.some(answer => answer.state === state),
+        ) ?? null
+      );
+    };
+    return { answersTo, stateOf };
+  }, [data]);
+};
+
+export const useOpenAnswers = () =>
+  useRead({
+    key: ['answers', 'open'],
+    fetch: answersApi.open,
+    select: itemsOf,
+    follows: ['answers', 'users'],
+    refetchOnMount: 'always',
+  });
+
+/** The changes of one notice, or without one, all that wait for the user's answer. */
+export const useOwnAnswers = noticeId =>
+  useRead({
+    key: ['answers', 'mine', noticeId ?? null],
+    fetch: () => answersApi.mine(noticeId),
+    select: itemsOf,
+    follows: ['notices', 'answers', 'project_members'],
+  });
+
+const ANSWERED = ['answers', 'notices'];
+
+// A refusal means that what is on screen is out of date.
+export const useGiveAnswer = () =>
+  useWrite(answersApi.give, {
+    changes: ANSWERED,
+    onError: () => refreshKinds(ANSWERED),
+  });

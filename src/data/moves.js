@@ -1,0 +1,51 @@
+import { movesApi } from '../api/moves';
+import { DISPATCH_KINDS } from './events';
+import { usePagedList, useRead } from './reads';
+import { useWrite } from './writes';
+
+const PLANNED_FROM = [...DISPATCH_KINDS, 'tasks', 'companies'];
+
+const MOVED = {
+  changes: [
+    'events',
+    'tasks',
+    'projects',
+    'project_members',
+    'absences',
+    'answers',
+    'moves',
+  ],
+};
+
+/** What a move would do, kept current while it is on screen. */
+export const useMovePreview = (request, { enabled }) =>
+  useRead({
+    key: ['moves', 'preview', request],
+    fetch: () => movesApi.preview(request),
+    follows: PLANNED_FROM,
+    keepPrevious: Boolean(request),
+    enabled: Boolean(request) && enabled,
+    gcTime: 0,
+  });
+
+export const usePreviewOnce = () => useWrite(movesApi.preview);
+
+export const useApplyMove = () => useWrite(movesApi.apply, MOVED);
+
+export const useUndoMove = () => useWrite(movesApi.undo, MOVED);
+
+export const useMoveHistory = () =>
+  usePagedList({ key: ['moves'], fetch: movesApi.list, follows: ['moves'] });
+
+export const useDayWork = date =>
+  useRead({
+    key: ['moves', 'day', date],
+    fetch: () => movesApi.dayWork(date),
+    follows: PLANNED_FROM,
+  });
+
+export const weekSheetFile = (date, by) => ({
+  url: `/week-sheet.pdf?date=${date}&by=${by}`,
+  filename: `Week of ${date}.pdf`,
+  mime: 'application/pdf',
+});
