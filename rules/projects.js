@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { DAY_MS, addMilliseconds } from './time.js';
+import { DAY_MS, addMilliseconds, formatDate } from './time.js';
 
 export const STATUS_LABELS = {
   planned: 'Planned',
@@ -57,6 +57,18 @@ export const endsBeforeStart = ({ start_date, end_date }) =>
 
 export const isLate = project =>
   project.late_days > 0 && project.status !== 'completed';
+
+/** "3 Mar – 9 Apr", with the year wherever it is not this one. */
+export const describeTerm = ({ start_date, end_date }, today) => {
+  const day = date =>
+    formatDate(
+      date,
+      date.startsWith(today.slice(0, 4)) ? 'D MMM' : 'D MMM YYYY',
+    );
+  return end_date
+    ? `${day(start_date)} – ${day(end_date)}`
+    : `From ${day(start_date)}`;
+};
 
 /** When a project archived at that instant is removed for good. */
 export const purgeTime = archivedAt =>

@@ -73,10 +73,22 @@ export const projectInput = withFieldsInAgreement(
   }),
 );
 
+const progressMode = oneOf('Progress mode', ['auto', 'manual']);
+
+/** The editor saves a project, its team and its first tasks in one go. */
+export const projectForm = withFieldsInAgreement(
+  projectFields.extend({
+    progress_mode: progressMode.optional(),
+    member_ids: idList,
+    firm_ids: idList,
+    template_id: z.string().nullish(),
+  }),
+);
+
 export const projectPatch = withFieldsInAgreement(
   projectFields
     .extend({
-      progress_mode: oneOf('Progress mode', ['auto', 'manual']),
+      progress_mode: progressMode,
       version,
     })
     .partial(),

@@ -1,0 +1,30 @@
+import { contactsApi } from '../api/projects';
+import { useAll, usePagedList } from './reads';
+import { useWrite } from './writes';
+
+const CHANGES = ['contacts', 'project_contacts'];
+
+export const useContacts = filters =>
+  usePagedList({
+    key: ['contacts', filters],
+    fetch: page => contactsApi.list({ ...filters, ...page }),
+    follows: ['contacts'],
+    offline: !filters.q,
+    keepPrevious: true,
+  });
+
+export const useContactProjects = id =>
+  useAll({
+    key: ['contacts', id, 'projects'],
+    fetch: page => contactsApi.projects(id, page),
+    follows: ['project_contacts', 'projects'],
+  });
+
+export const useCreateContact = () =>
+  useWrite(contactsApi.create, { changes: CHANGES });
+
+export const useChangeContact = id =>
+  useWrite(patch => contactsApi.change(id, patch), { changes: CHANGES });
+
+export const useRemoveContact = () =>
+  useWrite(contactsApi.remove, { changes: CHANGES });

@@ -1,0 +1,22 @@
+import { handoverApi } from '../api/projects';
+import { useRead } from './reads';
+import { useWrite } from './writes';
+
+const WORK_KINDS = ['tasks', 'events'];
+
+export const hasWork = ({ tasks, events }) => tasks.length + events.length > 0;
+
+/** A scope is `{user_id, project_id?}`. */
+export const hasOpenWork = async scope =>
+  hasWork(await handoverApi.read(scope));
+
+export const useOpenWork = scope =>
+  useRead({
+    key: ['handover', scope],
+    fetch: () => handoverApi.read(scope),
+    follows: WORK_KINDS,
+    gcTime: 0,
+  });
+
+export const useHandOver = () =>
+  useWrite(handoverApi.apply, { changes: [...WORK_KINDS, 'project_members'] });

@@ -1,0 +1,53 @@
+import { formatField } from '#rules/history.js';
+import { FIELD_LABELS } from '#rules/projects.js';
+import { countOf } from '#rules/text.js';
+import {
+  countFutureBookings,
+  useChangeProject,
+  useReleaseBookings,
+} from '../data/projects';
+import { ask, attempt, saveOverStale, Text } from '../widgets';
+
+/** Resolves to true to release the project's future bookings, false to keep them, or null when dismissed. */
+export const askToReleaseBookings = async projectId => {
+  const count = await countFutureBookings(projectId);
+  if (count === 0) return false;
+  return ask({
+    title: `Release ${countOf(count, 'future booking')}?`,
+    body: (
+      <Text tone="soft">
+        Releasing deletes them, frees their people and vehicles, and tells the
+        crews. Past bookings stay.
+      </Text>
+    ),
+    answers: [
+      { value: false, title: 'Keep bookings', variant: 'outline' },
+      { value: true, title: 'Release', tone: 'error' },
+    ],
+  });
+};
+
+/** Saves edits to the project as it was `seen`. Resolves false when the user goes back to editing. */
+export const useProjectSave = seen => {
+  const change = useChangeProject(seen?.id);
+  const release = useReleaseBookings();
+
+  const offerRelease = async () => {
+    if (await askToReleaseBookings(seen.id)) await release.run(seen.id);
+  };
+
+  return async edits => {
+    const saved = await saveOverStale({
+      save: (version, mine) => change.run({ ...mine, version }),
+      version: seen.version,
+      mine: edits,
+      seen,
+      labels: FIELD_LABELS,
+      format: (value, field) => formatField(field, value),
+    });
+    if (edits.status === 'on_hold' && saved.status === 'on_hold') {
+      await attempt(offerRelease);
+    }
+    return saved;
+  };
+};

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { describeStanding } from '#rules/progress.js';
+import { STATUS_LABELS, isLate } from '#rules/projects.js';
+import { makeStyles } from '../../theme';
+import { Badge, ProgressBar, StatusWord } from '../basics/Status';
+
+const STATUS_TONES = {
+  planned: 'neutral',
+  active: 'brand',
+  on_hold: 'warning',
+  completed: 'success',
+};
+
+export const ProjectStatus = ({ status, as: Mark = StatusWord }) => (
+  <Mark label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+);
+
+/** Late is always worth saying; ahead and on track only of work under way. */
+export const StandingBadge = ({ project }) => {
+  const label = describeStanding(project);
+  if (isLate(project)) {
+    return <Badge label={label} tone="error" icon="alert-circle" />;
+  }
+  return project.status === 'active' && label ? (
+    <Badge label={label} tone="success" icon="checkmark-circle" />
+  ) : null;
+};
+
+export const plannedProgressOf = project =>
+  project.status === 'active' ? project.planned_progress : null;
+
+/** The progress bar, with a tick where the plan says that it should be today. */
+export const ProgressAgainstPlan = ({ project }) => {
+  const styles = useStyles();
+  const planned = plannedProgressOf(project);
+  return (
+    <View style={styles.frame}>
+      <ProgressBar
+        value={project.progress}
+        tone={project.status === 'completed' ? 'success' : 'brand'}
+      />
+      {planned > 0 && <View style={[styles.tick, { left: `${planned}%` }]} />}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  frame: { flexGrow: 1, paddingVertical: 3 },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    marginLeft: -2,
+    borderRadius: 1,
+    backgroundColor: palette.today,
+  },
+}));
