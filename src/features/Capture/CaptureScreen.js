@@ -1,0 +1,117 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { CameraView } from '../../device/CameraView';
+import { FileDropArea } from '../../device/FileDropArea';
+import { watchPosition } from '../../device/location';
+import { usePhotoIntake } from '../../pickers/usePhotoIntake';
+import { makeStyles, space, useLayout } from '../../theme';
+import { toast } from '../../widgets';
+import { DropHint } from '../../widgets/DropHint';
+import { ShotDetails } from './inputs/ShotDetails';
+import { CameraNotice } from './sections/CameraNotice';
+import { CaptureBar } from './sections/CaptureBar';
+import { LatestShot } from './sections/LatestShot';
+import { ShutterRow } from './sections/ShutterRow';
+import { useCameraAccess } from './useCameraAccess';
+
+/** The last known place, so that a shot never waits for a fix. */
+const usePlace = watching => {
+  const place = useRef(null);
+  useEffect(() => {
+    if (!watching) {
+      return undefined;
+    }
+    const stop = watchPosition(next => {
+      place.current = next;
+    });
+    return () => {
+      place.current = null;
+      stop();
+    };
+  }, [watching]);
+  return place;
+};
+
+export const CaptureScreen = ({ navigation, route }) => {
+  const styles = useStyles();
+  const { width, height } = useLayout();
+  const projectId = route.params?.projectId;
+  const camera = useRef(null);
+  const access = useCameraAccess();
+  const active =
+    useIsFocused() && access.status === 'granted' && access.inForeground;
+  const place = usePlace(active);
+  const [lens, setLens] = useState(null);
+  const [flash, setFlash] = useState('auto');
+  const [details, setDetails] = useState({ caption: '', part: 'other' });
+  const [dragging, setDragging] = useState(false);
+  const intake = usePhotoIntake({ ...details, project_id: projectId });
+
+  const shoot = async () => {
+    const facts = { taken_at: new Date().toISOString(), ...place.current };
+    try {
+      intake.add([{ ...(await camera.current.capture({ flash })), ...facts }]);
+    } catch {
+      toast.error('The camera did not take that photo. Try again.');
+    }
+  };
+  const addFiles = files =>
+    projectId ? intake.add(files) : toast.error('Choose a project first.');
+  const pickFromLibrary = async () => addFiles(await intake.pick());
+
+  const sideways = width > height;
+  return (
+    <FileDropArea style={styles.stage} onFiles={addFiles} onHover={setDragging}>
+      <SafeAreaView style={styles.fill}>
+        <CaptureBar
+          projectId={projectId}
+          onChooseProject={id => navigation.setParams({ projectId: id })}
+          flash={lens?.hasFlash && active ? flash : null}
+          onFlash={setFlash}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, sideways && styles.sideways]}
+        >
+          <View style={styles.fill}>
+            {access.status === 'granted' ? (
+              <CameraView
+                ref={camera}
+                active={active}
+                style={styles.fill}
+                onReady={setLens}
+                onError={access.setStatus}
+              />
+            ) : (
+              <CameraNotice
+                status={access.status}
+                onRetry={access.ask}
+                onPick={pickFromLibrary}
+              />
+            )}
+          </View>
+          <View style={[styles.controls, sideways && styles.controlsBeside]}>
+            <ShotDetails value={details} onChange={setDetails} />
+            <LatestShot intake={intake} />
+            <ShutterRow
+              intake={intake}
+              onShoot={projectId && lens && active ? shoot : null}
+              onPick={projectId ? pickFromLibrary : null}
+            />
+          </View>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+      {dragging && <DropHint message="Drop photos to add them" />}
+    </FileDropArea>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  stage: { flex: 1, backgroundColor: palette.stage },
+  fill: { flex: 1 },
+  sideways: { flexDirection: 'row' },
+  controls: { gap: space.sm, padding: space.md },
+  controlsBeside: { width: 390, justifyContent: 'center' },
+}));

@@ -1,0 +1,94 @@
+import { TextInput, View } from 'react-native';
+import { LIMITS } from '#rules/limits.js';
+import { PART_LABELS, PARTS } from '#rules/schemas/photos.js';
+import {
+  font,
+  makeStyles,
+  radius,
+  space,
+  TARGET,
+  usePalette,
+} from '../../../theme';
+import { Icon, IconButton, Text, Touchable } from '../../../widgets';
+
+/** The caption and building part that the next shots get. */
+export const ShotDetails = ({ value, onChange }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const setCaption = caption => onChange({ ...value, caption });
+  return (
+    <>
+      <View style={styles.well}>
+        <Icon name="create-outline" color={palette.onStage} size={18} />
+        <TextInput
+          accessibilityLabel="Caption"
+          placeholder="Caption for the next photos"
+          placeholderTextColor={palette.onBrandSoft}
+          keyboardAppearance="dark"
+          returnKeyType="done"
+          maxLength={LIMITS.lineLength}
+          value={value.caption}
+          onChangeText={setCaption}
+          style={styles.input}
+        />
+        {value.caption !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear caption"
+            color={palette.onStage}
+            onPress={() => setCaption('')}
+          />
+        )}
+      </View>
+      <View style={styles.parts} role="radiogroup" aria-label="Building part">
+        {PARTS.map(part => (
+          <Touchable
+            key={part}
+            role="radio"
+            label={PART_LABELS[part]}
+            aria-checked={part === value.part}
+            onPress={() => onChange({ ...value, part })}
+            style={[styles.part, part === value.part && styles.chosen]}
+          >
+            <Text variant="label" tone="onBrand">
+              {PART_LABELS[part]}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: palette.onBrandTint,
+  },
+  input: {
+    ...font(500),
+    flex: 1,
+    minHeight: TARGET,
+    fontSize: 14,
+    color: palette.onStage,
+  },
+  parts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.sm,
+    backgroundColor: palette.onBrandTint,
+  },
+  part: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+  },
+  chosen: { backgroundColor: palette.brand },
+}));

@@ -1,0 +1,57 @@
+import { ScrollView } from 'react-native';
+import { CAN_OPEN_SETTINGS, openSettings } from '../../../device/permissions';
+import { makeStyles, space } from '../../../theme';
+import { Button, Card, IconDisc, Text } from '../../../widgets';
+
+const NOTICES = {
+  denied: {
+    title: 'Camera access is off',
+    message: `Allow the camera in ${
+      CAN_OPEN_SETTINGS
+        ? 'Settings'
+        : "this site's settings, beside the address"
+    }, or add photos that you have already taken.`,
+  },
+  unavailable: {
+    title: 'No camera is available',
+    message:
+      'Close any other app that is using it, or add photos that you have already taken.',
+  },
+};
+
+export const CameraNotice = ({ status, onRetry, onPick }) => {
+  const styles = useStyles();
+  const notice = NOTICES[status];
+  if (!notice) {
+    return null;
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.centre}>
+      <Card style={styles.card}>
+        <IconDisc icon="camera-outline" size={56} />
+        <Text variant="heading">{notice.title}</Text>
+        <Text tone="soft">{notice.message}</Text>
+        {status === 'denied' && CAN_OPEN_SETTINGS ? (
+          <Button title="Open settings" onPress={openSettings} />
+        ) : (
+          <Button title="Try again" onPress={onRetry} />
+        )}
+        <Button
+          title="Choose from library"
+          variant="outline"
+          onPress={onPick}
+        />
+      </Card>
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+  },
+  card: { width: '100%', maxWidth: 360 },
+}));

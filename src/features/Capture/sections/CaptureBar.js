@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useProject } from '../../../data/projects';
+import { ProjectSheet } from '../../../pickers/ProjectPicker';
+import { makeStyles, space, TARGET, usePalette } from '../../../theme';
+import {
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useGoBack,
+} from '../../../widgets';
+
+const FLASH = {
+  auto: { icon: 'flash-outline', word: 'Auto', next: 'on' },
+  on: { icon: 'flash', word: 'On', next: 'off' },
+  off: { icon: 'flash-off', word: 'Off', next: 'auto' },
+};
+
+const ProjectName = ({ projectId }) => {
+  const project = useProject(projectId);
+  return (
+    project.data?.name ??
+    (project.error?.status === 404 ? 'Project not found' : 'This project')
+  );
+};
+
+/** Names the project that photos go to. `flash` is null when the camera has none. */
+export const CaptureBar = ({ projectId, onChooseProject, flash, onFlash }) => {
+  const styles = useStyles();
+  const { onStage } = usePalette();
+  const goBack = useGoBack();
+  const [choosing, setChoosing] = useState(!projectId);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <IconButton
+          icon="close"
+          label="Close camera"
+          color={onStage}
+          onPress={goBack}
+        />
+      </View>
+      <Touchable
+        accessibilityHint="Changes the project"
+        onPress={() => setChoosing(true)}
+        style={styles.project}
+      >
+        <Text variant="caption" tone="onBrand">
+          Saving to
+        </Text>
+        <Row gap={space.xs} style={styles.name}>
+          <Text
+            variant="title"
+            tone="onBrand"
+            numberOfLines={1}
+            style={styles.shrink}
+          >
+            {projectId ? (
+              <ProjectName projectId={projectId} />
+            ) : (
+              'Choose a project'
+            )}
+          </Text>
+          <Icon name="chevron-down" size={14} color={onStage} />
+        </Row>
+      </Touchable>
+      <View style={styles.side}>
+        {flash && (
+          <Touchable
+            label={`Flash: ${FLASH[flash].word}`}
+            onPress={() => onFlash(FLASH[flash].next)}
+            style={styles.flash}
+          >
+            <Icon name={FLASH[flash].icon} size={16} color={onStage} />
+            <Text variant="caption" tone="onBrand" bold>
+              {FLASH[flash].word}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {choosing && (
+        <ProjectSheet
+          title="Save photos to"
+          value={projectId}
+          onPick={project => onChooseProject(project.id)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: space.xs,
+  },
+  side: { minWidth: 52, alignItems: 'center' },
+  project: {
+    flex: 1,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  name: { maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+  flash: {
+    minWidth: 48,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 24,
+    backgroundColor: palette.onBrandTint,
+  },
+}));

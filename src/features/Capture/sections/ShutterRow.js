@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { usePhoto } from '../../../data/photos/queries';
+import { makeStyles, radius, space, usePalette } from '../../../theme';
+import { Icon, Touchable } from '../../../widgets';
+import { PhotoImage } from '../../../widgets/PhotoImage';
+
+const SIDE = 56;
+const RING = 76;
+
+const LastPhoto = ({ photoId }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { photo } = usePhoto(photoId);
+  return (
+    photo && (
+      <Touchable
+        label="Open the last photo"
+        onPress={() =>
+          navigation.navigate('PhotoPreview', {
+            photoId,
+            projectId: photo.project_id,
+          })
+        }
+        style={styles.thumb}
+      >
+        <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      </Touchable>
+    )
+  );
+};
+
+/** A button whose handler is null is shown, but disabled. */
+export const ShutterRow = ({ intake, onShoot, onPick }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View style={styles.row}>
+      <View style={styles.side}>
+        {intake.latest && <LastPhoto photoId={intake.latest.id} />}
+      </View>
+      <Touchable
+        label="Take photo"
+        onPress={onShoot}
+        disabled={!onShoot}
+        style={styles.ring}
+      >
+        <View style={styles.shutter} />
+      </Touchable>
+      <Touchable
+        label="Add from library"
+        onPress={onPick}
+        disabled={!onPick}
+        style={styles.library}
+      >
+        <Icon name="images-outline" size={24} color={palette.onStage} />
+      </Touchable>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  side: { width: SIDE, height: SIDE },
+  thumb: {
+    flex: 1,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: palette.onStage,
+    borderRadius: radius.sm,
+  },
+  ring: {
+    width: RING,
+    height: RING,
+    padding: space.xs,
+    borderWidth: 3,
+    borderColor: palette.onStage,
+    borderRadius: RING / 2,
+  },
+  shutter: {
+    flex: 1,
+    borderRadius: RING / 2,
+    backgroundColor: palette.onStage,
+  },
+  library: {
+    width: SIDE,
+    height: SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIDE / 2,
+    backgroundColor: palette.onBrandTint,
+  },
+}));

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { LIMITS } from '#rules/limits.js';
+import { countOf } from '#rules/text.js';
+import { restorePhoto } from '../../data/photos/actions';
+import { usePhotos } from '../../data/photos/queries';
+import { useProject } from '../../data/projects';
+import { makeStyles, space } from '../../theme';
+import { Button, Screen, Text } from '../../widgets';
+import { PhotoGrid } from './sections/PhotoGrid';
+import { useBulkAction } from './useBulkAction';
+import { useSelection } from './useSelection';
+
+const NONE_TICKED = new Set();
+const KEPT = `Deleted photos are kept for ${LIMITS.trashDays} days, then removed for good.`;
+const EMPTY = {
+  icon: 'trash-outline',
+  title: 'The trash is empty',
+  message: KEPT,
+};
+
+export const PhotoTrashScreen = ({ route }) => {
+  const styles = useStyles();
+  const { projectId } = route.params;
+  const query = usePhotos({ project_id: projectId, trashed: true });
+  const selection = useSelection(query.photos);
+  const { run, busy } = useBulkAction(selection);
+  const { chosen } = selection;
+  const hasPhotos = query.photos.length > 0;
+  return (
+    <Screen
+      title="Trash"
+      subtitle={useProject(projectId).data?.name}
+      footer={
+        hasPhotos && (
+          <Button
+            title={
+              chosen.length
+                ? `Restore ${countOf(chosen.length, 'photo')}`
+                : 'Tick photos to restore'
+            }
+            disabled={chosen.length === 0}
+            busy={busy}
+            onPress={() => run(chosen, restorePhoto, { verb: 'restored' })}
+          />
+        )
+      }
+    >
+      {hasPhotos && (
+        <View style={styles.note}>
+          <Text variant="small" tone="soft">
+            {KEPT}
+          </Text>
+        </View>
+      )}
+      <PhotoGrid
+        query={query}
+        selection={{ ...selection, ids: selection.ids ?? NONE_TICKED }}
+        empty={EMPTY}
+      />
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(() => ({ note: { padding: space.md } }));

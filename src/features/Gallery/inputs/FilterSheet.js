@@ -1,0 +1,77 @@
+import { PART_LABELS, PARTS } from '#rules/schemas/photos.js';
+import { useToday } from '../../../data';
+import {
+  Button,
+  ChipsField,
+  ChoiceField,
+  DateField,
+  Row,
+  Sheet,
+} from '../../../widgets';
+
+export const PART_OPTIONS = PARTS.map(value => ({
+  value,
+  label: PART_LABELS[value],
+}));
+
+/** Another firm's people come with no id, and cannot be filtered by. */
+export const uploaderOptions = (uploaders = []) =>
+  uploaders
+    .filter(person => person.id)
+    .map(person => ({ value: person.id, label: person.name }));
+
+/** Each change applies at once. */
+export const FilterSheet = ({
+  visible,
+  onClose,
+  filters,
+  onChange,
+  uploaders,
+}) => {
+  const today = useToday();
+  const field = name => ({
+    value: filters[name] ?? null,
+    onChange: value => onChange({ ...filters, [name]: value || undefined }),
+  });
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Filter photos"
+      footer={
+        <Row>
+          <Button
+            title="Clear"
+            variant="outline"
+            onPress={() => onChange({})}
+            grow
+          />
+          <Button title="Show photos" onPress={onClose} grow />
+        </Row>
+      }
+    >
+      <ChipsField
+        label="Building part"
+        icon="layers-outline"
+        options={[{ value: null, label: 'Any' }, ...PART_OPTIONS]}
+        {...field('part')}
+      />
+      <DateField label="From" today={today} clearable {...field('from')} />
+      <DateField
+        label="To"
+        today={today}
+        min={filters.from}
+        clearable
+        {...field('to')}
+      />
+      <ChoiceField
+        label="Taken by"
+        icon="person-outline"
+        placeholder="Anyone"
+        options={uploaderOptions(uploaders)}
+        clearable
+        {...field('uploader_id')}
+      />
+    </Sheet>
+  );
+};

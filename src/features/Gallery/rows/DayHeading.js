@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { countOf } from '#rules/text.js';
+import { daysBetween, formatDate } from '#rules/time.js';
+import { makeStyles, radius, space, TARGET } from '../../../theme';
+import { Text, Touchable } from '../../../widgets';
+
+const nameDay = (day, today) =>
+  ['Today', 'Yesterday'][daysBetween(day, today)] ??
+  formatDate(day, 'ddd D MMM YYYY');
+
+/** The top of a day's card. `hasMore` says that further pages may hold more of this day. */
+export const DayHeading = ({ day, today, photos, hasMore, selection }) => {
+  const styles = useStyles();
+  const name = nameDay(day, today);
+  const verb = photos.every(photo => selection.ids?.has(photo.id))
+    ? 'Deselect'
+    : 'Select';
+  return (
+    <View style={styles.heading}>
+      <Text variant="title" role="heading">
+        {name}
+      </Text>
+      {selection.ids ? (
+        <Touchable
+          label={`${verb} all: ${name}`}
+          onPress={() => selection.toggle(photos)}
+          style={styles.all}
+        >
+          <Text variant="label" tone="brand">
+            {verb} all
+          </Text>
+        </Touchable>
+      ) : (
+        <Text variant="caption" tone="soft" bold>
+          {hasMore
+            ? `${photos.length}+ photos`
+            : countOf(photos.length, 'photo')}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TARGET + 1,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.hairline,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: palette.card,
+  },
+  all: { minHeight: TARGET, justifyContent: 'center' },
+}));

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LIMITS } from '#rules/limits.js';
+import { PART_LABELS } from '#rules/schemas/photos.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { usePhotoCounts } from '../../../data/photos/queries';
+import { makeStyles, space } from '../../../theme';
+import {
+  ActionSheet,
+  Chip,
+  IconButton,
+  Row,
+  SearchPill,
+} from '../../../widgets';
+import { FilterSheet, uploaderOptions } from '../inputs/FilterSheet';
+
+const FILTER_WORDS = {
+  part: part => PART_LABELS[part],
+  from: date => `From ${formatDate(date, 'D MMM YYYY')}`,
+  to: date => `To ${formatDate(date, 'D MMM YYYY')}`,
+  uploader_id: (id, uploaders) =>
+    uploaderOptions(uploaders).find(({ value }) => value === id)?.label ??
+    'One person',
+};
+
+export const GalleryToolbar = ({
+  projectId,
+  search,
+  ledger,
+  onSelect,
+  onPick,
+}) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const counts = usePhotoCounts(projectId).data;
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const { filters, setFilters } = search;
+  const inUse = Object.keys(FILTER_WORDS).filter(name => filters[name]);
+
+  return (
+    <>
+      <Row gap={0}>
+        <View style={styles.search}>
+          <SearchPill
+            label="Search captions"
+            value={search.text}
+            onChange={search.setText}
+          />
+        </View>
+        <IconButton
+          icon="options-outline"
+          label="Filter photos"
+          tone="brand"
+          onPress={() => setSheet('filter')}
+        />
+        <IconButton
+          icon="checkmark-circle-outline"
+          label="Select photos"
+          tone="brand"
+          onPress={onSelect}
+        />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More photo actions"
+          tone="brand"
+          onPress={() => setSheet('more')}
+        />
+      </Row>
+      {inUse.length + ledger.ids.length > 0 && (
+        <Row wrap>
+          {inUse.map(name => (
+            <Chip
+              key={name}
+              label={FILTER_WORDS[name](filters[name], counts?.uploaders)}
+              onRemove={() => setFilters({ ...filters, [name]: undefined })}
+            />
+          ))}
+          {ledger.ids.length > 0 && (
+            <Chip
+              icon="bookmark"
+              label={`${ledger.ids.length} for the ledger`}
+              onRemove={ledger.clear}
+            />
+          )}
+        </Row>
+      )}
+      <FilterSheet
+        visible={sheet === 'filter'}
+        onClose={close}
+        filters={filters}
+        onChange={setFilters}
+        uploaders={counts?.uploaders}
+      />
+      <ActionSheet
+        visible={sheet === 'more'}
+        onClose={close}
+        title={counts ? countOf(counts.total, 'photo') : 'Photos'}
+        actions={[
+          {
+            icon: 'images-outline',
+            label: 'Add from library',
+            onPress: onPick,
+          },
+          {
+            icon: 'trash-outline',
+            label: 'Trash',
+            detail:
+              counts &&
+              `${countOf(counts.trashed, 'photo')}, kept for ${LIMITS.trashDays} days`,
+            onPress: () => navigation.navigate('PhotoTrash', { projectId }),
+          },
+        ]}
+      />
+    </>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  search: { flex: 1, marginRight: space.xs },
+}));

@@ -1,0 +1,143 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useCompany, useToday } from '../../../data';
+import { makeStyles, radius, space } from '../../../theme';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  FLOATING_CLEARANCE,
+  Loading,
+} from '../../../widgets';
+import { dayRows } from '../dayRows';
+import { DayHeading } from '../rows/DayHeading';
+import { PhotoTile } from '../rows/PhotoTile';
+
+const FEWEST_COLUMNS = 3;
+const TILE_WIDTH = 160;
+
+const OFFLINE = {
+  icon: 'cloud-offline-outline',
+  title: 'No connection',
+  message:
+    'Photos show again when you are back online. You can still take new ones.',
+};
+
+const Nothing = ({ query, empty }) => {
+  if (query.error?.status === 0) {
+    return <EmptyState {...OFFLINE} />;
+  }
+  if (query.error) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return query.isPending ? <Loading /> : <EmptyState {...empty} />;
+};
+
+const Foot = ({ query }) =>
+  query.error ? (
+    <Banner
+      tone="warning"
+      message={`Some photos may be missing. ${query.error.message}`}
+      action={{ label: 'Try again', onPress: () => query.refetch() }}
+    />
+  ) : (
+    query.hasNextPage && (
+      <ActivityIndicator accessibilityLabel="Loading more photos" />
+    )
+  );
+
+/** A card for each day. Only the rows in view are drawn, and pages load as the end nears. */
+export const PhotoGrid = ({ query, selection, ledger, empty, onOpen }) => {
+  const styles = useStyles();
+  const zone = useCompany().time_zone;
+  const today = useToday();
+  const [columns, setColumns] = useState(FEWEST_COLUMNS);
+  const { photos } = query;
+  const rows = useMemo(
+    () => dayRows(photos, { zone, columns }),
+    [photos, zone, columns],
+  );
+
+  const fitColumns = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 &&
+    setColumns(Math.max(FEWEST_COLUMNS, Math.floor(layout.width / TILE_WIDTH)));
+
+  const renderTile = (photo, column) =>
+    photo ? (
+      // Keyed by place, so that the list can recycle a row's views.
+      <PhotoTile
+        key={column}
+        photo={photo}
+        zone={zone}
+        selected={selection.ids?.has(photo.id)}
+        inLedger={ledger?.has(photo.id)}
+        onOpen={onOpen}
+        onToggle={selection.toggle}
+      />
+    ) : (
+      <View key={column} style={styles.fill} />
+    );
+
+  const renderRow = ({ item }) =>
+    item.type === 'day' ? (
+      <DayHeading
+        day={item.day}
+        today={today}
+        photos={item.photos}
+        hasMore={query.hasNextPage && item.photos.at(-1) === photos.at(-1)}
+        selection={selection}
+      />
+    ) : (
+      <View style={[styles.tiles, item.last && styles.lastTiles]}>
+        {Array.from({ length: columns }, (_, column) =>
+          renderTile(item.photos[column], column),
+        )}
+      </View>
+    );
+
+  return (
+    <View style={styles.fill} onLayout={fitColumns}>
+      {rows.length === 0 ? (
+        <Nothing query={query} empty={empty} />
+      ) : (
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={row => row.key}
+          getItemType={row => row.type}
+          onEndReached={query.loadMore}
+          onEndReachedThreshold={1}
+          // New photos arrive at the top, and must not be left above the edge.
+          maintainVisibleContentPosition={KEEP_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListFooterComponent={<Foot query={query} />}
+        />
+      )}
+    </View>
+  );
+};
+
+const KEEP_OFFSET = { disabled: true };
+
+const useStyles = makeStyles(palette => ({
+  fill: { flex: 1 },
+  list: { paddingHorizontal: space.md, paddingBottom: FLOATING_CLEARANCE },
+  tiles: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingBottom: space.sm,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  lastTiles: {
+    marginBottom: space.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
+}));

@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { countOf } from '#rules/text.js';
+import { useDebounced } from '../../../data';
+import { useLedgerSelection } from '../../../data/photos/ledgerSelection';
+import { usePhotos } from '../../../data/photos/queries';
+import { FileDropArea } from '../../../device/FileDropArea';
+import { usePhotoIntake } from '../../../pickers/usePhotoIntake';
+import { makeStyles, space, TARGET } from '../../../theme';
+import { Button, FloatingButton, Row, Text, toast } from '../../../widgets';
+import { DropHint } from '../../../widgets/DropHint';
+import { useSelection } from '../useSelection';
+import { GalleryToolbar } from './GalleryToolbar';
+import { PhotoGrid } from './PhotoGrid';
+import { SelectionActions } from './SelectionActions';
+import { UploadNotice } from './UploadNotice';
+
+const useSearch = () => {
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({});
+  const q = useDebounced(text).trim();
+  const wanted = useMemo(
+    () =>
+      Object.fromEntries(
+        Object.entries({ ...filters, q }).filter(([, value]) => value),
+      ),
+    [filters, q],
+  );
+  const clear = () => {
+    setText('');
+    setFilters({});
+  };
+  return { text, setText, filters, setFilters, wanted, clear };
+};
+
+/** A project's photos, with everything that can be done to them. Fills its parent. */
+export const PhotosPane = ({ projectId }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const search = useSearch();
+  const query = usePhotos({ ...search.wanted, project_id: projectId });
+  const selection = useSelection(query.photos);
+  const ledger = useLedgerSelection(projectId);
+  const intake = usePhotoIntake({ project_id: projectId });
+  const [dragging, setDragging] = useState(false);
+
+  const open = useCallback(
+    photo =>
+      navigation.navigate('PhotoPreview', {
+        ...search.wanted,
+        projectId,
+        photoId: photo.id,
+      }),
+    [navigation, projectId, search.wanted],
+  );
+
+  const addFiles = async files => {
+    const { added, allAdded } = await intake.add(files);
+    if (allAdded && added.length > 0) {
+      toast.success(`${countOf(added.length, 'photo')} added`, {
+        action: added.length === 1 && {
+          label: 'Crop now',
+          onPress: () => intake.cropNow(added[0]),
+        },
+      });
+    }
+  };
+  const pickFromLibrary = async () => addFiles(await intake.pick());
+
+  const empty =
+    Object.keys(search.wanted).length > 0
+      ? {
+          icon: 'search-outline',
+          title: 'No photos match',
+          message: 'Try other words, or fewer filters.',
+          action: { label: 'Show all photos', onPress: search.clear },
+        }
+      : {
+          icon: 'images-outline',
+          title: 'No photos yet',
+          message: 'Photos that you take here are filed under this project.',
+          action: { label: 'Add from library', onPress: pickFromLibrary },
+        };
+
+  return (
+    <FileDropArea style={styles.pane} onFiles={addFiles} onHover={setDragging}>
+      <View style={styles.top}>
+        {selection.ids ? (
+          <Row between style={styles.selecting}>
+            <Text variant="heading" aria-live="polite">
+              {selection.chosen.length} selected
+            </Text>
+            <Button
+              title="Cancel"
+              variant="text"
+              compact
+              onPress={selection.stop}
+            />
+          </Row>
+        ) : (
+          <GalleryToolbar
+            projectId={projectId}
+            search={search}
+            ledger={ledger}
+            onSelect={() => selection.start()}
+            onPick={pickFromLibrary}
+          />
+        )}
+        <UploadNotice photos={query.photos} preparing={intake.preparing} />
+      </View>
+      <PhotoGrid
+        query={query}
+        selection={selection}
+        ledger={ledger}
+        empty={empty}
+        onOpen={open}
+      />
+      {selection.ids ? (
+        <SelectionActions
+          projectId={projectId}
+          selection={selection}
+          ledger={ledger}
+        />
+      ) : (
+        <FloatingButton
+          icon="camera"
+          label="Take photos"
+          onPress={() => navigation.navigate('Capture', { projectId })}
+        />
+      )}
+      {dragging && (
+        <DropHint message="Drop photos to add them to this project" />
+      )}
+    </FileDropArea>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  pane: { flex: 1, backgroundColor: palette.canvas },
+  top: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  selecting: { minHeight: TARGET, paddingLeft: space.xs },
+}));

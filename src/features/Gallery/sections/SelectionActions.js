@@ -1,0 +1,190 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { unique } from '#rules/collections.js';
+import { LIMITS } from '#rules/limits.js';
+import { countOf } from '#rules/text.js';
+import { useViewer } from '../../../data';
+import {
+  deletePhoto,
+  editPhoto,
+  isUnsent,
+  movePhoto,
+  restorePhoto,
+} from '../../../data/photos/actions';
+import { canDeletePhoto, canEditPhoto } from '../../../data/photos/rights';
+import { ProjectSheet } from '../../../pickers/ProjectPicker';
+import { makeStyles, space } from '../../../theme';
+import {
+  confirm,
+  Icon,
+  PickSheet,
+  Text,
+  toast,
+  Touchable,
+} from '../../../widgets';
+import { PART_OPTIONS } from '../inputs/FilterSheet';
+import { useBulkAction } from '../useBulkAction';
+
+const confirmDelete = photos => {
+  const unsent = photos.filter(isUnsent).length;
+  return confirm({
+    title: `Delete ${countOf(photos.length, 'photo')}?`,
+    message: unsent
+      ? `${countOf(unsent, 'photo has', 'photos have')} not uploaded yet and will be gone for good.`
+      : `Deleted photos stay in the trash for ${LIMITS.trashDays} days.`,
+    confirmLabel: unsent ? 'Delete for good' : 'Move to trash',
+    tone: 'error',
+  });
+};
+
+/** The bar of things to do with the ticked photos. */
+export const SelectionActions = ({ projectId, selection, ledger }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const { bottom } = useSafeAreaInsets();
+  const { run, busy } = useBulkAction(selection);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const { chosen } = selection;
+  const ids = chosen.map(photo => photo.id);
+  const allInLedger = ids.length > 0 && ids.every(ledger.has);
+
+  // Photos that the user may not change are unticked, so that pressing again goes ahead.
+  const ifAllowed = (allows, verb, act) => () => {
+    const allowed = chosen.filter(photo => allows(viewer, photo));
+    if (allowed.length === chosen.length) {
+      return act();
+    }
+    selection.start(allowed);
+    const others = countOf(
+      chosen.length - allowed.length,
+      'photo was',
+      'photos were',
+    );
+    return toast.info(
+      `You can only ${verb} your own photos, so ${others} unticked.`,
+    );
+  };
+
+  const crop = () => {
+    selection.stop();
+    return ids.length === 1
+      ? navigation.navigate('Crop', { photoId: ids[0] })
+      : navigation.navigate('BatchCrop', { photoIds: ids.join() });
+  };
+
+  const toggleLedger = () => {
+    if (unique([...ledger.ids, ...ids]).length > LIMITS.photosPerLedger) {
+      return toast.error(
+        `A ledger holds at most ${LIMITS.photosPerLedger} photos.`,
+      );
+    }
+    selection.stop();
+    return allInLedger ? ledger.remove(ids) : ledger.add(ids);
+  };
+
+  const moveTo = ({ id }) =>
+    id !== projectId &&
+    run(chosen, photo => movePhoto(photo, id), { verb: 'moved' });
+
+  const remove = async () => {
+    const undo = () => run(chosen, restorePhoto, { verb: 'restored' });
+    if (await confirmDelete(chosen)) {
+      await run(chosen, deletePhoto, {
+        verb: 'deleted',
+        undo: !chosen.some(isUnsent) && undo,
+      });
+    }
+  };
+
+  const actions = [
+    {
+      icon: 'crop-outline',
+      label: 'Crop',
+      onPress: ifAllowed(canEditPhoto, 'crop', crop),
+    },
+    {
+      icon: 'layers-outline',
+      label: 'Set part',
+      onPress: ifAllowed(canEditPhoto, 'change', () => setSheet('part')),
+    },
+    {
+      icon: allInLedger ? 'bookmark' : 'bookmark-outline',
+      label: allInLedger ? 'Leave out' : 'Ledger',
+      onPress: toggleLedger,
+    },
+    {
+      icon: 'arrow-redo-outline',
+      label: 'Move',
+      onPress: ifAllowed(canDeletePhoto, 'move', () => setSheet('move')),
+    },
+    {
+      icon: 'trash-outline',
+      label: 'Delete',
+      tone: 'error',
+      onPress: ifAllowed(canDeletePhoto, 'delete', remove),
+    },
+  ];
+
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      {busy ? (
+        <ActivityIndicator accessibilityLabel="Working" style={styles.action} />
+      ) : (
+        actions.map(({ icon, label, tone = 'brand', onPress }) => (
+          <Touchable
+            key={label}
+            label={label}
+            onPress={onPress}
+            disabled={ids.length === 0}
+            style={styles.action}
+          >
+            <Icon name={icon} size={22} tone={tone} />
+            <Text variant="caption" tone={tone} bold center>
+              {label}
+            </Text>
+          </Touchable>
+        ))
+      )}
+      <PickSheet
+        visible={sheet === 'part'}
+        onClose={close}
+        title="Set building part"
+        options={PART_OPTIONS}
+        value={null}
+        onChange={part =>
+          run(chosen, photo => editPhoto(photo, { part }), { verb: 'changed' })
+        }
+      />
+      {sheet === 'move' && (
+        <ProjectSheet
+          onClose={close}
+          title={`Move ${countOf(ids.length, 'photo')} to`}
+          value={projectId}
+          onPick={moveTo}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  action: {
+    flex: 1,
+    maxWidth: 112,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+}));

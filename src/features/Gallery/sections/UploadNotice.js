@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { countOf } from '#rules/text.js';
+import { useOnline } from '../../../data';
+import { outbox } from '../../../data/outbox';
+import { Banner } from '../../../widgets';
+
+/** Says what the grid's unsent photos are waiting for. */
+export const UploadNotice = ({ photos, preparing }) => {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const inState = state => photos.filter(photo => photo.upload_state === state);
+  const failed = inState('failed');
+  const queued = inState('queued').length;
+
+  if (preparing > 0) {
+    return (
+      <Banner
+        tone="brand"
+        icon="hourglass-outline"
+        message={`Saving ${countOf(preparing, 'photo')}…`}
+      />
+    );
+  }
+  if (failed.length > 0) {
+    return (
+      <Banner
+        tone="error"
+        title={`${countOf(failed.length, 'upload')} failed`}
+        message={failed[0].upload_error}
+        action={{ label: 'Retry all', onPress: () => outbox.retryAll() }}
+      />
+    );
+  }
+  return (
+    queued > 0 &&
+    !online && (
+      <Banner
+        tone="neutral"
+        icon="time-outline"
+        message={`${countOf(queued, 'photo')} will upload when you are back online.`}
+        action={{
+          label: 'View',
+          onPress: () => navigation.navigate('Uploads'),
+        }}
+      />
+    )
+  );
+};

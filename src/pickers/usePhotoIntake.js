@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { countOf } from '#rules/text.js';
+import { cropJustTaken, takeInPicture } from '../data/photos/intake';
+import { dropTemporaryFile } from '../device/files';
+import { pickPhotos } from '../device/photoLibrary';
+import { CAN_QUICK_CROP } from '../device/quickCrop';
+import { toast } from '../widgets';
+
+const describeRefusals = ([first, ...others]) =>
+  [
+    `${first.name} was not added. ${first.reason}`,
+    others.length > 0 &&
+      `${countOf(others.length, 'other file was', 'other files were')} not added.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** Adds shots, picks and dropped files to a project. `latest` is the one that "Crop now" opens. */
+export const usePhotoIntake = details => {
+  const navigation = useNavigation();
+  const [preparing, setPreparing] = useState(0);
+  const [addedCount, setAddedCount] = useState(0);
+  const [latest, setLatest] = useState(null);
+
+  useEffect(
+    () => () => {
+      if (latest) {
+        dropTemporaryFile(latest.shrunk);
+      }
+    },
+    [latest],
+  );
+
+  /** Resolves with those that were added, and says why any other was not. */
+  const add = async pictures => {
+    const added = [];
+    const refusals = [];
+    const addOne = async picture => {
+      try {
+        added.push(await takeInPicture(picture, details));
+        setLatest(added.at(-1));
+        setAddedCount(count => count + 1);
+      } catch (error) {
+        refusals.push({ name: picture.name, reason: error.message });
+      }
+      setPreparing(count => count - 1);
+    };
+    setPreparing(count => count + pictures.length);
+    await Promise.all(pictures.map(addOne));
+    if (refusals.length > 0) {
+      toast.error(describeRefusals(refusals));
+    }
+    return { added, allAdded: refusals.length === 0 };
+  };
+
+  const pick = () =>
+    pickPhotos().catch(error => {
+      toast.error(error);
+      return [];
+    });
+
+  const cropNow = taken =>
+    CAN_QUICK_CROP
+      ? cropJustTaken(taken).catch(toast.error)
+      : navigation.navigate('Crop', { photoId: taken.id });
+
+  return { add, pick, cropNow, latest, preparing, addedCount };
+};
