@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+import { eventsApi } from '../api/dispatch';
 import { scheduleApi, tasksApi, templatesApi } from '../api/schedule';
 import { shareDownload } from '../device/share';
+import { DISPATCH_KINDS } from './events';
 import { useWithPending } from './outbox/hooks';
 import { useAll, useRead } from './reads';
 import { PENDING_IN_SCHEDULE, PENDING_IN_TASKS } from './taskProgress';
@@ -29,6 +31,15 @@ export const useProgressCurve = projectId =>
     fetch: () => scheduleApi.curve(projectId),
     follows: DATE_SOURCES,
     projectId,
+  });
+
+export const useProjectBookings = projectId =>
+  useAll({
+    key: ['project-bookings', projectId],
+    fetch: page => eventsApi.list({ project_id: projectId, ...page }),
+    follows: DISPATCH_KINDS,
+    projectId,
+    offline: true,
   });
 
 /** The viewer's unfinished tasks, soonest first. */

@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { countWorkingDays } from '#rules/progress.js';
+import { templateUse } from '#rules/schemas/schedule.js';
+import { countOf } from '#rules/text.js';
+import { useForm } from '../../data';
+import {
+  useApplyTemplate,
+  useDeleteTemplate,
+  useSchedule,
+  useTemplates,
+} from '../../data/schedule';
+import {
+  attempt,
+  Button,
+  Card,
+  confirm,
+  DateField,
+  Field,
+  FormSheet,
+  ListRow,
+  Loaded,
+  Screen,
+  Text,
+  toast,
+  useGoBack,
+} from '../../widgets';
+
+const ICONS = {
+  bathroom: 'water-outline',
+  kitchen: 'restaurant-outline',
+  flat: 'home-outline',
+};
+
+const sizeOf = template =>
+  `${countOf(template.task_count, 'task')} · ${countWorkingDays(template.working_days)}`;
+
+const TemplateSheet = ({ template, schedule, onClose }) => {
+  const goBack = useGoBack();
+  const apply = useApplyTemplate();
+  const remove = useDeleteTemplate();
+  const form = useForm({
+    schema: templateUse,
+    defaults: { template_id: template.id, start_date: schedule.start_date },
+    onSubmit: async choice => {
+      await apply.run({ projectId: schedule.project_id, ...choice });
+      toast.success(`Added ${countOf(template.task_count, 'task')}`);
+      onClose();
+      goBack();
+    },
+  });
+  const deleteTemplate = async () => {
+    const sure = await confirm({
+      title: `Delete ${template.name}?`,
+      message: 'Schedules made from it stay as they are.',
+      confirmLabel: 'Delete',
+      tone: 'error',
+    });
+    if (
+      sure &&
+      (await attempt(() => remove.run(template.id), 'Template deleted'))
+    )
+      onClose();
+  };
+  return (
+    <FormSheet
+      form={form}
+      title={template.name}
+      subtitle={sizeOf(template)}
+      submitLabel="Add to the schedule"
+      onClose={onClose}
+      footer={
+        !template.shipped && (
+          <Button
+            variant="text"
+            tone="error"
+            title="Delete template"
+            onPress={deleteTemplate}
+          />
+        )
+      }
+    >
+      <Field
+        form={form}
+        name="start_date"
+        as={DateField}
+        label="Lay it out from"
+        today={schedule.today}
+        min={schedule.start_date}
+        hint={
+          schedule.tasks.length
+            ? 'The tasks already in the schedule stay.'
+            : undefined
+        }
+      />
+    </FormSheet>
+  );
+};
+
+export const TemplatesScreen = ({ route }) => {
+  const schedule = useSchedule(route.params.projectId).data;
+  const templates = useTemplates();
+  const [chosen, setChosen] = useState(null);
+  return (
+    <Screen scroll title="Templates" subtitle={schedule?.project_name}>
+      <Loaded query={templates}>
+        {items => (
+          <>
+            <Card flush>
+              {items.map(template => (
+                <ListRow
+                  key={template.id}
+                  chevron
+                  icon={ICONS[template.id] ?? 'bookmark-outline'}
+                  title={template.name}
+                  subtitle={[sizeOf(template), template.phases.join(' → ')]
+                    .filter(Boolean)
+                    .join('\n')}
+                  last={template === items.at(-1)}
+                  onPress={() => setChosen(template)}
+                />
+              ))}
+            </Card>
+            <Text variant="small" tone="soft" center>
+              To make your own, open any project’s schedule and choose More,
+              then Save as a template.
+            </Text>
+          </>
+        )}
+      </Loaded>
+      {chosen && schedule && (
+        <TemplateSheet
+          template={chosen}
+          schedule={schedule}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { indexById } from '#rules/collections.js';
+import { followersOf } from '#rules/taskLinks.js';
+import { makeStyles, radius, space } from '../../../theme';
+import {
+  Button,
+  ChoiceField,
+  Column,
+  FieldFrame,
+  IconButton,
+  NumberField,
+  PickSheet,
+  Row,
+  Text,
+} from '../../../widgets';
+import { shownDates } from '../taskWords';
+
+const KINDS = [
+  { value: 'finish_start', label: 'After it finishes' },
+  { value: 'start_start', label: 'When it starts' },
+];
+
+export const linkTo = task_id => ({
+  task_id,
+  kind: 'finish_start',
+  lag_days: 0,
+});
+
+const LinkRow = ({ link, name, onChange, onRemove }) => {
+  const styles = useStyles();
+  return (
+    <Column
+      gap={0}
+      role="group"
+      aria-label={`Link to ${name}`}
+      style={styles.link}
+    >
+      <Row between>
+        <Text variant="title">{name}</Text>
+        <IconButton
+          icon="close"
+          tone="soft"
+          label={`Remove the link to ${name}`}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Row>
+      <Row style={styles.fields}>
+        <ChoiceField
+          grow
+          label="Start"
+          options={KINDS}
+          value={link.kind}
+          onChange={kind => onChange({ ...link, kind })}
+        />
+        <NumberField
+          signed
+          label="Lag"
+          unit="days"
+          value={link.lag_days}
+          onChange={lag_days => onChange({ ...link, lag_days })}
+          style={styles.lag}
+        />
+      </Row>
+    </Column>
+  );
+};
+
+/** Offers only tasks that would make no loop. */
+export const LinksField = ({ value, onChange, tasks, taskId, ...frame }) => {
+  const [picking, setPicking] = useState(false);
+  const tasksById = indexById(tasks);
+  const barred = new Set([
+    taskId,
+    ...followersOf(tasks, taskId),
+    ...value.map(link => link.task_id),
+  ]);
+  const options = tasks
+    .filter(task => !barred.has(task.id))
+    .map(task => ({
+      value: task.id,
+      label: task.name,
+      detail: shownDates(task),
+    }));
+  return (
+    <FieldFrame {...frame}>
+      {value.map((link, index) => (
+        <LinkRow
+          key={`${link.task_id} ${index}`}
+          link={link}
+          name={tasksById.get(link.task_id)?.name ?? 'A deleted task'}
+          onChange={changed =>
+            onChange(value.map(other => (other === link ? changed : other)))
+          }
+          onRemove={() => onChange(value.filter(other => other !== link))}
+        />
+      ))}
+      <Button
+        compact
+        variant="outline"
+        icon="link-outline"
+        title="Add a link"
+        onPress={() => setPicking(true)}
+      />
+      <PickSheet
+        visible={picking}
+        title="Which task does it follow?"
+        options={options}
+        emptyMessage="There is no other task that this one could follow."
+        onChange={id => onChange([...value, linkTo(id)])}
+        onClose={() => setPicking(false)}
+      />
+    </FieldFrame>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  link: {
+    padding: space.md,
+    paddingTop: 0,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  remove: { marginRight: -space.md },
+  fields: { alignItems: 'flex-start' },
+  lag: { width: 104 },
+}));

@@ -1,0 +1,104 @@
+import { describeSlip } from '#rules/progress.js';
+import { isFinished } from '#rules/scheduling.js';
+import { countOf } from '#rules/text.js';
+import { makeStyles, space } from '../../../theme';
+import {
+  Column,
+  DetailLine,
+  Row,
+  StatusWord,
+  Text,
+  Touchable,
+} from '../../../widgets';
+import { crewOf, lengthOf, shownDates, statusOf } from '../taskWords';
+import { ProgressRing } from './ProgressRing';
+
+const Remarks = ({ task, bookings }) => {
+  const crew = crewOf(task);
+  const isOpen = !isFinished(task);
+  const remarks = [
+    crew && {
+      icon: task.assignees.length ? 'person-outline' : 'business-outline',
+      text: crew,
+    },
+    isOpen &&
+      bookings > 0 && {
+        icon: 'calendar-outline',
+        text: countOf(bookings, 'booking'),
+      },
+    isOpen && task.critical && { icon: 'flash-outline', text: 'Critical' },
+    isOpen && task.pinned_start && { icon: 'pin-outline', text: 'Pinned' },
+    isOpen &&
+      task.broken_links.length > 0 && {
+        icon: 'warning',
+        text: 'Link not met',
+        tone: 'warning',
+      },
+    task.slip_days > 0 && {
+      icon: 'trending-down',
+      text: describeSlip(task.slip_days),
+      tone: 'warning',
+    },
+  ];
+  return (
+    <Row wrap gap={0} style={useStyles().remarks}>
+      {remarks.filter(Boolean).map(({ text, ...look }) => (
+        <DetailLine key={look.icon} {...look}>
+          {text}
+        </DetailLine>
+      ))}
+    </Row>
+  );
+};
+
+/** With `showProject`, for lists that span projects, the project's name replaces the planning remarks. */
+export const TaskRow = ({
+  task,
+  today,
+  bookings,
+  showProject,
+  onPress,
+  style,
+}) => {
+  const styles = useStyles();
+  const status = statusOf(task, today);
+  const label = [
+    task.name,
+    showProject && task.project_name,
+    shownDates(task),
+    `${task.progress}%`,
+    status?.label,
+  ];
+  return (
+    <Touchable
+      label={label.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, style]}
+    >
+      <ProgressRing task={task} />
+      <Column gap={2} grow>
+        <Row between style={styles.heading}>
+          <Text variant="title">{task.name}</Text>
+          {status && <StatusWord {...status} />}
+        </Row>
+        {showProject && <Text variant="small">{task.project_name}</Text>}
+        <Text variant="small" tone="soft">
+          {shownDates(task)} · {lengthOf(task)}
+        </Text>
+        {!showProject && <Remarks task={task} bookings={bookings} />}
+      </Column>
+    </Touchable>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  heading: { alignItems: 'baseline' },
+  remarks: { columnGap: space.md, rowGap: 2 },
+}));

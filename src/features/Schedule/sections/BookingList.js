@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { daysTouched } from '#rules/eventTimes.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { useCan, useCompany, useToday } from '../../../data';
+import { EventCard } from '../../../pickers/events/EventCard';
+import { EventSheet } from '../../../pickers/events/EventSheet';
+import { Button, Column, List, SectionTitle } from '../../../widgets';
+
+/** Each booking stands under its first day, or under today while it is running. */
+const toRows = (events, zone, today) =>
+  events.map(event => {
+    const days = daysTouched(event, zone);
+    const isPast = days.at(-1) < today;
+    return {
+      id: event.id,
+      event,
+      isPast,
+      date: isPast || days[0] > today ? days[0] : today,
+    };
+  });
+
+export const BookingList = ({ projectId, query, header }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const zone = useCompany().time_zone;
+  const manages = useCan()('dispatch.manage');
+  const [withPast, setWithPast] = useState(false);
+  const [eventId, setEventId] = useState(null);
+  const all = toRows(query.items, zone, today).sort((a, b) =>
+    a.date.localeCompare(b.date),
+  );
+  const rows = all.filter(row => withPast || !row.isPast);
+  const hidden = all.length - rows.length;
+
+  const renderRow = ({ event, date }, index) => (
+    <Column>
+      {date !== rows[index - 1]?.date && (
+        <SectionTitle
+          title={date === today ? 'Today' : formatDate(date, 'dddd D MMMM')}
+        />
+      )}
+      <EventCard
+        event={event}
+        date={date}
+        onPress={() => setEventId(event.id)}
+      />
+    </Column>
+  );
+  const book = {
+    label: 'Book people',
+    onPress: () => navigation.navigate('EventEdit', { project_id: projectId }),
+  };
+
+  return (
+    <>
+      <List
+        query={query}
+        items={rows}
+        renderItem={renderRow}
+        header={
+          <>
+            {header}
+            {hidden > 0 && (
+              <Button
+                variant="text"
+                title={`Show ${countOf(hidden, 'earlier booking')}`}
+                onPress={() => setWithPast(true)}
+              />
+            )}
+          </>
+        }
+        empty={{
+          icon: 'calendar-outline',
+          title: 'No bookings ahead',
+          message: manages
+            ? 'Say who goes to this site, and when.'
+            : 'Visits appear here once the office books them.',
+          action: manages && book,
+        }}
+      />
+      <EventSheet
+        event={query.items.find(event => event.id === eventId)}
+        onClose={() => setEventId(null)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,234 @@
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import Svg, {
+  Circle,
+  Line,
+  Polygon,
+  Polyline,
+  Text as SvgText,
+} from 'react-native-svg';
+import { unique } from '#rules/collections.js';
+import { dayUntil } from '#rules/scheduling.js';
+import { formatDate } from '#rules/time.js';
+import { createCalendar } from '#rules/workingDays.js';
+import { font, makeStyles, usePalette } from '../../../theme';
+import { Row, Text } from '../../../widgets';
+
+const HEIGHT = 240;
+const INSET = { left: 40, right: 10, top: 22, bottom: 26 };
+const LEVELS = [0, 25, 50, 75, 100];
+const LABEL_ROOM = 90;
+
+/** Points as `[day, progress]`, where a day's figure stands at its end and days off take no room. */
+const toSeries = (curve, schedule, calendar) => {
+  const place = points =>
+    points.map(({ date, progress }) => [
+      dayUntil(calendar, date) + 1,
+      progress,
+    ]);
+  const [planned, baseline, reported] = [
+    curve.planned,
+    curve.baseline,
+    curve.actual,
+  ].map(place);
+  const isOver = schedule.standing === 'finished';
+  const today = calendar.indexOf(schedule.today);
+  const start = Math.min(planned[0][0], (reported[0]?.[0] ?? Infinity) - 1);
+  const actual = [[start, 0], ...reported];
+  if (!isOver && today > actual.at(-1)[0])
+    actual.push([today, actual.at(-1)[1]]);
+  const hasBegun = actual.length > 1;
+  const finish = [calendar.indexOf(schedule.forecast_finish) + 1, 100];
+  return {
+    today,
+    lines: {
+      baseline,
+      planned,
+      forecast: hasBegun && !isOver ? [actual.at(-1), finish] : [],
+      actual: hasBegun ? actual : [],
+    },
+  };
+};
+
+const useStrokes = () => {
+  const palette = usePalette();
+  return {
+    actual: { label: 'Actual', stroke: palette.brandText, strokeWidth: 3 },
+    forecast: {
+      label: 'Forecast',
+      stroke: palette.brandText,
+      strokeWidth: 2,
+      strokeDasharray: '5 4',
+    },
+    planned: { label: 'Planned', stroke: palette.textSoft, strokeWidth: 1.5 },
+    baseline: {
+      label: 'Baseline',
+      stroke: palette.textSoft,
+      strokeWidth: 1.5,
+      strokeDasharray: '1 4',
+    },
+  };
+};
+
+const Label = props => (
+  <SvgText
+    {...font(500)}
+    fontSize={12}
+    fill={usePalette().textSoft}
+    {...props}
+  />
+);
+
+const Plot = ({ width, series: { lines, today }, calendar }) => {
+  const palette = usePalette();
+  const strokes = useStrokes();
+  const days = Object.values(lines).flatMap(points =>
+    points.map(([day]) => day),
+  );
+  const [first, last] = [Math.min(...days), Math.max(...days)];
+  const right = width - INSET.right;
+  const xOf = day =>
+    INSET.left + ((right - INSET.left) * (day - first)) / (last - first);
+  const yOf = progress =>
+    INSET.top + ((HEIGHT - INSET.top - INSET.bottom) * (100 - progress)) / 100;
+  const pathOf = points =>
+    points.map(([day, progress]) => `${xOf(day)},${yOf(progress)}`).join(' ');
+  const gaps = Math.max(1, Math.floor((right - INSET.left) / LABEL_ROOM));
+  const ticks = unique(
+    Array.from(
+      { length: gaps + 1 },
+      (_, gap) => first + Math.round(((last - first - 1) * gap) / gaps),
+    ),
+  );
+  const now = lines.actual.at(-1);
+
+  return (
+    <Svg width={width} height={HEIGHT}>
+      {LEVELS.map(level => (
+        <Fragment key={level}>
+          <Line
+            x1={INSET.left}
+            x2={right}
+            y1={yOf(level)}
+            y2={yOf(level)}
+            stroke={palette.hairline}
+          />
+          <Label
+            x={INSET.left - 6}
+            y={yOf(level) + 4}
+            textAnchor="end"
+          >{`${level}%`}</Label>
+        </Fragment>
+      ))}
+      {ticks.map(day => (
+        <Label
+          key={day}
+          x={Math.min(xOf(day + 0.5), width - 22)}
+          y={HEIGHT - 6}
+          textAnchor="middle"
+        >
+          {formatDate(calendar.dateAt(day), 'D MMM')}
+        </Label>
+      ))}
+      {now && (
+        <Polygon
+          points={pathOf([...lines.actual, [now[0], 0]])}
+          fill={palette.brandTint}
+        />
+      )}
+      {today >= first && today < last && (
+        <>
+          <Line
+            x1={xOf(today)}
+            x2={xOf(today)}
+            y1={INSET.top - 4}
+            y2={yOf(0)}
+            stroke={palette.today}
+            strokeWidth={1.5}
+          />
+          <Label
+            x={Math.min(xOf(today), width - 22)}
+            y={12}
+            textAnchor="middle"
+          >
+            Today
+          </Label>
+        </>
+      )}
+      {Object.entries(lines).map(([name, points]) => {
+        const { label, ...stroke } = strokes[name];
+        return (
+          points.length > 0 && (
+            <Polyline
+              key={label}
+              points={pathOf(points)}
+              fill="none"
+              strokeLinecap="round"
+              strokeLinejoin="round"
+              {...stroke}
+            />
+          )
+        );
+      })}
+      {now && (
+        <Circle
+          cx={xOf(now[0])}
+          cy={yOf(now[1])}
+          r={5}
+          fill={palette.brandText}
+          stroke={palette.card}
+          strokeWidth={2}
+        />
+      )}
+    </Svg>
+  );
+};
+
+export const CurveChart = ({ curve, schedule }) => {
+  const styles = useStyles();
+  const strokes = useStrokes();
+  const [width, setWidth] = useState(0);
+  const calendar = createCalendar(schedule.calendar);
+  const series = toSeries(curve, schedule, calendar);
+  return (
+    <>
+      <View
+        role="img"
+        aria-label={`Progress over time: ${schedule.task_progress}% done against ${schedule.planned_progress}% planned`}
+        style={styles.plot}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <Plot width={width} series={series} calendar={calendar} />
+        )}
+      </View>
+      <Row wrap gap={12} aria-hidden style={styles.key}>
+        {Object.entries(strokes).map(
+          ([name, { label, ...stroke }]) =>
+            series.lines[name].length > 0 && (
+              <Row key={name} gap={4}>
+                <Svg width={18} height={6}>
+                  <Line
+                    x1={2}
+                    x2={16}
+                    y1={3}
+                    y2={3}
+                    strokeLinecap="round"
+                    {...stroke}
+                  />
+                </Svg>
+                <Text variant="caption" tone="soft">
+                  {label}
+                </Text>
+              </Row>
+            ),
+        )}
+      </Row>
+    </>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  plot: { height: HEIGHT },
+  key: { justifyContent: 'center' },
+}));

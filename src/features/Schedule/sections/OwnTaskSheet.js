@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../widgets';
+import { ProgressSheet } from './ProgressSheet';
+
+/** For a task opened away from its project. */
+export const OwnTaskSheet = ({ tasks, taskId, onClose }) => {
+  const navigation = useNavigation();
+  const task = tasks.find(one => one.id === taskId);
+  if (!task) return null;
+  const openProject = () =>
+    navigation.navigate('ProjectDetail', { projectId: task.project_id });
+  const footer = leave => (
+    <Button
+      variant="outline"
+      title={`Open ${task.project_name}`}
+      onPress={() => leave(openProject)}
+    />
+  );
+  return <ProgressSheet task={task} onClose={onClose} footer={footer} />;
+};

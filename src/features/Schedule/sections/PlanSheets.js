@@ -1,0 +1,54 @@
+// The two one-field forms that the schedule's menu opens.
+import { unique } from '#rules/collections.js';
+import { phaseRename, templateName } from '#rules/schemas/schedule.js';
+import { useForm } from '../../../data';
+import { useRenamePhase, useSaveTemplate } from '../../../data/schedule';
+import { ChipsField, Field, FormSheet, toast } from '../../../widgets';
+
+export const SaveTemplateSheet = ({ schedule, onClose }) => {
+  const save = useSaveTemplate();
+  const form = useForm({
+    schema: templateName,
+    defaults: { name: '' },
+    onSubmit: async ({ name }) => {
+      await save.run({ name, project_id: schedule.project_id });
+      toast.success(`Saved “${name}” as a template`);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} title="Save as a template" onClose={onClose}>
+      <Field
+        form={form}
+        name="name"
+        label="Template name"
+        hint="Keeps the phases, tasks, durations and links, but no people or progress."
+      />
+    </FormSheet>
+  );
+};
+
+export const RenamePhaseSheet = ({ schedule, onClose }) => {
+  const rename = useRenamePhase();
+  const phases = unique(schedule.tasks.flatMap(task => task.phase ?? []));
+  const form = useForm({
+    schema: phaseRename,
+    defaults: { from: phases[0], name: '' },
+    onSubmit: async names => {
+      await rename.run({ projectId: schedule.project_id, ...names });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet form={form} title="Rename a phase" onClose={onClose}>
+      <Field
+        form={form}
+        name="from"
+        as={ChipsField}
+        label="Phase"
+        options={phases.map(value => ({ value, label: value }))}
+      />
+      <Field form={form} name="name" label="New name" />
+    </FormSheet>
+  );
+};

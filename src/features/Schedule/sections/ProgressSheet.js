@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { LIMITS } from '#rules/limits.js';
+import { useOnline } from '../../../data';
+import { useReportProgress } from '../../../data/taskProgress';
+import {
+  attempt,
+  Banner,
+  Button,
+  Column,
+  confirm,
+  ProgressBar,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '../../../widgets';
+import { ProgressButtons } from '../inputs/ProgressButtons';
+import { lengthOf, shownDates } from '../taskWords';
+import { ReportHistory } from './ReportHistory';
+
+const askToDropNote = () =>
+  confirm({
+    title: 'Leave without sending the note?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    tone: 'error',
+  });
+
+/**
+ * A task's sheet, led by its progress. `children` and `footer` are handed `leave(then)`, which
+ * closes the sheet without losing a typed note.
+ */
+export const ProgressSheet = ({ task, onClose, children, footer }) => {
+  const navigation = useNavigation();
+  const reportProgress = useReportProgress();
+  const online = useOnline();
+  const [note, setNote] = useState('');
+  const isNoted = note.trim() !== '';
+
+  const leave = async then => {
+    if (isNoted && !(await askToDropNote())) return;
+    onClose();
+    then?.();
+  };
+  const report = async progress => {
+    const said = `${task.name}: ${progress === 100 ? 'done' : `${progress}%`}`;
+    const message = online
+      ? said
+      : `${said}. It will be sent when you have signal.`;
+    if (await attempt(() => reportProgress(task, progress, note), message))
+      onClose();
+  };
+
+  return (
+    <Sheet
+      title={task.name}
+      subtitle={`${shownDates(task)} · ${lengthOf(task)}`}
+      onClose={() => leave()}
+      footer={footer(leave)}
+    >
+      {task.report_state === 'failed' && (
+        <Banner
+          tone="error"
+          message="Your last report was not sent."
+          action={{
+            label: 'See why',
+            onPress: () => leave(() => navigation.navigate('Uploads')),
+          }}
+        />
+      )}
+      <Row>
+        <Column grow>
+          <ProgressBar value={task.progress} label="Task progress" />
+        </Column>
+        <Text variant="title">{task.progress}%</Text>
+      </Row>
+      {task.can_report && (
+        <>
+          <TextField
+            label="Note (optional)"
+            placeholder="Goes with the figure that you tap"
+            maxLength={LIMITS.lineLength}
+            value={note}
+            onChange={setNote}
+          />
+          <ProgressButtons task={task} onPick={report} />
+          {isNoted && (
+            <Button
+              variant="outline"
+              title="Send only the note"
+              onPress={() => report(task.progress)}
+            />
+          )}
+        </>
+      )}
+      {task.note ? (
+        <Banner
+          tone="neutral"
+          icon="document-text-outline"
+          message={task.note}
+        />
+      ) : null}
+      {children?.(leave)}
+      <ReportHistory task={task} />
+    </Sheet>
+  );
+};

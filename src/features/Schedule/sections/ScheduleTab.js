@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useProjectBookings, useSchedule } from '../../../data/schedule';
+import { makeStyles } from '../../../theme';
+import {
+  FloatingButton,
+  Loaded,
+  SectionTitle,
+  Segments,
+} from '../../../widgets';
+import { BookingList } from './BookingList';
+import { ScheduleTools } from './ScheduleTools';
+import { StandingCard } from './StandingCard';
+import { TaskList } from './TaskList';
+import { TaskSheet } from './TaskSheet';
+
+const SIDE_BY_SIDE_FROM = 720;
+
+const PANES = [
+  { value: 'tasks', label: 'Tasks' },
+  { value: 'bookings', label: 'Bookings' },
+];
+
+const Schedule = ({ schedule, isRoomy, header }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const projectId = schedule.project_id;
+  const bookings = useProjectBookings(projectId);
+  const [pane, setPane] = useState('tasks');
+  const [taskId, setTaskId] = useState(null);
+  const open = (screen, params) => () => navigation.navigate(screen, params);
+
+  const top = (
+    <>
+      {header}
+      {schedule.tasks.length > 0 && (
+        <StandingCard schedule={schedule}>
+          <ScheduleTools schedule={schedule} />
+        </StandingCard>
+      )}
+      {!isRoomy && <Segments options={PANES} value={pane} onChange={setPane} />}
+    </>
+  );
+  const empty = {
+    icon: 'list-outline',
+    title: 'No tasks yet',
+    message: schedule.can_edit
+      ? 'Start from a template, or add tasks one by one.'
+      : 'The plan appears here once the office has made it.',
+    action: schedule.can_edit && {
+      label: 'Choose a template',
+      onPress: open('Templates', { projectId }),
+    },
+  };
+  const showsTasks = isRoomy || pane === 'tasks';
+  const addTask = {
+    label: 'Add task',
+    onPress: open('TaskEdit', { projectId }),
+  };
+  const addBooking = {
+    label: 'Add booking',
+    onPress: open('EventEdit', { project_id: projectId }),
+  };
+
+  return (
+    <View style={styles.panes}>
+      <View style={styles.fill}>
+        {showsTasks ? (
+          <TaskList
+            schedule={schedule}
+            bookings={bookings.items}
+            header={top}
+            empty={empty}
+            onOpen={setTaskId}
+          />
+        ) : (
+          <BookingList projectId={projectId} query={bookings} header={top} />
+        )}
+        {schedule.can_edit && (
+          <FloatingButton {...(showsTasks ? addTask : addBooking)} />
+        )}
+      </View>
+      {isRoomy && (
+        <View style={styles.aside}>
+          <BookingList
+            projectId={projectId}
+            query={bookings}
+            header={
+              <SectionTitle
+                title="Bookings"
+                action={schedule.can_edit && addBooking}
+              />
+            }
+          />
+        </View>
+      )}
+      <TaskSheet
+        schedule={schedule}
+        taskId={taskId}
+        onClose={() => setTaskId(null)}
+      />
+    </View>
+  );
+};
+
+export const ScheduleTab = ({ project, header }) => {
+  const styles = useStyles();
+  const query = useSchedule(project.id);
+  const [isRoomy, setIsRoomy] = useState(false);
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsRoomy(layout.width >= SIDE_BY_SIDE_FROM)
+      }
+    >
+      <Loaded query={query}>
+        {schedule => (
+          <Schedule
+            key={project.id}
+            schedule={schedule}
+            isRoomy={isRoomy}
+            header={header}
+          />
+        )}
+      </Loaded>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: {
+    width: '40%',
+    borderLeftWidth: 1,
+    borderLeftColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,81 @@
+import { indexById } from '#rules/collections.js';
+import { countWorkingDays, describeSlip } from '#rules/progress.js';
+import { describeDates, isFinished } from '#rules/scheduling.js';
+import { describeLink } from '#rules/taskLinks.js';
+import { formatDate } from '#rules/time.js';
+import { Column, DetailLine } from '../../../widgets';
+
+const peopleFacts = ({ assignees, firm, trade }) => [
+  assignees.length > 0 && [
+    'person-outline',
+    assignees.map(person => person.name).join(', '),
+  ],
+  firm && ['business-outline', firm.name],
+  trade && ['hammer-outline', trade],
+];
+
+const linkFacts = (task, tasksById) =>
+  task.depends_on.map(link => {
+    const words = describeLink(link, tasksById.get(link.task_id).name);
+    return task.broken_links.includes(link.task_id)
+      ? ['warning', `${words}: not met, because this task is pinned`, 'warning']
+      : ['link-outline', words];
+  });
+
+const outlookFacts = task => [
+  task.pinned_start && [
+    'pin-outline',
+    `Pinned to ${formatDate(task.pinned_start)}`,
+  ],
+  !task.pinned_start &&
+    task.not_before && [
+      'lock-closed-outline',
+      `Not before ${formatDate(task.not_before)}`,
+    ],
+  task.idle_days > 0 && [
+    'pause-circle-outline',
+    `${countWorkingDays(task.idle_days)} lost to delays`,
+  ],
+  task.critical
+    ? ['flash-outline', 'Critical: any delay moves the finish']
+    : [
+        'resize-outline',
+        `Can slip ${countWorkingDays(task.slack_days)} without moving the finish`,
+      ],
+  task.forecast_end > task.shown_end && [
+    'time-outline',
+    `Now expected to finish ${formatDate(task.forecast_end)}`,
+    'error',
+  ],
+];
+
+const planFacts = task => [
+  (task.shown_start !== task.start_date ||
+    task.shown_end !== task.end_date) && [
+    'calendar-clear-outline',
+    `Planned for ${describeDates(task)}`,
+  ],
+  describeSlip(task.slip_days) && [
+    'git-compare-outline',
+    describeSlip(task.slip_days),
+    task.slip_days > 0 ? 'warning' : 'success',
+  ],
+];
+
+export const TaskFacts = ({ task, schedule }) => {
+  const facts = [
+    ...peopleFacts(task),
+    ...linkFacts(task, indexById(schedule.tasks)),
+    ...(isFinished(task) ? [] : outlookFacts(task)),
+    ...planFacts(task),
+  ];
+  return (
+    <Column gap={6}>
+      {facts.filter(Boolean).map(([icon, text, tone], index) => (
+        <DetailLine key={index} icon={icon} tone={tone}>
+          {text}
+        </DetailLine>
+      ))}
+    </Column>
+  );
+};

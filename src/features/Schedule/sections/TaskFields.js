@@ -1,0 +1,116 @@
+import { isStarted } from '#rules/scheduling.js';
+import { useFirms } from '../../../data';
+import { FirmPicker } from '../../../pickers/FirmPicker';
+import { PeoplePicker } from '../../../pickers/PeoplePicker';
+import { Card, DateField, Field, NumberField } from '../../../widgets';
+import { LinksField } from '../inputs/LinksField';
+import { PlaceField } from '../inputs/PlaceField';
+import { SuggestField } from '../inputs/SuggestField';
+
+export const TASK_LABELS = {
+  name: 'Name',
+  duration_days: 'Duration',
+  phase: 'Phase',
+  trade: 'Trade',
+  assignee_ids: 'Assignees',
+  firm_id: 'Partner firm',
+  depends_on: 'Follows',
+  not_before: 'Not before',
+  pinned_start: 'Pinned to',
+  idle_days: 'Days lost to delays',
+  progress: 'Progress',
+  actual_start: 'Actual start',
+  actual_finish: 'Actual finish',
+  note: 'Note',
+  position: 'Listed after',
+};
+
+const ON_PROJECT = { label: 'On this project', tone: 'brand' };
+
+export const TaskFields = ({
+  form,
+  schedule: { tasks, today },
+  task,
+  memberIds,
+}) => {
+  const firms = useFirms().items;
+  const others = tasks.filter(other => other.id !== task?.id);
+  const named = name => ({ form, name, label: TASK_LABELS[name] });
+  const dated = name => ({ ...named(name), as: DateField, today });
+  return (
+    <>
+      <Card title="Work" icon="hammer-outline">
+        <Field {...named('name')} autoFocus={!task} />
+        <Field
+          {...named('duration_days')}
+          as={NumberField}
+          unit="working days"
+          hint="0 makes it a milestone."
+        />
+        <Field
+          {...named('phase')}
+          as={SuggestField}
+          suggestions={tasks.map(other => other.phase)}
+        />
+        <Field
+          {...named('trade')}
+          as={SuggestField}
+          suggestions={[...tasks, ...firms].map(other => other.trade)}
+        />
+      </Card>
+      <Card title="Who" icon="people-outline">
+        <Field
+          {...named('assignee_ids')}
+          as={PeoplePicker}
+          annotate={person =>
+            memberIds.includes(person.id) ? ON_PROJECT : null
+          }
+        />
+        <Field
+          {...named('firm_id')}
+          as={FirmPicker}
+          hint="Its people on this project can report the progress."
+        />
+      </Card>
+      <Card title="When" icon="calendar-outline">
+        <Field
+          {...named('depends_on')}
+          as={LinksField}
+          tasks={tasks}
+          taskId={task?.id}
+        />
+        <Field
+          {...dated('not_before')}
+          clearable
+          placeholder="As soon as its links allow"
+        />
+        <Field
+          {...dated('pinned_start')}
+          clearable
+          placeholder="Not pinned"
+          hint="A pinned task never moves, whatever happens before it."
+        />
+        {task?.idle_days > 0 && (
+          <Field {...named('idle_days')} as={NumberField} unit="working days" />
+        )}
+      </Card>
+      {task && isStarted(task) && (
+        <Card title="So far" icon="analytics-outline">
+          <Field {...named('progress')} as={NumberField} unit="%" />
+          <Field {...dated('actual_start')} />
+          {task.actual_finish && <Field {...dated('actual_finish')} />}
+        </Card>
+      )}
+      <Card>
+        <Field
+          {...named('note')}
+          multiline
+          hint="Everyone on the project can read this, partners too."
+        />
+        {others.length > 0 && (
+          <Field {...named('position')} as={PlaceField} others={others} />
+        )}
+      </Card>
+    </>
+  );
+};
