@@ -15,12 +15,14 @@ export const userByEmail = (db, email) =>
     .where('email', '=', email)
     .executeTakeFirst();
 
+/** Another admin who can sign in. */
 export const hasOtherActiveAdmin = async (call, userId) =>
   Boolean(
     await companyRecords(call, 'users')
       .select('id')
       .where('role', '=', 'admin')
       .where('active', '=', true)
+      .where('email', 'is not', null)
       .where('id', '<>', userId)
       .limit(1)
       .executeTakeFirst(),

@@ -1,0 +1,30 @@
+import { sheetsApi } from '../api/sheets';
+import { shareDownload } from '../device/share';
+import { useRead } from './reads';
+import { useWrite } from './writes';
+
+const MIMES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+// A file that is refused is still an answer: it says what to mend or to choose.
+const asOutcome = error => {
+  if (![413, 422].includes(error.status)) throw error;
+  return { ...error.body, refused: true };
+};
+
+/** What importing the file with these options would do. */
+export const useImportPreview = (kind, file, options) =>
+  useRead({
+    key: ['importPreview', kind, file.uri, options],
+    fetch: () => sheetsApi.send(kind, file, { ...options, preview: true, explain: true }).catch(asOutcome),
+    keepPrevious: true,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+export const useImport = (kind, file, options) => useWrite(() => sheetsApi.send(kind, file, options), { changes: [kind] });
+
+export const exportSheet = (kind, options) =>
+  shareDownload({ url: sheetsApi.exportUrl(kind, options), filename: `${kind}.${options.format}`, mime: MIMES[options.format] });

@@ -1,0 +1,35 @@
+import { CONTACT_KIND_LABELS, STATUS_LABELS } from '#rules/projects.js';
+import { formatDate } from '#rules/time.js';
+import { Badge, Card, ListRow, SectionTitle } from '../../../widgets';
+
+const FORMATS = {
+  date: date => formatDate(date, 'D MMM YYYY'),
+  percent: percent => `${percent}%`,
+  status: status => STATUS_LABELS[status],
+  contactKind: kind => CONTACT_KIND_LABELS[kind],
+};
+
+const details = (sheet, { name, id, ...values }) =>
+  Object.entries(values)
+    .map(([field, value]) => {
+      const { label, type } = sheet.columns[field];
+      return `${label}: ${FORMATS[type]?.(value) ?? value}`;
+    })
+    .join(' · ');
+
+export const SampleRows = ({ sheet, rows, total }) => (
+  <>
+    <SectionTitle title={total > rows.length ? `How the first ${rows.length} rows read` : 'How the rows read'} />
+    <Card flush>
+      {rows.map(({ line, values, updates }, index) => (
+        <ListRow
+          key={line}
+          title={values.name ?? `Line ${line}`}
+          subtitle={details(sheet, values)}
+          right={<Badge label={updates ? 'Update' : 'New'} tone={updates ? 'neutral' : 'success'} />}
+          last={index === rows.length - 1}
+        />
+      ))}
+    </Card>
+  </>
+);

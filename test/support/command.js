@@ -1,0 +1,40 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+
+const environment = settings => ({ ...process.env, PORT: '0', RATE_LIMIT: '0', ...settings });
+
+/** Runs `renosite` to its end: `{code, stdout, stderr}`. */
+export const renosite = (args, settings, cli = CLI) =>
+  new Promise(resolve =>
+    execFile(process.execPath, [cli, ...args], { env: environment(settings) }, (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr })),
+  );
+
+/** Starts `renosite serve` as a process of its own, and resolves once it has printed its address. */
+export const serveProcess = async (settings, cli = CLI) => {
+  const child = spawn(process.execPath, [cli, 'serve'], { env: environment(settings) });
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    const collect = text => {
+      output += text;
+      const [, address] = /Renosite is at (\S+)\/app\//.exec(output) ?? [];
+      if (address) resolve(address);
+    };
+    child.stdout.on('data', collect);
+    child.stderr.on('data', collect);
+    exited.then(() => reject(new Error(output)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    output: () => output,
+    /** Answers the exit code. */
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+};
