@@ -3,24 +3,47 @@ import { button, choose } from './support/app.js';
 import { expect, test } from './support/test.js';
 
 const chooseFile = async (page, name, text) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
-  await chooser.setFiles({ name: 'jobs.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, name).click(),
+  ]);
+  await chooser.setFiles({
+    name: 'jobs.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
 };
 
-test('a spreadsheet is mended, matched, asked about, imported and exported', async ({ company, openAs }) => {
+test('a spreadsheet is mended, matched, asked about, imported and exported', async ({
+  company,
+  openAs,
+}) => {
   const page = await openAs(company.admin, '/import/projects');
   await chooseFile(page, 'Choose a file', 'Name,Start\nLoft,someday');
-  await expect(page.getByText('Start date “someday” is not a real date')).toBeVisible();
+  await expect(
+    page.getByText('Start date “someday” is not a real date'),
+  ).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
 
-  await chooseFile(page, 'Change file', 'Jobs 2027\n\nBaustelle;Start;Status\nKüche;3/4/2027;On hold');
+  await chooseFile(
+    page,
+    'Change file',
+    'Jobs 2027\n\nBaustelle;Start;Status\nKüche;3/4/2027;On hold',
+  );
   await choose(page, 'Name', 'Baustelle');
   await button(page, 'Day, month, year').click();
-  await expect(page.getByText('Start date: 3 Apr 2027 · Status: On hold')).toBeVisible();
+  await expect(
+    page.getByText('Start date: 3 Apr 2027 · Status: On hold'),
+  ).toBeVisible();
   await button(page, 'Import 1 row').click();
   await expect(page.getByText('Imported: 1 new, 0 already here')).toBeVisible();
 
   await page.goto('/app/import/projects');
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
-  expect(await readFile(await download.path(), 'utf8')).toContain('Küche,,,2027-04-03,,On hold');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export CSV').click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    'Küche,,,2027-04-03,,On hold',
+  );
 });

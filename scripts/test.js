@@ -10,16 +10,41 @@ const PLAYWRIGHT = 'node_modules/@playwright/test/cli.js';
 const env = { ...process.env, TZ: 'Asia/Kathmandu' };
 
 const nodeTests = folder => {
-  const files = readdirSync(inProject(folder)).filter(file => file.endsWith('.test.js'));
-  return node(['--test', '--test-reporter=spec', ...files.map(file => `${folder}/${file}`)], { env });
+  const files = readdirSync(inProject(folder)).filter(file =>
+    file.endsWith('.test.js'),
+  );
+  return node(
+    [
+      '--test',
+      '--test-reporter=spec',
+      ...files.map(file => `${folder}/${file}`),
+    ],
+    { env },
+  );
 };
 
-const haveChromium = () => Boolean(chromiumPath) || existsSync(chromium.executablePath()) || node([PLAYWRIGHT, 'install', '--with-deps', 'chromium']);
+const haveChromium = () =>
+  Boolean(chromiumPath) ||
+  existsSync(chromium.executablePath()) ||
+  node([PLAYWRIGHT, 'install', '--with-deps', 'chromium']);
 
 const STAGES = {
   lint: () =>
-    node(['node_modules/eslint/bin/eslint.js', '--max-warnings', '0', '--ext', '.js,.cjs', '.']) &&
-    node(['node_modules/prettier/bin/prettier.cjs', '--check', '--log-level', 'warn', '.']),
+    node([
+      'node_modules/eslint/bin/eslint.js',
+      '--max-warnings',
+      '0',
+      '--ext',
+      '.js,.cjs',
+      '.',
+    ]) &&
+    node([
+      'node_modules/prettier/bin/prettier.cjs',
+      '--check',
+      '--log-level',
+      'warn',
+      '.',
+    ]),
   rules: () => nodeTests('test/rules'),
   server: () => nodeTests('test/server'),
   app: () => node(['node_modules/jest/bin/jest.js'], { env }),
@@ -29,12 +54,15 @@ const STAGES = {
 
 const named = process.argv.slice(2);
 const stages = named.length > 0 ? named : Object.keys(STAGES);
-if (!stages.every(stage => stage in STAGES)) throw new Error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
+if (!stages.every(stage => stage in STAGES))
+  throw new Error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
 
 const failed = stages.filter(stage => {
   console.log(`\n== ${stage} ==`);
   return !STAGES[stage]();
 });
 if (failed.length > 0) console.error(`\nFailed: ${failed.join(', ')}`);
-console.log(`stages: ${stages.length - failed.length} passed, ${failed.length} failed`);
+console.log(
+  `stages: ${stages.length - failed.length} passed, ${failed.length} failed`,
+);
 process.exitCode = failed.length > 0 ? 1 : 0;

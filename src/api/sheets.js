@@ -3,7 +3,11 @@ import { api } from './client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-const columnPairs = columns => columns && Object.entries(columns).map(pair => pair.join(':')).join(',');
+const columnPairs = columns =>
+  columns &&
+  Object.entries(columns)
+    .map(pair => pair.join(':'))
+    .join(',');
 
 export const sheetsApi = {
   send: (kind, file, { columns, ...params }) =>

@@ -18,13 +18,21 @@ const asOutcome = error => {
 export const useImportPreview = (kind, file, options) =>
   useRead({
     key: ['importPreview', kind, file.uri, options],
-    fetch: () => sheetsApi.send(kind, file, { ...options, preview: true, explain: true }).catch(asOutcome),
+    fetch: () =>
+      sheetsApi
+        .send(kind, file, { ...options, preview: true, explain: true })
+        .catch(asOutcome),
     keepPrevious: true,
     staleTime: Infinity,
     gcTime: 0,
   });
 
-export const useImport = (kind, file, options) => useWrite(() => sheetsApi.send(kind, file, options), { changes: [kind] });
+export const useImport = (kind, file, options) =>
+  useWrite(() => sheetsApi.send(kind, file, options), { changes: [kind] });
 
 export const exportSheet = (kind, options) =>
-  shareDownload({ url: sheetsApi.exportUrl(kind, options), filename: `${kind}.${options.format}`, mime: MIMES[options.format] });
+  shareDownload({
+    url: sheetsApi.exportUrl(kind, options),
+    filename: `${kind}.${options.format}`,
+    mime: MIMES[options.format],
+  });

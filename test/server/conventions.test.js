@@ -11,11 +11,20 @@ const van = { name: 'Van', capacity: 3 };
 
 test('a POST with its own id adds once; any other use of the id is refused', async () => {
   const body = { ...van, id: randomUUID() };
-  const answers = await Promise.all([admin.try.post('/vehicles', body), admin.try.post('/vehicles', body)]);
+  const answers = await Promise.all([
+    admin.try.post('/vehicles', body),
+    admin.try.post('/vehicles', body),
+  ]);
   assert.deepEqual(answers.map(answer => answer.status).sort(), [200, 201]);
   assert.deepEqual(answers[0].body, answers[1].body);
-  assert.equal((await admin.try.post('/vehicles', { ...body, capacity: 4 })).body.code, 'id_taken');
-  assert.equal((await stranger.try.post('/vehicles', body)).body.code, 'id_taken');
+  assert.equal(
+    (await admin.try.post('/vehicles', { ...body, capacity: 4 })).body.code,
+    'id_taken',
+  );
+  assert.equal(
+    (await stranger.try.post('/vehicles', body)).body.code,
+    'id_taken',
+  );
 });
 
 test('a repeat with an Idempotency-Key changes nothing', async () => {
@@ -25,7 +34,10 @@ test('a repeat with an Idempotency-Key changes nothing', async () => {
   await admin.patch(url, { name: 'Second' });
   await admin.patch(url, { name: 'First' }, key);
   assert.equal((await admin.get(url)).name, 'Second');
-  assert.equal((await admin.try.patch(url, { name: 'Third' }, key)).body.code, 'key_reused');
+  assert.equal(
+    (await admin.try.patch(url, { name: 'Third' }, key)).body.code,
+    'key_reused',
+  );
 });
 
 test('an edit is stale only where someone else changed a field that it sets', async () => {
@@ -35,25 +47,42 @@ test('an edit is stale only where someone else changed a field that it sets', as
   await colleague.patch(url, { version, name: 'Theirs' });
   await admin.patch(url, { version, capacity: 5 });
   await admin.patch(url, { version, capacity: 6 });
-  const { status, body } = await admin.try.patch(url, { version, name: 'Mine' });
-  assert.deepEqual([status, body.code, body.current.name, body.current.capacity], [409, 'stale', 'Theirs', 6]);
+  const { status, body } = await admin.try.patch(url, {
+    version,
+    name: 'Mine',
+  });
+  assert.deepEqual(
+    [status, body.code, body.current.name, body.current.capacity],
+    [409, 'stale', 'Theirs', 6],
+  );
 });
 
 test('pages cover a list once, and a made-up cursor is refused', async () => {
-  for (const name of ['b', 'A', 'b', 'É', 'b']) await stranger.post('/firms', { name });
+  for (const name of ['b', 'A', 'b', 'É', 'b'])
+    await stranger.post('/firms', { name });
   const names = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await stranger.get(`/firms?limit=2&cursor=${cursor}`);
     names.push(...page.items.map(item => item.name));
     cursor = page.next_cursor;
   }
   assert.deepEqual(names, ['A', 'b', 'b', 'b', 'É']);
-  for (const query of ['cursor=nonsense', 'limit=0', 'limit=501']) assert.equal((await stranger.try.get(`/firms?${query}`)).status, 422);
+  for (const query of ['cursor=nonsense', 'limit=0', 'limit=501'])
+    assert.equal((await stranger.try.get(`/firms?${query}`)).status, 422);
 });
 
 test('unreadable requests get a clear refusal', async () => {
-  const send = body => fetch(`${firm.url}/firms`, { method: 'POST', body, headers: { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json' } });
-  for (const body of ['{', '[]', 'null', '', '{"name":"a\\u0000b"}']) assert.equal((await send(body)).status, 422, body);
+  const send = body =>
+    fetch(`${firm.url}/firms`, {
+      method: 'POST',
+      body,
+      headers: {
+        authorization: `Bearer ${admin.token}`,
+        'content-type': 'application/json',
+      },
+    });
+  for (const body of ['{', '[]', 'null', '', '{"name":"a\\u0000b"}'])
+    assert.equal((await send(body)).status, 422, body);
   assert.equal((await admin.try.get('/firms/%00')).status, 404);
   assert.equal((await admin.try.get('/firms/%zz')).status, 404);
   assert.equal((await admin.try.get('/nothing')).body.code, 'not_found');
@@ -61,26 +90,52 @@ test('unreadable requests get a clear refusal', async () => {
 
 test('a change reaches the company’s staff with ids, its project’s partners without, and nobody else', async () => {
   const project = await firm.newProject();
-  const sockets = await Promise.all([firm.staff, partner, otherPartner, stranger].map(client => client.socket()));
+  const sockets = await Promise.all(
+    [firm.staff, partner, otherPartner, stranger].map(client =>
+      client.socket(),
+    ),
+  );
   await admin.post('/vehicles', van);
   await admin.patch(`/projects/${project.id}`, { name: 'Renamed' });
   const aboutProjects = frame => frame.data?.kind === 'projects';
-  assert.deepEqual((await sockets[0].next(aboutProjects)).data, { kind: 'projects', project_id: project.id, ids: [project.id] });
-  assert.deepEqual((await sockets[1].next(aboutProjects)).data, { kind: 'projects', project_id: project.id, ids: [] });
+  assert.deepEqual((await sockets[0].next(aboutProjects)).data, {
+    kind: 'projects',
+    project_id: project.id,
+    ids: [project.id],
+  });
+  assert.deepEqual((await sockets[1].next(aboutProjects)).data, {
+    kind: 'projects',
+    project_id: project.id,
+    ids: [],
+  });
   await Promise.all(sockets.map(socket => socket.drain()));
-  assert.deepEqual(sockets.slice(1).map(socket => socket.frames.length), [1, 0, 0]);
+  assert.deepEqual(
+    sockets.slice(1).map(socket => socket.frames.length),
+    [1, 0, 0],
+  );
   await assert.rejects(nobody.socket(), /401/);
 });
 
 test('the reference describes routes from their schemas', async () => {
   const { paths } = await nobody.get('/openapi.json');
-  assert.deepEqual(paths['/vehicles'].post.requestBody.content['application/json'].schema.required, ['name', 'capacity']);
+  assert.deepEqual(
+    paths['/vehicles'].post.requestBody.content['application/json'].schema
+      .required,
+    ['name', 'capacity'],
+  );
 });
 
 test('RATE_LIMIT counts each user’s requests apart', async context => {
   const limited = await startFirm({ env: { RATE_LIMIT: '8' } });
   context.after(limited.stop);
-  const answers = await Promise.all(Array.from({ length: 9 }, () => limited.staff.try.get('/me')));
-  assert.deepEqual(answers.filter(answer => answer.status !== 200).map(({ status, body }) => [status, body.code]), [[429, 'slow_down']]);
+  const answers = await Promise.all(
+    Array.from({ length: 9 }, () => limited.staff.try.get('/me')),
+  );
+  assert.deepEqual(
+    answers
+      .filter(answer => answer.status !== 200)
+      .map(({ status, body }) => [status, body.code]),
+    [[429, 'slow_down']],
+  );
   assert.equal((await limited.partner.try.get('/me')).status, 200);
 });

@@ -4,17 +4,30 @@ import { fileURLToPath } from 'node:url';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
-const environment = settings => ({ ...process.env, PORT: '0', RATE_LIMIT: '0', ...settings });
+const environment = settings => ({
+  ...process.env,
+  PORT: '0',
+  RATE_LIMIT: '0',
+  ...settings,
+});
 
 /** Runs `renosite` to its end: `{code, stdout, stderr}`. */
 export const renosite = (args, settings, cli = CLI) =>
   new Promise(resolve =>
-    execFile(process.execPath, [cli, ...args], { env: environment(settings) }, (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr })),
+    execFile(
+      process.execPath,
+      [cli, ...args],
+      { env: environment(settings) },
+      (error, stdout, stderr) =>
+        resolve({ code: error?.code ?? 0, stdout, stderr }),
+    ),
   );
 
 /** Starts `renosite serve` as a process of its own, and resolves once it has printed its address. */
 export const serveProcess = async (settings, cli = CLI) => {
-  const child = spawn(process.execPath, [cli, 'serve'], { env: environment(settings) });
+  const child = spawn(process.execPath, [cli, 'serve'], {
+    env: environment(settings),
+  });
   const exited = once(child, 'close');
   let output = '';
   const url = await new Promise((resolve, reject) => {

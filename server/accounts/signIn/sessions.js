@@ -18,7 +18,7 @@ const COMPANY_COLUMNS = [
   'version',
 ];
 
-const hashToken = token =>
+export const hashToken = token =>
   createHash('sha256').update(token).digest('base64url');
 
 const callerByToken = compileOnce((db, tokenHash) =>

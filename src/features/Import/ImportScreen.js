@@ -5,7 +5,8 @@ import { attempt, Button, Card, EmptyState, Screen, Text } from '../../widgets';
 import { ExportCard } from './sections/ExportCard';
 import { ImportReview } from './sections/ImportReview';
 
-const neededColumns = ({ required, columns }) => required.map(field => columns[field].label).join(' and ');
+const neededColumns = ({ required, columns }) =>
+  required.map(field => columns[field].label).join(' and ');
 
 export const ImportScreen = ({ route }) => {
   const { kind, projectId } = route.params;
@@ -19,18 +20,37 @@ export const ImportScreen = ({ route }) => {
   if (!Object.keys(SHEETS).includes(kind)) {
     return (
       <Screen title="Import and export">
-        <EmptyState icon="document-outline" title="Nothing to import here" message="Open this from Projects, Contacts or a schedule." />
+        <EmptyState
+          icon="document-outline"
+          title="Nothing to import here"
+          message="Open this from Projects, Contacts or a schedule."
+        />
       </Screen>
     );
   }
-  if (file) return <ImportReview key={file.uri} kind={kind} projectId={projectId} file={file} onChooseFile={chooseFile} />;
+  if (file)
+    return (
+      <ImportReview
+        key={file.uri}
+        kind={kind}
+        projectId={projectId}
+        file={file}
+        onChooseFile={chooseFile}
+      />
+    );
   return (
     <Screen title={`Import and export ${kind}`} scroll>
       <Card title="Import a spreadsheet" icon="cloud-upload-outline">
         <Text tone="soft">
-          Choose a CSV or Excel file with a header row. It needs {neededColumns(SHEETS[kind])}. You see how it reads before anything is saved, and rows that are already here are updated, not added twice.
+          Choose a CSV or Excel file with a header row. It needs{' '}
+          {neededColumns(SHEETS[kind])}. You see how it reads before anything is
+          saved, and rows that are already here are updated, not added twice.
         </Text>
-        <Button title="Choose a file" icon="document-attach-outline" onPress={chooseFile} />
+        <Button
+          title="Choose a file"
+          icon="document-attach-outline"
+          onPress={chooseFile}
+        />
       </Card>
       <ExportCard kind={kind} projectId={projectId} />
     </Screen>

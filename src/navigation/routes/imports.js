@@ -4,6 +4,7 @@ export const importRoutes = [
     path: 'import/:kind',
     title: 'Import and export',
     allow: 'sheet.import',
-    load: () => import('../../features/Import/ImportScreen').then(m => m.ImportScreen),
+    load: () =>
+      import('../../features/Import/ImportScreen').then(m => m.ImportScreen),
   },
 ];

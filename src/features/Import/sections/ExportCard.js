@@ -5,10 +5,21 @@ const FORMATS = { xlsx: 'Excel', csv: 'CSV' };
 
 export const ExportCard = ({ kind, projectId }) => (
   <Card title="Export" icon="download-outline">
-    <Text tone="soft">All {kind}, with every column that an import reads. Edit the file and bring it back, or use it as a template.</Text>
+    <Text tone="soft">
+      All {kind}, with every column that an import reads. Edit the file and
+      bring it back, or use it as a template.
+    </Text>
     <Row>
       {Object.entries(FORMATS).map(([format, label]) => (
-        <Button key={format} variant="outline" grow title={`Export ${label}`} onPress={() => attempt(() => exportSheet(kind, { format, project_id: projectId }))} />
+        <Button
+          key={format}
+          variant="outline"
+          grow
+          title={`Export ${label}`}
+          onPress={() =>
+            attempt(() => exportSheet(kind, { format, project_id: projectId }))
+          }
+        />
       ))}
     </Row>
   </Card>

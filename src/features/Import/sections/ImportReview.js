@@ -2,12 +2,23 @@ import { useState } from 'react';
 import { SHEETS } from '#rules/sheetColumns.js';
 import { countOf } from '#rules/text.js';
 import { useImport, useImportPreview } from '../../../data/sheets';
-import { attempt, Banner, Button, Card, ListRow, Loaded, Screen, toast, useGoBack } from '../../../widgets';
+import {
+  attempt,
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  Loaded,
+  Screen,
+  toast,
+  useGoBack,
+} from '../../../widgets';
 import { ColumnMatching } from './ColumnMatching';
 import { Refusal } from './Refusal';
 import { SampleRows } from './SampleRows';
 
-const summary = ({ created, updated }) => `${created} new, ${updated} already here`;
+const summary = ({ created, updated }) =>
+  `${created} new, ${updated} already here`;
 
 export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
   const [options, setOptions] = useState({ project_id: projectId });
@@ -16,7 +27,10 @@ export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
   const importing = useImport(kind, file, options);
   const goBack = useGoBack();
 
-  const rowCount = preview.data && !preview.data.refused ? preview.data.created + preview.data.updated : 0;
+  const rowCount =
+    preview.data && !preview.data.refused
+      ? preview.data.created + preview.data.updated
+      : 0;
   const save = () =>
     attempt(async () => {
       toast.success(`Imported: ${summary(await importing.run())}`);
@@ -37,7 +51,19 @@ export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
       }
     >
       <Card flush>
-        <ListRow last icon="document-text-outline" title={file.name} right={<Button variant="text" compact title="Change file" onPress={onChooseFile} />} />
+        <ListRow
+          last
+          icon="document-text-outline"
+          title={file.name}
+          right={
+            <Button
+              variant="text"
+              compact
+              title="Change file"
+              onPress={onChooseFile}
+            />
+          }
+        />
       </Card>
       <Loaded query={preview}>
         {outcome => (
@@ -47,12 +73,27 @@ export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
             ) : (
               <Banner
                 tone={rowCount > 0 ? 'success' : 'warning'}
-                title={rowCount > 0 ? summary(outcome) : 'No rows under the header'}
+                title={
+                  rowCount > 0 ? summary(outcome) : 'No rows under the header'
+                }
                 message="Nothing is saved until you import."
               />
             )}
-            {outcome.layout && <ColumnMatching sheet={SHEETS[kind]} layout={outcome.layout} options={options} onChoose={choose} />}
-            {rowCount > 0 && <SampleRows sheet={SHEETS[kind]} rows={outcome.sample} total={rowCount} />}
+            {outcome.layout && (
+              <ColumnMatching
+                sheet={SHEETS[kind]}
+                layout={outcome.layout}
+                options={options}
+                onChoose={choose}
+              />
+            )}
+            {rowCount > 0 && (
+              <SampleRows
+                sheet={SHEETS[kind]}
+                rows={outcome.sample}
+                total={rowCount}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -19,14 +19,25 @@ const details = (sheet, { name, id, ...values }) =>
 
 export const SampleRows = ({ sheet, rows, total }) => (
   <>
-    <SectionTitle title={total > rows.length ? `How the first ${rows.length} rows read` : 'How the rows read'} />
+    <SectionTitle
+      title={
+        total > rows.length
+          ? `How the first ${rows.length} rows read`
+          : 'How the rows read'
+      }
+    />
     <Card flush>
       {rows.map(({ line, values, updates }, index) => (
         <ListRow
           key={line}
           title={values.name ?? `Line ${line}`}
           subtitle={details(sheet, values)}
-          right={<Badge label={updates ? 'Update' : 'New'} tone={updates ? 'neutral' : 'success'} />}
+          right={
+            <Badge
+              label={updates ? 'Update' : 'New'}
+              tone={updates ? 'neutral' : 'success'}
+            />
+          }
           last={index === rows.length - 1}
         />
       ))}
