@@ -8,6 +8,7 @@ export const HISTORY_FIELDS = {
   project_members: { role_in_project: 'Role', is_lead: 'Site lead' },
   project_firms: {},
   project_contacts: { role: 'Role', internal: 'Hidden from partners' },
+  baselines: { finish_date: 'Finish' },
   tasks: {
     name: 'Name',
     phase: 'Phase',
@@ -27,6 +28,7 @@ const yesOrNo = value => (value ? 'Yes' : 'No');
 const FORMATS = {
   start_date: day,
   end_date: day,
+  finish_date: day,
   not_before: day,
   pinned_start: day,
   status: status => STATUS_LABELS[status],
@@ -63,6 +65,7 @@ const PROJECT_HEADLINES = {
 
 export const headlineOf = ({ kind, action, subjects }) => {
   if (kind === 'projects') return PROJECT_HEADLINES[action];
+  if (kind === 'baselines') return 'Saved a baseline';
   return subjects.length === 1
     ? `${VERBS[action]} ${NOUNS[kind]}: ${subjects[0]}`
     : `${VERBS[action]} ${countOf(subjects.length, NOUNS[kind])}`;

@@ -4,12 +4,11 @@ import {
   projectCountQuery,
   projectInput,
   projectPatch,
-  projectQuery,
 } from '#rules/schemas/projects.js';
 import { refuseStale, updateRecord } from '../platform/records.js';
 import { settle } from '../platform/transact.js';
 import { loadProject, projectInPath } from './access.js';
-import { countProjects, listProjects } from './list.js';
+import { countProjects } from './list.js';
 import { coordinatesIn } from './pins/places.js';
 import { pinAt } from './pins/service.js';
 import { createProject, updateProject } from './service.js';
@@ -22,13 +21,6 @@ export const presentSaved = async (call, { id }) => {
 };
 
 export const projectRoutes = [
-  {
-    route: 'GET /projects',
-    summary: 'Search, filter and sort projects',
-    allow: 'project.read',
-    query: projectQuery,
-    handle: listProjects,
-  },
   {
     route: 'GET /projects/counts',
     summary: 'Count the projects that pass the filters, by status',

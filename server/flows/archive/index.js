@@ -6,7 +6,9 @@ import { presentSaved } from '../../projects/routes.js';
 import { projectSummary } from '../../projects/views.js';
 import {
   archiveProject,
+  futureBookings,
   purgeExpiredProjects,
+  releaseFutureBookings,
   restorableProjects,
   restoreProject,
 } from './service.js';
@@ -45,6 +47,21 @@ export const routes = [
     status: 200,
     handle: async call =>
       presentSaved(call, await restoreProject(call, call.params.id)),
+  },
+  {
+    route: 'GET /projects/:id/future-bookings',
+    summary: 'Count a project’s bookings that have not begun',
+    allow: 'dispatch.manage',
+    handle: async call => ({
+      count: (await futureBookings(call, await projectInPath(call))).length,
+    }),
+  },
+  {
+    route: 'DELETE /projects/:id/future-bookings',
+    summary: 'Delete a project’s bookings that have not begun',
+    allow: 'dispatch.manage',
+    handle: async call =>
+      releaseFutureBookings(call, await projectInPath(call)),
   },
 ];
 

@@ -1,5 +1,7 @@
 import { notFound } from '#rules/errors.js';
 import { purgeCutoff } from '#rules/projects.js';
+import { visibleEvents } from '../../dispatch/events/queries.js';
+import { writeEvents } from '../../dispatch/events/write.js';
 import { companyRecords, updateRecord } from '../../platform/records.js';
 import { transact } from '../../platform/transact.js';
 
@@ -16,6 +18,20 @@ export const restoreProject = async (call, id) => {
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
   return updateRecord(call, 'projects', project, { archived_at: null });
+};
+
+/** Bookings that have not begun: one under way is part of the record. */
+export const futureBookings = (call, project) =>
+  visibleEvents(call, { project_id: project.id, from: call.now })
+    .where('starts_at', '>=', call.now)
+    .execute();
+
+export const releaseFutureBookings = async (call, project) => {
+  const events = await futureBookings(call, project);
+  await writeEvents(
+    call,
+    events.map(before => ({ before, after: null })),
+  );
 };
 
 /** Everything under a project cascades; the file sweep then deletes the files that nothing holds. */

@@ -47,6 +47,8 @@ const READERS = {
     };
   },
 
+  baselines: (_context, baseline) => ({ subject: null, values: baseline }),
+
   tasks: (context, task) => ({
     subject: task.name,
     values: {

@@ -3,7 +3,7 @@ import { announce } from '../../platform/records.js';
 import { firmLinks, memberLinks } from '../links.js';
 import { peopleByIds } from '../people.js';
 
-const mayJoin = (user, field) => {
+export const mayJoin = (user, field) => {
   if (!user) throw invalid({ [field]: 'Choose someone from your company.' });
   if (!user.active)
     throw invalid({ [field]: `${user.name}’s account is disabled.` });

@@ -55,6 +55,21 @@ export const access = {
     IN_HOUSE,
     onProject('/pin', { place: '51.45, -2.58' }),
   ],
+  'GET /projects/:id/future-bookings': [ADMIN, onProject('/future-bookings')],
+  'DELETE /projects/:id/future-bookings': [
+    ADMIN,
+    onProject('/future-bookings'),
+  ],
+  'GET /handover': [
+    ADMIN,
+    ({ staff }) => ({ url: `/handover?user_id=${staff.user.id}` }),
+  ],
+  'POST /handover': [
+    ADMIN,
+    async ({ addUser }) => ({
+      body: { user_id: (await addUser()).user.id, to_user_id: null },
+    }),
+  ],
   'GET /projects/:id/history': [MEMBERS, onProject('/history')],
 
   'GET /projects/:id/members': [MEMBERS, onProject('/members')],

@@ -1,0 +1,66 @@
+import { groupBy, unique } from '#rules/collections.js';
+import { replaceResource } from '#rules/crew.js';
+import { invalid } from '#rules/errors.js';
+import { loadEvents } from '../../dispatch/events/queries.js';
+import { writeEvents } from '../../dispatch/events/write.js';
+import { findRecord, recordsByIds } from '../../platform/records.js';
+import { loadProject } from '../../projects/access.js';
+import { addMembers, mayJoin } from '../../projects/members/service.js';
+import { peopleByIds } from '../../projects/people.js';
+import { openTasksOf } from '../../schedule/assignments.js';
+import { saveTasks } from '../../schedule/taskService.js';
+
+/** A person's unfinished tasks and the bookings that have not ended, in one project or all. */
+export const openWorkOf = async (call, { user_id, project_id }) => {
+  await findRecord(call, 'users', user_id);
+  if (project_id) await loadProject(call, project_id);
+  return {
+    tasks: await openTasksOf(call, user_id, { projectId: project_id }),
+    events: await loadEvents(call, {
+      resource_id: user_id,
+      project_id,
+      from: call.now,
+    }),
+  };
+};
+
+const checkSuccessor = async (call, { user_id, to_user_id }) => {
+  if (to_user_id === user_id)
+    throw invalid({ to_user_id: 'Choose someone else.' });
+  mayJoin(
+    (await peopleByIds(call, [to_user_id])).get(to_user_id),
+    'to_user_id',
+  );
+};
+
+/** Gives the work to `to_user_id`, who joins its projects, or with null to nobody. The past stays as it was. */
+export const handOver = async (call, handover) => {
+  const { user_id, to_user_id, confirm_conflicts } = handover;
+  const { tasks, events } = await openWorkOf(call, handover);
+  if (to_user_id) await checkSuccessor(call, handover);
+
+  const projectIds = unique([...tasks, ...events].map(item => item.project_id));
+  const projects = await recordsByIds(
+    call,
+    'projects',
+    projectIds.filter(Boolean),
+  );
+  const tasksOf = groupBy(tasks, task => task.project_id);
+  for (const project of projects.values()) {
+    if (to_user_id) await addMembers(call, project, [to_user_id]);
+    const update = tasksOf.get(project.id)?.map(({ id, assignee_ids }) => ({
+      id,
+      assignee_ids: unique(
+        assignee_ids.map(one => (one === user_id ? to_user_id : one)),
+      ).filter(Boolean),
+    }));
+    if (update) await saveTasks(call, project, { update });
+  }
+
+  const changes = events.map(before => ({
+    before,
+    after: { ...before, ...replaceResource(before, user_id, to_user_id) },
+  }));
+  await writeEvents(call, changes, { confirm: confirm_conflicts });
+  return { task_count: tasks.length, event_count: events.length };
+};

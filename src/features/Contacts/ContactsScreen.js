@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { CONTACT_KIND_LABELS } from '#rules/projects.js';
+import { useCan, useDebounced } from '../../data';
+import { useContacts } from '../../data/contacts';
+import { ContactFormSheet } from '../../pickers/ContactFormSheet';
+import { optionsOf } from '../../pickers/options';
+import { makeStyles, space } from '../../theme';
+import {
+  Card,
+  Chips,
+  FloatingButton,
+  List,
+  Screen,
+  SearchPill,
+} from '../../widgets';
+import { PersonRow } from '../../widgets/projects/PersonRow';
+import { ReadingColumn } from '../../widgets/projects/ReadingColumn';
+import { ContactSheet } from './sections/ContactSheet';
+
+const KINDS = [
+  { value: undefined, label: 'All' },
+  ...optionsOf(CONTACT_KIND_LABELS),
+];
+
+const NO_MATCH = {
+  icon: 'search-outline',
+  title: 'No contacts match',
+  message: 'Search looks at the name, organisation, email and phone.',
+};
+
+const NO_CONTACTS = {
+  icon: 'call-outline',
+  title: 'No contacts yet',
+  message:
+    'Owners, tenants, architects and suppliers are kept here. They need no account.',
+};
+
+export const ContactsScreen = ({ navigation }) => {
+  const styles = useStyles();
+  const mayManage = useCan()('contact.manage');
+  const [search, setSearch] = useState('');
+  const [kind, setKind] = useState();
+  const q = useDebounced(search.trim()) || undefined;
+  const contacts = useContacts({ q, kind });
+  const [shown, setShown] = useState(null);
+  const [editing, setEditing] = useState(null);
+
+  return (
+    <Screen
+      title="Contacts"
+      actions={[
+        mayManage && {
+          icon: 'swap-vertical-outline',
+          label: 'Import or export',
+          onPress: () => navigation.navigate('Import', { kind: 'contacts' }),
+        },
+      ]}
+      floating={
+        mayManage && (
+          <FloatingButton label="New contact" onPress={() => setEditing({})} />
+        )
+      }
+    >
+      <ReadingColumn>
+        <SearchPill
+          label="Search contacts"
+          value={search}
+          onChange={setSearch}
+          style={styles.search}
+        />
+        <Chips
+          options={KINDS}
+          value={kind}
+          onChange={setKind}
+          style={styles.chips}
+        />
+        <List
+          query={contacts}
+          empty={q || kind ? NO_MATCH : NO_CONTACTS}
+          renderItem={contact => (
+            <Card flush>
+              <PersonRow
+                last
+                person={contact}
+                caption={[
+                  CONTACT_KIND_LABELS[contact.kind],
+                  contact.organisation,
+                ]}
+                onPress={() => setShown(contact)}
+              />
+            </Card>
+          )}
+        />
+      </ReadingColumn>
+      {shown && (
+        <ContactSheet
+          contact={shown}
+          onEdit={mayManage ? () => setEditing({ contact: shown }) : null}
+          onClose={() => setShown(null)}
+        />
+      )}
+      {editing && (
+        <ContactFormSheet {...editing} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  search: { margin: space.md, marginBottom: space.xs },
+  chips: { paddingHorizontal: space.md },
+}));

@@ -1,0 +1,21 @@
+import { useProject } from '../../data/projects';
+import { Loaded, Screen, useGoBack } from '../../widgets';
+import { ProjectBody } from './sections/ProjectBody';
+import { useProjectActions } from './useProjectActions';
+
+export const ProjectDetailScreen = ({ route }) => {
+  const query = useProject(route.params.projectId);
+  const { actions, sheet } = useProjectActions(query.data, useGoBack());
+  return (
+    <Screen
+      title={query.data?.name ?? 'Project'}
+      subtitle={query.data?.client_name}
+      actions={actions}
+    >
+      <Loaded query={query}>
+        {project => <ProjectBody key={project.id} project={project} />}
+      </Loaded>
+      {sheet}
+    </Screen>
+  );
+};

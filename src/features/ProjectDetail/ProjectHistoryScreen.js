@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { joinSweeps } from '#rules/history.js';
+import { useProject, useProjectHistory } from '../../data/projects';
+import { List, Screen } from '../../widgets';
+import { ReadingColumn } from '../../widgets/projects/ReadingColumn';
+import { HistoryCard } from './rows/HistoryCard';
+
+export const ProjectHistoryScreen = ({ route }) => {
+  const { projectId } = route.params;
+  const history = useProjectHistory(projectId);
+  const entries = useMemo(() => joinSweeps(history.items), [history.items]);
+  return (
+    <Screen title="History" subtitle={useProject(projectId).data?.name}>
+      <ReadingColumn>
+        <List
+          query={history}
+          items={entries}
+          keyOf={entry => String(entry.id)}
+          renderItem={entry => <HistoryCard entry={entry} />}
+          empty={{ icon: 'time-outline', title: 'No changes yet' }}
+        />
+      </ReadingColumn>
+    </Screen>
+  );
+};

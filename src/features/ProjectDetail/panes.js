@@ -1,0 +1,4 @@
+import { PhotosPane } from '../Gallery/sections/PhotosPane';
+
+/** The pages of the swipe area. Each `Body` is handed `{projectId}` and scrolls itself. */
+export const PANES = [{ key: 'photos', title: 'Photos', Body: PhotosPane }];

@@ -1,0 +1,18 @@
+import { formatCoordinates } from '#rules/pins.js';
+import { copyText } from '../../device/clipboard';
+import { openMaps } from '../../device/links';
+import { attempt, toast } from '../../widgets';
+
+export const hasPlace = ({ address, lat }) => Boolean(address) || lat !== null;
+
+/** A town's centre would send the van to the wrong door, so there the address goes instead. */
+export const openDirections = async ({ address, lat, lng, pin_source }) => {
+  const place = pin_source === 'town' ? { address } : { address, lat, lng };
+  if (!(await openMaps(place))) toast.info('No maps app was found.');
+};
+
+export const copyAddress = project =>
+  attempt(
+    () => copyText(project.address || formatCoordinates(project)),
+    'Address copied',
+  );

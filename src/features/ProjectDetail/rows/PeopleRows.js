@@ -1,0 +1,33 @@
+import { CONTACT_KIND_LABELS } from '#rules/projects.js';
+import { personCaption } from '../../../pickers/captions';
+import { PersonRow } from '../../../widgets/projects/PersonRow';
+
+const badgeOf = ({ active, is_lead }) => {
+  if (active === false) return { label: 'Disabled', tone: 'error' };
+  return is_lead ? { label: 'Site lead', tone: 'brand', icon: 'star' } : null;
+};
+
+export const MemberRow = ({ member, ...props }) => (
+  <PersonRow
+    person={member}
+    caption={
+      member.role_in_project
+        ? [member.role_in_project, member.firm_name]
+        : [personCaption(member)]
+    }
+    badge={badgeOf(member)}
+    {...props}
+  />
+);
+
+export const PartyRow = ({ party, ...props }) => (
+  <PersonRow
+    person={party}
+    caption={[
+      party.role || CONTACT_KIND_LABELS[party.kind],
+      party.organisation,
+    ]}
+    badge={party.internal && { label: 'Internal', icon: 'lock-closed' }}
+    {...props}
+  />
+);

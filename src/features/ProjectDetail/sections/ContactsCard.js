@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { CONTACT_KIND_LABELS } from '#rules/projects.js';
+import { partyPatch } from '#rules/schemas/projects.js';
+import { useContacts } from '../../../data/contacts';
+import { useProjectLinks, useProjectParties } from '../../../data/projects';
+import { ContactFormSheet } from '../../../pickers/ContactFormSheet';
+import { SearchSheet } from '../../../pickers/inputs/SearchSheet';
+import { attempt, Avatar, Button, Field, SwitchField } from '../../../widgets';
+import { LinkSheet } from '../inputs/LinkSheet';
+import { PartyRow } from '../rows/PeopleRows';
+import { RosterCard } from './RosterCard';
+
+const SharedSwitch = ({ value, onChange, ...props }) => (
+  <SwitchField
+    {...props}
+    value={!value}
+    onChange={shared => onChange(!shared)}
+  />
+);
+
+const PartySheet = ({ party, onSave, ...props }) => (
+  <LinkSheet
+    title={party.name}
+    schema={partyPatch}
+    defaults={pick(party, ['role', 'internal'])}
+    onSave={onSave}
+    {...props}
+  >
+    {form => (
+      <>
+        <Field
+          form={form}
+          name="role"
+          label="Role in this project"
+          placeholder={CONTACT_KIND_LABELS[party.kind]}
+        />
+        <Field
+          form={form}
+          name="internal"
+          as={SharedSwitch}
+          label="Partners can see this contact"
+          hint="Name, organisation, phone and email."
+        />
+      </>
+    )}
+  </LinkSheet>
+);
+
+export const ContactsCard = ({ projectId, mayManage }) => {
+  const parties = useProjectParties(projectId);
+  const links = useProjectLinks(projectId, 'contacts');
+  const [step, setStep] = useState(null);
+  const [party, setParty] = useState(null);
+  const isParty = contact => parties.data?.some(({ id }) => id === contact.id);
+
+  // The role and the switch are asked first, so that partners never glimpse an internal contact.
+  const propose = contact =>
+    setParty({ ...contact, role: '', internal: false });
+
+  const remove = ({ id, name, role, internal }) =>
+    attempt(() => links.remove(id), `${name} removed`, {
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          attempt(() => links.add({ contact_id: id, role, internal })),
+      },
+    });
+
+  return (
+    <>
+      <RosterCard
+        title="Contacts"
+        icon="call-outline"
+        action={
+          mayManage && { label: 'Add contact', onPress: () => setStep('pick') }
+        }
+        query={parties}
+        emptyMessage="No owner, tenant, architect or supplier is listed yet."
+        renderRow={(one, last) => (
+          <PartyRow
+            key={one.id}
+            party={one}
+            last={last}
+            onPress={mayManage ? () => setParty(one) : undefined}
+          />
+        )}
+      />
+      {step === 'pick' && (
+        <SearchSheet
+          title="Add a contact"
+          useResults={useContacts}
+          emptyMessage="The directory is empty. Start with New contact."
+          rowOf={contact => ({
+            left: <Avatar name={contact.name} />,
+            subtitle: isParty(contact)
+              ? 'Already on this project'
+              : contact.organisation || CONTACT_KIND_LABELS[contact.kind],
+            disabled: isParty(contact),
+          })}
+          footer={
+            <Button
+              variant="outline"
+              icon="add"
+              title="New contact"
+              onPress={() => setStep('create')}
+            />
+          }
+          onPick={propose}
+          onClose={() => setStep(null)}
+        />
+      )}
+      {step === 'create' && (
+        <ContactFormSheet onSaved={propose} onClose={() => setStep(null)} />
+      )}
+      {party && !step && (
+        <PartySheet
+          party={party}
+          submitLabel={party.contact_id ? 'Save' : 'Add to project'}
+          onSave={patch => links.add({ ...patch, contact_id: party.id })}
+          onRemove={party.contact_id && (() => remove(party))}
+          onClose={() => setParty(null)}
+        />
+      )}
+    </>
+  );
+};

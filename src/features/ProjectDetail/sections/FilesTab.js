@@ -1,0 +1,41 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { TabView } from 'react-native-tab-view';
+import { makeStyles, space } from '../../../theme';
+import { Segments } from '../../../widgets';
+import { PANES } from '../panes';
+
+const OPTIONS = PANES.map(({ key, title }) => ({ value: key, label: title }));
+
+export const FilesTab = ({ project }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { pane } = useRoute().params ?? {};
+  const index = Math.max(
+    0,
+    PANES.findIndex(one => one.key === pane),
+  );
+  const show = key => navigation.setParams({ pane: key });
+  const segments = () =>
+    PANES.length > 1 && (
+      <Segments
+        label="Files"
+        options={OPTIONS}
+        value={PANES[index].key}
+        onChange={show}
+        style={styles.segments}
+      />
+    );
+  return (
+    <TabView
+      lazy
+      navigationState={{ index, routes: PANES }}
+      onIndexChange={next => show(PANES[next].key)}
+      renderScene={({ route }) => <route.Body projectId={project.id} />}
+      renderTabBar={segments}
+    />
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  segments: { margin: space.md, marginBottom: 0 },
+}));

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { memberPatch } from '#rules/schemas/projects.js';
+import { usePeople } from '../../../data';
+import { useProjectLinks, useProjectMembers } from '../../../data/projects';
+import { personCaption } from '../../../pickers/captions';
+import {
+  attempt,
+  Avatar,
+  confirm,
+  Field,
+  PickSheet,
+  SwitchField,
+} from '../../../widgets';
+import { LinkSheet } from '../inputs/LinkSheet';
+import { MemberRow } from '../rows/PeopleRows';
+import { RosterCard } from './RosterCard';
+
+/** Whoever is ticked when the sheet closes joins. */
+const AddMembersSheet = ({ members, onAdd, onClose }) => {
+  const [ids, setIds] = useState([]);
+  const options = usePeople()
+    .items.filter(
+      person => person.active && !members.some(({ id }) => id === person.id),
+    )
+    .map(person => ({
+      value: person.id,
+      label: person.name,
+      detail: personCaption(person),
+      left: <Avatar name={person.name} />,
+    }));
+  const finish = () => {
+    onClose();
+    if (ids.length > 0) onAdd(ids);
+  };
+  return (
+    <PickSheet
+      multiple
+      title="Add members"
+      options={options}
+      value={ids}
+      onChange={setIds}
+      onClose={finish}
+      emptyMessage="Everyone is a member already."
+    />
+  );
+};
+
+export const MembersCard = ({ projectId, mayManage, onLeft }) => {
+  const members = useProjectMembers(projectId);
+  const links = useProjectLinks(projectId, 'members');
+  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState(null);
+
+  const remove = async member => {
+    const agreed = await confirm({
+      title: `Remove ${member.name}?`,
+      message:
+        'What they did here is kept. Any open tasks and bookings are listed next, to hand over.',
+      confirmLabel: 'Remove',
+      tone: 'error',
+    });
+    if (agreed)
+      await attempt(() => links.remove(member.id).then(() => onLeft([member])));
+  };
+
+  return (
+    <>
+      <RosterCard
+        title="Members"
+        icon="people-outline"
+        action={
+          mayManage &&
+          members.data && {
+            label: 'Add members',
+            onPress: () => setAdding(true),
+          }
+        }
+        query={members}
+        emptyMessage="Nobody is assigned yet."
+        renderRow={(member, last) => (
+          <MemberRow
+            key={member.id ?? member.alias}
+            member={member}
+            last={last}
+            onPress={mayManage ? () => setEditing(member) : undefined}
+          />
+        )}
+      />
+      {adding && (
+        <AddMembersSheet
+          members={members.data}
+          onAdd={ids =>
+            attempt(() => links.add(...ids.map(user_id => ({ user_id }))))
+          }
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {editing && (
+        <LinkSheet
+          title={editing.name}
+          schema={memberPatch}
+          defaults={pick(editing, ['role_in_project', 'is_lead'])}
+          onSave={patch => links.change(editing.id, patch)}
+          onRemove={() => remove(editing)}
+          onClose={() => setEditing(null)}
+        >
+          {form => (
+            <>
+              <Field
+                form={form}
+                name="role_in_project"
+                label="Role in this project"
+                placeholder="Carpenter"
+              />
+              <Field
+                form={form}
+                name="is_lead"
+                as={SwitchField}
+                label="Site lead"
+                hint="A project has one: the first person to ring."
+              />
+            </>
+          )}
+        </LinkSheet>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { FIELD_LABELS } from '#rules/projects.js';
+import { siteNotes } from '#rules/schemas/projects.js';
+import { useCan, useForm } from '../../../data';
+import { useProjectSave } from '../../../pickers/useProjectSave';
+import { makeStyles } from '../../../theme';
+import {
+  Card,
+  Column,
+  Field,
+  FormSheet,
+  Icon,
+  Row,
+  Text,
+} from '../../../widgets';
+
+const SITE_NOTES = {
+  access_notes: {
+    icon: 'key-outline',
+    placeholder: 'Key box, bell, alarm, pets',
+  },
+  parking_notes: {
+    icon: 'car-outline',
+    placeholder: 'Where to park and unload',
+  },
+  hours_notes: {
+    icon: 'time-outline',
+    placeholder: 'When work and noise are allowed',
+  },
+};
+
+const INTERNAL_NOTES = {
+  internal_notes: {
+    icon: 'lock-closed-outline',
+    hint: 'Partners never get these.',
+  },
+};
+
+const NotesSheet = ({ project, title, notes, onClose }) => {
+  const [seen] = useState(project);
+  const save = useProjectSave(seen);
+  const form = useForm({
+    schema: siteNotes,
+    defaults: pick(seen, Object.keys(notes)),
+    onSubmit: async (_values, { changed }) =>
+      (await save(changed)) && onClose(),
+  });
+  return (
+    <FormSheet form={form} title={title} onClose={onClose}>
+      {Object.entries(notes).map(([name, props]) => (
+        <Field
+          key={name}
+          multiline
+          form={form}
+          name={name}
+          label={FIELD_LABELS[name]}
+          {...props}
+        />
+      ))}
+    </FormSheet>
+  );
+};
+
+const NotesCard = ({ project, title, icon, notes, emptyMessage, children }) => {
+  const mayEdit = useCan()('project.manage');
+  const [editing, setEditing] = useState(false);
+  const written = Object.keys(notes).filter(name => project[name]);
+  return (
+    <Card
+      title={title}
+      icon={icon}
+      action={
+        mayEdit && {
+          label: written.length ? 'Edit notes' : 'Add notes',
+          onPress: () => setEditing(true),
+        }
+      }
+    >
+      {written.map(children)}
+      {written.length === 0 && (
+        <Text variant="small" tone="soft">
+          {emptyMessage}
+        </Text>
+      )}
+      {editing && (
+        <NotesSheet
+          project={project}
+          title={title}
+          notes={notes}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export const SiteNotes = ({ project }) => {
+  const styles = useStyles();
+  return (
+    <NotesCard
+      project={project}
+      title="Getting in"
+      icon="home-outline"
+      notes={SITE_NOTES}
+      emptyMessage="The office has not noted access, parking or hours yet."
+    >
+      {name => (
+        <Row key={name} style={styles.note}>
+          <Icon
+            name={SITE_NOTES[name].icon}
+            tone="soft"
+            size={18}
+            style={styles.icon}
+          />
+          <Column gap={0} grow>
+            <Text variant="caption" tone="soft">
+              {FIELD_LABELS[name]}
+            </Text>
+            <Text selectable>{project[name]}</Text>
+          </Column>
+        </Row>
+      )}
+    </NotesCard>
+  );
+};
+
+export const InternalNotes = ({ project }) =>
+  useCan()('project.readInternal') && (
+    <NotesCard
+      project={project}
+      title="Internal notes"
+      icon="lock-closed-outline"
+      notes={INTERNAL_NOTES}
+      emptyMessage="None yet. Partners never get these."
+    >
+      {name => (
+        <Text key={name} selectable>
+          {project[name]}
+        </Text>
+      )}
+    </NotesCard>
+  );
+
+const useStyles = makeStyles(() => ({
+  note: { alignItems: 'flex-start' },
+  icon: { width: 30, lineHeight: 34, textAlign: 'center' },
+}));

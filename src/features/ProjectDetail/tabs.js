@@ -1,0 +1,17 @@
+import { ScheduleTab } from '../Schedule/sections/ScheduleTab';
+import { PANES } from './panes';
+import { FilesTab } from './sections/FilesTab';
+import { MembersTab } from './sections/MembersTab';
+import { SiteTab } from './sections/SiteTab';
+
+/** Each `Body` is handed `{project}`, fills the space below the strip and scrolls itself. */
+export const TABS = [
+  { key: 'site', title: 'Site', Body: SiteTab },
+  { key: 'schedule', title: 'Schedule', Body: ScheduleTab },
+  { key: 'members', title: 'Members', Body: MembersTab },
+  {
+    key: 'files',
+    title: PANES.length > 1 ? 'Files' : PANES[0].title,
+    Body: FilesTab,
+  },
+];

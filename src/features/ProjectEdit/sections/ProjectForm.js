@@ -1,0 +1,180 @@
+import { useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { FIELD_LABELS, STATUS_LABELS } from '#rules/projects.js';
+import { projectForm } from '#rules/schemas/projects.js';
+import { countOf } from '#rules/text.js';
+import { useForm, useToday } from '../../../data';
+import { useTemplates } from '../../../data/schedule';
+import { optionsOf } from '../../../pickers/options';
+import { makeStyles, space } from '../../../theme';
+import {
+  Button,
+  Card,
+  ChipsField,
+  ChoiceField,
+  DateField,
+  Field,
+  FormError,
+  NumberField,
+  Row,
+  Screen,
+  SwitchField,
+  useLeaveGuard,
+} from '../../../widgets';
+import { useSubmitChanges, useSubmitNew } from '../useSubmitProject';
+import { TeamFields } from './TeamFields';
+
+const BLANK = {
+  name: '',
+  client_name: '',
+  address: '',
+  start_date: null,
+  end_date: null,
+  status: 'planned',
+  progress: 0,
+  progress_mode: 'manual',
+};
+
+const idsOf = records => records.map(record => record.id);
+
+const defaultsOf = (seen, today) =>
+  seen
+    ? {
+        ...pick(seen.project, Object.keys(BLANK)),
+        member_ids: idsOf(seen.members),
+        firm_ids: idsOf(seen.firms),
+      }
+    : {
+        ...BLANK,
+        start_date: today,
+        member_ids: [],
+        firm_ids: [],
+        template_id: null,
+      };
+
+const FromTasksSwitch = ({ value, onChange, ...props }) => (
+  <SwitchField
+    {...props}
+    value={value === 'auto'}
+    onChange={on => onChange(on ? 'auto' : 'manual')}
+  />
+);
+
+const TemplateChoice = props => (
+  <ChoiceField
+    clearable
+    label="Start from a template"
+    icon="copy-outline"
+    placeholder="No tasks yet"
+    options={useTemplates().items.map(({ id, name, task_count }) => ({
+      value: id,
+      label: name,
+      detail: countOf(task_count, 'task'),
+    }))}
+    {...props}
+  />
+);
+
+/** Edits the `stored` project, members and firms as they were when it opened; without them, makes a new project. */
+export const ProjectForm = ({ stored }) => {
+  const styles = useStyles();
+  const today = useToday();
+  const [seen] = useState(stored);
+  const submitNew = useSubmitNew();
+  const changes = useSubmitChanges(seen);
+  const form = useForm({
+    schema: projectForm,
+    defaults: defaultsOf(seen, today),
+    onSubmit: seen ? changes.submit : submitNew,
+  });
+  useLeaveGuard(form);
+
+  const field = (name, icon) => ({
+    form,
+    name,
+    icon,
+    label: FIELD_LABELS[name],
+  });
+  const setEdited = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true });
+
+  return (
+    <Screen
+      scroll
+      title={seen ? 'Edit project' : 'New project'}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Save" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <Card style={styles.fields}>
+        <Field {...field('name', 'briefcase-outline')} label="Project name" />
+        <Field
+          {...field('client_name', 'person-outline')}
+          label="Client name"
+          autoCapitalize="words"
+        />
+        <Field
+          {...field('address', 'location-outline')}
+          hint="Coordinates, a plus code or a map link set the pin exactly."
+        />
+      </Card>
+      <Card style={styles.fields}>
+        <Row style={styles.dates}>
+          <Field
+            {...field('start_date', 'calendar-outline')}
+            as={DateField}
+            grow
+            today={today}
+            onChange={() =>
+              form.formState.isSubmitted && form.trigger('end_date')
+            }
+          />
+          <Field
+            {...field('end_date', 'flag-outline')}
+            as={DateField}
+            grow
+            clearable
+            today={today}
+          />
+        </Row>
+        <Field
+          {...field('status', 'pulse-outline')}
+          as={ChipsField}
+          options={optionsOf(STATUS_LABELS)}
+        />
+        <Field
+          {...field('progress', 'speedometer-outline')}
+          as={NumberField}
+          unit="%"
+          onChange={() => setEdited('progress_mode', 'manual')}
+        />
+        {seen?.project.task_count > 0 && (
+          <Field
+            form={form}
+            name="progress_mode"
+            as={FromTasksSwitch}
+            label="Work out progress from the tasks"
+            hint={`The tasks add up to ${seen.project.task_progress}%.`}
+            onChange={mode =>
+              mode === 'auto' &&
+              setEdited('progress', seen.project.task_progress)
+            }
+          />
+        )}
+        {!seen && <Field form={form} name="template_id" as={TemplateChoice} />}
+      </Card>
+      <Card style={styles.fields}>
+        <TeamFields form={form} setEdited={setEdited} />
+      </Card>
+      {changes.sheet}
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  fields: { gap: space.md },
+  dates: { alignItems: 'flex-start' },
+}));

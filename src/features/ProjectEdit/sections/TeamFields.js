@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { indexById, unique } from '#rules/collections.js';
+import { useFirms, usePeople } from '../../../data';
+import { FirmPeopleSheet } from '../../../pickers/FirmPeopleSheet';
+import { FirmPicker } from '../../../pickers/FirmPicker';
+import { PeoplePicker } from '../../../pickers/PeoplePicker';
+import { Chip, Field, Row } from '../../../widgets';
+
+/** A partner brings their firm; a firm asks which of its people join, and takes them when it goes. */
+export const TeamFields = ({ form, setEdited }) => {
+  const people = indexById(usePeople().items);
+  const firms = useFirms().items;
+  const [joining, setJoining] = useState(null);
+  const firmOf = personId => people.get(personId)?.firm_id;
+
+  const addTo = (name, ids) =>
+    setEdited(name, unique([...form.getValues(name), ...ids]));
+
+  const removeFirm = firmId => {
+    const { firm_ids, member_ids } = form.getValues();
+    setEdited(
+      'firm_ids',
+      firm_ids.filter(id => id !== firmId),
+    );
+    setEdited(
+      'member_ids',
+      member_ids.filter(id => firmOf(id) !== firmId),
+    );
+  };
+
+  const firmIds = form.watch('firm_ids');
+  return (
+    <>
+      <Field
+        form={form}
+        name="member_ids"
+        as={PeoplePicker}
+        label="Members"
+        icon="people-outline"
+        hint="A partner sees only the projects that they are a member of."
+        onChange={ids => addTo('firm_ids', ids.map(firmOf).filter(Boolean))}
+      />
+      <FirmPicker
+        label="Partner firms"
+        icon="business-outline"
+        placeholder="Add a firm"
+        value={null}
+        filter={firm => !firmIds.includes(firm.id)}
+        onChange={id => setJoining(firms.find(firm => firm.id === id))}
+      />
+      {firmIds.length > 0 && (
+        <Row wrap gap={6}>
+          {firms
+            .filter(firm => firmIds.includes(firm.id))
+            .map(firm => (
+              <Chip
+                key={firm.id}
+                label={firm.name}
+                onRemove={() => removeFirm(firm.id)}
+              />
+            ))}
+        </Row>
+      )}
+      {joining && (
+        <FirmPeopleSheet
+          firm={joining}
+          onChoose={ids => {
+            addTo('firm_ids', [joining.id]);
+            addTo('member_ids', ids);
+          }}
+          onClose={() => setJoining(null)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,50 @@
+import { LIMITS } from '#rules/limits.js';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../data';
+import { useArchivedProjects, useRestoreProject } from '../../data/projects';
+import { attempt, Button, Card, List, ListRow, Screen } from '../../widgets';
+import { ReadingColumn } from '../../widgets/projects/ReadingColumn';
+
+const ArchivedCard = ({ project }) => {
+  const zone = useCompany().time_zone;
+  const restore = useRestoreProject();
+  return (
+    <Card flush>
+      <ListRow
+        last
+        icon="archive-outline"
+        tone="neutral"
+        title={project.name}
+        subtitle={`Removed for good on ${formatInstant(project.purge_at, zone, 'D MMM')}`}
+        right={
+          <Button
+            compact
+            variant="outline"
+            title="Restore"
+            label={`Restore ${project.name}`}
+            busy={restore.busy}
+            onPress={() =>
+              attempt(() => restore.run(project.id), `${project.name} restored`)
+            }
+          />
+        }
+      />
+    </Card>
+  );
+};
+
+export const ArchivedProjectsScreen = () => (
+  <Screen title="Archived projects">
+    <ReadingColumn>
+      <List
+        query={useArchivedProjects()}
+        renderItem={project => <ArchivedCard project={project} />}
+        empty={{
+          icon: 'archive-outline',
+          title: 'Nothing is archived',
+          message: `A deleted project waits here for ${LIMITS.archiveDays} days before it is removed for good.`,
+        }}
+      />
+    </ReadingColumn>
+  </Screen>
+);

@@ -1,0 +1,103 @@
+import { useEffect, useState } from 'react';
+import { useCan } from '../../data';
+import { useProjects } from '../../data/projects';
+import { useLayout } from '../../theme';
+import { ActionSheet, Screen, SplitView } from '../../widgets';
+import { ProjectBesideList } from '../ProjectDetail/sections/ProjectBesideList';
+import { ProjectList } from './sections/ProjectList';
+import { useProjectFilters } from './useProjectFilters';
+
+// Room for the drawer, the list and a detail that is no narrower than a phone's.
+const SPLIT_FROM = 1120;
+
+const PLACEHOLDER = {
+  icon: 'briefcase-outline',
+  title: 'No project open',
+  message: 'A project that you choose from the list opens here.',
+};
+
+export const ProjectsScreen = ({ navigation, route }) => {
+  const mayManage = useCan()('project.manage');
+  const isSplit = useLayout().width >= SPLIT_FROM;
+  const filters = useProjectFilters();
+  const projects = useProjects(filters.listQuery);
+  const [menuOpen, setMenuOpen] = useState(false);
+
+  const openId = isSplit ? route.params?.projectId : undefined;
+  const firstId = projects.items[0]?.id;
+  useEffect(() => {
+    if (isSplit && !openId && firstId) {
+      navigation.setParams({ projectId: firstId });
+    }
+  }, [navigation, isSplit, openId, firstId]);
+
+  const list = (
+    <ProjectList
+      projects={projects}
+      filters={filters}
+      openId={openId}
+      onOpen={({ id: projectId }) =>
+        isSplit
+          ? navigation.setParams({ projectId })
+          : navigation.navigate('ProjectDetail', { projectId })
+      }
+      onNew={mayManage ? () => navigation.navigate('ProjectEdit') : null}
+    />
+  );
+
+  return (
+    <Screen
+      title="Projects"
+      actions={[
+        {
+          icon: 'analytics-outline',
+          label: 'All projects on a timeline',
+          onPress: () => navigation.navigate('Portfolio'),
+        },
+        mayManage && {
+          icon: 'ellipsis-horizontal',
+          label: 'More',
+          onPress: () => setMenuOpen(true),
+        },
+      ]}
+    >
+      {isSplit ? (
+        <SplitView
+          list={list}
+          placeholder={PLACEHOLDER}
+          detail={
+            openId && (
+              <ProjectBesideList
+                key={openId}
+                projectId={openId}
+                onArchived={() =>
+                  navigation.setParams({ projectId: undefined })
+                }
+              />
+            )
+          }
+        />
+      ) : (
+        list
+      )}
+      <ActionSheet
+        visible={menuOpen}
+        title="Projects"
+        onClose={() => setMenuOpen(false)}
+        actions={[
+          {
+            icon: 'swap-vertical-outline',
+            label: 'Import or export',
+            detail: 'CSV or Excel',
+            onPress: () => navigation.navigate('Import', { kind: 'projects' }),
+          },
+          {
+            icon: 'archive-outline',
+            label: 'Archived projects',
+            onPress: () => navigation.navigate('ArchivedProjects'),
+          },
+        ]}
+      />
+    </Screen>
+  );
+};
