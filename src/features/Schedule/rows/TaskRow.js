@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { describeSlip } from '#rules/progress.js';
 import { isFinished } from '#rules/scheduling.js';
 import { countOf } from '#rules/text.js';
@@ -41,13 +42,13 @@ const Remarks = ({ task, bookings }) => {
     },
   ];
   return (
-    <Row wrap gap={0} style={useStyles().remarks}>
+    <View style={useStyles().remarks}>
       {remarks.filter(Boolean).map(({ text, ...look }) => (
         <DetailLine key={look.icon} {...look}>
           {text}
         </DetailLine>
       ))}
-    </Row>
+    </View>
   );
 };
 
@@ -100,5 +101,10 @@ const useStyles = makeStyles(() => ({
     paddingVertical: 10,
   },
   heading: { alignItems: 'baseline' },
-  remarks: { columnGap: space.md, rowGap: 2 },
+  remarks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: 2,
+  },
 }));

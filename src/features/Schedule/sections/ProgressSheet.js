@@ -28,7 +28,7 @@ const askToDropNote = () =>
   });
 
 /**
- * A task's sheet, led by its progress. `children` and `footer` are handed `leave(then)`, which
+ * A task's sheet, led by its progress. `footer` is handed `leave(then)`, which
  * closes the sheet without losing a typed note.
  */
 export const ProgressSheet = ({ task, onClose, children, footer }) => {
@@ -57,7 +57,7 @@ export const ProgressSheet = ({ task, onClose, children, footer }) => {
       title={task.name}
       subtitle={`${shownDates(task)} · ${lengthOf(task)}`}
       onClose={() => leave()}
-      footer={footer(leave)}
+      footer={footer?.(leave)}
     >
       {task.report_state === 'failed' && (
         <Banner
@@ -101,7 +101,7 @@ export const ProgressSheet = ({ task, onClose, children, footer }) => {
           message={task.note}
         />
       ) : null}
-      {children?.(leave)}
+      {children}
       <ReportHistory task={task} />
     </Sheet>
   );

@@ -1,13 +1,14 @@
 import { describeCause } from '#rules/forecast.js';
 import { describeStanding } from '#rules/progress.js';
 import { formatDate } from '#rules/time.js';
-import { Button, Card, Column, IconDisc, Row, Text } from '../../../widgets';
+import { makeStyles, space } from '../../../theme';
+import { Button, Card, Column, Icon, Row, Text } from '../../../widgets';
 import { useReplanAction } from '../useReplanAction';
 
 const LOOKS = {
   ahead: { icon: 'trending-up', tone: 'success' },
-  on_track: { icon: 'checkmark-circle-outline', tone: 'success' },
-  late: { icon: 'alert-circle-outline', tone: 'error' },
+  on_track: { icon: 'checkmark-circle', tone: 'success' },
+  late: { icon: 'alert-circle', tone: 'error' },
   finished: { icon: 'checkmark-done', tone: 'success' },
 };
 
@@ -23,34 +24,40 @@ const describeFinish = ({
 };
 
 export const StandingCard = ({ schedule, children }) => {
+  const styles = useStyles();
   const replan = useReplanAction(schedule);
   const { icon, tone } = LOOKS[schedule.standing];
   return (
     <Card>
-      <Row gap={12}>
-        <IconDisc icon={icon} tone={tone} size={38} />
-        <Column gap={2} grow>
-          <Text variant="title" tone={tone}>
+      <Column gap={2}>
+        <Row>
+          <Icon name={icon} tone={tone} />
+          <Text variant="heading" tone={tone} style={styles.standing}>
             {describeStanding(schedule)}
           </Text>
-          {schedule.cause && (
-            <Text variant="small">{describeCause(schedule.cause)}</Text>
+          {replan && (
+            <Button
+              compact
+              variant="text"
+              icon="refresh"
+              title="Replan"
+              label="Replan from today"
+              onPress={replan}
+              style={styles.replan}
+            />
           )}
-          <Text variant="small" tone="soft">
-            {describeFinish(schedule)}
-          </Text>
-        </Column>
-        {replan && (
-          <Button
-            compact
-            variant="outline"
-            title="Replan"
-            label="Replan from today"
-            onPress={replan}
-          />
-        )}
-      </Row>
+        </Row>
+        {schedule.cause && <Text>{describeCause(schedule.cause)}</Text>}
+        <Text variant="small" tone="soft">
+          {describeFinish(schedule)}
+        </Text>
+      </Column>
       {children}
     </Card>
   );
 };
+
+const useStyles = makeStyles(() => ({
+  standing: { flex: 1 },
+  replan: { marginVertical: -space.md, marginRight: -space.sm },
+}));

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFinished } from '#rules/scheduling.js';
+import { useMoveActions } from '../../../pickers/moves/useMoveActions';
 import { Button, Divider, Row } from '../../../widgets';
+import { useNudge } from '../useNudge';
 import { ProgressSheet } from './ProgressSheet';
 import { TaskFacts } from './TaskFacts';
 import { TaskNudge } from './TaskNudge';
@@ -13,50 +15,69 @@ const bookingFor = task => ({
   days: String(Math.max(1, task.duration_days)),
 });
 
-export const TaskSheet = ({ schedule, taskId, onClose }) => {
+const PlannerSheet = ({ schedule, task, onClose }) => {
   const navigation = useNavigation();
-  const task = schedule.tasks.find(one => one.id === taskId);
-  if (!task) return null;
-  const canPlan = schedule.can_edit && !isFinished(task);
+  const { slip } = useMoveActions();
+  const nudge = useNudge(schedule, task);
+  const projectId = task.project_id;
+  const saveDates = () =>
+    slip({ projectId, task: { ...nudge.patch, version: task.version } });
+  const book = () => navigation.navigate('EventEdit', bookingFor(task));
+  const edit = () =>
+    navigation.navigate('TaskEdit', { projectId, taskId: task.id });
 
-  const footer = leave => {
-    const open = (screen, params) => () =>
-      leave(() => navigation.navigate(screen, params));
-    return (
-      schedule.can_edit && (
-        <Row>
-          {canPlan && (
-            <Button
-              grow
-              variant="outline"
-              icon="calendar-outline"
-              title="Book people"
-              onPress={open('EventEdit', bookingFor(task))}
-            />
-          )}
+  const footer = leave =>
+    nudge.isChanged ? (
+      <Row>
+        <Button grow variant="outline" title="Reset" onPress={nudge.reset} />
+        <Button grow title="Save new dates" onPress={() => leave(saveDates)} />
+      </Row>
+    ) : (
+      <Row>
+        {!isFinished(task) && (
           <Button
             grow
             variant="outline"
-            icon="create-outline"
-            title="Edit task"
-            onPress={open('TaskEdit', { projectId: task.project_id, taskId })}
+            icon="calendar-outline"
+            title="Book people"
+            onPress={() => leave(book)}
           />
-        </Row>
-      )
+        )}
+        <Button
+          grow
+          variant="outline"
+          icon="create-outline"
+          title="Edit task"
+          onPress={() => leave(edit)}
+        />
+      </Row>
     );
-  };
 
   return (
-    <ProgressSheet key={taskId} task={task} onClose={onClose} footer={footer}>
-      {leave => (
-        <>
-          <Divider />
-          {canPlan && (
-            <TaskNudge task={task} schedule={schedule} leave={leave} />
-          )}
-          <TaskFacts task={task} schedule={schedule} />
-        </>
+    <ProgressSheet task={task} onClose={onClose} footer={footer}>
+      <Divider />
+      {!isFinished(task) && (
+        <TaskNudge task={task} schedule={schedule} nudge={nudge} />
       )}
+      <TaskFacts task={task} schedule={schedule} />
+    </ProgressSheet>
+  );
+};
+
+export const TaskSheet = ({ schedule, taskId, onClose }) => {
+  const task = schedule.tasks.find(one => one.id === taskId);
+  if (!task) return null;
+  return schedule.can_edit ? (
+    <PlannerSheet
+      key={taskId}
+      schedule={schedule}
+      task={task}
+      onClose={onClose}
+    />
+  ) : (
+    <ProgressSheet key={taskId} task={task} onClose={onClose}>
+      <Divider />
+      <TaskFacts task={task} schedule={schedule} />
     </ProgressSheet>
   );
 };

@@ -1,0 +1,129 @@
+import { groupByPhase } from '#rules/progress.js';
+import { describeDates } from '#rules/scheduling.js';
+import { useChangeProject } from '../../data/projects';
+import { useProgressCurve, useSchedule } from '../../data/schedule';
+import {
+  attempt,
+  Banner,
+  Card,
+  Column,
+  EmptyState,
+  Loaded,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from '../../widgets';
+import { BaselineCard } from './sections/BaselineCard';
+import { CurveChart } from './sections/CurveChart';
+import { StandingCard } from './sections/StandingCard';
+
+const Figure = ({ label, value, tone }) => (
+  <Column gap={0} grow>
+    <Text variant="figure" tone={tone}>
+      {value}%
+    </Text>
+    <Text variant="small" tone="soft">
+      {label}
+    </Text>
+  </Column>
+);
+
+const TypedFigureNote = ({ schedule }) => {
+  const change = useChangeProject(schedule.project_id);
+  const rollUp = () =>
+    attempt(
+      () => change.run({ progress_mode: 'auto' }),
+      'Progress now follows the tasks',
+    );
+  return (
+    <Banner
+      icon="create-outline"
+      title={`${schedule.progress}% was typed in`}
+      message={`The project shows that figure, while its tasks add up to ${schedule.task_progress}%.`}
+      action={
+        schedule.can_edit ? { label: 'Use tasks', onPress: rollUp } : undefined
+      }
+    />
+  );
+};
+
+const Phases = ({ tasks }) => (
+  <Card title="By phase" icon="layers-outline">
+    {groupByPhase(tasks).map(phase => (
+      <Column key={String(phase.name)} gap={4}>
+        <Row>
+          <Column grow>
+            <Text variant="label">{phase.name ?? 'Tasks'}</Text>
+          </Column>
+          <Text variant="caption" tone="soft">
+            {describeDates(phase, 'D MMM')}
+          </Text>
+          <Text variant="label" bold>
+            {phase.progress}%
+          </Text>
+        </Row>
+        <ProgressBar
+          value={phase.progress}
+          label={phase.name ?? 'Tasks'}
+          tone={phase.progress === 100 ? 'success' : 'brand'}
+        />
+      </Column>
+    ))}
+  </Card>
+);
+
+const Progress = ({ schedule }) => {
+  const curve = useProgressCurve(schedule.project_id);
+  return (
+    <>
+      <StandingCard schedule={schedule} />
+      {schedule.progress_mode === 'manual' && (
+        <TypedFigureNote schedule={schedule} />
+      )}
+      <Card>
+        <Row>
+          <Figure
+            label="Done, by the tasks"
+            value={schedule.task_progress}
+            tone="brand"
+          />
+          <Figure
+            label="Planned by this morning"
+            value={schedule.planned_progress}
+          />
+        </Row>
+        <Loaded query={curve}>
+          {points =>
+            points.planned.length > 0 && (
+              <CurveChart curve={points} schedule={schedule} />
+            )
+          }
+        </Loaded>
+      </Card>
+      <Phases tasks={schedule.tasks} />
+      <BaselineCard schedule={schedule} />
+    </>
+  );
+};
+
+export const ProgressScreen = ({ route }) => {
+  const query = useSchedule(route.params.projectId);
+  return (
+    <Screen scroll title="Progress" subtitle={query.data?.project_name}>
+      <Loaded query={query}>
+        {schedule =>
+          schedule.tasks.length ? (
+            <Progress schedule={schedule} />
+          ) : (
+            <EmptyState
+              icon="analytics-outline"
+              title="No tasks to measure"
+              message="Once the schedule has tasks, their progress is drawn here against the plan."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { countOf } from '#rules/text.js';
+import { useProjectMembers } from '../../data/projects';
+import { useDeleteTask, useSchedule } from '../../data/schedule';
+import {
+  attempt,
+  Button,
+  confirm,
+  ErrorState,
+  FormError,
+  Loaded,
+  Screen,
+  useGoBack,
+  useLeaveGuard,
+} from '../../widgets';
+import { TaskFields } from './sections/TaskFields';
+import { useTaskForm } from './useTaskForm';
+
+const DELETED = { status: 404, message: 'This task has been deleted.' };
+
+const askToDelete = (task, { tasks }) => {
+  const followers = tasks.filter(other =>
+    other.depends_on.some(link => link.task_id === task.id),
+  );
+  const unlinked = ` ${countOf(followers.length, 'task')} will lose the link to it, and may start sooner.`;
+  return confirm({
+    title: `Delete ${task.name}?`,
+    message: `Its progress reports go with it; its bookings stay.${followers.length ? unlinked : ''}`,
+    confirmLabel: 'Delete',
+    tone: 'error',
+  });
+};
+
+const TaskEditor = ({ schedule, taskId }) => {
+  const goBack = useGoBack();
+  const remove = useDeleteTask();
+  const memberIds = (useProjectMembers(schedule.project_id).data ?? []).map(
+    member => member.user_id,
+  );
+  // Held as it was opened, so that changes made meanwhile never pull the form away.
+  const [task] = useState(() => schedule.tasks.find(one => one.id === taskId));
+  const form = useTaskForm({ schedule, task, memberIds, onSaved: goBack });
+  useLeaveGuard(form);
+
+  const deleteTask = async () => {
+    if (!(await askToDelete(task, schedule))) return;
+    form.reset();
+    if (await attempt(() => remove.run(task.id), 'Task deleted')) goBack();
+  };
+
+  if (taskId && !task) {
+    return (
+      <Screen title="Edit task">
+        <ErrorState error={DELETED} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll
+      title={task ? 'Edit task' : 'New task'}
+      subtitle={schedule.project_name}
+      actions={[
+        task && {
+          icon: 'trash-outline',
+          label: 'Delete task',
+          onPress: deleteTask,
+        },
+      ]}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Save task" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <TaskFields
+        form={form}
+        schedule={schedule}
+        task={task}
+        memberIds={memberIds}
+      />
+    </Screen>
+  );
+};
+
+export const TaskEditScreen = ({ route: { params } }) => {
+  const schedule = useSchedule(params.projectId);
+  return schedule.data ? (
+    <TaskEditor
+      key={params.taskId}
+      schedule={schedule.data}
+      taskId={params.taskId}
+    />
+  ) : (
+    <Screen title="Task">
+      <Loaded query={schedule} />
+    </Screen>
+  );
+};
