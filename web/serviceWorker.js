@@ -43,3 +43,15 @@ self.addEventListener('fetch', event => {
     event.respondWith(keptFile(request));
   }
 });
+
+// A tap on a notice brings the app to the front and hands it the screen to open.
+const openNotice = async link => {
+  const [tab] = await self.clients.matchAll({ type: 'window' });
+  tab?.postMessage({ openLink: link });
+  await (tab ? tab.focus() : self.clients.openWindow(`${PAGE}notices`));
+};
+
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(openNotice(event.notification.data));
+});

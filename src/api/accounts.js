@@ -27,3 +27,19 @@ export const usersApi = {
 export const firmsApi = resource('/firms');
 
 export const vehiclesApi = resource('/vehicles');
+
+const holdsAtLeast = async (path, limit, filter) =>
+  (await api.get(path, { ...filter, limit })).items.length >= limit;
+
+export const firstStepsApi = {
+  read: async dates => {
+    const [people, vehicles, projects, events] = await Promise.all([
+      // The first person is the admin who is asking.
+      holdsAtLeast('/users', 2),
+      holdsAtLeast('/vehicles', 1),
+      holdsAtLeast('/projects', 1),
+      holdsAtLeast('/events', 1, dates),
+    ]);
+    return { people, vehicles, projects, events };
+  },
+};

@@ -3,6 +3,7 @@ import { StatusBar, View } from 'react-native';
 import { CompanyContext, useCompanyRead } from '../data/company';
 import { useSession, useViewerRefresh } from '../data/viewer';
 import { SetUpScreen } from '../features/Company/SetUpScreen';
+import { PasswordOffer } from '../features/Settings/sections/PasswordOffer';
 import { SignInScreen } from '../features/SignIn/SignInScreen';
 import { makeStyles } from '../theme';
 import { ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
@@ -32,7 +33,10 @@ const SignedIn = ({ user, startsAtHome, onEntered }) => {
       {company.data.needs_setup && user.role === 'admin' ? (
         <SetUpScreen />
       ) : (
-        <Navigator startsAtHome={startsAtHome} onReady={onEntered} />
+        <>
+          <Navigator startsAtHome={startsAtHome} onReady={onEntered} />
+          <PasswordOffer />
+        </>
       )}
     </CompanyContext>
   );

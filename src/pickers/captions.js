@@ -4,7 +4,7 @@ export const ROLE_LABELS = {
   partner: 'Partner',
 };
 
-const joined = parts => parts.filter(Boolean).join(' · ');
+export const joined = parts => parts.filter(Boolean).join(' · ');
 
 export const personCaption = (person, firms) =>
   joined([

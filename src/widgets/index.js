@@ -25,7 +25,11 @@ export { useCalendarTheme } from './inputs/useCalendarTheme';
 export { PickSheet } from './overlays/PickSheet';
 export { ask, confirm } from './overlays/questions';
 export { ActionSheet, Sheet } from './overlays/Sheet';
-export { askAboutStaleEdit, saveOverStale } from './overlays/staleEdit';
+export {
+  askAboutStaleEdit,
+  saveChanges,
+  saveOverStale,
+} from './overlays/staleEdit';
 export { attempt, toast } from './overlays/toast';
 export { List } from './states/List';
 export {

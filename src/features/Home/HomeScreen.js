@@ -4,6 +4,7 @@ import { makeStyles, space, useLayout } from '../../theme';
 import { Column, FLOATING_CLEARANCE, Screen } from '../../widgets';
 import { PendingUploads } from '../Uploads/sections/PendingUploads';
 import { DaySections } from './sections/DaySections';
+import { FirstSteps } from './sections/FirstSteps';
 import { Greeting, HomeBar } from './sections/Greeting';
 import { MenuTiles } from './sections/MenuTiles';
 import { MyTasks } from './sections/MyTasks';
@@ -20,6 +21,7 @@ export const HomeScreen = () => {
         <Greeting />
         <View style={[styles.page, twoColumns && styles.columns]}>
           <Column gap={space.md} grow={twoColumns}>
+            <FirstSteps />
             <PendingUploads />
             <DaySections />
             <MyTasks />

@@ -97,3 +97,16 @@ const useStyles = makeStyles(palette => ({
     backgroundColor: palette.well,
   },
 }));
+
+/**
+ * A form's `onSubmit` for a record that others may be editing too. It sends the
+ * edited fields with the version that editing began from.
+ */
+export const saveChanges = (change, { changed, initial }, wording) =>
+  saveOverStale({
+    save: (version, patch) => change({ ...patch, version }),
+    version: initial.version,
+    seen: initial,
+    mine: changed,
+    ...wording,
+  });

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { companyPatch } from '#rules/schemas/accounts.js';
+import { useCompany, useForm } from '../../data';
+import { useChangeCompany } from '../../data/company';
+import { HolidaysField } from '../../pickers/HolidaysField';
+import {
+  WEEKDAY_NAMES,
+  WorkingDaysField,
+} from '../../pickers/WorkingDaysField';
+import { space } from '../../theme';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  Field,
+  FormError,
+  Row,
+  saveChanges,
+  Screen,
+  TimeField,
+  toast,
+  useLeaveGuard,
+} from '../../widgets';
+import { CountryField } from './inputs/CountryField';
+import { TimeZoneField } from './inputs/TimeZoneField';
+
+const LABELS = {
+  name: 'Company name',
+  time_zone: 'Time zone',
+  country: 'Country',
+  working_days: 'Working days',
+  day_start: 'Day starts',
+  day_end: 'Day ends',
+  holidays: 'Holidays',
+};
+
+const format = (value, name) =>
+  name === 'working_days'
+    ? value.map(day => WEEKDAY_NAMES[day - 1]).join(', ')
+    : undefined;
+
+const CompanyForm = ({ company, onSaved }) => {
+  const change = useChangeCompany();
+  const form = useForm({
+    schema: companyPatch,
+    defaults: company,
+    onSubmit: async (_values, edit) => {
+      const saved = await saveChanges(change.run, edit, {
+        labels: LABELS,
+        format,
+      });
+      if (!saved) return false;
+      toast.success('Company settings saved');
+      onSaved(saved);
+    },
+  });
+  useLeaveGuard(form);
+  const field = name => ({ form, name, label: LABELS[name] });
+  const { dirtyFields } = form.formState;
+  return (
+    <Screen
+      scroll
+      title="Company"
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            title="Save"
+            disabled={!form.dirty}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Card>
+        <Column gap={space.lg}>
+          <Field {...field('name')} icon="business-outline" />
+          <Field {...field('time_zone')} as={TimeZoneField} />
+          <Field {...field('country')} as={CountryField} />
+        </Column>
+      </Card>
+      <Card>
+        <Column gap={space.lg}>
+          <Field {...field('working_days')} as={WorkingDaysField} />
+          <Row gap={space.md} style={TOP_ALIGNED}>
+            <Field
+              {...field('day_start')}
+              as={TimeField}
+              icon="time-outline"
+              grow
+            />
+            <Field
+              {...field('day_end')}
+              as={TimeField}
+              icon="time-outline"
+              grow
+            />
+          </Row>
+        </Column>
+      </Card>
+      <Card>
+        <Field
+          {...field('holidays')}
+          as={HolidaysField}
+          country={form.watch('country')}
+        />
+      </Card>
+      {Boolean(dirtyFields.working_days || dirtyFields.holidays) && (
+        <Banner message="Saving works out every project’s planned dates again. Bookings stay where they are." />
+      )}
+    </Screen>
+  );
+};
+
+export const CompanyScreen = () => {
+  const current = useCompany();
+  // After a save, editing starts again from what the server kept.
+  const [company, setCompany] = useState(current);
+  return (
+    <CompanyForm key={company.version} company={company} onSaved={setCompany} />
+  );
+};
+
+const TOP_ALIGNED = { alignItems: 'flex-start' };

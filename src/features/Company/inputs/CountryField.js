@@ -1,0 +1,18 @@
+import { countries } from 'countries-list';
+import { ChoiceField } from '../../../widgets';
+
+const OPTIONS = Object.entries(countries)
+  .map(([value, { name }]) => ({ value, label: name }))
+  .sort((a, b) => a.label.localeCompare(b.label));
+
+export const CountryField = props => (
+  <ChoiceField
+    clearable
+    label="Country"
+    icon="flag-outline"
+    hint="For public holidays, and for placing site addresses."
+    placeholder="Choose a country"
+    options={OPTIONS}
+    {...props}
+  />
+);

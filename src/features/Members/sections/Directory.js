@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { fold } from '#rules/text.js';
+import { useLayout } from '../../../theme';
+import {
+  Card,
+  Chips,
+  Column,
+  FloatingButton,
+  List,
+  ListRow,
+  ScrollColumn,
+  SearchPill,
+  Sheet,
+  SplitView,
+} from '../../../widgets';
+
+const EVERYTHING = [{ value: 'all', passes: () => true }];
+
+const inactiveLast = (a, b) => (a.active === false) - (b.active === false);
+
+/**
+ * A searchable list of one kind of record, with the chosen one beside it or in
+ * a sheet. `describe` gives a record's row; `Detail` and `Editor` show and change it.
+ */
+export const Directory = ({
+  query,
+  words,
+  icon,
+  groups = EVERYTHING,
+  describe,
+  Detail,
+  Editor,
+}) => {
+  const { wide } = useLayout();
+  const [search, setSearch] = useState('');
+  const [group, setGroup] = useState(groups[0].value);
+  const [chosenId, setChosenId] = useState(null);
+  const [adding, setAdding] = useState(false);
+
+  const wanted = fold(search);
+  const found = query.items.filter(record =>
+    fold(
+      `${record.name} ${describe(record).subtitle} ${record.email ?? ''}`,
+    ).includes(wanted),
+  );
+  const shown = found
+    .filter(groups.find(({ value }) => value === group).passes)
+    .sort(inactiveLast);
+  const chosen = query.items.find(record => record.id === chosenId);
+  const add = { label: words.add, onPress: () => setAdding(true) };
+  const close = () => setChosenId(null);
+  const detail = chosen && (
+    <Detail key={chosen.id} record={chosen} onLeave={close} />
+  );
+
+  const header = query.items.length > 0 && (
+    <>
+      <SearchPill label={words.search} value={search} onChange={setSearch} />
+      {groups.length > 1 && (
+        <Chips
+          options={groups.map(option => ({
+            ...option,
+            count: found.filter(option.passes).length,
+          }))}
+          value={group}
+          onChange={setGroup}
+        />
+      )}
+    </>
+  );
+
+  const renderRow = record => (
+    <Card
+      flush
+      selected={record.id === chosenId}
+      onPress={() => setChosenId(record.id)}
+    >
+      <ListRow last title={record.name} {...describe(record)} />
+    </Card>
+  );
+
+  return (
+    <>
+      <SplitView
+        listWidth={460}
+        placeholder={{ icon, title: words.choose, message: words.chooseWhy }}
+        list={
+          <Column grow gap={0}>
+            <List
+              query={query}
+              items={shown}
+              header={header}
+              renderItem={renderRow}
+              empty={
+                query.items.length
+                  ? {
+                      icon: 'search',
+                      title: 'Nothing matches',
+                      message: 'Try fewer letters or another filter.',
+                    }
+                  : {
+                      icon,
+                      title: words.none,
+                      message: words.noneWhy,
+                      action: add,
+                    }
+              }
+            />
+            {query.items.length > 0 && <FloatingButton {...add} />}
+          </Column>
+        }
+        detail={
+          chosen && (
+            <ScrollColumn maxWidth={560}>
+              <Card>
+                <Column gap={12}>{detail}</Column>
+              </Card>
+            </ScrollColumn>
+          )
+        }
+      />
+      <Sheet
+        visible={Boolean(chosen) && !wide}
+        title={words.one}
+        onClose={close}
+      >
+        {detail}
+      </Sheet>
+      {adding && (
+        <Editor
+          onClose={() => setAdding(false)}
+          onAdded={record => wide && setChosenId(record.id)}
+        />
+      )}
+    </>
+  );
+};

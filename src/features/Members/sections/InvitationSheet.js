@@ -1,0 +1,98 @@
+import Svg, { Path, Rect } from 'react-native-svg';
+import { encode } from 'uqr';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { copyText } from '../../../device/clipboard';
+import { shareText } from '../../../device/share';
+import { makeStyles, space, usePalette } from '../../../theme';
+import {
+  attempt,
+  Banner,
+  Button,
+  Column,
+  Row,
+  Sheet,
+  Text,
+  toast,
+} from '../../../widgets';
+
+const ONLY_THIS_MACHINE = /^https?:\/\/(localhost|127\.|\[::1\])/;
+
+// Dark on white in both themes, as scanners expect.
+const QrCode = ({ text }) => {
+  const { stage, onStage } = usePalette();
+  const { size, data } = encode(text, { ecc: 'M', border: 3 });
+  const modules = data.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return (
+    <Svg
+      role="img"
+      aria-label="QR code of the invitation link"
+      width={220}
+      height={220}
+      viewBox={`0 0 ${size} ${size}`}
+    >
+      <Rect width={size} height={size} rx={2} fill={onStage} />
+      <Path d={modules.join('')} fill={stage} />
+    </Svg>
+  );
+};
+
+export const InvitationSheet = ({
+  person,
+  invitation: { code, link, expires_at },
+  onClose,
+}) => {
+  const styles = useStyles();
+  const company = useCompany();
+  const until = formatInstant(expires_at, company.time_zone);
+  const message = `${company.name} invites you to Renosite. Open ${link} or sign in as ${person.email} with the code ${code}. It works once, until ${until}.`;
+  const share = () =>
+    attempt(async () => {
+      if ((await shareText({ message })) === 'copied')
+        toast.success('Invitation copied. Paste it into a message.');
+    });
+  return (
+    <Sheet
+      title={`Invite ${person.name}`}
+      onClose={onClose}
+      footer={
+        <Row>
+          <Button
+            grow
+            variant="outline"
+            icon="link"
+            title="Copy link"
+            onPress={() => attempt(() => copyText(link), 'Link copied')}
+          />
+          <Button grow icon="share-outline" title="Share" onPress={share} />
+        </Row>
+      }
+    >
+      <Column style={styles.centred}>
+        <QrCode text={link} />
+        <Text variant="small" tone="soft" center>
+          Have them scan this, or sign in as {person.email} with the code
+        </Text>
+        <Text variant="figure" selectable style={styles.code}>
+          {code.replace(/^\d{4}/, '$& ')}
+        </Text>
+        <Text variant="caption" tone="soft" center>
+          Works once, until {until}.
+        </Text>
+      </Column>
+      {ONLY_THIS_MACHINE.test(link) && (
+        <Banner
+          tone="warning"
+          message="This link opens only on the server’s own computer. To invite other devices, start the server with HOST and PUBLIC_URL set."
+        />
+      )}
+    </Sheet>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  centred: { alignItems: 'center' },
+  code: { letterSpacing: space.xs / 2 },
+}));

@@ -1,0 +1,55 @@
+import { useFirms, usePeople } from '../../../data';
+import { personCaption } from '../../../pickers/captions';
+import { Avatar, StatusWord } from '../../../widgets';
+import { Directory } from './Directory';
+import { PersonDetail, standingOf } from './PersonDetail';
+import { PersonEditor } from './PersonEditor';
+
+const WORDS = {
+  one: 'Person',
+  add: 'Add person',
+  search: 'Search people',
+  none: 'No people yet',
+  noneWhy: 'Add the people whom you book, and invite those who use the app.',
+  choose: 'Choose a person',
+  chooseWhy:
+    'See their details, invite them to the app or disable their account.',
+};
+
+const GROUPS = [
+  { value: 'all', label: 'All', passes: () => true },
+  {
+    value: 'in-house',
+    label: 'In-house',
+    passes: ({ active, role }) => active && role !== 'partner',
+  },
+  {
+    value: 'partners',
+    label: 'Partners',
+    passes: ({ active, role }) => active && role === 'partner',
+  },
+  { value: 'disabled', label: 'Disabled', passes: ({ active }) => !active },
+];
+
+export const PeoplePane = () => {
+  const firms = useFirms().items;
+  const describe = person => {
+    const standing = standingOf(person);
+    return {
+      subtitle: personCaption(person, firms),
+      left: <Avatar name={person.name} size={40} />,
+      right: standing && <StatusWord {...standing} />,
+    };
+  };
+  return (
+    <Directory
+      query={usePeople()}
+      words={WORDS}
+      icon="people-outline"
+      groups={GROUPS}
+      describe={describe}
+      Detail={PersonDetail}
+      Editor={PersonEditor}
+    />
+  );
+};

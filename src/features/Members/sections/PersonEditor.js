@@ -1,0 +1,111 @@
+import { ROLES } from '#rules/permissions.js';
+import { userCreate } from '#rules/schemas/accounts.js';
+import { useFirms } from '../../../data';
+import { useSavePerson } from '../../../data/members';
+import { ROLE_LABELS } from '../../../pickers/captions';
+import { FirmPicker } from '../../../pickers/FirmPicker';
+import {
+  ChipsField,
+  EMAIL_INPUT,
+  Field,
+  FormSheet,
+  SwitchField,
+} from '../../../widgets';
+import { TradesField } from '../inputs/TradesField';
+import { useRecordForm } from '../useRecordForm';
+
+const BLANK = {
+  name: '',
+  role: 'staff',
+  firm_id: null,
+  email: '',
+  phone: '',
+  password: '',
+  trades: [],
+  can_drive: true,
+  on_board: true,
+};
+
+const LABELS = {
+  name: 'Name',
+  role: 'Role',
+  firm_id: 'Partner firm',
+  email: 'Email',
+  phone: 'Phone',
+  trades: 'Trades',
+  can_drive: 'Can drive',
+  on_board: 'On the dispatch board',
+};
+
+const ROLE_OPTIONS = ROLES.map(value => ({ value, label: ROLE_LABELS[value] }));
+
+const ROLE_HINTS = {
+  admin: 'Runs projects, dispatch and accounts.',
+  staff: 'Sees every project and the whole calendar.',
+  partner: 'Sees only the projects that they are added to.',
+};
+
+/** `firmId` starts a new person off as one of that firm's. */
+export const PersonEditor = ({ record, firmId, onClose, onAdded }) => {
+  const firms = useFirms().items;
+  const form = useRecordForm({
+    record,
+    blank: firmId ? { ...BLANK, role: 'partner', firm_id: firmId } : BLANK,
+    schema: userCreate,
+    save: useSavePerson(),
+    labels: LABELS,
+    format: (value, name) =>
+      name === 'role'
+        ? ROLE_LABELS[value]
+        : firms.find(firm => firm.id === value)?.name,
+    onClose,
+    onAdded,
+  });
+  const role = form.watch('role');
+  const field = name => ({ form, name, label: LABELS[name] });
+  const leaveFirm = () => form.setValue('firm_id', null);
+  return (
+    <FormSheet
+      form={form}
+      title={record ? 'Edit person' : 'New person'}
+      onClose={onClose}
+    >
+      <Field {...field('name')} icon="person-outline" autoCapitalize="words" />
+      <Field
+        {...field('role')}
+        as={ChipsField}
+        icon="key-outline"
+        options={ROLE_OPTIONS}
+        hint={ROLE_HINTS[role]}
+        onChange={next => next !== 'partner' && leaveFirm()}
+      />
+      {role === 'partner' && (
+        <Field {...field('firm_id')} as={FirmPicker} icon="business-outline" />
+      )}
+      <Field
+        {...field('email')}
+        {...EMAIL_INPUT}
+        icon="mail-outline"
+        autoComplete="off"
+        hint="Without one they can be booked, but cannot sign in."
+      />
+      <Field {...field('phone')} icon="call-outline" inputMode="tel" />
+      <Field {...field('trades')} as={TradesField} icon="hammer-outline" />
+      <Field {...field('can_drive')} as={SwitchField} icon="car-outline" />
+      <Field {...field('on_board')} as={SwitchField} icon="grid-outline" />
+      <Field
+        form={form}
+        secret
+        name="password"
+        label={record ? 'New password' : 'Password'}
+        icon="lock-closed-outline"
+        autoComplete="new-password"
+        hint={
+          record
+            ? 'Leave it blank to keep theirs.'
+            : 'At least 12 characters. Or leave it blank and invite them with a code.'
+        }
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,143 @@
+import { useState } from 'react';
+import { vehicleCreate } from '#rules/schemas/accounts.js';
+import { useVehicles } from '../../../data';
+import { useSaveVehicle } from '../../../data/members';
+import { vehicleCaption } from '../../../pickers/captions';
+import {
+  attempt,
+  confirm,
+  Field,
+  FormSheet,
+  IconDisc,
+  NumberField,
+  StatusWord,
+} from '../../../widgets';
+import { useRecordForm } from '../useRecordForm';
+import { Directory } from './Directory';
+import { RecordActions, RecordSummary } from './RecordSummary';
+
+const ICON = 'car-outline';
+const RETIRED = { label: 'Retired', tone: 'neutral' };
+
+const WORDS = {
+  one: 'Vehicle',
+  add: 'Add vehicle',
+  search: 'Search vehicles',
+  none: 'No vehicles yet',
+  noneWhy:
+    'Add your vans and trucks, and you are warned when one is booked twice.',
+  choose: 'Choose a vehicle',
+  chooseWhy: 'Change its details, or retire it.',
+};
+
+const LABELS = { name: 'Name', plate: 'Plate', capacity: 'Seats' };
+
+const VehicleEditor = props => {
+  const form = useRecordForm({
+    ...props,
+    blank: { name: '', plate: '', capacity: 3 },
+    schema: vehicleCreate,
+    save: useSaveVehicle(),
+    labels: LABELS,
+  });
+  const field = name => ({ form, name, label: LABELS[name] });
+  return (
+    <FormSheet
+      form={form}
+      title={props.record ? 'Edit vehicle' : 'New vehicle'}
+      onClose={props.onClose}
+    >
+      <Field {...field('name')} icon={ICON} />
+      <Field
+        {...field('plate')}
+        icon="pricetag-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Field
+        {...field('capacity')}
+        as={NumberField}
+        icon="people-outline"
+        hint="The driver’s included."
+      />
+    </FormSheet>
+  );
+};
+
+const VehicleDetail = ({ record: vehicle }) => {
+  const save = useSaveVehicle();
+  const [editing, setEditing] = useState(false);
+  const { id, name, version, active } = vehicle;
+
+  const retire = async () => {
+    const agreed = await confirm({
+      title: `Retire ${name}?`,
+      message:
+        'It can no longer be chosen for a booking. Bookings that it is already on stay as they are.',
+      confirmLabel: 'Retire',
+      tone: 'error',
+    });
+    if (agreed)
+      await attempt(
+        () => save.run({ id, version, active: false }),
+        `${name} retired`,
+      );
+  };
+
+  const reinstate = () =>
+    attempt(
+      () => save.run({ id, version, active: true }),
+      `${name} is back in use`,
+    );
+
+  return (
+    <>
+      <RecordSummary
+        picture={<IconDisc icon={ICON} size={56} />}
+        name={name}
+        caption={vehicleCaption(vehicle)}
+        badges={[!active && RETIRED]}
+      />
+      <RecordActions
+        actions={[
+          {
+            icon: 'create-outline',
+            title: 'Edit',
+            onPress: () => setEditing(true),
+          },
+          active
+            ? {
+                icon: 'archive-outline',
+                tone: 'error',
+                title: 'Retire vehicle',
+                onPress: retire,
+              }
+            : { icon: 'refresh', title: 'Put back in use', onPress: reinstate },
+        ]}
+      />
+      {editing && (
+        <VehicleEditor record={vehicle} onClose={() => setEditing(false)} />
+      )}
+    </>
+  );
+};
+
+const describe = vehicle => ({
+  icon: ICON,
+  subtitle: vehicleCaption(vehicle),
+  ...(!vehicle.active && {
+    tone: 'neutral',
+    right: <StatusWord {...RETIRED} />,
+  }),
+});
+
+export const VehiclesPane = () => (
+  <Directory
+    query={useVehicles()}
+    words={WORDS}
+    icon={ICON}
+    describe={describe}
+    Detail={VehicleDetail}
+    Editor={VehicleEditor}
+  />
+);

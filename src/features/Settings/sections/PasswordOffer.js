@@ -1,0 +1,19 @@
+import { useDispatch } from 'react-redux';
+import { useSession } from '../../../data/viewer';
+import { passwordOfferClosed } from '../../../store/userSlice';
+import { Button } from '../../../widgets';
+import { PasswordSheet } from './PasswordSheet';
+
+/** Follows a sign-in with a code, which cannot be used a second time. */
+export const PasswordOffer = () => {
+  const dispatch = useDispatch();
+  const close = () => dispatch(passwordOfferClosed());
+  if (!useSession().offerPassword) return null;
+  return (
+    <PasswordSheet
+      subtitle="Your code worked once. Use this next time."
+      footer={<Button variant="text" title="Not now" onPress={close} />}
+      onClose={close}
+    />
+  );
+};

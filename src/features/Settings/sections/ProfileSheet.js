@@ -1,0 +1,42 @@
+import { profilePatch } from '#rules/schemas/accounts.js';
+import { useChangeProfile, useForm, useViewer } from '../../../data';
+import {
+  EMAIL_INPUT,
+  Field,
+  FormSheet,
+  saveChanges,
+  toast,
+} from '../../../widgets';
+
+const labels = { name: 'Name', email: 'Email', phone: 'Phone' };
+
+export const ProfileSheet = ({ onClose }) => {
+  const change = useChangeProfile();
+  const form = useForm({
+    schema: profilePatch,
+    defaults: useViewer(),
+    onSubmit: async (_values, edit) => {
+      if (!(await saveChanges(change.run, edit, { labels }))) return false;
+      toast.success('Profile saved');
+      onClose();
+    },
+  });
+  const field = name => ({ form, name, label: labels[name] });
+  return (
+    <FormSheet form={form} title="Your profile" onClose={onClose}>
+      <Field {...field('name')} icon="person-outline" autoComplete="name" />
+      <Field
+        {...field('email')}
+        {...EMAIL_INPUT}
+        icon="mail-outline"
+        hint="You sign in with this."
+      />
+      <Field
+        {...field('phone')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { groupBy, unique } from '#rules/collections.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { useCompany, useToday } from '../data';
+import { usePublicHolidayLookup } from '../data/company';
+import {
+  attempt,
+  Button,
+  Chip,
+  Column,
+  DateSheet,
+  FieldFrame,
+  Row,
+  Text,
+  toast,
+} from '../widgets';
+
+const yearOf = date => Number(date.slice(0, 4));
+
+/** Days off, by year. The public holidays offered are those of `country`, or else the company's. */
+export const HolidaysField = ({ value, onChange, country, ...frame }) => {
+  const today = useToday();
+  const company = useCompany();
+  const lookUp = usePublicHolidayLookup();
+  const [picking, setPicking] = useState(false);
+  const [showsPast, setShowsPast] = useState(false);
+  const place = country ?? company.country;
+  const years = [yearOf(today), yearOf(today) + 1];
+  const shown = value.filter(date => showsPast || yearOf(date) >= years[0]);
+
+  const add = dates => onChange(unique([...value, ...dates]).sort());
+
+  const addPublic = () =>
+    attempt(async () => {
+      const found = [];
+      for (const year of years) {
+        found.push(
+          ...(await lookUp.run({ country: place, year })).items.map(
+            day => day.date,
+          ),
+        );
+      }
+      const added = found.filter(date => !value.includes(date));
+      add(added);
+      toast.info(
+        `${countOf(added.length, 'public holiday')} added for ${years.join(' and ')}. Check them, then save.`,
+      );
+    });
+
+  return (
+    <FieldFrame label="Holidays" icon="sunny-outline" {...frame}>
+      {value.length === 0 && (
+        <Text variant="small" tone="soft">
+          None yet. Schedules skip the days that you add here.
+        </Text>
+      )}
+      {[...groupBy(shown, yearOf)].map(([year, dates]) => (
+        <Column key={year} gap={0}>
+          <Text variant="caption" tone="soft" bold>
+            {year}
+          </Text>
+          <Row wrap gap={0} style={CHIP_GAP}>
+            {dates.map(date => (
+              <Chip
+                key={date}
+                label={formatDate(date)}
+                onRemove={() => onChange(value.filter(other => other !== date))}
+              />
+            ))}
+          </Row>
+        </Column>
+      ))}
+      <Row wrap>
+        <Button
+          variant="outline"
+          compact
+          icon="add"
+          title="Add a day"
+          onPress={() => setPicking(true)}
+        />
+        {place ? (
+          <Button
+            variant="outline"
+            compact
+            icon="flag-outline"
+            title="Add public holidays"
+            busy={lookUp.busy}
+            onPress={addPublic}
+          />
+        ) : null}
+        {shown.length < value.length && (
+          <Button
+            variant="text"
+            compact
+            title="Show earlier years"
+            onPress={() => setShowsPast(true)}
+          />
+        )}
+      </Row>
+      <DateSheet
+        visible={picking}
+        title="Add a day off"
+        today={today}
+        onPick={date => add([date])}
+        onClose={() => setPicking(false)}
+      />
+    </FieldFrame>
+  );
+};
+
+const CHIP_GAP = { columnGap: 6 };
