@@ -54,6 +54,7 @@ export const useEvent = id =>
     fetch: () => eventsApi.read(id),
     follows: DISPATCH_KINDS,
     enabled: Boolean(id),
+    refetchOnMount: 'always',
   });
 
 /** Who and what is free for a booking; pass null while its times make no sense. */

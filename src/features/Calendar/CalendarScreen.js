@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { CALENDAR_VIEWS } from '#rules/calendarPages.js';
+import { date as dateSchema } from '#rules/schemas/common.js';
+import { useCan, useToday } from '../../data';
+import { EventSheet } from '../../pickers/events/EventSheet';
+import { makeStyles, space } from '../../theme';
+import { Banner, FloatingButton, Loaded, Screen } from '../../widgets';
+import { CalendarToolbar } from './sections/CalendarToolbar';
+import { DayPage } from './sections/DayPage';
+import { MonthPage } from './sections/MonthPage';
+import { WeekPage } from './sections/WeekPage';
+import { useCalendarPage } from './useCalendarPage';
+
+const PAGES = { month: MonthPage, week: WeekPage, day: DayPage };
+
+/** The view, day and filters live in the address, so a link or a reload opens the same page. */
+export const CalendarScreen = ({ navigation, route }) => {
+  const styles = useStyles();
+  const can = useCan();
+  const today = useToday();
+  const { view: askedView, date: askedDate, schedules, ...filters } = route.params ?? {};
+  const view = CALENDAR_VIEWS.includes(askedView) ? askedView : 'month';
+  const date = dateSchema.safeParse(askedDate).data ?? today;
+  const seesDispatch = can('dispatch.read');
+  const showsTasks = seesDispatch && schedules !== 'off';
+  const { query, ownOnly, ...page } = useCalendarPage({ view, date, filters, showsTasks });
+  const [openId, setOpenId] = useState(null);
+
+  const { project_id, user_id, vehicle_id, firm_id } = filters;
+  const book = can('dispatch.manage')
+    ? when => navigation.navigate('EventEdit', { date, project_id, user_id, vehicle_id, firm_id, ...when })
+    : undefined;
+  const on = {
+    book,
+    show: params => navigation.setParams(params),
+    openEvent: event => setOpenId(event.id),
+    openTask: task => navigation.navigate('ProjectDetail', { projectId: task.project_id, tab: 'schedule' }),
+  };
+  const Page = PAGES[view];
+
+  return (
+    <Screen
+      title="Calendar"
+      actions={[
+        seesDispatch && {
+          icon: 'grid-outline',
+          label: 'Open the board',
+          onPress: () => navigation.navigate('Board', { date }),
+        },
+      ]}
+      floating={book && <FloatingButton label="New event" onPress={() => book()} />}
+    >
+      <CalendarToolbar view={view} date={date} filters={filters} showsTasks={showsTasks} show={on.show} />
+      {ownOnly && (
+        <Banner tone="neutral" message="Only your own bookings for this week and next are saved on this device." style={styles.notice} />
+      )}
+      <Loaded query={query}>
+        {() => <Page {...page} date={date} pending={query.isPlaceholderData} on={on} />}
+      </Loaded>
+      <EventSheet event={query.data?.events.find(event => event.id === openId)} onClose={() => setOpenId(null)} />
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  notice: { marginHorizontal: space.md, marginBottom: space.sm },
+}));

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { FirmPicker } from '../../../pickers/FirmPicker';
+import { PeoplePicker } from '../../../pickers/PeoplePicker';
+import { ProjectPicker } from '../../../pickers/ProjectPicker';
+import { VehiclePicker } from '../../../pickers/VehiclePicker';
+import { Button, Chip, Row, Sheet, SwitchField } from '../../../widgets';
+
+const FILTERS = [
+  { name: 'project_id', Picker: ProjectPicker, label: 'Project', placeholder: 'All projects', optional: true },
+  { name: 'user_id', Picker: PeoplePicker, label: 'Person', placeholder: 'Everyone' },
+  { name: 'firm_id', Picker: FirmPicker, label: 'Partner firm', placeholder: 'Any firm' },
+  { name: 'vehicle_id', Picker: VehiclePicker, label: 'Vehicle', placeholder: 'Any vehicle' },
+];
+
+const CLEARED = Object.fromEntries(FILTERS.map(({ name }) => [name, undefined]));
+
+export const CalendarFilters = ({ filters, showsTasks, show }) => {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const count = FILTERS.filter(({ name }) => filters[name]).length;
+  return (
+    <Row gap={6}>
+      <Chip label="Mine" selected={Boolean(filters.mine)} onPress={() => show({ mine: filters.mine ? undefined : 'yes' })} />
+      <Chip label="Filter" icon={count ? undefined : 'funnel-outline'} count={count || undefined} selected={count > 0} onPress={() => setOpen(true)} />
+      <Sheet
+        visible={open}
+        onClose={close}
+        title="Filter the calendar"
+        footer={
+          <Row>
+            <Button grow variant="outline" title="Clear" disabled={count === 0} onPress={() => show(CLEARED)} />
+            <Button grow title="Done" onPress={close} />
+          </Row>
+        }
+      >
+        {FILTERS.map(({ name, Picker, ...props }) => (
+          <Picker key={name} single clearable {...props} value={filters[name] ?? null} onChange={id => show({ [name]: id ?? undefined })} />
+        ))}
+        <SwitchField
+          label="Site schedules"
+          hint="Tasks and milestones as all-day bars"
+          value={showsTasks}
+          onChange={shown => show({ schedules: shown ? undefined : 'off' })}
+        />
+      </Sheet>
+    </Row>
+  );
+};

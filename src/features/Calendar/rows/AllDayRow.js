@@ -1,0 +1,48 @@
+import { ScrollView } from 'react-native';
+import { describeHoursOn } from '#rules/eventTimes.js';
+import { useCompany } from '../../../data';
+import { makeStyles, radius, space, TARGET } from '../../../theme';
+import { Column, Text } from '../../../widgets';
+import { TaskBar } from './TaskBar';
+
+export const AbsenceBar = ({ absence, date, style }) => {
+  const styles = useStyles();
+  const hours = describeHoursOn(absence, date, useCompany().time_zone);
+  return (
+    <Column gap={0} style={[styles.absence, style]}>
+      <Text variant="caption" bold tone="soft" numberOfLines={1}>{absence.name}</Text>
+      <Text variant="caption" tone="soft" numberOfLines={1}>Off · {hours}</Text>
+    </Column>
+  );
+};
+
+/** One day's absences, tasks and milestones, side by side. */
+export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
+  const styles = useStyles();
+  if (absences.length + tasks.length === 0) return null;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.row}>
+      {absences.map(absence => (
+        <AbsenceBar key={absence.id} absence={absence} date={date} style={styles.bar} />
+      ))}
+      {tasks.map(task => (
+        <TaskBar key={task.id} task={task} onPress={onTaskPress} style={styles.bar} />
+      ))}
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: 6 },
+  bar: { width: 150 },
+  absence: {
+    minHeight: TARGET,
+    paddingHorizontal: space.sm,
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.switchOff,
+  },
+}));

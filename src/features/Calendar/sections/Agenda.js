@@ -1,0 +1,63 @@
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { useToday } from '../../../data';
+import { EventCard } from '../../../pickers/events/EventCard';
+import { makeStyles, space } from '../../../theme';
+import { Button, Column, List, Row, Text } from '../../../widgets';
+import { AllDayRow } from '../rows/AllDayRow';
+
+const DayHeading = ({ day, pending, on }) => {
+  const styles = useStyles();
+  const count = day.events.length;
+  const isToday = day.date === useToday();
+  return (
+    <Column>
+      <Row between style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="title">
+          {isToday && 'Today, '}
+          {formatDate(day.date, 'dddd D MMMM')}
+        </Text>
+        <Text variant="small" tone="soft">
+          {pending ? 'Loading…' : count ? countOf(count, 'event') : 'Nothing booked'}
+        </Text>
+      </Row>
+      <AllDayRow day={day} onTaskPress={on.openTask} />
+    </Column>
+  );
+};
+
+const rowsOf = day => [
+  { id: day.date, type: 'heading', day },
+  ...day.events.map(event => ({ id: day.date + event.id, type: 'event', day, event })),
+];
+
+/** The events of some days, each day under its heading. */
+export const Agenda = ({ days, header, pending, on }) => {
+  const styles = useStyles();
+  const [first] = days;
+  const offersBooking = on.book && days.length === 1 && first.events.length === 0 && !pending;
+  return (
+    <List
+      key={days.length > 1 ? first.date : 'day'}
+      items={days.flatMap(rowsOf)}
+      header={header}
+      getItemType={row => row.type}
+      style={styles.list}
+      renderItem={({ day, event }) =>
+        event ? (
+          <EventCard event={event} date={day.date} onPress={() => on.openEvent(event)} />
+        ) : (
+          <DayHeading day={day} pending={pending} on={on} />
+        )
+      }
+      ListFooterComponent={
+        offersBooking ? <Button variant="outline" icon="add" title="Book this day" onPress={() => on.book()} /> : null
+      }
+    />
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  list: { flex: 1, marginTop: -space.sm },
+  heading: { paddingTop: space.xs, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { Calendar } from 'react-native-calendars';
+// The exported week and day calendars size themselves to the window, not to their parent.
+import Week from 'react-native-calendars/src/expandableCalendar/week';
+import { datesBetween, formatDate } from '#rules/time.js';
+import { makeStyles, space, usePalette } from '../../../theme';
+import { Card, Row, Text, useCalendarTheme } from '../../../widgets';
+import { DayCell, markDays } from '../rows/DayCell';
+
+const WEEKDAYS = datesBetween('2024-01-01', '2024-01-07').map(date => formatDate(date, 'ddd'));
+
+const Weekdays = () => {
+  const styles = useStyles();
+  return (
+    <Row gap={0} aria-hidden>
+      {WEEKDAYS.map(name => (
+        <Text key={name} variant="caption" bold tone="soft" center style={styles.weekday}>{name}</Text>
+      ))}
+    </Row>
+  );
+};
+
+const useGridProps = () => {
+  const theme = useCalendarTheme();
+  return useMemo(
+    () => ({ theme: { ...theme, weekVerticalMargin: 0 }, firstDay: 1, dayComponent: DayCell }),
+    [theme],
+  );
+};
+
+export const MonthGrid = ({ days, date, titled, onPick }) => {
+  const styles = useStyles();
+  return (
+    <Card flush>
+      <Calendar
+        {...useGridProps()}
+        key={`${usePalette().dark} ${date.slice(0, 7)}`}
+        current={date}
+        disableMonthChange
+        customHeader={Weekdays}
+        markedDates={markDays(days, { date, titled })}
+        onDayPress={day => onPick(day.dateString)}
+        style={styles.month}
+      />
+    </Card>
+  );
+};
+
+export const WeekStrip = ({ days, date, selected, onPick }) => {
+  const styles = useStyles();
+  return (
+    <Week
+      {...useGridProps()}
+      key={usePalette().dark}
+      current={date}
+      markedDates={markDays(days, { date: selected, weekdays: true })}
+      onDayPress={onPick}
+      style={styles.week}
+    />
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  weekday: { flex: 1, paddingVertical: space.xs },
+  month: { paddingLeft: 0, paddingRight: 0 },
+  // The cells' top line would double the panel's own.
+  week: { marginTop: -1, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
+}));

@@ -1,0 +1,28 @@
+import { ScrollView, View } from 'react-native';
+import { makeStyles, space, useLayout } from '../../../theme';
+import { Agenda } from './Agenda';
+import { MonthGrid } from './DayGrids';
+
+const SIDE_BY_SIDE_FROM = 1180;
+
+export const MonthPage = ({ days, date, pending, on }) => {
+  const styles = useStyles();
+  const { wide, width } = useLayout();
+  const grid = <MonthGrid days={days} date={date} titled={wide} onPick={picked => on.show({ date: picked })} />;
+  const agenda = { days: [days.get(date)], pending, on };
+  if (width < SIDE_BY_SIDE_FROM) return <Agenda {...agenda} header={grid} />;
+  return (
+    <View style={styles.page}>
+      <ScrollView contentContainerStyle={styles.month}>{grid}</ScrollView>
+      <View style={styles.day}>
+        <Agenda {...agenda} />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  page: { flex: 1, flexDirection: 'row' },
+  month: { paddingLeft: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  day: { width: 372 },
+}));

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { crewCreate } from '#rules/schemas/dispatch.js';
+import { useForm } from '../../../data';
+import { useDeleteCrew, useSaveCrew } from '../../../data/crews';
+import { newId } from '../../../device/ids';
+import { PeoplePicker } from '../../../pickers/PeoplePicker';
+import { VehiclePicker } from '../../../pickers/VehiclePicker';
+import { attempt, Button, confirm, Field, FormSheet, saveOverStale, toast } from '../../../widgets';
+
+const LABELS = { name: 'Name', user_ids: 'People', vehicle_ids: 'Vehicles' };
+
+export const CrewSheet = ({ crew, namesOf, onClose }) => {
+  const [saving, deletion] = [useSaveCrew(), useDeleteCrew()];
+  const [id] = useState(() => crew.id ?? newId());
+  const form = useForm({
+    schema: crewCreate,
+    defaults: pick(crew, Object.keys(LABELS)),
+    onSubmit: async (values, { changed }) => {
+      const saved = await saveOverStale({
+        save: (version, fields) => saving.run({ id, version, ...fields }),
+        version: crew.version,
+        mine: crew.id ? changed : values,
+        seen: crew,
+        labels: LABELS,
+        format: (value, field) => (field === 'name' ? value : namesOf(value)),
+      });
+      if (!saved) return false;
+      toast.success('Crew saved');
+      return onClose();
+    },
+  });
+  const remove = async () => {
+    const agreed = await confirm({
+      title: `Delete “${crew.name}”?`,
+      message: 'Bookings already made stay as they are.',
+      confirmLabel: 'Delete',
+      tone: 'error',
+    });
+    if (agreed && (await attempt(() => deletion.run(id), 'Crew deleted'))) onClose();
+  };
+  return (
+    <FormSheet
+      form={form}
+      title={crew.id ? 'Edit crew' : 'New crew'}
+      onClose={onClose}
+      footer={crew.id && <Button variant="text" tone="error" title="Delete" onPress={remove} />}
+    >
+      <Field form={form} name="name" label="Name" placeholder="Kitchen fitters" />
+      <Field form={form} name="user_ids" as={PeoplePicker} />
+      <Field form={form} name="vehicle_ids" as={VehiclePicker} />
+    </FormSheet>
+  );
+};

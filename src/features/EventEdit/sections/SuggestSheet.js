@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { unique } from '#rules/collections.js';
+import { usePeople } from '../../../data';
+import { useSuggestion } from '../../../data/events';
+import { makeStyles } from '../../../theme';
+import { Avatar, Banner, Button, Card, Chips, IconButton, ListRow, Loaded, Row, Sheet, SwitchField, Text } from '../../../widgets';
+
+const LARGEST_CREW = 50;
+
+const Proposal = ({ people, vehicle, gaps }) => (
+  <>
+    {gaps.length > 0 && <Banner tone="warning" message={gaps.join(' ')} />}
+    {people.length > 0 && (
+      <Card flush>
+        {people.map((person, index) => (
+          <ListRow
+            key={person.id}
+            left={<Avatar name={person.name} />}
+            title={person.name}
+            subtitle={person.reasons.join(' · ')}
+            last={!vehicle && index === people.length - 1}
+          />
+        ))}
+        {vehicle && <ListRow last icon="car-outline" title={vehicle.name} subtitle={vehicle.reasons.join(' · ')} />}
+      </Card>
+    )}
+  </>
+);
+
+const crewOf = ({ people, vehicle }) => ({
+  user_ids: people.map(person => person.id),
+  vehicle_ids: vehicle ? [vehicle.id] : [],
+  drivers: vehicle ? { [vehicle.id]: vehicle.driver_id } : {},
+});
+
+export const SuggestSheet = ({ booking, size: firstSize, onUse, onClose }) => {
+  const styles = useStyles();
+  const [size, setSize] = useState(Math.min(firstSize, LARGEST_CREW));
+  const [trade, setTrade] = useState('');
+  const [withVehicle, setWithVehicle] = useState(true);
+  const trades = unique(usePeople().items.flatMap(person => person.trades)).sort();
+  const query = useSuggestion({ ...booking, size, trade, with_vehicle: withVehicle });
+  const use = () => {
+    onUse(crewOf(query.data));
+    onClose();
+  };
+  return (
+    <Sheet
+      title="Suggest a crew"
+      onClose={onClose}
+      footer={<Button title="Use this crew" disabled={!query.data?.people.length} busy={query.isPlaceholderData} onPress={use} />}
+    >
+      <Row>
+        <Text variant="label" style={styles.label}>How many people</Text>
+        <IconButton icon="remove-circle-outline" label="Fewer people" size={28} disabled={size === 1} onPress={() => setSize(size - 1)} />
+        <Text variant="heading" role="status">{size}</Text>
+        <IconButton icon="add-circle-outline" label="More people" size={28} disabled={size === LARGEST_CREW} onPress={() => setSize(size + 1)} />
+      </Row>
+      {trades.length > 0 && (
+        <Chips options={['', ...trades].map(value => ({ value, label: value || 'Any trade' }))} value={trade} onChange={setTrade} />
+      )}
+      <SwitchField label="With a vehicle and driver" value={withVehicle} onChange={setWithVehicle} />
+      <Loaded query={query}>{proposal => <Proposal {...proposal} />}</Loaded>
+    </Sheet>
+  );
+};
+
+const useStyles = makeStyles(() => ({ label: { flex: 1 } }));

@@ -1,0 +1,51 @@
+import { presetHours } from '#rules/eventTimes.js';
+import { useCompany } from '../../../data';
+import { SpanFields } from '../../../pickers/events/SpanFields';
+import { Card, ChipsField, Field, NumberField } from '../../../widgets';
+
+const REPEATS = [
+  { value: null, label: 'Once' },
+  { value: 'working_days', label: 'Several days' },
+  { value: 'weekly', label: 'Weekly' },
+];
+
+const COUNTS = {
+  working_days: { label: 'Working days', hint: 'One booking a day. Weekends and holidays stay free.' },
+  weekly: { label: 'Weeks', hint: 'On the same weekday, at the same time.' },
+};
+
+export const WhenCard = ({ form, values, set, mayRepeat }) => {
+  const company = useCompany();
+  const presets = presetHours(company);
+  const current = presets.find(
+    ({ start, end }) => values.start_date === values.end_date && values.start_time === start && values.end_time === end,
+  );
+  const apply = key => {
+    const { start, end } = presets.find(preset => preset.key === key);
+    set({ start_time: start, end_time: end, end_date: values.start_date });
+  };
+  return (
+    <Card>
+      <ChipsField
+        label="When"
+        icon="time-outline"
+        options={presets.map(({ key, label }) => ({ value: key, label }))}
+        value={current?.key}
+        onChange={apply}
+      />
+      <SpanFields form={form} />
+      {mayRepeat && (
+        <Field
+          form={form}
+          name="repeat_kind"
+          as={ChipsField}
+          label="Repeat"
+          icon="repeat-outline"
+          options={REPEATS}
+          onChange={kind => kind || form.resetField('repeat_count')}
+        />
+      )}
+      {values.repeat_kind ? <Field form={form} name="repeat_count" as={NumberField} {...COUNTS[values.repeat_kind]} /> : null}
+    </Card>
+  );
+};

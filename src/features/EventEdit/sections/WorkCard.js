@@ -1,0 +1,42 @@
+import { describeDates } from '#rules/scheduling.js';
+import { useSchedule } from '../../../data/schedule';
+import { ProjectPicker } from '../../../pickers/ProjectPicker';
+import { Card, ChoiceField, Field } from '../../../widgets';
+
+const TaskField = ({ form, values, set }) => {
+  const tasks = (useSchedule(values.project_id).data?.tasks ?? []).filter(
+    task => task.progress < 100 || task.id === values.task_id,
+  );
+  if (tasks.length === 0) return null;
+  const nameOf = id => tasks.find(task => task.id === id)?.name;
+  const nameAfterTask = id => {
+    const isUntouched = !values.title || values.title === nameOf(values.task_id);
+    if (id && isUntouched) set({ title: nameOf(id) });
+  };
+  return (
+    <Field
+      form={form}
+      name="task_id"
+      as={ChoiceField}
+      label="Task"
+      icon="list-outline"
+      placeholder="No task"
+      clearable
+      options={tasks.map(task => ({ value: task.id, label: task.name, detail: describeDates(task) }))}
+      onChange={nameAfterTask}
+    />
+  );
+};
+
+export const WorkCard = ({ form, values, set }) => {
+  const leaveProject = id => {
+    if (id !== values.project_id) set({ task_id: null, ...(!id && { firm_id: null }) });
+  };
+  return (
+    <Card>
+      <Field form={form} name="project_id" as={ProjectPicker} label="Project" icon="briefcase-outline" optional onChange={leaveProject} />
+      {values.project_id ? <TaskField form={form} values={values} set={set} /> : null}
+      <Field form={form} name="title" label="Title" icon="hammer-outline" placeholder="What is to be done" />
+    </Card>
+  );
+};

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { eventForm } from '#rules/schemas/dispatch.js';
+import { formatInstant } from '#rules/time.js';
+import { useCompany, useFirms, useForm, usePeople, useToday, useVehicles } from '../../data';
+import { useAvailability, useSaveEvent } from '../../data/events';
+import { newId } from '../../device/ids';
+import { askForScope, saveWithConsent } from '../../pickers/events/consent';
+import { saveOverStale, toast, useGoBack } from '../../widgets';
+import { bookingOf, editedFields, fieldsOf, outsidersOf, repeatOf, valuesOfEvent, valuesOfParams } from './eventValues';
+
+const LABELS = {
+  title: 'Title',
+  note: 'Note',
+  project_id: 'Project',
+  task_id: 'Task',
+  starts_at: 'Start',
+  ends_at: 'End',
+  user_ids: 'People',
+  vehicle_ids: 'Vehicles',
+  drivers: 'Drivers',
+  firm_id: 'Partner firm',
+  headcount: 'Headcount',
+};
+
+/** Words a field's value for the question about a stale edit. */
+const useValueWords = zone => {
+  const named = [...usePeople().items, ...useVehicles().items, ...useFirms().items];
+  const nameOf = id => named.find(record => record.id === id)?.name ?? 'A different one';
+  return (value, field) => {
+    if (field.endsWith('_at')) return formatInstant(value, zone);
+    if (!/_ids?$|^drivers$/.test(field) || !value) return undefined;
+    const ids = typeof value === 'string' ? [value] : Object.values(value);
+    return ids.map(nameOf).join(', ') || 'None';
+  };
+};
+
+export const useEventForm = (latest, params) => {
+  const company = useCompany();
+  const zone = company.time_zone;
+  const today = useToday();
+  const goBack = useGoBack();
+  const saving = useSaveEvent();
+  const format = useValueWords(zone);
+  // Live updates must not move the version that this edit began from.
+  const [event] = useState(latest);
+  const [id] = useState(() => event?.id ?? newId());
+
+  const send = (body, add_members) =>
+    saveWithConsent(consents => saving.run({ id, ...body, ...consents }), { add_members });
+
+  const change = async (mine, joining) => {
+    const scope = event.series_id ? await askForScope('Change which?') : 'one';
+    const save = (version, patch) => send({ ...patch, version, scope }, joining);
+    return scope && saveOverStale({ save, mine, version: event.version, seen: event, labels: LABELS, format });
+  };
+
+  const form = useForm({
+    schema: eventForm,
+    defaults: event ? valuesOfEvent(event, zone) : valuesOfParams(params, company, today),
+    onSubmit: async (parsed, { initial }) => {
+      const joining = parsed.join_project ? outsiders.map(person => person.id) : [];
+      const edited = editedFields(parsed, initial, zone);
+      if (event && Object.keys(edited).length === 0) return goBack();
+      const saved = event
+        ? await change(edited, joining)
+        : await send({ ...fieldsOf(parsed, zone), repeat: repeatOf(parsed) }, joining);
+      if (!saved) return false;
+      toast.success(event ? 'Event saved' : 'Event booked');
+      return goBack();
+    },
+  });
+
+  const values = useWatch({ control: form.control });
+  const booking = bookingOf(values, zone, event?.id);
+  const availability = useAvailability(booking).data;
+  const outsiders = outsidersOf(values, event, availability);
+  const set = fields => {
+    for (const [name, value] of Object.entries(fields)) {
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    }
+  };
+  return { form, values, set, booking, availability, outsiders };
+};
