@@ -64,19 +64,19 @@ const Details = ({ event }) => {
   );
 };
 
-const askToDelete = async event => {
-  if (event.series_id) return askForScope('Delete which?', 'error');
-  const agreed = await confirm({
+const confirmDeletion = event =>
+  confirm({
     title: `Delete “${event.title}”?`,
     message: 'The people booked on it will be told.',
     confirmLabel: 'Delete',
     tone: 'error',
   });
-  return agreed ? 'one' : null;
-};
 
-/** An event's details and what can be done with it. It is closed while `event` is absent. */
-export const EventSheet = ({ event, onClose, actions = [], children }) => {
+/**
+ * An event's details and what can be done with it; closed while `event` is
+ * absent. `onDelete` takes over deleting one event, for a caller that offers undo.
+ */
+export const EventSheet = ({ event, onClose, onDelete, actions = [], children }) => {
   const navigation = useNavigation();
   const manages = useCan()('dispatch.manage');
   const deletion = useDeleteEvent();
@@ -87,10 +87,12 @@ export const EventSheet = ({ event, onClose, actions = [], children }) => {
     navigation.navigate('EventEdit', { id: event.id });
   };
   const remove = async () => {
-    const scope = await askToDelete(event);
-    if (!scope) return;
+    const scope = event.series_id ? await askForScope('Delete which?', 'error') : 'one';
+    const agreed = event.series_id ? scope : onDelete || (await confirmDeletion(event));
+    if (!agreed) return;
     onClose();
-    await attempt(() => deletion.run({ id: event.id, scope }), 'Event deleted');
+    if (onDelete && scope === 'one') onDelete(event);
+    else await attempt(() => deletion.run({ id: event.id, scope }), 'Event deleted');
   };
 
   return (

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { usePalette } from '../../theme';
 
 const TINT_ALPHA = { light: '1F', dark: '59' };
@@ -8,10 +9,10 @@ const TINT_ALPHA = { light: '1F', dark: '59' };
  */
 export const useProjectColor = () => {
   const { series, dark } = usePalette();
-  return projectId => {
+  return useCallback(projectId => {
     const last = series.length - 1;
     const fill =
       series[projectId ? parseInt(projectId.slice(-6), 16) % last : last];
     return { fill, tint: fill + TINT_ALPHA[dark ? 'dark' : 'light'] };
-  };
+  }, [series, dark]);
 };
