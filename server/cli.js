@@ -22,6 +22,17 @@ const COMMANDS = {
     summary: 'Print a one-time sign-in code',
     operands: 1,
   },
+  backup: {
+    usage: 'backup FILE',
+    summary: 'Write the database and files to one archive, also while serving',
+    operands: 1,
+  },
+  restore: {
+    usage: 'restore FILE',
+    summary:
+      'Fill an installation that nobody has signed in to from an archive',
+    operands: 1,
+  },
   demo: {
     usage: 'demo',
     summary: 'Serve a lived-in demo company from a separate folder',

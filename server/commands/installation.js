@@ -3,8 +3,8 @@ import { listen, openInstallation } from '../server.js';
 
 export const machineZone = () => moment.tz.guess() ?? 'UTC';
 
-export const withInstallation = async (config, work) => {
-  const platform = await openInstallation(config);
+export const withInstallation = async (config, work, options) => {
+  const platform = await openInstallation(config, options);
   await work(platform).finally(platform.close);
 };
 

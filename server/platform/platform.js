@@ -1,6 +1,10 @@
 import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
-import { migrate } from './database/migrate.js';
+import {
+  appliedMigrations,
+  migrate,
+  refuseNewerFormat,
+} from './database/migrate.js';
 import { createJobRunner } from './jobRunner.js';
 import { createLive } from './live/live.js';
 import { createMailer } from './mailer.js';
@@ -28,13 +32,17 @@ export const openPlatform = async (
   {
     areas,
     membersOf,
+    upgrade = true,
     clock = () => new Date().toISOString(),
     log = pino({ level: 'warn' }, process.stderr),
   },
 ) => {
   await mkdir(config.scratchDir, { recursive: true, mode: 0o700 });
   const db = await openDatabase(config, log);
-  await migrate(db).catch(async error => {
+  const opening = upgrade
+    ? migrate(db)
+    : appliedMigrations(db).then(refuseNewerFormat);
+  await opening.catch(async error => {
     await db.destroy();
     throw error;
   });

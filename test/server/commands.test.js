@@ -1,21 +1,8 @@
 import assert from 'node:assert/strict';
-import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { apiClient } from '../support/client.js';
 import { renosite, serveProcess } from '../support/command.js';
-import { testDatabase } from '../support/database.js';
-import { scratchFolder } from '../support/installation.js';
-
-const emptyInstallation = async context => {
-  const [DATA_DIR, database] = await Promise.all([
-    scratchFolder(),
-    testDatabase(),
-  ]);
-  context.after(() =>
-    Promise.all([rm(DATA_DIR, { recursive: true }), database.drop()]),
-  );
-  return { DATA_DIR, DATABASE_URL: database.url };
-};
+import { emptyInstallation } from '../support/installation.js';
 
 const whileServing = async (settings, work) => {
   const server = await serveProcess(settings);

@@ -87,6 +87,23 @@ test('files as people save them read like the clean one', async () => {
   ]);
 });
 
+test('rows may leave different cells blank', async () => {
+  await admin.upload(
+    '/imports/projects',
+    'name,start,progress,status\nPatchy 1,2027-03-01,40,\nPatchy 2,2027-03-01,N/A,Done',
+  );
+  assert.deepEqual(
+    (await projectsNamed('patchy')).map(({ progress, status }) => [
+      progress,
+      status,
+    ]),
+    [
+      [40, 'planned'],
+      [0, 'completed'],
+    ],
+  );
+});
+
 test('an accent far down a long file is read', async () => {
   const filler = Array.from(
     { length: 3000 },

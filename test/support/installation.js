@@ -35,3 +35,18 @@ export const startServer = async ({ env, onDisk = false, ...options } = {}) => {
     },
   };
 };
+
+/** The settings of an installation that is removed when the test ends. */
+export const emptyInstallation = async context => {
+  const [DATA_DIR, database] = await Promise.all([
+    scratchFolder(),
+    testDatabase(),
+  ]);
+  context.after(() =>
+    Promise.all([
+      rm(DATA_DIR, { recursive: true, maxRetries: 5 }),
+      database.drop(),
+    ]),
+  );
+  return { DATA_DIR, DATABASE_URL: database.url ?? '' };
+};

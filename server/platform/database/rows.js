@@ -1,7 +1,14 @@
-import { chunk } from '#rules/collections.js';
+import { chunk, groupBy } from '#rules/collections.js';
 
 // Keeps a statement under both databases' limits on parameters.
 const ROWS_PER_STATEMENT = 250;
+
+// In one statement SQLite would fill a column that only some rows give with null, not its default.
+const givenColumns = row =>
+  Object.keys(row)
+    .filter(column => row[column] !== undefined)
+    .sort()
+    .join();
 
 /** Inserts any number of rows, none included. `refine` may add to each statement. Answers the statements' results. */
 export const insertRows = async (
@@ -11,10 +18,12 @@ export const insertRows = async (
   refine = statement => statement,
 ) => {
   const results = [];
-  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    results.push(
-      ...(await refine(db.insertInto(table).values(batch)).execute()),
-    );
+  for (const alike of groupBy(rows, givenColumns).values()) {
+    for (const batch of chunk(alike, ROWS_PER_STATEMENT)) {
+      results.push(
+        ...(await refine(db.insertInto(table).values(batch)).execute()),
+      );
+    }
   }
   return results;
 };

@@ -18,6 +18,18 @@ const POSTGRES_TYPES = {
 };
 const SQLITE_TYPES = { serial: 'integer primary key autoincrement' };
 
+const withType = (definition, types) =>
+  definition.replace(/^\w+/, type => types[type] ?? type);
+
+const forSqlite = definition => withType(definition, SQLITE_TYPES);
+
+// A restore checks references once, at its end.
+const forPostgres = definition =>
+  withType(definition, POSTGRES_TYPES).replace(
+    / references .*/,
+    '$& deferrable',
+  );
+
 const quoted = columns =>
   columns.map(column => column.replace(/^\w+/, '"$&"')).join(', ');
 
@@ -43,10 +55,9 @@ export const createTable = async (
   columns,
   { indexes = [], unique = [], primaryKey } = {},
 ) => {
-  const types = isPostgres(db) ? POSTGRES_TYPES : SQLITE_TYPES;
+  const inDialect = isPostgres(db) ? forPostgres : forSqlite;
   const parts = Object.entries(columns).map(
-    ([name, definition]) =>
-      `"${name}" ${definition.replace(/^\w+/, type => types[type] ?? type)}`,
+    ([name, definition]) => `"${name}" ${inDialect(definition)}`,
   );
   if (primaryKey) parts.push(`primary key (${quoted(primaryKey)})`);
   await sql.raw(`create table "${table}" (${parts.join(', ')})`).execute(db);

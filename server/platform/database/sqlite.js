@@ -67,17 +67,11 @@ class WriteLockingDriver extends SqliteDriver {
   }
 }
 
-class TransactionalAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
 export const openSqlite = file =>
   new Kysely({
     dialect: {
       createDriver: () => new WriteLockingDriver({ database: connect(file) }),
-      createAdapter: () => new TransactionalAdapter(),
+      createAdapter: () => new SqliteAdapter(),
       createIntrospector: db => new SqliteIntrospector(db),
       createQueryCompiler: () =>
         portableCompiler(SqliteQueryCompiler, {

@@ -17,7 +17,7 @@ export const isBlank = (cell, type) =>
 const numberIn = (cell, unit) => {
   const text = String(cell).normalize('NFKC').replace(unit, '').trim();
   // "1,000" is left unread: its comma could be either kind.
-  return /^[+-]?(\d+|\d*\.\d+|\d+,\d{1,2})$/.test(text)
+  return /^[+-]?(\d+|\d*\.\d+|\d+,\d{1,2})(e[+-]?\d+)?$/i.test(text)
     ? Number(text.replace(',', '.'))
     : undefined;
 };
@@ -57,7 +57,10 @@ const choiceOf = (labels, otherNames = {}) => {
 /** How each type of cell is read. `read` answers undefined for a cell that is not what was `expected`. */
 export const CELL_TYPES = {
   text: {
-    read: cell => (/[\0\ufffd]/.test(cell) ? undefined : String(cell)),
+    read: cell =>
+      /[\0\ufffd]/.test(cell)
+        ? undefined
+        : String(cell).replaceAll('\u00a0', ' '),
     expected: 'readable text; save the file as “CSV UTF-8”',
   },
   date: {
