@@ -3,7 +3,7 @@ import { spansOverlap } from '../timeline/lanes.js';
 import { clockOf, describeMinutes } from '../timeline/words.js';
 import { DAY_MINUTES } from './period.js';
 
-const SHORTEST_GAP = { day: 30, week: 120 };
+const SHORTEST_GAP = { day: 60, week: 120 };
 
 const lengthOf = ({ start, end }) => end - start;
 

@@ -17,9 +17,9 @@ import { clockOf, shortDates } from '../timeline/words.js';
 
 export const DAY_MINUTES = 24 * 60;
 
-const NARROWEST_DAY = 108;
+const NARROWEST_DAY = 112;
 const NARROWEST_HOUR = 28;
-const MARGIN_MINUTES = 30;
+const MARGIN_MINUTES = { fine: 60, coarse: 10 };
 
 const minutesOfClock = time =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -94,7 +94,10 @@ export const boardAxis = ({ span, from, hours }, { fine }) =>
     : {
         length: DAY_MINUTES,
         snap: fine ? 15 : 30,
-        fitUnits: hours.end - hours.start + (fine ? 6 : 2) * MARGIN_MINUTES,
+        fitUnits:
+          hours.end -
+          hours.start +
+          2 * MARGIN_MINUTES[fine ? 'fine' : 'coarse'],
         minUnitWidth: NARROWEST_HOUR / 60,
       };
 
@@ -118,9 +121,9 @@ export const onAxis = ({ span, days }, { start, end }) => {
     : shown;
 };
 
+/** A week's cells are not to scale, so there today's column is tinted instead. */
 export const nowMarkers = (period, now) => {
   const minute = minuteOf(period, now);
-  if (minute < 0 || minute >= period.days.length * DAY_MINUTES) return [];
-  const unit = period.span === 'week' ? minute / DAY_MINUTES : minute;
-  return [{ id: 'now', unit }];
+  const shown = period.span === 'day' && minute >= 0 && minute < DAY_MINUTES;
+  return shown ? [{ id: 'now', unit: minute }] : [];
 };

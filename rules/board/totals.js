@@ -72,7 +72,9 @@ const weekRuler = (period, { totals, today, view }) => ({
       pressLabel: `${formatDate(date)}: ${describeDay(total)}${total.clash ? ', with clashes' : ''}`,
     };
   }),
-  shades: period.days.filter(day => !day.hours).map(day => onAxis(period, day)),
+  shades: period.days
+    .filter(day => !day.hours || day.date === today)
+    .map(day => ({ ...onAxis(period, day), current: day.date === today })),
 });
 
 const dayRuler = ({ days: [day] }, { fine }) => ({

@@ -12,7 +12,7 @@ import {
 
 export const ZOOMS = ['day', 'week', 'month'];
 
-const DAY_WIDTHS = { day: 40, week: 14, month: 4 };
+const DAY_WIDTHS = { day: 36, week: 14, month: 3 };
 const LEAD_WIDTH = 80;
 // Room after the last bar for its caption, and to drag it later.
 const TRAIL_WIDTH = 480;
@@ -118,6 +118,7 @@ export const dateRuler = (axis, range, { calendar, today }) => {
       ...period,
       label: formatDate(period.date, label),
       caption: caption && formatDate(period.date, caption),
+      leading: axis.zoom === 'week',
       current: period.start <= now && now < period.end,
     })),
     // At month zoom weekends would only be stripes.

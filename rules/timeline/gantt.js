@@ -8,6 +8,7 @@ import {
   resizeTaskTo,
 } from '../taskEdits.js';
 import { dateOfUnit, spanOfDays } from './axis.js';
+import { clamp } from './drag.js';
 import { shortDates, joined } from './words.js';
 
 const NO_PHASE = 'Other tasks';
@@ -41,6 +42,10 @@ const taskBar = (task, axis, { editable, shows }) => {
   const finished = isFinished(task);
   const critical = task.critical && !finished;
   const slipping = !finished && task.forecast_end > task.shown_end;
+  const offBaseline =
+    task.baseline_start &&
+    (task.baseline_start !== task.shown_start ||
+      task.baseline_end !== task.shown_end);
   const broken = task.broken_links.length > 0;
   return {
     id: task.id,
@@ -54,7 +59,7 @@ const taskBar = (task, axis, { editable, shows }) => {
     pinned: Boolean(task.pinned_start),
     warning: broken,
     baseline:
-      shows.baseline && task.baseline_start
+      shows.baseline && offBaseline
         ? spanOfDays(axis, task.baseline_start, task.baseline_end)
         : null,
     forecast:
@@ -160,15 +165,16 @@ export const taskPatchOf = ({ mode, bar, start, end }, axis, calendar) =>
     ? moveTaskTo(bar.task, dateOfUnit(axis, start), calendar)
     : resizeTaskTo(bar.task, dateOfUnit(axis, end - 1), calendar);
 
-/** Where the chart opens: on the first unfinished task, with a lane above it for context. */
-export const ganttOpening = lanes => {
+/** Where the chart opens: on the first unfinished task, as near to `today` (a unit) as it reaches. */
+export const ganttOpening = (lanes, today) => {
   const index = Math.max(
     0,
     lanes.findIndex(lane => lane.task && !isFinished(lane.task)),
   );
+  const [{ start, end }] = lanes[index].bars;
   return {
-    unit: lanes[index].bars[0].start,
-    share: 0.2,
+    unit: clamp(today, start, end),
+    share: 0.3,
     laneId: lanes[Math.max(0, index - 2)].id,
   };
 };

@@ -58,7 +58,9 @@ export const portfolioLanes = (projects, axis, today) =>
               : null,
           caption: joined(
             [
-              late ? project.late_cause : project.client_name,
+              late && project.late_cause
+                ? `Held up by ${project.late_cause}`
+                : project.client_name,
               !last && 'No end date',
             ],
             ' · ',

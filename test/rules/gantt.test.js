@@ -125,7 +125,7 @@ test('nothing can be dragged by a reader, and started work cannot be moved', () 
 test('the chart opens on the first unfinished task', () => {
   const done = { progress: 100, actual_start: MONDAY, actual_finish: MONDAY };
   const lanes = lanesOf(planOf({ strip: done, skip: done }));
-  assert.equal(ganttOpening(lanes).unit, barOf(lanes, 'tile').start);
+  assert.equal(ganttOpening(lanes, 0).unit, barOf(lanes, 'tile').start);
 });
 
 test('a late job is drawn to its promised end, then on to its forecast', () => {

@@ -9,11 +9,12 @@ export const Backdrop = memo(({ columns, shades }) => {
   const { unitWidth } = useChart();
   return (
     <>
-      {shades.map(({ start, end }) => (
+      {shades.map(({ start, end, current }) => (
         <View
           key={`shade ${start}`}
           style={[
             styles.shade,
+            current && styles.current,
             { left: start * unitWidth, width: (end - start) * unitWidth },
           ]}
         />
@@ -32,7 +33,7 @@ export const Markers = memo(({ markers }) => {
   return markers.map(({ id, unit }) => (
     <View
       key={id}
-      testID={`marker-${id}`}
+
       style={[styles.marker, styles[id], { left: unit * unitWidth - 1 }]}
     />
   ));
@@ -42,13 +43,15 @@ const upright = { position: 'absolute', top: 0, bottom: 0 };
 
 const useStyles = makeStyles(palette => ({
   shade: { ...upright, backgroundColor: palette.dayOff },
+  current: { backgroundColor: `${palette.today}14` },
   line: {
     ...upright,
     width: 1,
     backgroundColor: palette.hairline,
     opacity: 0.7,
   },
-  marker: { ...upright, width: 2 },
+  marker: { ...upright, width: 2, opacity: 0.75 },
   now: { backgroundColor: palette.today },
-  deadline: { backgroundColor: palette.error, opacity: 0.6 },
+  deadcurrent: { backgroundColor: `${palette.today}14` },
+  line: { backgroundColor: palette.error },
 }));

@@ -95,6 +95,12 @@ export const Chart = ({ ref, geometry, BarFace, ...props }) => {
     ],
   );
 
+  const upright = {
+    box: body,
+    size: { width: content.width, height: body.height },
+    x: scroll.x,
+  };
+
   return (
     <ChartContext value={chart}>
       <GestureDetector gesture={gesture}>
@@ -113,13 +119,8 @@ export const Chart = ({ ref, geometry, BarFace, ...props }) => {
           >
             <Ruler groups={ruler.groups} columns={ruler.columns} />
           </Pane>
-          <Pane
-            box={body}
-            size={{ width: content.width, height: body.height }}
-            x={scroll.x}
-          >
+          <Pane {...upright}>
             <Backdrop columns={ruler.columns} shades={ruler.shades} />
-            <Markers markers={props.markers} />
           </Pane>
           <Pane
             box={{ ...body, left: 0, width: body.left }}
@@ -155,6 +156,9 @@ export const Chart = ({ ref, geometry, BarFace, ...props }) => {
               />
             ))}
           </Pane>
+          <Pane {...upright} style={styles.untouchable}>
+            <Markers markers={props.markers} />
+          </Pane>
         </Animated.View>
       </GestureDetector>
       {layout.lanes.length === 0 && (
@@ -189,5 +193,6 @@ const useStyles = makeStyles(palette => ({
     backgroundColor: palette.card,
   },
   ruler: { borderBottomWidth: 1, borderColor: palette.hairline },
+  untouchable: { pointerEvents: 'none' },
   labels: { borderRightWidth: 1, borderColor: palette.hairline },
 }));

@@ -1,13 +1,13 @@
 import { useCallback, useMemo, useRef } from 'react';
 import { dateRuler, stepZoom, unitOfDate } from '#rules/timeline/axis.js';
-import { useLayout } from '../../theme';
+import { TARGET, useLayout } from '../../theme';
 import { CornerButton } from './ChartTools';
 import { PlanBar } from './PlanBar';
 import { Timeline } from './Timeline';
 
 const SIZES = {
-  narrow: { labelWidth: 116, rowHeight: 44 },
-  wide: { labelWidth: 272, rowHeight: 44 },
+  narrow: { labelWidth: 116, rowHeight: TARGET, minTarget: TARGET },
+  wide: { labelWidth: 272, rowHeight: TARGET, minTarget: TARGET },
 };
 
 /**

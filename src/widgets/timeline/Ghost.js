@@ -71,9 +71,9 @@ export const Ghost = ({ held, grid, drag: { landing, pointer } }) => {
 
   const hintText = useAnimatedProps(() => {
     const place = landing.get();
-    return {
-      text: place ? (fixedHint ?? spanLabel({ originDay }, place)) : '',
-    };
+    const text = place ? (fixedHint ?? spanLabel({ originDay }, place)) : '';
+    // `text` applies only once it changes.
+    return { text, defaultValue: text };
   });
 
   return (

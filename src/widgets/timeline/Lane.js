@@ -30,11 +30,16 @@ const Bar = memo(({ lane, bar, lifted }) => {
           left: box.left,
           top: box.top - lane.top,
           width,
+          paddingHorizontal: box.margin,
           height: box.bottom - box.top,
         },
       ]}
     >
-      <BarFace bar={bar} left={box.left} width={width} />
+      <BarFace
+        bar={bar}
+        left={box.left + box.margin}
+        width={width - 2 * box.margin}
+      />
       {bar.canResizeStart && <View style={[styles.handle, styles.start]} />}
       {bar.canResizeEnd && <View style={[styles.handle, styles.end]} />}
     </Touchable>
@@ -80,7 +85,7 @@ const useStyles = makeStyles(palette => ({
     borderColor: palette.hairline,
   },
   heading: { backgroundColor: palette.canvas },
-  bar: { position: 'absolute' },
+  bar: { position: 'absolute', backgroundColor: 'transparent' },
   lifted: { opacity: 0.4 },
   handle: {
     position: 'absolute',

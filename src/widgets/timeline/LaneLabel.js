@@ -9,7 +9,7 @@ import { useChart } from './chartContext';
 
 // Narrower labels give all their room to the name.
 const ROOMY_WIDTH = 180;
-const TWO_LINES_AND_DETAIL = 52;
+const TWO_LINES_AND_DETAIL = 68;
 
 const Emblem = ({ lane, roomy }) => {
   const styles = useStyles();
@@ -46,7 +46,7 @@ export const LaneLabel = memo(({ lane }) => {
       </View>
     );
   }
-  const showsDetail = roomy || lane.height >= TWO_LINES_AND_DETAIL;
+  const showsDetail = roomy || lane.tone || lane.height >= TWO_LINES_AND_DETAIL;
   return (
     <Touchable
       label={lane.label}
@@ -67,7 +67,7 @@ export const LaneLabel = memo(({ lane }) => {
         <Text
           variant={roomy ? 'small' : 'caption'}
           bold={!lane.plain}
-          numberOfLines={roomy ? 1 : 2}
+          numberOfLines={roomy || lane.tone ? 1 : 2}
         >
           {lane.title}
         </Text>

@@ -48,7 +48,7 @@ const useStyles = makeStyles(palette => ({
     position: 'absolute',
     borderRadius: 3,
     backgroundColor: palette.textSoft,
-    opacity: 0.35,
+    opacity: 0.25,
     pointerEvents: 'none',
   },
   upright: { top: 0, right: 2, width: 5 },

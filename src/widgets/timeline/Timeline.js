@@ -11,7 +11,13 @@ import { TRAY_HEIGHT } from './Tray';
 const NONE = [];
 
 const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
-  const { labelWidth, rowHeight, padding = 0, minBarWidth = 0 } = sizes;
+  const {
+    labelWidth,
+    rowHeight,
+    padding = 0,
+    minBarWidth = 0,
+    minTarget = 0,
+  } = sizes;
   const { fontScale } = useWindowDimensions();
   const top = COLUMN_HEIGHT + (axis.zoom ? GROUP_HEIGHT : 0);
   const bottom = trayItems.length > 0 ? TRAY_HEIGHT : 0;
@@ -44,9 +50,10 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
       layout,
       unitWidth,
       minBarWidth,
+      minTarget,
       content: { width: axis.length * unitWidth, height: layout.height },
     }),
-    [axis, body, layout, minBarWidth, unitWidth],
+    [axis, body, layout, minBarWidth, minTarget, unitWidth],
   );
 
   return <Chart geometry={geometry} trayItems={trayItems} {...props} />;

@@ -49,7 +49,8 @@ const useStyles = makeStyles(palette => ({
   free: {
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: `${palette.success}66`,
+    borderColor: `${palette.success}59`,
+    backgroundColor: `${palette.success}0A`,
   },
   off: { backgroundColor: palette.hairline },
   label: {

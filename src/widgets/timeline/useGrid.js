@@ -1,12 +1,17 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-export const barBox = (lane, bar, { layout, unitWidth, minBarWidth }) => {
-  const left = bar.start * unitWidth;
+/** What can be pressed of a bar: a short one gets a `margin` on both sides, up to `minTarget`. */
+export const barBox = (lane, bar, geometry) => {
+  const { layout, unitWidth, minBarWidth, minTarget } = geometry;
+  const width = Math.max((bar.end - bar.start) * unitWidth, minBarWidth);
+  const margin = Math.max(0, (minTarget - width) / 2);
+  const left = bar.start * unitWidth - margin;
   const top = lane.top + layout.padding + bar.row * layout.rowHeight;
   return {
     left,
-    right: Math.max(bar.end * unitWidth, left + minBarWidth),
+    right: left + width + 2 * margin,
+    margin,
     top,
     bottom: top + layout.rowHeight,
   };

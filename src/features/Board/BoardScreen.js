@@ -1,0 +1,100 @@
+import { useMemo, useState } from 'react';
+import { BOARD_VIEWS, boardLanes } from '#rules/board/lanes.js';
+import { date as dateSchema } from '#rules/schemas/common.js';
+import { useToday } from '../../data';
+import { DispatchActions } from '../../pickers/moves/DispatchActions';
+import { useLayout } from '../../theme';
+import { Column, Loaded, PickSheet, Screen, SearchPill } from '../../widgets';
+import { ChartToolbar, CornerButton } from '../../widgets/timeline/ChartTools';
+import { BoardChart } from './sections/BoardChart';
+import { PeriodBar } from './sections/PeriodBar';
+import { useBoard } from './useBoard';
+
+const SPANS = ['day', 'week'];
+const VIEW_OPTIONS = Object.entries(BOARD_VIEWS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+// The address may have been typed by hand.
+const usePlace = (params = {}) => {
+  const today = useToday();
+  const { wide } = useLayout();
+  return {
+    date: dateSchema.safeParse(params.date).data ?? today,
+    span: SPANS.includes(params.span) ? params.span : SPANS[Number(wide)],
+    view: Object.hasOwn(BOARD_VIEWS, params.view) ? params.view : 'all',
+  };
+};
+
+export const BoardScreen = ({ navigation, route }) => {
+  const place = usePlace(route.params);
+  const { date, view } = place;
+  const board = useBoard(place);
+  const [search, setSearch] = useState(null);
+  const [choosingView, setChoosingView] = useState(false);
+  const lanes = useMemo(
+    () => boardLanes(board.sections, view, search ?? ''),
+    [board.sections, search, view],
+  );
+
+  return (
+    <Screen
+      title="Board"
+      actions={[
+        {
+          icon: search === null ? 'search' : 'close',
+          label: search === null ? 'Find a lane' : 'Stop finding',
+          onPress: () => setSearch(search === null ? '' : null),
+        },
+        board.editable && {
+          icon: 'add',
+          label: 'New booking',
+          onPress: () => navigation.navigate('EventEdit', { date }),
+        },
+      ]}
+    >
+      {search === null ? (
+        <DispatchActions date={date} />
+      ) : (
+        <ChartToolbar>
+          <Column grow>
+            <SearchPill
+              autoFocus
+              label="Name, trade or plate"
+              value={search}
+              onChange={setSearch}
+            />
+          </Column>
+        </ChartToolbar>
+      )}
+      <PeriodBar date={date} board={board} onChange={navigation.setParams} />
+      <Loaded query={board.query}>
+        {() => (
+          <BoardChart
+            board={board}
+            lanes={lanes}
+            place={place}
+            searching={Boolean(search)}
+            corner={
+              <CornerButton
+                title={BOARD_VIEWS[view]}
+                label={`Lanes: ${BOARD_VIEWS[view]}`}
+                icon="chevron-down"
+                onPress={() => setChoosingView(true)}
+              />
+            }
+          />
+        )}
+      </Loaded>
+      <PickSheet
+        visible={choosingView}
+        title="Lanes"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={chosen => navigation.setParams({ view: chosen })}
+        onClose={() => setChoosingView(false)}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,88 @@
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import { joined } from '#rules/timeline/words.js';
+import { useProjectColor } from '../../../pickers/events/useProjectColor';
+import { AnswerMark } from '../../../pickers/moves/AnswerMark';
+import { makeStyles, radius, space } from '../../../theme';
+import { Icon, Text } from '../../../widgets';
+import { Pinned } from '../../../widgets/timeline/Pinned';
+
+/** `stateOf(eventId, userId?)`: how the crew answered the last change. */
+export const AnswersContext = createContext(null);
+
+const ROOM_FOR_WORDS = 44;
+const ROOM_FOR_DETAIL = 170;
+
+const detailOf = ({ event, title }, inProjectLane) =>
+  inProjectLane
+    ? joined(
+        [...event.people, ...event.vehicles]
+          .map(({ name }) => name)
+          .concat(event.firm_name),
+        ', ',
+      )
+    : event.title !== title && event.title;
+
+export const BookingBar = ({ bar, left, width }) => {
+  const styles = useStyles();
+  const { event, clash, userId, laneKind } = bar;
+  const { fill, tint } = useProjectColor()(event.project_id);
+  const answer = useContext(AnswersContext)(event.id, userId);
+  const headcount =
+    laneKind === 'firm' && event.headcount && `×${event.headcount}`;
+  const detail =
+    width >= ROOM_FOR_DETAIL && detailOf(bar, laneKind === 'project');
+
+  return (
+    <View style={[styles.bar, clash && styles.clash]}>
+      {!clash && <View style={[styles.tint, { backgroundColor: tint }]} />}
+      <View style={[styles.stripe, { backgroundColor: fill }]} />
+      <Pinned left={left} width={width} labelWidth={200} style={styles.words}>
+        <View style={styles.line}>
+          {clash && <Icon name="warning" size={14} tone="warning" />}
+          {laneKind !== 'vehicle' && <AnswerMark state={answer} />}
+          {width >= ROOM_FOR_WORDS && (
+            <Text variant="caption" bold numberOfLines={1}>
+              {bar.title}
+            </Text>
+          )}
+        </View>
+        {width >= ROOM_FOR_WORDS && (
+          <Text variant="caption" numberOfLines={1} style={styles.detail}>
+            {joined([headcount, bar.hours, detail], ' · ')}
+          </Text>
+        )}
+      </Pinned>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  bar: {
+    flex: 1,
+    justifyContent: 'center',
+    marginVertical: 2,
+    marginLeft: 2,
+    marginRight: 1,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: palette.card,
+    pointerEvents: 'none',
+  },
+  clash: {
+    borderWidth: 2,
+    borderColor: palette.warning,
+    backgroundColor: palette.warningTint,
+  },
+  tint: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    bottom: 0,
+  },
+  stripe: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
+  words: { paddingLeft: space.sm, paddingRight: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  detail: { opacity: 0.8 },
+}));

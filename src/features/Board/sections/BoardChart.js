@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { boardAxis, boardOpening } from '#rules/board/period.js';
+import { boardRuler } from '#rules/board/totals.js';
+import { useToday } from '../../../data';
+import { useAnswers } from '../../../data/answers';
+import { useProjectColor } from '../../../pickers/events/useProjectColor';
+import { useLayout } from '../../../theme';
+import { Timeline } from '../../../widgets/timeline/Timeline';
+import { LanePicker } from '../inputs/LanePicker';
+import { AnswersContext, BookingBar } from '../rows/BookingBar';
+import { useNowMarkers } from '../useBoard';
+import { useBoardActions } from '../useBoardActions';
+import { BookingMenu } from './BookingMenu';
+import { LaneMenu } from './LaneMenu';
+import { NoLanes } from './NoLanes';
+
+const SIZES = { rowHeight: 48, padding: 2, minBarWidth: 28 };
+const LABEL_WIDTHS = { narrow: 92, wide: 208 };
+
+export const BoardChart = ({ board, lanes, place, searching, corner }) => {
+  const { period, sections, totals, tray } = board;
+  const { date, span, view } = place;
+  const navigation = useNavigation();
+  const today = useToday();
+  const { wide } = useLayout();
+  const actions = useBoardActions(period);
+  const { stateOf } = useAnswers({ from: period.from, to: period.to });
+  const colorOf = useProjectColor();
+  const markers = useNowMarkers(period);
+  // At most one of these sheets is open: `{booking}`, `{lane}` or `{item}`.
+  const [open, setOpen] = useState({});
+  const close = () => setOpen({});
+
+  const axis = useMemo(() => boardAxis(period, { fine: wide }), [period, wide]);
+  const ruler = useMemo(
+    () => boardRuler(period, { totals, today, view, fine: wide }),
+    [period, today, totals, view, wide],
+  );
+  const trayItems = useMemo(
+    () =>
+      (view === 'projects' ? [] : tray).map(item => ({
+        ...item,
+        color: colorOf(item.task.project_id).fill,
+      })),
+    [colorOf, tray, view],
+  );
+
+  return (
+    <AnswersContext value={stateOf}>
+      <Timeline
+        key={`${span} ${view}`}
+        axis={axis}
+        lanes={lanes}
+        markers={markers}
+        trayItems={trayItems}
+        trayTitle="To book"
+        corner={corner}
+        sizes={{ ...SIZES, labelWidth: LABEL_WIDTHS[wide ? 'wide' : 'narrow'] }}
+        startAt={boardOpening(period, date)}
+        rulerOf={useCallback(() => ruler, [ruler])}
+        BarFace={BookingBar}
+        empty={
+          <NoLanes
+            view={view}
+            searching={searching}
+            editable={board.editable}
+          />
+        }
+        onPressBar={({ id }, lane) => setOpen({ booking: { id, lane } })}
+        onPressLane={lane => setOpen({ lane })}
+        onPressItem={item => setOpen({ item })}
+        onPressColumn={day => navigation.setParams({ span: 'day', date: day })}
+        onChange={actions.drop}
+        onDraw={actions.draw}
+        onPlace={actions.book}
+      />
+      {open.booking && (
+        <BookingMenu
+          {...open.booking}
+          onStep={step => setOpen({ booking: { ...open.booking, step } })}
+          board={board}
+          actions={actions}
+          onClose={close}
+        />
+      )}
+      {open.lane && (
+        <LaneMenu lane={open.lane} date={date} board={board} onClose={close} />
+      )}
+      {open.item && (
+        <LanePicker
+          title={`Book ${open.item.title}, ${open.item.hint}`}
+          lanes={[
+            ...sections.people,
+            ...sections.partners,
+            ...sections.vehicles,
+          ]}
+          during={open.item.hours}
+          onPick={lane => actions.book({ item: open.item, lane })}
+          onClose={close}
+        />
+      )}
+    </AnswersContext>
+  );
+};

@@ -1,0 +1,87 @@
+import { isBookedIn } from '#rules/board/edits.js';
+import { placeInPeriod } from '#rules/board/period.js';
+import { EventSheet } from '../../../pickers/events/EventSheet';
+import { EventAnswers } from '../../../pickers/moves/EventAnswers';
+import { LanePicker } from '../inputs/LanePicker';
+import { RetimeSheet } from '../inputs/RetimeSheet';
+
+const HAND_OVER_LABELS = {
+  person: 'Give to someone else',
+  nobody: 'Give to someone',
+  vehicle: 'Use another vehicle',
+  firm: 'Give to another firm',
+};
+
+/** A booking's details, and by tapping all that dragging it out of `lane` can do. */
+export const BookingMenu = ({
+  id,
+  lane,
+  step,
+  board,
+  actions,
+  onStep,
+  onClose,
+}) => {
+  const { events, sections, period, editable } = board;
+  const event = events.find(each => each.id === id);
+  if (!event) return null;
+
+  if (step === 'retime') {
+    return (
+      <RetimeSheet
+        event={event}
+        onSave={span => actions.retime(event, span)}
+        onClose={onClose}
+      />
+    );
+  }
+  if (step === 'hand over') {
+    return (
+      <LanePicker
+        title={HAND_OVER_LABELS[lane.kind]}
+        lanes={Object.values(sections)
+          .flat()
+          .filter(
+            other =>
+              other.family === lane.family &&
+              other.id !== lane.id &&
+              !isBookedIn(event, other),
+          )}
+        during={placeInPeriod([event], period)}
+        onPick={other => actions.reassign(event, lane, other)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const changes = [
+    {
+      icon: 'time-outline',
+      label: 'Change day or hours',
+
+      onPress: () => onStep('retime'),
+    },
+    lane.family && {
+      icon: 'swap-horizontal',
+      label: HAND_OVER_LABELS[lane.kind],
+
+      onPress: () => onStep('hand over'),
+    },
+    lane.family &&
+      lane.kind !== 'nobody' && {
+        icon: 'person-remove-outline',
+        label: `Take ${lane.title} off`,
+        onPress: () => actions.takeOff(event, lane),
+      },
+  ];
+  return (
+    <EventSheet
+      event={event}
+      actions={editable ? changes : []}
+      onDelete={actions.remove}
+      onClose={onClose}
+    >
+      <EventAnswers event={event} />
+    </EventSheet>
+  );
+};

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { draftForDay, subjectOf } from '#rules/board/edits.js';
+import { formatDate } from '#rules/time.js';
+import { callPhone } from '../../../device/links';
+import { ActionSheet } from '../../../widgets';
+
+const ABSENCES = {
+  person: {
+    icon: 'medkit-outline',
+    sudden: 'Sick day',
+    planned: 'Add time off',
+    param: 'userId',
+  },
+  vehicle: {
+    icon: 'construct-outline',
+    sudden: 'Breakdown',
+    planned: 'Add downtime',
+    param: 'vehicleId',
+  },
+};
+
+/** What can be done for one person, firm, vehicle or project. */
+export const LaneMenu = ({
+  lane,
+  date,
+  board: { period, editable },
+  onClose,
+}) => {
+  const navigation = useNavigation();
+  const go = (name, params) => () => navigation.navigate(name, params);
+  const { projectId, phone } = lane;
+  const absence = ABSENCES[lane.kind];
+
+  const changes = [
+    {
+      icon: 'add-circle-outline',
+      label: `Book for ${formatDate(date)}`,
+      onPress: go('EventEdit', draftForDay(lane, date, period)),
+    },
+    absence && {
+      icon: absence.icon,
+      label: absence.sudden,
+      detail: 'Find a stand-in for the bookings',
+      onPress: go('SickDay', {
+        date,
+        subject: lane.kind,
+        [absence.param]: lane.id,
+      }),
+    },
+    absence && {
+      icon: 'remove-circle-outline',
+      label: absence.planned,
+      onPress: go('Absences', subjectOf(lane)),
+    },
+    projectId && {
+      icon: 'rainy-outline',
+      label: 'Rain day',
+      onPress: go('RainDay', { date, projectId }),
+    },
+  ];
+  const reading = [
+    phone && {
+      icon: 'call-outline',
+      label: 'Call',
+      detail: phone,
+      onPress: () => callPhone(phone),
+    },
+    projectId && {
+      icon: 'briefcase-outline',
+      label: 'Open project',
+      onPress: go('ProjectDetail', { projectId }),
+    },
+    {
+      icon: 'calendar-outline',
+      label: 'Show in the calendar',
+      onPress: go('Calendar', { date, ...subjectOf(lane) }),
+    },
+  ];
+
+  return (
+    <ActionSheet
+      title={lane.title}
+      subtitle={lane.longDetail ?? lane.detail}
+      actions={editable ? [...changes, ...reading] : reading}
+      onClose={onClose}
+    />
+  );
+};

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { describePeriod, stepPeriod } from '#rules/board/period.js';
+import { describeDay, describeWeek } from '#rules/board/totals.js';
+import { useToday } from '../../../data';
+import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
+import {
+  Button,
+  Column,
+  DateSheet,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../widgets';
+import { ZoomSegments } from '../../../widgets/timeline/ChartTools';
+
+/** Steps through days or weeks, with the period's totals. */
+export const PeriodBar = ({
+  date,
+  board: { period, totals, known },
+  onChange,
+}) => {
+  const styles = useStyles();
+  const today = useToday();
+  const { wide } = useLayout();
+  const [picking, setPicking] = useState(false);
+  const { span, from, to } = period;
+  const step = by => () => onChange({ date: stepPeriod(span, date, by) });
+  const describe =
+    span === 'day' ? describeDay(totals[0]) : describeWeek(totals);
+  const summary = (
+    <Text variant={wide ? 'small' : 'caption'} tone="soft" numberOfLines={1}>
+      {known ? describe : 'Loading…'}
+    </Text>
+  );
+
+  return (
+    <Column gap={0} style={styles.bar}>
+      <Row gap={0}>
+        <IconButton
+          icon="chevron-back"
+          tone="brand"
+          label={`Previous ${span}`}
+          onPress={step(-1)}
+        />
+        <Touchable
+          label={`${describePeriod(period)}, choose a date`}
+          onPress={() => setPicking(true)}
+          style={[styles.date, wide ? styles.wideDate : styles.narrowDate]}
+        >
+          <Text variant={wide ? 'heading' : 'title'} numberOfLines={1}>
+            {describePeriod(period)}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon="chevron-forward"
+          tone="brand"
+          label={`Next ${span}`}
+          onPress={step(1)}
+        />
+        {wide && (
+          <Row style={styles.summary}>
+            {summary}
+            {(today < from || today > to) && (
+              <Button
+                compact
+                variant="text"
+                title="Today"
+                onPress={() => onChange({ date: today })}
+              />
+            )}
+          </Row>
+        )}
+        <ZoomSegments
+          zooms={['day', 'week']}
+          value={span}
+          onChange={chosen => onChange({ span: chosen })}
+        />
+      </Row>
+      {!wide && <Row style={styles.under}>{summary}</Row>}
+      <DateSheet
+        visible={picking}
+        title="Go to"
+        value={date}
+        today={today}
+        onPick={picked => onChange({ date: picked })}
+        onClose={() => setPicking(false)}
+      />
+    </Column>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  bar: { paddingRight: space.md, paddingBottom: 6 },
+  date: {
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
+  narrowDate: { flex: 1 },
+  wideDate: { minWidth: 150 },
+  summary: { flex: 1, paddingHorizontal: space.sm },
+  under: { paddingLeft: space.md, paddingTop: space.xs },
+}));

@@ -1,0 +1,95 @@
+import { useEffect, useMemo, useState } from 'react';
+import { trayItems } from '#rules/board/edits.js';
+import { boardSections } from '#rules/board/lanes.js';
+import { boardPeriod, nowMarkers } from '#rules/board/period.js';
+import { dailyTotals } from '#rules/board/totals.js';
+import { MINUTE_MS } from '#rules/time.js';
+import {
+  useCan,
+  useCompany,
+  useFirms,
+  usePeople,
+  useToday,
+  useVehicles,
+  useWorkCalendar,
+} from '../../data';
+import { useCalendar, useCalendarTasks } from '../../data/events';
+import { usePortfolio } from '../../data/portfolio';
+
+const NONE = [];
+
+export const useNowMarkers = period => {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return useMemo(() => nowMarkers(period, now), [now, period]);
+};
+
+/** Everything that the board draws for a day or a week. `query` is the first read still missing, if any. */
+export const useBoard = ({ span, date, view }) => {
+  const company = useCompany();
+  const calendar = useWorkCalendar();
+  const today = useToday();
+  const editable = useCan()('dispatch.manage');
+  const period = useMemo(
+    () => boardPeriod(span, date, company, calendar),
+    [calendar, company, date, span],
+  );
+  const { from, to } = period;
+
+  const bookings = useCalendar({ from, to });
+  const people = usePeople();
+  const firms = useFirms();
+  const vehicles = useVehicles();
+  const projects = usePortfolio('active', { enabled: view === 'projects' });
+  const unbooked = useCalendarTasks({
+    from,
+    to,
+    unbooked: true,
+    enabled: editable,
+  });
+
+  // The last period's bookings would show everyone as free in this one.
+  const current = bookings.isPlaceholderData ? undefined : bookings.data;
+  const sections = useMemo(
+    () =>
+      boardSections(
+        {
+          events: current?.events ?? NONE,
+          absences: current?.absences ?? NONE,
+          people: people.items,
+          firms: firms.items,
+          vehicles: vehicles.items,
+          projects: projects.data ?? NONE,
+        },
+        period,
+        { editable, known: Boolean(current) },
+      ),
+    [
+      current,
+      editable,
+      firms.items,
+      people.items,
+      period,
+      projects.data,
+      vehicles.items,
+    ],
+  );
+
+  const tasks = (!unbooked.isPlaceholderData && unbooked.data) || NONE;
+  return {
+    period,
+    sections,
+    editable,
+    known: Boolean(current),
+    events: current?.events ?? NONE,
+    totals: useMemo(() => dailyTotals(sections, period), [period, sections]),
+    tray: useMemo(
+      () => trayItems(tasks, period, { calendar, today }),
+      [calendar, period, tasks, today],
+    ),
+    query: [people, firms, vehicles].find(read => !read.data) ?? bookings,
+  };
+};

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  bookingsFor,
+  draftOf,
+  eventPatchOf,
+  isBookedIn,
+  reassignment,
+} from '#rules/board/edits.js';
+import { countOf } from '#rules/text.js';
+import { newId } from '../../device/ids';
+import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { toast } from '../../widgets';
+
+/** The board's changes, the same whether dragged or chosen from a menu. Each offers Undo. */
+export const useBoardActions = period => {
+  const navigation = useNavigation();
+  const { edit } = useMoveActions();
+
+  const update = ({ id, version }, patch, message) =>
+    edit({ update: [{ id, version, ...patch }] }, message);
+
+  const handOver = (event, lane, patch) => {
+    if (isBookedIn(event, lane)) {
+      toast.info(`${lane.title} is already on this booking.`);
+      return false;
+    }
+    return update(event, patch, `Booking given to ${lane.title}`);
+  };
+
+  return {
+    retime: (event, span) => update(event, span, 'Booking moved'),
+    reassign: (event, fromLane, lane) =>
+      handOver(event, lane, reassignment(event, fromLane, lane)),
+    takeOff: (event, lane) =>
+      update(event, reassignment(event, lane, null), `${lane.title} taken off`),
+    remove: event => edit({ remove: [event.id] }, 'Booking deleted'),
+    drop: drop => {
+      const { bar, lane, fromLane, mode } = drop;
+      const patch = eventPatchOf(drop, period);
+      if (lane.id !== fromLane.id) return handOver(bar.event, lane, patch);
+      return update(
+        bar.event,
+        patch,
+        mode === 'move' ? 'Booking moved' : 'Hours changed',
+      );
+    },
+    draw: span => navigation.navigate('EventEdit', draftOf(span, period)),
+    book: ({ item, lane }) =>
+      edit(
+        { create: bookingsFor(item, lane, period, newId()) },
+        `${lane.title} booked for ${countOf(item.dates.length, 'day')}`,
+      ),
+  };
+};

@@ -1,0 +1,125 @@
+import { useMemo, useState } from 'react';
+
+import { isLate } from '#rules/projects.js';
+import { countOf } from '#rules/text.js';
+import { axisAround } from '#rules/timeline/axis.js';
+import { portfolioDates, portfolioLanes } from '#rules/timeline/portfolio.js';
+import { useToday, useWorkCalendar } from '../../data';
+import { PORTFOLIO_FILTERS, usePortfolio } from '../../data/portfolio';
+import { makeStyles, space, useLayout } from '../../theme';
+import {
+  ActionSheet,
+  Chips,
+  Column,
+  EmptyState,
+  Loaded,
+  Screen,
+  Text,
+} from '../../widgets';
+import { ChartToolbar, ZoomSegments } from '../../widgets/timeline/ChartTools';
+import { DateTimeline } from '../../widgets/timeline/DateTimeline';
+
+const FILTER_CHIPS = Object.entries(PORTFOLIO_FILTERS).map(
+  ([value, { label }]) => ({ value, label }),
+);
+
+const Jobs = ({ projects, onOpen }) => {
+  const today = useToday();
+  const calendar = useWorkCalendar();
+  const { wide } = useLayout();
+  const [zoom, setZoom] = useState(wide ? 'week' : 'month');
+  const axis = useMemo(
+    () => axisAround([today, ...portfolioDates(projects)], zoom),
+    [projects, today, zoom],
+  );
+  const lanes = useMemo(
+    () => portfolioLanes(projects, axis, today),
+    [axis, projects, today],
+  );
+  const late = projects.filter(isLate).length;
+
+  return (
+    <>
+      <ChartToolbar>
+        <Column grow gap={0}>
+          <Text variant="title">{countOf(projects.length, 'job')}</Text>
+          <Text variant="caption" tone={late ? 'error' : 'soft'}>
+            {late ? `${late} late` : 'None late'}
+          </Text>
+        </Column>
+        <ZoomSegments value={zoom} onChange={setZoom} />
+      </ChartToolbar>
+      <DateTimeline
+        axis={axis}
+        lanes={lanes}
+        calendar={calendar}
+        today={today}
+        onZoomTo={setZoom}
+        onPressBar={(_bar, lane) => onOpen(lane)}
+      />
+    </>
+  );
+};
+
+export const PortfolioScreen = ({ navigation }) => {
+  const styles = useStyles();
+  const [filter, setFilter] = useState('open');
+  const [lane, setLane] = useState(null);
+  const query = usePortfolio(filter);
+  const open = name => () => navigation.navigate(name, { projectId: lane.id });
+
+  return (
+    <Screen title="Timeline">
+      <Chips
+        options={FILTER_CHIPS}
+        value={filter}
+        onChange={setFilter}
+        style={styles.filters}
+      />
+      <Loaded query={query}>
+        {projects =>
+          projects.length > 0 ? (
+            <Jobs projects={projects} onOpen={setLane} />
+          ) : (
+            <EmptyState
+              icon="briefcase-outline"
+              title="No jobs here"
+              message="Each project shows as a bar from its start to its end."
+              action={{
+                label: 'Go to projects',
+                onPress: () => navigation.navigate('Projects'),
+              }}
+            />
+          )
+        }
+      </Loaded>
+      {lane && (
+        <ActionSheet
+          title={lane.title}
+          subtitle={lane.longDetail}
+          onClose={() => setLane(null)}
+          actions={[
+            {
+              icon: 'briefcase-outline',
+              label: 'Open project',
+              onPress: open('ProjectDetail'),
+            },
+            {
+              icon: 'git-commit-outline',
+              label: 'Open Gantt chart',
+              detail:
+                isLate(lane.project) && lane.project.late_cause
+                  ? `Held up by ${lane.project.late_cause}`
+                  : undefined,
+              onPress: open('Gantt'),
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  filters: { paddingTop: space.sm, paddingHorizontal: space.md },
+}));

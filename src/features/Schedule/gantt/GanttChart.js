@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { describeStanding } from '#rules/progress.js';
+import { axisAround, unitOfDate } from '#rules/timeline/axis.js';
+import {
+  ganttDates,
+  ganttLanes,
+  ganttLinks,
+  ganttOpening,
+  taskPatchOf,
+} from '#rules/timeline/gantt.js';
+import { shortDates, joined } from '#rules/timeline/words.js';
+import { createCalendar } from '#rules/workingDays.js';
+import { useMoveActions } from '../../../pickers/moves/useMoveActions';
+import { useLayout } from '../../../theme';
+import { Column, Text } from '../../../widgets';
+import { toggled } from '../../../widgets/overlays/PickSheet';
+import {
+  ChartToolbar,
+  ZoomSegments,
+} from '../../../widgets/timeline/ChartTools';
+import { DateTimeline } from '../../../widgets/timeline/DateTimeline';
+import { TaskSheet } from '../sections/TaskSheet';
+
+const Standing = ({ schedule }) => {
+  const { wide } = useLayout();
+  const { standing, forecast_finish, end_date, cause, progress } = schedule;
+  return (
+    <Column grow gap={0}>
+      <Text
+        variant="title"
+        tone={standing === 'late' ? 'error' : 'success'}
+        numberOfLines={1}
+      >
+        {describeStanding(schedule)}
+      </Text>
+      <Text variant="caption" tone="soft" numberOfLines={1}>
+        {joined(
+          [
+            `${progress}%`,
+            `Ends ${shortDates(forecast_finish)}`,
+            wide && end_date && `Promised for ${shortDates(end_date)}`,
+            wide && cause && `Held up by ${cause.name}`,
+          ],
+          ' · ',
+        )}
+      </Text>
+    </Column>
+  );
+};
+
+export const GanttChart = ({ schedule, shows }) => {
+  const { tasks, can_edit: editable } = schedule;
+  const [zoom, setZoom] = useState(useLayout().wide ? 'day' : 'week');
+  const [collapsed, setCollapsed] = useState([]);
+  const [taskId, setTaskId] = useState(null);
+  const { slip } = useMoveActions();
+
+  const calendar = useMemo(
+    () => createCalendar(schedule.calendar),
+    [schedule.calendar],
+  );
+  const axis = useMemo(
+    () => axisAround(ganttDates(schedule), zoom),
+    [schedule, zoom],
+  );
+  const lanes = useMemo(
+    () => ganttLanes(tasks, axis, { collapsed, editable, shows }),
+    [axis, collapsed, editable, shows, tasks],
+  );
+  const links = useMemo(() => ganttLinks(tasks, shows), [shows, tasks]);
+
+  const fold = lane => setCollapsed(toggled(collapsed, lane.id));
+  const save = drop => {
+    const patch = taskPatchOf(drop, axis, calendar);
+    const { id, version } = drop.bar.task;
+    const task = { id, version, ...patch };
+    return patch && slip({ projectId: schedule.project_id, task });
+  };
+
+  return (
+    <>
+      <ChartToolbar>
+        <Standing schedule={schedule} />
+        <ZoomSegments value={zoom} onChange={setZoom} />
+      </ChartToolbar>
+      <DateTimeline
+        axis={axis}
+        lanes={lanes}
+        links={links}
+        calendar={calendar}
+        today={schedule.today}
+        deadline={schedule.end_date}
+        startAt={ganttOpening(lanes, unitOfDate(axis, schedule.today))}
+        onZoomTo={setZoom}
+        onFold={fold}
+        onPressBar={(bar, lane) => (bar.task ? setTaskId(bar.id) : fold(lane))}
+        onChange={save}
+      />
+      <TaskSheet
+        schedule={schedule}
+        taskId={taskId}
+        onClose={() => setTaskId(null)}
+      />
+    </>
+  );
+};
