@@ -11,6 +11,7 @@ export const STATUS_LABELS = {
 export const PROJECT_STATUSES = Object.keys(STATUS_LABELS);
 
 export const SORT_LABELS = {
+  status: 'Active first',
   name: 'Name',
   late: 'Most late',
   start: 'Start date',

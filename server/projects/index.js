@@ -8,16 +8,17 @@ import {
   locateNewAddresses,
 } from './pins/service.js';
 import { projectRoutes } from './routes.js';
-import { reindexParties, reindexProjects } from './search.js';
+import { reindexContacts } from './search.js';
 
 export const routes = [...projectRoutes, ...memberRoutes, ...contactRoutes];
 
 export const reactions = {
-  projects: async (call, changes) => {
-    await reindexProjects(call, changes);
-    await locateNewAddresses(call, changes);
-  },
-  project_contacts: reindexParties,
+  projects: locateNewAddresses,
+  project_contacts: (call, changes) =>
+    reindexContacts(
+      call,
+      changes.map(change => change.project_id),
+    ),
   contacts: spreadContactChanges,
   companies: locateInNewCountry,
 };

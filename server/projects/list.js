@@ -1,14 +1,15 @@
-import { groupBy } from '#rules/collections.js';
+import { groupBy, unique } from '#rules/collections.js';
 import { PROJECT_STATUSES } from '#rules/projects.js';
 import { readPage } from '../platform/paging.js';
 import { projectIdsOfMember, visibleProjects } from './access.js';
 import { membersOf } from './members/queries.js';
 import { memberBadges } from './members/views.js';
 import { isFirmHiddenFrom, isHiddenFrom, peopleByIds } from './people.js';
-import { projectsMatching, searchWords } from './search.js';
+import { holdsEveryWord, searchedColumns } from './search.js';
 import { SUMMARY_FIELDS, projectSummary } from './views.js';
 
 const SORTS = {
+  status: ['sort_status', 'asc'],
   name: ['sort_name', 'asc'],
   late: ['late_days', 'desc'],
   start: ['start_date', 'asc'],
@@ -32,10 +33,9 @@ const projectIdsOfAssignee = async (call, userId) => {
 
 /** Each filter as the ids that pass it. One that names somebody hidden from the viewer passes nothing. */
 const idFilters = async call => {
-  const { q, mine, assignee_id, firm_id } = call.query;
-  const words = searchWords(q);
+  const { mine, assignee_id, firm_id } = call.query;
+
   return [
-    words.length > 0 && projectsMatching(call, words),
     mine && projectIdsOfMember(call, call.viewer.id),
     assignee_id && (await projectIdsOfAssignee(call, assignee_id)),
     firm_id &&
@@ -51,6 +51,7 @@ const filtered = (call, filters) =>
       (projects, ids) => projects.where('projects.id', 'in', ids),
       visibleProjects(call),
     )
+    .where(holdsEveryWord(searchedColumns(call.viewer), call.query.q))
     .$if(Boolean(call.query.late), projects =>
       projects.where('late_days', '>', 0).where('status', '!=', 'completed'),
     );
@@ -60,7 +61,7 @@ export const listProjects = async call => {
   const [column, direction] = SORTS[sort];
   const page = await readPage(
     filtered(call, await idFilters(call))
-      .select([...SUMMARY_FIELDS, 'sort_name', 'sort_end'])
+      .select(unique([...SUMMARY_FIELDS, column]))
       .$if(Boolean(status), projects => projects.where('status', '=', status)),
     call.query,
     [

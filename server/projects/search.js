@@ -2,42 +2,30 @@ import { groupBy, unique } from '#rules/collections.js';
 import { can } from '#rules/permissions.js';
 import { fold } from '#rules/text.js';
 import { contains } from '../platform/database/dialect.js';
-import { insertRows } from '../platform/database/rows.js';
 
-const SEARCHED_FIELDS = ['name', 'client_name', 'address'];
 const MOST_WORDS = 8;
 
-export const searchWords = text =>
-  unique(fold(text).split(' ').filter(Boolean)).slice(0, MOST_WORDS);
+export const searchTextOf = ({ name, client_name, address }) =>
+  fold([name, client_name, address].join(' '));
 
-/** Ids of projects whose text holds every word. A partner's search never reads internal contacts. */
-export const projectsMatching = (call, words) => {
-  const columns = can(call.viewer, 'project.readInternal')
-    ? ['shared_text', 'internal_text']
-    : ['shared_text'];
-  return call.db
-    .selectFrom('project_search')
-    .select('project_id')
-    .where(eb =>
-      eb.and(
-        words.map(word => eb.or(columns.map(column => contains(column, word)))),
-      ),
-    )
-    .where('project_search.company_id', '=', call.company.id);
-};
+/** A condition: each word of the search is in one of these folded columns. */
+export const holdsEveryWord = (columns, search) => eb =>
+  eb.and(
+    unique(fold(search).split(' '))
+      .filter(Boolean)
+      .slice(0, MOST_WORDS)
+      .map(word => eb.or(columns.map(column => contains(column, word)))),
+  );
 
-const textOfParties = (parties, internal) =>
-  parties
-    .filter(party => party.internal === internal)
-    .map(party => party.search_text);
+/** A partner's search never reads internal contacts. */
+export const searchedColumns = viewer => [
+  'search_text',
+  'contacts_text',
+  ...(can(viewer, 'project.readInternal') ? ['internal_contacts_text'] : []),
+];
 
-export const refreshSearch = async (call, projectIds) => {
-  if (projectIds.length === 0) return;
-  const projects = await call.db
-    .selectFrom('projects')
-    .select(['id', ...SEARCHED_FIELDS])
-    .where('id', 'in', projectIds)
-    .execute();
+/** Copies what a search finds of their contacts onto these projects. */
+export const reindexContacts = async (call, projectIds) => {
   const parties = groupBy(
     await call.db
       .selectFrom('project_contacts')
@@ -45,42 +33,20 @@ export const refreshSearch = async (call, projectIds) => {
       .select(['project_id', 'internal', 'search_text'])
       .where('project_id', 'in', projectIds)
       .execute(),
-    party => party.project_id,
+    party => `${party.project_id} ${party.internal}`,
   );
-  await call.db
-    .deleteFrom('project_search')
-    .where('project_id', 'in', projectIds)
-    .execute();
-  await insertRows(
-    call.db,
-    'project_search',
-    projects.map(project => {
-      const own = parties.get(project.id) ?? [];
-      return {
-        project_id: project.id,
-        company_id: call.company.id,
-        shared_text: [
-          ...SEARCHED_FIELDS.map(field => fold(project[field])),
-          ...textOfParties(own, false),
-        ].join(' '),
-        internal_text: textOfParties(own, true).join(' '),
-      };
-    }),
-  );
+  for (const id of unique(projectIds)) {
+    const textOf = internal =>
+      (parties.get(`${id} ${internal}`) ?? [])
+        .map(party => party.search_text)
+        .join(' ');
+    await call.db
+      .updateTable('projects')
+      .set({
+        contacts_text: textOf(false),
+        internal_contacts_text: textOf(true),
+      })
+      .where('id', '=', id)
+      .execute();
+  }
 };
-
-const projectIdsOf = changes =>
-  unique(changes.map(change => change.project_id));
-
-export const reindexProjects = (call, changes) =>
-  refreshSearch(
-    call,
-    projectIdsOf(
-      changes.filter(({ before, after }) =>
-        SEARCHED_FIELDS.some(field => before?.[field] !== after?.[field]),
-      ),
-    ),
-  );
-
-export const reindexParties = (call, changes) =>
-  refreshSearch(call, projectIdsOf(changes));

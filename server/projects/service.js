@@ -5,17 +5,22 @@ import { insertRecords, updateRecords } from '../platform/records.js';
 import { addFirm } from './members/firms.js';
 import { addMembers } from './members/service.js';
 import { pinAfter } from './pins/service.js';
+import { searchTextOf } from './search.js';
 
 const OPEN_ENDED = '9999-12-31';
+const WORK_ORDER = ['active', 'planned', 'on_hold', 'completed'];
 
 /** The columns that follow from what was typed. */
 const withDerived = (before, patch) => {
   const after = { ...before, ...patch };
   if (endsBeforeStart(after)) throw invalid({ end_date: END_BEFORE_START });
+  const sort_name = fold(after.name);
   return {
     ...patch,
     ...pinAfter(before, patch),
-    sort_name: fold(after.name),
+    sort_name,
+    sort_status: `${WORK_ORDER.indexOf(after.status ?? 'planned')} ${sort_name}`,
+    search_text: searchTextOf(after),
     sort_end: after.end_date ?? OPEN_ENDED,
   };
 };

@@ -4,10 +4,12 @@ import { FieldButton, FieldFrame } from '../widgets';
 import { ProjectStatus } from '../widgets/projects/ProjectStatus';
 import { SearchSheet } from './inputs/SearchSheet';
 
+const useActiveFirst = search => useProjects({ ...search, sort: 'status' });
+
 export const ProjectSheet = ({ value, title = 'Project', ...props }) => (
   <SearchSheet
     title={title}
-    useResults={useProjects}
+    useResults={useActiveFirst}
     emptyMessage="No projects yet."
     rowOf={project => ({
       role: 'radio',

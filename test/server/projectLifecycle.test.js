@@ -71,7 +71,7 @@ test('an archived project is kept for 30 days, and then purged with all that it 
   await firm.setNow('2027-04-09T10:00:00Z');
   await assert.rejects(admin.post(`${purged.url}/restore`), { status: 404 });
   await firm.runChores();
-  for (const table of ['tasks', 'events', 'changes', 'project_search'])
+  for (const table of ['tasks', 'events', 'changes'])
     assert.deepEqual(await rowsOf(table, purged), [], table);
   assert.equal((await admin.get(restored.url)).id, restored.id);
 });

@@ -86,6 +86,7 @@ test('counts follow the search', async () => {
 
 test('sorts, with open-ended projects last', async () => {
   assert.deepEqual(await listed({}), [ABC, BARN, CAFE]);
+  assert.deepEqual(await listed({ sort: 'status' }), [CAFE, ABC, BARN]);
   assert.deepEqual(await listed({ sort: 'start' }), [ABC, CAFE, BARN]);
   assert.deepEqual(await listed({ sort: 'end' }), [CAFE, ABC, BARN]);
   assert.deepEqual(await listed({ sort: 'progress' }), [BARN, CAFE, ABC]);

@@ -1,16 +1,36 @@
+import { isPostgres } from '../database/dialect.js';
 import { RECORD_COLUMNS, createTable } from '../database/schema.js';
 
 const PROJECT_ID = 'text not null references projects(id) on delete cascade';
 const BLANK_TEXT = "text not null default ''";
 
-const SORT_COLUMNS = [
-  'sort_name',
-  'start_date',
-  'sort_end',
-  'late_days',
-  'progress',
-  'created_at',
+const FILTER_COLUMNS = ['archived_at', 'status'];
+const SEARCH_COLUMNS = [
+  'search_text',
+  'contacts_text',
+  'internal_contacts_text',
 ];
+
+/**
+ * An index for each order of the list, and one for its counts. On SQLite the
+ * most used also hold the searched text, so that a search reads no row that it
+ * does not return. PostgreSQL limits the size of an index entry, and scans
+ * quickly without.
+ */
+const listIndexes = db => {
+  const searched = isPostgres(db) ? [] : SEARCH_COLUMNS;
+  const sorted = column => ['company_id', column, 'id', ...FILTER_COLUMNS];
+  return [
+    ...['sort_name', 'sort_status'].map(column => [
+      ...sorted(column),
+      ...searched,
+    ]),
+    ...['start_date', 'sort_end', 'late_days', 'progress', 'created_at'].map(
+      sorted,
+    ),
+    ['company_id', 'status', 'late_days', 'archived_at', ...searched],
+  ];
+};
 
 export const up = async db => {
   await createTable(
@@ -22,6 +42,7 @@ export const up = async db => {
       status: "text not null default 'planned'",
       name: 'text not null',
       sort_name: BLANK_TEXT,
+      sort_status: BLANK_TEXT,
       client_name: BLANK_TEXT,
       address: BLANK_TEXT,
       lat: 'real',
@@ -47,37 +68,18 @@ export const up = async db => {
       late_cause: 'text',
       assessed_on: 'text',
 
+      search_text: BLANK_TEXT,
+      contacts_text: BLANK_TEXT,
+      internal_contacts_text: BLANK_TEXT,
+
       access_notes: BLANK_TEXT,
       parking_notes: BLANK_TEXT,
       hours_notes: BLANK_TEXT,
       internal_notes: BLANK_TEXT,
     },
     {
-      indexes: [
-        ...SORT_COLUMNS.map(column => [
-          'company_id',
-          column,
-          'id',
-          'archived_at',
-          'status',
-        ]),
-        ['company_id', 'status', 'late_days', 'archived_at'],
-        ['pin_problem', 'company_id'],
-      ],
+      indexes: [...listIndexes(db), ['pin_problem', 'company_id']],
     },
-  );
-
-  // Folded text in narrow rows of its own, which a search scans quickly.
-  await createTable(
-    db,
-    'project_search',
-    {
-      project_id: PROJECT_ID,
-      company_id: 'text not null',
-      shared_text: 'text not null',
-      internal_text: 'text not null',
-    },
-    { primaryKey: ['project_id'] },
   );
 
   await createTable(

@@ -1,18 +1,15 @@
 import { can } from '#rules/permissions.js';
-import { contains } from '../../platform/database/dialect.js';
 import { readPage } from '../../platform/paging.js';
 import { companyRecords } from '../../platform/records.js';
 import { visibleProjects } from '../access.js';
-import { searchWords } from '../search.js';
+import { holdsEveryWord } from '../search.js';
 
 export const listContacts = call => {
   const { q, kind } = call.query;
   return readPage(
     companyRecords(call, 'contacts')
       .selectAll()
-      .where(eb =>
-        eb.and(searchWords(q).map(word => contains('search_text', word))),
-      )
+      .where(holdsEveryWord(['search_text'], q))
       .$if(Boolean(kind), contacts => contacts.where('kind', '=', kind)),
     call.query,
     [
@@ -32,7 +29,7 @@ export const partiesOf = (call, projectId) =>
     .$if(!can(call.viewer, 'project.readInternal'), parties =>
       parties.where('internal', '=', false),
     )
-    .orderBy('search_text')
+    .orderBy('contacts.search_text')
     .execute();
 
 export const projectsOfContact = (call, contactId) =>

@@ -9,7 +9,7 @@ import {
   updateRecords,
 } from '../../platform/records.js';
 import { partyLinks } from '../links.js';
-import { refreshSearch } from '../search.js';
+import { reindexContacts } from '../search.js';
 
 // It starts with the name, so it also orders the directory.
 const searchTextOf = ({ name, organisation, email, phone }) =>
@@ -66,7 +66,7 @@ export const spreadContactChanges = async (call, changes) => {
     changes.map(change => change.record_id),
   );
   const projectIds = unique(links.map(link => link.project_id));
-  await refreshSearch(call, projectIds);
+  await reindexContacts(call, projectIds);
   for (const project_id of projectIds)
     announce(call, { kind: 'project_contacts', project_id });
 };

@@ -12,7 +12,13 @@ const NO_FILTERS = {
 /** The list's filters live in the route, so that other screens can open it filtered. `show` is a status or 'late'. */
 export const useProjectFilters = () => {
   const navigation = useNavigation();
-  const { show, mine, assigneeId, firmId, sort } = useRoute().params ?? {};
+  const {
+    show,
+    mine,
+    assigneeId,
+    firmId,
+    sort = 'status',
+  } = useRoute().params ?? {};
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;
   const counted = { q, mine, assignee_id: assigneeId, firm_id: firmId };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { pick } from '#rules/collections.js';
 import { FIELD_LABELS, STATUS_LABELS } from '#rules/projects.js';
 import { projectForm } from '#rules/schemas/projects.js';
@@ -6,7 +7,7 @@ import { countOf } from '#rules/text.js';
 import { useForm, useToday } from '../../../data';
 import { useTemplates } from '../../../data/schedule';
 import { optionsOf } from '../../../pickers/options';
-import { makeStyles, space } from '../../../theme';
+import { makeStyles, space, useLayout } from '../../../theme';
 import {
   Button,
   Card,
@@ -16,7 +17,6 @@ import {
   Field,
   FormError,
   NumberField,
-  Row,
   Screen,
   SwitchField,
   useLeaveGuard,
@@ -79,6 +79,7 @@ const TemplateChoice = props => (
 export const ProjectForm = ({ stored }) => {
   const styles = useStyles();
   const today = useToday();
+  const { wide } = useLayout();
   const [seen] = useState(stored);
   const submitNew = useSubmitNew();
   const changes = useSubmitChanges(seen);
@@ -122,11 +123,11 @@ export const ProjectForm = ({ stored }) => {
         />
       </Card>
       <Card style={styles.fields}>
-        <Row style={styles.dates}>
+        <View style={[styles.fields, wide && styles.sideBySide]}>
           <Field
             {...field('start_date', 'calendar-outline')}
             as={DateField}
-            grow
+            grow={wide}
             today={today}
             onChange={() =>
               form.formState.isSubmitted && form.trigger('end_date')
@@ -135,11 +136,11 @@ export const ProjectForm = ({ stored }) => {
           <Field
             {...field('end_date', 'flag-outline')}
             as={DateField}
-            grow
+            grow={wide}
             clearable
             today={today}
           />
-        </Row>
+        </View>
         <Field
           {...field('status', 'pulse-outline')}
           as={ChipsField}
@@ -176,5 +177,5 @@ export const ProjectForm = ({ stored }) => {
 
 const useStyles = makeStyles(() => ({
   fields: { gap: space.md },
-  dates: { alignItems: 'flex-start' },
+  sideBySide: { flexDirection: 'row' },
 }));

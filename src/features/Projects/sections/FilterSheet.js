@@ -48,7 +48,7 @@ export const FilterSheet = ({ filters, onClose }) => {
       <ChipsField
         label="Sort by"
         options={optionsOf(SORT_LABELS)}
-        value={filters.sort ?? 'name'}
+        value={filters.sort}
         onChange={setter('sort')}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { STATUS_LABELS } from '#rules/projects.js';
 import { useProjectCounts } from '../../../data/projects';
 import { optionsOf } from '../../../pickers/options';
-import { makeStyles, space } from '../../../theme';
+import { makeStyles, space, useLayout } from '../../../theme';
 import {
   Chips,
   Column,
@@ -36,12 +36,14 @@ const emptyState = (filters, onNew) =>
         icon: 'briefcase-outline',
         title: 'No projects yet',
         message: onNew
-          ? 'Start one with New project, or import your spreadsheet from the menu above.'
+          ? 'Add the first, or import your spreadsheet from the menu above.'
           : 'Projects appear here once the office adds them.',
+        action: onNew && { label: 'New project', icon: 'add', onPress: onNew },
       };
 
 export const ProjectList = ({ projects, filters, openId, onOpen, onNew }) => {
   const styles = useStyles();
+  const { wide } = useLayout();
   const counts = useProjectCounts(filters.countQuery).data;
   const [filtering, setFiltering] = useState(false);
   return (
@@ -66,7 +68,7 @@ export const ProjectList = ({ projects, filters, openId, onOpen, onNew }) => {
         onChange={show =>
           filters.set({ show: show === 'all' ? undefined : show })
         }
-        style={styles.chips}
+        style={[styles.chips, wide && styles.wrapped]}
       />
       <List
         query={projects}
@@ -79,7 +81,9 @@ export const ProjectList = ({ projects, filters, openId, onOpen, onNew }) => {
           />
         )}
       />
-      {onNew && <FloatingButton label="New project" onPress={onNew} />}
+      {onNew && (projects.items.length > 0 || filters.isFiltered) && (
+        <FloatingButton label="New project" onPress={onNew} />
+      )}
       {filtering && (
         <FilterSheet filters={filters} onClose={() => setFiltering(false)} />
       )}
@@ -95,4 +99,6 @@ const useStyles = makeStyles(() => ({
   },
   pill: { flex: 1 },
   chips: { paddingHorizontal: space.md },
+  // A mouse cannot swipe to the chips that do not fit.
+  wrapped: { width: '100%', flexWrap: 'wrap', rowGap: 0 },
 }));
