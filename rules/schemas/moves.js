@@ -110,7 +110,7 @@ const edit = move('edit', {
   create: listOf(eventCreate),
   update: listOf(eventPatch.safeExtend({ id })),
   remove: listOf(id),
-  add_members: yesOrNo.optional(),
+  add_members: eventCreate.shape.add_members,
 }).refine(request => new Set(idsOf(request)).size === idsOf(request).length, {
   path: ['update'],
   error: 'Name each booking once.',
@@ -126,17 +126,18 @@ export const undoRequest = z.object({
   confirm_conflicts: consent.confirm_conflicts,
 });
 
-export const ANSWERS = ['got_it', 'cant_make_it'];
+const ANSWERS = ['got_it', 'cant_make_it'];
 
-export const answerNote = z.object({ note: optionalLine() });
-
-export const answerRequest = answerNote.extend({
+export const answerRequest = z.object({
+  note: optionalLine(),
   ids: z
     .array(z.int('This is not a valid id.'), 'Give a list of ids.')
-    .min(1, 'Choose at least one change.')
+    .min(1, 'Choose at least one booking.')
     .max(MOST_MOVED_BOOKINGS, `Choose at most ${MOST_MOVED_BOOKINGS}.`),
   answer: oneOf('Answer', ANSWERS),
 });
+
+export const declineForm = answerRequest.omit({ answer: true });
 
 export const ownAnswerQuery = z.object({ notice_id: id.optional() });
 

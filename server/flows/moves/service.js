@@ -63,7 +63,8 @@ export const makeMove = async (call, request) => {
     );
   }
 
-  if (request.add_members) await addBookedMembers(call, events);
+  if (request.add_members)
+    await addBookedMembers(call, events, request.add_members);
   const earlier_clashes = await clashKeysBefore(call, events);
   const stored = await writeChanges(call, changes, {
     confirm: request.confirm_conflicts,

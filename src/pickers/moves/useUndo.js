@@ -13,5 +13,5 @@ export const useUndo = () => {
     toast.success(message, {
       action: { label: 'Undo', onPress: () => undo(move) },
     });
-  return { undo, offerUndo };
+  return { undo, offerUndo, busy: undoing.busy };
 };

@@ -1,1 +1,86 @@
-export const NoticeSettings = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { wantsTopic } from '#rules/notices.js';
+import { useChangeProfile, useViewer } from '../../../data';
+import {
+  allowNotices,
+  setStaysConnected,
+  useDeviceNotices,
+} from '../../../data/push/deviceSettings';
+import { CAN_STAY_CONNECTED } from '../../../device/notifications';
+import { CAN_OPEN_SETTINGS, openSettings } from '../../../device/permissions';
+import {
+  attempt,
+  Banner,
+  Card,
+  ListRow,
+  SectionTitle,
+  SwitchField,
+  toast,
+} from '../../../widgets';
+
+const TOPICS = [
+  {
+    topic: 'dispatch',
+    icon: 'calendar-outline',
+    label: 'Bookings and tasks',
+    hint: 'When off, changes still wait behind the bell.',
+  },
+];
+
+const askAgain = async () => {
+  if (await allowNotices()) return;
+  if (CAN_OPEN_SETTINGS) openSettings();
+  else
+    toast.info("Allow notifications for this site in the browser's settings.");
+};
+
+export const NoticeSettings = () => {
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const device = useDeviceNotices();
+  const changing = useChangeProfile();
+  const shown = changing.busy ? changing.variables : viewer;
+  const setTopic = (topic, wanted) =>
+    attempt(() => changing.run({ notify: { [topic]: wanted } }));
+  return (
+    <>
+      <SectionTitle title="Notifications" />
+      {device?.allowed === false && (
+        <Banner
+          tone="warning"
+          message="This device does not show notifications yet."
+          action={{ label: 'Allow', onPress: askAgain }}
+        />
+      )}
+      <Card>
+        {TOPICS.map(({ topic, ...field }) => (
+          <SwitchField
+            key={topic}
+            {...field}
+            value={wantsTopic(shown, topic)}
+            onChange={wanted => setTopic(topic, wanted)}
+          />
+        ))}
+        {CAN_STAY_CONNECTED && device && (
+          <SwitchField
+            icon="radio-outline"
+            label="Stay connected"
+            hint="Notices arrive while the app is in the background. Uses a little battery."
+            value={device.staysConnected}
+            onChange={setStaysConnected}
+          />
+        )}
+      </Card>
+      <Card flush>
+        <ListRow
+          last
+          chevron
+          icon="link-outline"
+          title="Calendar feed"
+          subtitle="Your bookings in your own calendar app"
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
+      </Card>
+    </>
+  );
+};

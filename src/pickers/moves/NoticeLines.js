@@ -1,6 +1,7 @@
+import { Fragment } from 'react';
 import { describeLine } from '#rules/notices.js';
 import { makeStyles } from '../../theme';
-import { Column, Row, StatusWord, Text } from '../../widgets';
+import { Button, Column, Divider, Row, StatusWord, Text } from '../../widgets';
 
 const kindOf = ({ before, after }) => {
   if (!before) return { label: 'New', tone: 'success' };
@@ -10,7 +11,7 @@ const kindOf = ({ before, after }) => {
 };
 
 /** One thing that changed, with its old value struck out over its new one. */
-export const NoticeLine = ({ line, children }) => {
+const NoticeLine = ({ line }) => {
   const styles = useStyles();
   return (
     <Column gap={2} accessible role="group" aria-label={describeLine(line)}>
@@ -26,10 +27,35 @@ export const NoticeLine = ({ line, children }) => {
         </Text>
       ) : null}
       {line.after ? <Text>{line.after}</Text> : null}
-      {children}
     </Column>
   );
 };
+
+/** Lines with rules between them, and a button for those of `total` that are not shown. */
+export const NoticeLines = ({
+  lines,
+  total = lines.length,
+  onShowAll,
+  renderExtra,
+}) => (
+  <>
+    {lines.map((line, index) => (
+      <Fragment key={line.id ?? line.key}>
+        {index > 0 && <Divider />}
+        <NoticeLine line={line} />
+        {renderExtra?.(line)}
+      </Fragment>
+    ))}
+    {total > lines.length && (
+      <Button
+        variant="text"
+        compact
+        title={`Show all ${total}`}
+        onPress={onShowAll}
+      />
+    )}
+  </>
+);
 
 const useStyles = makeStyles(() => ({
   label: { flexShrink: 1 },

@@ -1,0 +1,26 @@
+import { useOpenAnswers } from '../../data/answers';
+import { List, Screen } from '../../widgets';
+import { ChaseCard } from './rows/ChaseCard';
+
+const refusalsFirst = (a, b) =>
+  Number(b.state === 'cant_make_it') - Number(a.state === 'cant_make_it');
+
+export const AnswersScreen = () => {
+  const query = useOpenAnswers();
+  return (
+    <Screen title="To chase">
+      <List
+        query={query}
+        items={[...(query.data ?? [])].sort(refusalsFirst)}
+        renderItem={item => <ChaseCard key={item.id} item={item} />}
+        empty={{
+          icon: 'checkmark-done-outline',
+          tone: 'success',
+          title: 'Everyone has answered',
+          message:
+            'Anyone who has not answered a change, or cannot make it, shows here.',
+        }}
+      />
+    </Screen>
+  );
+};

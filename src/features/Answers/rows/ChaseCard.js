@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { unique } from '#rules/collections.js';
+import { noticeText } from '#rules/notices.js';
+import { useCompany } from '../../../data';
+import { useGiveAnswer } from '../../../data/answers';
+import { callPhone, textPhone } from '../../../device/links';
+import { NoticeLines } from '../../../pickers/moves/NoticeLines';
+import {
+  attempt,
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Column,
+  Row,
+  Text,
+} from '../../../widgets';
+
+const FIRST_SHOWN = 3;
+const MOST_TEXTED = 10;
+
+const standingOf = ({ state, seen, has_app }) => {
+  if (state === 'cant_make_it') return { tone: 'error', text: "Can't make it" };
+  if (!has_app)
+    return { tone: 'warning', text: 'Cannot sign in, so tell them yourself' };
+  return seen
+    ? { tone: 'soft', text: 'Seen, not answered' }
+    : { tone: 'warning', text: 'Not seen yet' };
+};
+
+const Contact = ({ user, changes }) => {
+  const { name } = useCompany();
+  const message = noticeText(
+    { body: `${name}: your bookings have changed.`, lines: changes },
+    MOST_TEXTED,
+  );
+  return (
+    <>
+      <Button
+        grow
+        compact
+        variant="outline"
+        icon="call-outline"
+        title="Call"
+        label={`Call ${user.name}`}
+        onPress={() => callPhone(user.phone)}
+      />
+      <Button
+        grow
+        compact
+        variant="outline"
+        icon="chatbubble-outline"
+        title="Text"
+        label={`Text ${user.name}`}
+        onPress={() => textPhone(user.phone, message)}
+      />
+    </>
+  );
+};
+
+const Settle = ({ item: { state, user, changes } }) => {
+  const navigation = useNavigation();
+  const answering = useGiveAnswer();
+  if (state === 'cant_make_it') {
+    return (
+      <Button
+        grow
+        compact
+        title="Rebook"
+        label={`Rebook ${changes[0].label}`}
+        onPress={() =>
+          navigation.navigate('EventEdit', { id: changes[0].event_id })
+        }
+      />
+    );
+  }
+  const record = () =>
+    attempt(
+      () =>
+        answering.run({
+          ids: changes.map(change => change.id),
+          answer: 'got_it',
+        }),
+      `${user.name} knows`,
+    );
+  return (
+    <Button
+      grow
+      compact
+      title="Told them"
+      label={`Told them: ${user.name}`}
+      busy={answering.busy}
+      onPress={record}
+    />
+  );
+};
+
+/** Somebody who has not answered or cannot make it, with the ways to reach them. */
+export const ChaseCard = ({ item }) => {
+  const { user, changes } = item;
+  const [showsAll, setShowsAll] = useState(false);
+  const { tone, text } = standingOf(item);
+  const notes = unique(changes.map(change => change.note)).filter(Boolean);
+  return (
+    <Card>
+      <Row>
+        <Avatar name={user.name} />
+        <Column gap={0} grow>
+          <Text variant="title">{user.name}</Text>
+          <Text variant="label" tone={tone}>
+            {text}
+          </Text>
+        </Column>
+        <Text variant="caption" tone="soft" selectable>
+          {user.phone ?? 'No phone number'}
+        </Text>
+      </Row>
+      {notes.map(note => (
+        <Banner
+          key={note}
+          tone="neutral"
+          icon="chatbubble-ellipses-outline"
+          message={note}
+        />
+      ))}
+      <NoticeLines
+        lines={showsAll ? changes : changes.slice(0, FIRST_SHOWN)}
+        total={changes.length}
+        onShowAll={() => setShowsAll(true)}
+      />
+      <Row>
+        {user.phone ? <Contact user={user} changes={changes} /> : null}
+        <Settle item={item} />
+      </Row>
+    </Card>
+  );
+};

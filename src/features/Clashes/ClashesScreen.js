@@ -1,0 +1,18 @@
+import { useClashes } from '../../data/clashes';
+import { List, Screen } from '../../widgets';
+import { ClashCard } from './rows/ClashCard';
+
+export const ClashesScreen = () => (
+  <Screen title="Open clashes">
+    <List
+      query={useClashes()}
+      renderItem={clash => <ClashCard key={clash.id} clash={clash} />}
+      empty={{
+        icon: 'checkmark-done-outline',
+        tone: 'success',
+        title: 'No clashes',
+        message: 'Nobody and no vehicle is booked twice, or booked while off.',
+      }}
+    />
+  </Screen>
+);

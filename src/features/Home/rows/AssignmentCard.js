@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { describeHoursOn } from '#rules/eventTimes.js';
+import { useCompany, useViewer } from '../../../data';
+import { openMaps } from '../../../device/links';
+import { crewLine } from '../../../pickers/events/eventWords';
+import { useProjectColor } from '../../../pickers/events/useProjectColor';
+import { makeStyles, space, TARGET } from '../../../theme';
+import {
+  Card,
+  Column,
+  DetailLine,
+  IconButton,
+  Text,
+  Touchable,
+} from '../../../widgets';
+
+const detailsOf = (event, viewer) => {
+  const mates = crewLine({
+    ...event,
+    people: event.people.filter(person => person.id !== viewer.id),
+  });
+  const vehicles = event.vehicles.map(({ id, name, plate }) =>
+    [name, plate, event.drivers[id] === viewer.id && 'you drive']
+      .filter(Boolean)
+      .join(' · '),
+  );
+  return [
+    ['location-outline', event.site?.address],
+    ['car-outline', vehicles.join('\n')],
+    ['people-outline', mates && `With ${mates}`],
+    ['document-text-outline', event.note],
+  ].filter(([, text]) => text);
+};
+
+// A pin found from the town alone would lead to the town centre.
+const destinationOf = site =>
+  site.pin_source === 'town' ? { address: site.address } : site;
+
+export const AssignmentCard = ({ event, date }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const zone = useCompany().time_zone;
+  const { fill } = useProjectColor()(event.project_id);
+  const { project_id, project_name, title, site } = event;
+  const open = () =>
+    project_id
+      ? navigation.navigate('ProjectDetail', { projectId: project_id })
+      : navigation.navigate('Calendar', { date });
+  return (
+    <Card flush>
+      <Touchable onPress={open} style={styles.body}>
+        <View style={[styles.stripe, { backgroundColor: fill }]} />
+        <Column grow gap={space.xs}>
+          <Column gap={0} style={styles.heading}>
+            <Text variant="label" tone="brand">
+              {describeHoursOn(event, date, zone)}
+            </Text>
+            <Text variant="heading">{project_name ?? title}</Text>
+            {project_name ? <Text tone="soft">{title}</Text> : null}
+          </Column>
+          {detailsOf(event, viewer).map(([icon, text]) => (
+            <DetailLine key={icon} icon={icon}>
+              {text}
+            </DetailLine>
+          ))}
+        </Column>
+      </Touchable>
+      {site?.address ? (
+        <IconButton
+          icon="navigate"
+          size={20}
+          label={`Show ${project_name} in maps`}
+          onPress={() => openMaps(destinationOf(site))}
+          style={styles.maps}
+        />
+      ) : null}
+    </Card>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  body: { flexDirection: 'row', gap: space.md, padding: space.md },
+  stripe: { width: 4, borderRadius: 2 },
+  heading: { paddingRight: TARGET + space.sm },
+  maps: {
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    backgroundColor: palette.brandTint,
+  },
+}));

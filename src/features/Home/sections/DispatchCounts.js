@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatchCounts } from '../../../data/home';
+import { makeStyles, space } from '../../../theme';
+import { Card, Icon, Row, Text } from '../../../widgets';
+
+const CountCard = ({ label, count, icon, tone, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Card
+      label={`${label}: ${count ?? 'not known'}`}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Row between>
+        <Text variant="figure" tone={count ? tone : 'soft'}>
+          {count ?? '–'}
+        </Text>
+        <Icon name={icon} tone={count ? tone : 'soft'} />
+      </Row>
+      <Text variant="caption" bold tone="soft">
+        {label}
+      </Text>
+    </Card>
+  );
+};
+
+export const DispatchCounts = () => {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const counts = useDispatchCounts().data;
+  return (
+    <Row style={styles.row}>
+      <CountCard
+        label="Open clashes"
+        count={counts?.clashes}
+        icon="warning-outline"
+        tone="warning"
+        onPress={() => navigate('Clashes')}
+      />
+      <CountCard
+        label="To chase"
+        count={counts && counts.unanswered + counts.declined}
+        icon="call-outline"
+        tone={counts?.declined ? 'error' : 'brand'}
+        onPress={() => navigate('Answers')}
+      />
+      <CountCard
+        label="Late jobs"
+        count={counts?.late}
+        icon="time-outline"
+        tone="error"
+        onPress={() => navigate('Projects', { show: 'late' })}
+      />
+    </Row>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  row: { alignItems: 'stretch' },
+  card: { flex: 1, gap: space.xs },
+}));

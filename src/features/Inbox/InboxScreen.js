@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { noticeTarget } from '#rules/notices.js';
+import { useMarkRead, useNotices, useUnreadCount } from '../../data/notices';
+import { useLayout } from '../../theme';
+import { attempt, List, Screen, SplitView } from '../../widgets';
+import { NoticeCard } from './rows/NoticeCard';
+import { NoticeDetail } from './sections/NoticeDetail';
+
+export const InboxScreen = ({ navigation }) => {
+  const { wide } = useLayout();
+  const notices = useNotices();
+  const unread = useUnreadCount();
+  const marking = useMarkRead();
+  const [openId, setOpenId] = useState(null);
+
+  const open = notice => {
+    if (wide) return setOpenId(notice.id);
+    const { screen, params } = noticeTarget(notice);
+    if (screen !== 'Notice') marking.mutate([notice.id]);
+    navigation.navigate(screen, params);
+  };
+
+  return (
+    <Screen
+      title="Notices"
+      actions={[
+        unread > 0 && {
+          icon: 'checkmark-done',
+          label: 'Mark all as read',
+          onPress: () => attempt(() => marking.run()),
+        },
+      ]}
+    >
+      <SplitView
+        list={
+          <List
+            query={notices}
+            renderItem={notice => (
+              <NoticeCard
+                notice={notice}
+                selected={notice.id === openId}
+                onPress={() => open(notice)}
+              />
+            )}
+            empty={{
+              icon: 'notifications-outline',
+              title: 'No notices',
+              message: 'When your bookings or tasks change, you are told here.',
+            }}
+          />
+        }
+        detail={openId && <NoticeDetail key={openId} noticeId={openId} />}
+        placeholder={{
+          icon: 'notifications-outline',
+          title: 'Choose a notice',
+        }}
+      />
+    </Screen>
+  );
+};

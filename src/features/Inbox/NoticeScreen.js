@@ -1,0 +1,11 @@
+import { Screen } from '../../widgets';
+import { NoticeDetail } from './sections/NoticeDetail';
+
+export const NoticeScreen = ({ route }) => (
+  <Screen title="Notice">
+    <NoticeDetail
+      key={route.params.noticeId}
+      noticeId={route.params.noticeId}
+    />
+  </Screen>
+);

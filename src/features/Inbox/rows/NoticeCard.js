@@ -1,0 +1,30 @@
+import { noticeSummary } from '#rules/notices.js';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { Card, Column, Row, StatusWord, Text } from '../../../widgets';
+
+export const NoticeCard = ({ notice, selected, onPress }) => {
+  const zone = useCompany().time_zone;
+  return (
+    <Card selected={selected} onPress={onPress}>
+      <Row>
+        <Column grow>
+          <Text variant="title" tone={notice.read_at ? 'soft' : undefined}>
+            {notice.title}
+          </Text>
+        </Column>
+        {!notice.read_at && <StatusWord label="Unread" tone="brand" />}
+      </Row>
+      <Text
+        variant="small"
+        tone={notice.read_at ? 'soft' : undefined}
+        numberOfLines={3}
+      >
+        {noticeSummary(notice)}
+      </Text>
+      <Text variant="caption" tone="soft">
+        {formatInstant(notice.updated_at, zone)}
+      </Text>
+    </Card>
+  );
+};

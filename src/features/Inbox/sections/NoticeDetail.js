@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { useOwnAnswers } from '../../../data/answers';
+import { useMarkRead, useNotice } from '../../../data/notices';
+import { dropNotification } from '../../../device/notifications';
+import { AnswerButtons } from '../../../pickers/moves/AnswerButtons';
+import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
+import { NoticeLines } from '../../../pickers/moves/NoticeLines';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Loaded,
+  Row,
+  ScrollColumn,
+  Text,
+} from '../../../widgets';
+
+const useMarkedRead = ({ id, read_at }) => {
+  const { mutate } = useMarkRead();
+  useEffect(() => {
+    dropNotification(id);
+    if (!read_at) mutate([id]);
+  }, [id, read_at, mutate]);
+};
+
+const Notice = ({ notice }) => {
+  const navigation = useNavigation();
+  const zone = useCompany().time_zone;
+  const changes = useOwnAnswers(notice.id).data ?? [];
+  useMarkedRead(notice);
+
+  const states = new Map(
+    changes.map(change => [change.event_id, change.state]),
+  );
+  const renderAnswer = ({ key }) =>
+    states.has(key) &&
+    states.get(key) !== 'waiting' && (
+      <Row>
+        <Badge {...ANSWER_STATES[states.get(key)]} />
+      </Row>
+    );
+  return (
+    <ScrollColumn>
+      <Card>
+        <Column gap={0}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {notice.title}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {formatInstant(notice.updated_at, zone)}
+          </Text>
+        </Column>
+        {notice.body ? <Text selectable>{notice.body}</Text> : null}
+        <NoticeLines lines={notice.lines} renderExtra={renderAnswer} />
+      </Card>
+      {changes.length > 0 && <AnswerButtons changes={changes} />}
+      {notice.link && (
+        <Button
+          title="Open"
+          onPress={() =>
+            navigation.navigate(notice.link.screen, notice.link.params)
+          }
+        />
+      )}
+    </ScrollColumn>
+  );
+};
+
+export const NoticeDetail = ({ noticeId }) => {
+  const query = useNotice(noticeId);
+  if (query.error?.status === 404) {
+    return (
+      <EmptyState
+        icon="arrow-undo-outline"
+        title="This notice was withdrawn"
+        message="The change was undone, or is no longer yours. Home shows your day as it stands."
+      />
+    );
+  }
+  return <Loaded query={query}>{notice => <Notice notice={notice} />}</Loaded>;
+};

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { describeReach } from '#rules/moves/summary.js';
+import { addDays, startOfWeek } from '#rules/time.js';
+import { useToday, useWorkCalendar } from '../../data';
+import { space } from '../../theme';
+import {
+  Card,
+  DateField,
+  EmptyState,
+  Loading,
+  Row,
+  Segments,
+} from '../../widgets';
+import { MoveScreen } from './sections/MoveScreen';
+import { Outcome } from './sections/Outcome';
+import { useDateParam } from './useDateParam';
+import { useMoveDraft } from './useMoveDraft';
+
+const WEEK = 7;
+const LENGTHS = [
+  { value: 1, label: 'A day' },
+  { value: WEEK, label: 'A week' },
+];
+
+export const CopyBookingsScreen = ({ route }) => {
+  const today = useToday();
+  const calendar = useWorkCalendar();
+  const [days, setDays] = useState(1);
+  const [source, setSource] = useDateParam(route);
+  const [target, setTarget] = useState(null);
+
+  const isWeek = days === WEEK;
+  const from_date = isWeek ? startOfWeek(source) : source;
+  const to_date = isWeek
+    ? startOfWeek(target ?? addDays(source, WEEK))
+    : (target ?? calendar.add(source, 1));
+  const draft = useMoveDraft({ kind: 'copy', from_date, to_date, days });
+  const { data: move, error, isPending } = draft.preview;
+  const reach = move && describeReach(move.changes);
+  const changeLength = length => {
+    setDays(length);
+    setTarget(null);
+  };
+
+  return (
+    <MoveScreen
+      title="Copy bookings"
+      draft={draft}
+      summary={reach ? `${reach} will be added` : 'Nothing will be added'}
+      action="Copy"
+    >
+      <Segments
+        label="How much to copy"
+        options={LENGTHS}
+        value={days}
+        onChange={changeLength}
+      />
+      <Card>
+        <Row gap={space.md}>
+          <DateField
+            grow
+            label={isWeek ? 'From week of' : 'From'}
+            icon="copy-outline"
+            value={from_date}
+            today={today}
+            onChange={setSource}
+          />
+          <DateField
+            grow
+            label={isWeek ? 'To week of' : 'To'}
+            icon="arrow-forward-outline"
+            value={to_date}
+            today={today}
+            error={error?.fields?.to_date}
+            onChange={setTarget}
+          />
+        </Row>
+      </Card>
+      {isPending && <Loading />}
+      {move && !reach && (
+        <EmptyState
+          icon="copy-outline"
+          title="Nothing to copy"
+          message="Nothing is booked then, or it is all there already. Choose other dates."
+        />
+      )}
+      <Outcome move={move} title="New bookings" />
+    </MoveScreen>
+  );
+};

@@ -1,0 +1,64 @@
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../data';
+import { useMoveHistory } from '../../data/moves';
+import { useUndo } from '../../pickers/moves/useUndo';
+import { Badge, Button, Card, List, ListRow, Screen } from '../../widgets';
+
+const ICONS = {
+  shift: 'rainy-outline',
+  absence: 'medkit-outline',
+  slip: 'git-commit-outline',
+  copy: 'copy-outline',
+  edit: 'create-outline',
+};
+
+const MoveCard = ({ move }) => {
+  const zone = useCompany().time_zone;
+  const { undo, busy } = useUndo();
+  return (
+    <Card flush>
+      <ListRow
+        last
+        icon={ICONS[move.kind]}
+        tone={move.undone_at ? 'neutral' : 'brand'}
+        title={move.title}
+        subtitle={[
+          move.reach,
+          move.actor_name,
+          formatInstant(move.created_at, zone),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        right={
+          move.undone_at ? (
+            <Badge label="Undone" />
+          ) : (
+            <Button
+              compact
+              variant="outline"
+              title="Undo"
+              label={`Undo: ${move.title}`}
+              busy={busy}
+              onPress={() => undo(move)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+};
+
+export const MoveHistoryScreen = () => (
+  <Screen title="History of moves">
+    <List
+      query={useMoveHistory()}
+      renderItem={move => <MoveCard move={move} />}
+      empty={{
+        icon: 'arrow-undo-outline',
+        title: 'No moves yet',
+        message:
+          'Rain days, swaps, copies and changes on the board are listed here for 30 days, each with its Undo.',
+      }}
+    />
+  </Screen>
+);

@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { describeReach } from '#rules/moves/summary.js';
+import { MOST_SHIFT_DAYS } from '#rules/schemas/moves.js';
+import { countOf } from '#rules/text.js';
+import { useToday } from '../../data';
+import { useDayWork } from '../../data/moves';
+import { space } from '../../theme';
+import {
+  Card,
+  DateField,
+  EmptyState,
+  Loaded,
+  Row,
+  SectionTitle,
+} from '../../widgets';
+import { DaysField } from './inputs/DaysField';
+import { JobCard } from './rows/JobCard';
+import { MoveScreen } from './sections/MoveScreen';
+import { Outcome } from './sections/Outcome';
+import { useDateParam } from './useDateParam';
+import { useMoveDraft } from './useMoveDraft';
+
+const shiftOf = (jobs, stops) => {
+  const stopped = jobs.filter(job => job.work.some(stops));
+  const goingOn = stopped.flatMap(job => job.work).filter(work => !stops(work));
+  const idsOf = kind =>
+    goingOn.filter(work => work.kind === kind).map(work => work.id);
+  return {
+    kind: 'shift',
+    project_ids: stopped.map(job => job.id),
+    skip_task_ids: idsOf('task'),
+    skip_event_ids: idsOf('event'),
+  };
+};
+
+export const RainDayScreen = ({ route }) => {
+  const today = useToday();
+  const [date, setDate] = useDateParam(route);
+  const [days, setDays] = useState(1);
+  const [ticks, setTicks] = useState({});
+  const dayWork = useDayWork(date);
+  const jobs = dayWork.data?.items ?? [];
+
+  const onlyJob = jobs.find(job => job.id === route.params?.projectId);
+  const stops = work =>
+    ticks[work.id] ??
+    (route.params?.projectId ? Boolean(onlyJob?.work.includes(work)) : true);
+  const setStops = (work, ticked) =>
+    setTicks({
+      ...ticks,
+      ...Object.fromEntries(work.map(({ id }) => [id, ticked])),
+    });
+
+  const shift = shiftOf(jobs, stops);
+  const count = shift.project_ids.length;
+  const draft = useMoveDraft(
+    count > 0 ? { ...shift, from_date: date, working_days: days } : null,
+  );
+  const move = draft.preview.data;
+  const summary = move
+    ? `${describeReach(move.changes) ?? 'Nothing'} will move`
+    : 'Tick the work that has to wait';
+  const tickAll = {
+    label: count > 0 ? 'Untick all' : 'Tick all',
+    onPress: () =>
+      setStops(
+        jobs.flatMap(job => job.work),
+        count === 0,
+      ),
+  };
+
+  return (
+    <MoveScreen
+      title="Rain day"
+      draft={draft}
+      summary={summary}
+      action={count > 0 ? `Move ${countOf(count, 'job')}` : 'Move'}
+    >
+      <Card>
+        <Row gap={space.md}>
+          <DateField
+            grow
+            label="From"
+            icon="rainy-outline"
+            value={date}
+            today={today}
+            onChange={setDate}
+          />
+          <DaysField
+            grow
+            label="Put back by"
+            icon="play-forward-outline"
+            value={days}
+            max={MOST_SHIFT_DAYS}
+            onChange={setDays}
+          />
+        </Row>
+      </Card>
+      <Loaded query={dayWork}>
+        {() =>
+          jobs.length === 0 ? (
+            <EmptyState
+              icon="sunny-outline"
+              title="No work on this day"
+              message="Choose the day that the rain is coming."
+            />
+          ) : (
+            <>
+              <SectionTitle title="Untick indoor work" action={tickAll} />
+              {jobs.map(job => (
+                <JobCard
+                  key={job.id}
+                  job={job}
+                  stops={stops}
+                  onStop={setStops}
+                />
+              ))}
+            </>
+          )
+        }
+      </Loaded>
+      <Outcome move={move} title="What moves" />
+    </MoveScreen>
+  );
+};

@@ -1,0 +1,37 @@
+import { countOf } from '#rules/text.js';
+import { makeStyles, radius } from '../../../theme';
+import { FieldFrame, IconButton, Row, Text } from '../../../widgets';
+
+/** A number of days, changed without a keyboard. */
+export const DaysField = ({ value, onChange, max, ...frame }) => {
+  const styles = useStyles();
+  return (
+    <FieldFrame {...frame}>
+      <Row between gap={0} style={styles.well}>
+        <IconButton
+          icon="remove"
+          label="One day fewer"
+          disabled={value <= 1}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text role="status" variant="title">
+          {countOf(value, 'day')}
+        </Text>
+        <IconButton
+          icon="add"
+          label="One day more"
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
+    </FieldFrame>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  well: {
+    minHeight: 46,
+    borderRadius: radius.sm,
+    backgroundColor: palette.well,
+  },
+}));

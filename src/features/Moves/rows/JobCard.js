@@ -1,0 +1,48 @@
+import { countOf } from '#rules/text.js';
+import { CheckRow } from '../../../pickers/moves/CheckRow';
+import { makeStyles, space, TARGET } from '../../../theme';
+import { Card, Text } from '../../../widgets';
+
+const crewOf = ({ people }) =>
+  people > 0 ? countOf(people, 'person', 'people') : 'Nobody booked';
+
+/** A job's work on the day. `onStop(work, stops)` ticks or unticks some of it. */
+export const JobCard = ({ job, stops, onStop }) => {
+  const styles = useStyles();
+  const stopped = job.work.filter(stops).length;
+  const checked = stopped === job.work.length || (stopped > 0 && 'mixed');
+  const isSingle = job.work.length === 1;
+  return (
+    <Card flush>
+      <CheckRow
+        title={job.name}
+        subtitle={
+          isSingle ? `${job.work[0].name} · ${crewOf(job.work[0])}` : null
+        }
+        checked={checked}
+        last={isSingle}
+        onPress={() => onStop(job.work, checked !== true)}
+      />
+      {!isSingle &&
+        job.work.map(work => (
+          <CheckRow
+            key={work.id}
+            last
+            title={work.name}
+            checked={stops(work)}
+            onPress={() => onStop([work], !stops(work))}
+            right={
+              <Text variant="caption" tone="soft">
+                {crewOf(work)}
+              </Text>
+            }
+            style={styles.work}
+          />
+        ))}
+    </Card>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  work: { minHeight: TARGET, paddingLeft: space.xl + space.xl },
+}));

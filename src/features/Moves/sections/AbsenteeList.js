@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { groupBy, unique } from '#rules/collections.js';
+import { resourcesOf } from '#rules/crew.js';
+import { fold } from '#rules/text.js';
+import { useCalendar } from '../../../data/events';
+import { Avatar, Card, List, ListRow, SearchPill } from '../../../widgets';
+
+/** The people or vehicles to choose from, with those who are booked that day first. */
+export const AbsenteeList = ({ query, subject, date, onChoose }) => {
+  const [search, setSearch] = useState('');
+  const events = useCalendar({ from: date, to: date }).data?.events;
+  const bookings = groupBy(
+    (events ?? []).flatMap(event =>
+      resourcesOf(event).map(id => ({
+        id,
+        place: event.project_name ?? event.title,
+      })),
+    ),
+    booking => booking.id,
+  );
+  const items = query.items
+    .filter(({ active, name }) => active && fold(name).includes(fold(search)))
+    .sort((a, b) => Number(bookings.has(b.id)) - Number(bookings.has(a.id)));
+  return (
+    <List
+      query={query}
+      items={items}
+      header={<SearchPill value={search} onChange={setSearch} />}
+      empty={{
+        icon: 'search-outline',
+        title: 'Nothing to choose',
+        message: 'Try fewer letters, or add to Members & Vehicles.',
+      }}
+      renderItem={({ id, name }) => (
+        <Card flush>
+          <ListRow
+            last
+            chevron
+            title={name}
+            subtitle={
+              unique(
+                bookings.get(id)?.map(booking => booking.place) ?? [],
+              ).join(', ') ||
+              (events && 'Not booked')
+            }
+            icon="car-outline"
+            left={subject === 'person' ? <Avatar name={name} /> : undefined}
+            onPress={() => onChoose(id)}
+          />
+        </Card>
+      )}
+    />
+  );
+};

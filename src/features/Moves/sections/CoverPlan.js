@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { MOST_ABSENCE_DAYS } from '#rules/schemas/moves.js';
+import { countOf } from '#rules/text.js';
+import { addDays } from '#rules/time.js';
+import { useToday } from '../../../data';
+import { ConflictList } from '../../../pickers/events/ConflictList';
+import { space } from '../../../theme';
+import {
+  Banner,
+  Card,
+  DateField,
+  Loading,
+  Row,
+  SectionTitle,
+} from '../../../widgets';
+import { DaysField } from '../inputs/DaysField';
+import { CoverCard } from '../rows/CoverCard';
+import { useMoveDraft } from '../useMoveDraft';
+import { MoveScreen } from './MoveScreen';
+
+export const CoverPlan = ({ subject, absent, date, onDate, onBack }) => {
+  const today = useToday();
+  const [days, setDays] = useState(1);
+  const [standIns, setStandIns] = useState({});
+  const draft = useMoveDraft({
+    kind: 'absence',
+    [subject.field]: absent.id,
+    from_date: date,
+    to_date: addDays(date, days - 1),
+    reason: subject.reason,
+    stand_ins: standIns,
+  });
+  const { data: move, isPending } = draft.preview;
+  const uncovered = move?.uncovered ?? [];
+  const covered = uncovered.filter(cover => cover.stand_in_id).length;
+  const summary =
+    uncovered.length > 0
+      ? `${covered} of ${countOf(uncovered.length, 'booking')} covered`
+      : subject.privacy;
+
+  return (
+    <MoveScreen
+      title={subject.title}
+      subtitle={absent.name}
+      onBack={onBack}
+      draft={draft}
+      summary={summary}
+      action={covered > 0 ? 'Swap' : subject.record}
+    >
+      <Card>
+        <Row gap={space.md}>
+          <DateField
+            grow
+            label="From"
+            icon={subject.icon}
+            value={date}
+            today={today}
+            onChange={onDate}
+          />
+          <DaysField
+            grow
+            label="Away for"
+            icon="hourglass-outline"
+            value={days}
+            max={MOST_ABSENCE_DAYS}
+            onChange={setDays}
+          />
+        </Row>
+      </Card>
+      {isPending && <Loading />}
+      {move && (
+        <ConflictList title="This would clash" conflicts={move.conflicts} />
+      )}
+      {move && uncovered.length === 0 && (
+        <Banner
+          tone="success"
+          message={`${absent.name} has no bookings to cover then.`}
+        />
+      )}
+      {uncovered.length > 0 && <SectionTitle title="Bookings to cover" />}
+      {uncovered.map(cover => (
+        <CoverCard
+          key={cover.event.id}
+          cover={cover}
+          onChoose={id => setStandIns({ ...standIns, [cover.event.id]: id })}
+        />
+      ))}
+    </MoveScreen>
+  );
+};

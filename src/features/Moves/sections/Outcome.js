@@ -1,0 +1,17 @@
+import { ConflictList } from '../../../pickers/events/ConflictList';
+import { ChangeList } from '../../../pickers/moves/ChangeList';
+import { Card, SectionTitle } from '../../../widgets';
+
+const bookingsFirst = (a, b) =>
+  Number(b.kind === 'event') - Number(a.kind === 'event');
+
+export const Outcome = ({ move, title }) =>
+  move?.changes.length > 0 && (
+    <>
+      <SectionTitle title={title} />
+      <ConflictList title="This would clash" conflicts={move.conflicts} />
+      <Card>
+        <ChangeList changes={[...move.changes].sort(bookingsFirst)} />
+      </Card>
+    </>
+  );
