@@ -10,11 +10,13 @@ const asDate = value => value.format('YYYY-MM-DD');
 /** The days on screen. A day is shown under its week. */
 export const daysOfPage = (view, date) => {
   const month = edge => asDate(moment.utc(date)[edge]('month'));
-  const [first, last] = view === 'month' ? [month('startOf'), month('endOf')] : [date, date];
+  const [first, last] =
+    view === 'month' ? [month('startOf'), month('endOf')] : [date, date];
   return { from: startOfWeek(first), to: addDays(startOfWeek(last), 6) };
 };
 
-export const turnPage = (view, date, pages) => asDate(moment.utc(date).add(pages, view));
+export const turnPage = (view, date, pages) =>
+  asDate(moment.utc(date).add(pages, view));
 
 export const titleOfPage = (view, date) => {
   if (view === 'month') return formatDate(date, 'MMMM YYYY');
@@ -28,14 +30,21 @@ export const titleOfPage = (view, date) => {
  * Narrows a calendar to a project, to people and vehicles (all of `resourceIds`)
  * and to a firm, which counts when it is booked itself or one of `firmPeople` is.
  */
-export const filterCalendar = ({ events, absences, tasks }, { projectId, resourceIds, firmId, firmPeople }) => {
+export const filterCalendar = (
+  { events, absences, tasks },
+  { projectId, resourceIds, firmId, firmPeople },
+) => {
   const passes = (record, held) =>
     (!projectId || record.project_id === projectId) &&
     resourceIds.every(id => held.includes(id)) &&
-    (!firmId || record.firm_id === firmId || held.some(id => firmPeople.includes(id)));
+    (!firmId ||
+      record.firm_id === firmId ||
+      held.some(id => firmPeople.includes(id)));
   return {
     events: events.filter(event => passes(event, resourcesOf(event))),
-    absences: absences.filter(absence => passes(absence, [absence.user_id ?? absence.vehicle_id])),
+    absences: absences.filter(absence =>
+      passes(absence, [absence.user_id ?? absence.vehicle_id]),
+    ),
     tasks: tasks.filter(task => passes(task, task.assignee_ids)),
   };
 };
@@ -53,7 +62,9 @@ export const hoursOn = (span, date, zone) => {
 export const stackTasks = tasks => {
   const rows = [];
   const inOrder = [...tasks].sort(
-    (a, b) => a.project_name.localeCompare(b.project_name) || a.start_date.localeCompare(b.start_date),
+    (a, b) =>
+      a.project_name.localeCompare(b.project_name) ||
+      a.start_date.localeCompare(b.start_date),
   );
   for (const task of inOrder) {
     const row = rows.find(each => each.at(-1).end_date < task.start_date);

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { replaceResource } from '#rules/crew.js';
-import { describeHoursOn, describeSpan, presetHours, spansByDay } from '#rules/eventTimes.js';
+import {
+  describeHoursOn,
+  describeSpan,
+  presetHours,
+  spansByDay,
+} from '#rules/eventTimes.js';
 import { eventOnDate } from '#rules/series.js';
 import { instantAt } from '#rules/time.js';
 
@@ -14,7 +19,11 @@ const span = (from, to) => ({
 test('D2: night work is on both days, and work ending at midnight on one', () => {
   const night = span('2027-03-10 22:00', '2027-03-11 05:00');
   const evening = span('2027-03-10 22:00', '2027-03-11 00:00');
-  const days = spansByDay([night, evening], { from: '2027-03-09', to: '2027-03-11' }, zone);
+  const days = spansByDay(
+    [night, evening],
+    { from: '2027-03-09', to: '2027-03-11' },
+    zone,
+  );
   assert.deepEqual([...days.values()], [[], [night, evening], [night]]);
   assert.equal(describeHoursOn(night, '2027-03-10', zone), 'From 22:00');
   assert.equal(describeHoursOn(night, '2027-03-11', zone), 'Until 05:00');
@@ -23,26 +32,54 @@ test('D2: night work is on both days, and work ending at midnight on one', () =>
 
 test('D4: a move across a clock change keeps both wall-clock times', () => {
   assert.deepEqual(
-    eventOnDate(span('2027-03-06 22:00', '2027-03-07 05:00'), '2027-03-13', zone),
-    { starts_at: '2027-03-14T03:00:00.000Z', ends_at: '2027-03-14T09:00:00.000Z' },
+    eventOnDate(
+      span('2027-03-06 22:00', '2027-03-07 05:00'),
+      '2027-03-13',
+      zone,
+    ),
+    {
+      starts_at: '2027-03-14T03:00:00.000Z',
+      ends_at: '2027-03-14T09:00:00.000Z',
+    },
   );
 });
 
 test('work moved into the hour that the clocks skip keeps its length', () => {
-  const moved = eventOnDate(span('2027-03-07 02:30', '2027-03-07 03:00'), '2027-03-14', zone);
+  const moved = eventOnDate(
+    span('2027-03-07 02:30', '2027-03-07 03:00'),
+    '2027-03-14',
+    zone,
+  );
   assert.equal(describeSpan(moved, zone), 'Sun 14 Mar, 03:30–04:00');
 });
 
 test('D6: exchanging one of a crew of three leaves the other two', () => {
-  const event = { user_ids: ['a', 'b', 'c'], vehicle_ids: ['van'], drivers: { van: 'b' } };
-  assert.deepEqual(replaceResource(event, 'b', 'd'), { user_ids: ['a', 'd', 'c'], vehicle_ids: ['van'], drivers: { van: 'd' } });
-  assert.deepEqual(replaceResource(event, 'b', null), { user_ids: ['a', 'c'], vehicle_ids: ['van'], drivers: {} });
+  const event = {
+    user_ids: ['a', 'b', 'c'],
+    vehicle_ids: ['van'],
+    drivers: { van: 'b' },
+  };
+  assert.deepEqual(replaceResource(event, 'b', 'd'), {
+    user_ids: ['a', 'd', 'c'],
+    vehicle_ids: ['van'],
+    drivers: { van: 'd' },
+  });
+  assert.deepEqual(replaceResource(event, 'b', null), {
+    user_ids: ['a', 'c'],
+    vehicle_ids: ['van'],
+    drivers: {},
+  });
   assert.deepEqual(replaceResource(event, 'van', 'bus').drivers, { bus: 'b' });
   assert.deepEqual(replaceResource(event, 'a', 'c').user_ids, ['c', 'b']);
 });
 
 test('half days are offered only where the company’s hours span lunch', () => {
-  const labels = (day_start, day_end) => presetHours({ day_start, day_end }).map(preset => preset.label);
-  assert.deepEqual(labels('08:00', '17:00'), ['All day', 'Morning', 'Afternoon']);
+  const labels = (day_start, day_end) =>
+    presetHours({ day_start, day_end }).map(preset => preset.label);
+  assert.deepEqual(labels('08:00', '17:00'), [
+    'All day',
+    'Morning',
+    'Afternoon',
+  ]);
   assert.deepEqual(labels('14:00', '22:00'), ['All day']);
 });

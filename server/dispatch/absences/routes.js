@@ -1,4 +1,8 @@
-import { absenceCreate, absencePatch, absenceQuery } from '#rules/schemas/dispatch.js';
+import {
+  absenceCreate,
+  absencePatch,
+  absenceQuery,
+} from '#rules/schemas/dispatch.js';
 import { readPage } from '../../platform/paging.js';
 import { findRecord } from '../../platform/records.js';
 import { BY_START } from '../events/queries.js';
@@ -25,7 +29,8 @@ export const absenceRoutes = [
     summary: 'Record time off or downtime',
     allow: 'dispatch.manage',
     body: absenceCreate,
-    handle: async call => presentAbsence(call, await createAbsence(call, call.body)),
+    handle: async call =>
+      presentAbsence(call, await createAbsence(call, call.body)),
   },
   {
     route: 'GET /absences/:id',
@@ -39,7 +44,10 @@ export const absenceRoutes = [
     allow: 'dispatch.manage',
     body: absencePatch,
     handle: async call =>
-      presentAbsence(call, await changeAbsence(call, await load(call), call.body)),
+      presentAbsence(
+        call,
+        await changeAbsence(call, await load(call), call.body),
+      ),
   },
   {
     route: 'DELETE /absences/:id',

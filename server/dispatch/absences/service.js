@@ -1,7 +1,11 @@
 import { findClashes, slotOfAbsence } from '#rules/conflicts.js';
 import { invalid } from '#rules/errors.js';
 import { END_BEFORE_START } from '#rules/schemas/dispatch.js';
-import { deleteRecord, insertRecord, updateRecord } from '../../platform/records.js';
+import {
+  deleteRecord,
+  insertRecord,
+  updateRecord,
+} from '../../platform/records.js';
 import { dropAbsenceSlot, slotsAround, storeSlots } from '../bookings.js';
 import { lookUp } from '../directory.js';
 import { checkAvailable } from '../events/checks.js';
@@ -10,12 +14,18 @@ import { presentAbsence } from './views.js';
 /** An absence is a fact and is never refused: the bookings that it covers become clashes. */
 const holdSlot = async (call, absence) => {
   const slots = [slotOfAbsence(absence)];
-  await storeSlots(call, slots, findClashes(slots, await slotsAround(call, slots)));
+  await storeSlots(
+    call,
+    slots,
+    findClashes(slots, await slotsAround(call, slots)),
+  );
 };
 
 export const createAbsence = async (call, fields) => {
   const { id, user_id = null, vehicle_id = null, starts_at, ends_at } = fields;
-  const [field, table] = user_id ? ['user_id', 'users'] : ['vehicle_id', 'vehicles'];
+  const [field, table] = user_id
+    ? ['user_id', 'users']
+    : ['vehicle_id', 'vehicles'];
   const ids = [fields[field]];
   checkAvailable(field, ids, await lookUp(call, table, ids));
   const absence = await insertRecord(call, 'absences', {
@@ -43,4 +53,5 @@ export const changeAbsence = async (call, before, { version, ...patch }) => {
   return absence;
 };
 
-export const deleteAbsence = (call, absence) => deleteRecord(call, 'absences', absence);
+export const deleteAbsence = (call, absence) =>
+  deleteRecord(call, 'absences', absence);

@@ -2,12 +2,21 @@ import { pick } from '#rules/collections.js';
 import { can } from '#rules/permissions.js';
 import { lookUp } from '../directory.js';
 
-const FIELDS = ['id', 'version', 'user_id', 'vehicle_id', 'starts_at', 'ends_at'];
+const FIELDS = [
+  'id',
+  'version',
+  'user_id',
+  'vehicle_id',
+  'starts_at',
+  'ends_at',
+];
 
 const absenceView = (viewer, absence, { name }) => ({
   ...pick(absence, FIELDS),
   name,
-  ...(can(viewer, 'absence.readReason', { own: absence.user_id === viewer.id }) && {
+  ...(can(viewer, 'absence.readReason', {
+    own: absence.user_id === viewer.id,
+  }) && {
     reason: absence.reason,
   }),
 });

@@ -51,7 +51,8 @@ const bookedAmong = async (call, tasks) => {
 
 const TASK_FIELDS = ['id', 'project_id', 'name', 'duration_days', 'progress'];
 
-const needsCrew = task => !task.booked && task.duration_days > 0 && task.progress < 100;
+const needsCrew = task =>
+  !task.booked && task.duration_days > 0 && task.progress < 100;
 
 /** Tasks and milestones of running projects that touch the days asked for. */
 export const readCalendarTasks = async call => {
@@ -60,7 +61,11 @@ export const readCalendarTasks = async call => {
     .selectAll('projects')
     .where('projects.task_count', '>', 0)
     .where('projects.start_date', '<=', to)
-    .where('projects.status', 'in', unbooked ? ['planned', 'active'] : ['planned', 'active', 'completed'])
+    .where(
+      'projects.status',
+      'in',
+      unbooked ? ['planned', 'active'] : ['planned', 'active', 'completed'],
+    )
     .execute();
   const plans = await loadPlans(call, projects);
   const tasks = [...plans.values()].flatMap(({ project, tasks: all }) =>

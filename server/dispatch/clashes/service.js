@@ -13,7 +13,11 @@ const openClashes = ({ db, company, now }) =>
       .innerJoin('events as own', 'own.id', 'clashes.event_id')
       .leftJoin('events as other', 'other.id', 'clashes.other_event_id')
       .leftJoin('projects as own_project', 'own_project.id', 'own.project_id')
-      .leftJoin('projects as other_project', 'other_project.id', 'other.project_id')
+      .leftJoin(
+        'projects as other_project',
+        'other_project.id',
+        'other.project_id',
+      )
       .selectAll('clashes')
       .where('clashes.company_id', '=', company.id)
       .where('clashes.ends_at', '>', now)
@@ -55,7 +59,11 @@ const clashView = (call, clash, event, findStandIns) => {
 };
 
 export const listOpenClashes = async call => {
-  const page = await readPage(openClashes(call).selectAll(), call.query, BY_START);
+  const page = await readPage(
+    openClashes(call).selectAll(),
+    call.query,
+    BY_START,
+  );
   const rows = await loadEvents(call, {
     ids: unique(page.items.map(clash => clash.event_id)),
   });
@@ -64,6 +72,8 @@ export const listOpenClashes = async call => {
   const findStandIns = await standInFinder(call, rows);
   const items = page.items
     .filter(clash => events.has(clash.event_id))
-    .flatMap(clash => clashView(call, clash, events.get(clash.event_id), findStandIns));
+    .flatMap(clash =>
+      clashView(call, clash, events.get(clash.event_id), findStandIns),
+    );
   return { ...page, items };
 };

@@ -1,7 +1,11 @@
 import { pageQuery } from '#rules/schemas/common.js';
 import { crewCreate, crewPatch } from '#rules/schemas/dispatch.js';
 import { mapPage, readPage } from '../../platform/paging.js';
-import { companyRecords, deleteRecord, findRecord } from '../../platform/records.js';
+import {
+  companyRecords,
+  deleteRecord,
+  findRecord,
+} from '../../platform/records.js';
 import { changeCrew, createCrew, crewView } from './service.js';
 
 const load = call => findRecord(call, 'crews', call.params.id);
@@ -39,7 +43,8 @@ export const crewRoutes = [
     summary: 'Change a saved crew',
     allow: 'dispatch.manage',
     body: crewPatch,
-    handle: async call => crewView(await changeCrew(call, await load(call), call.body)),
+    handle: async call =>
+      crewView(await changeCrew(call, await load(call), call.body)),
   },
   {
     route: 'DELETE /crews/:id',

@@ -32,14 +32,14 @@ export const loadMemberships = async (call, projectIds) => {
 };
 
 export const checkAvailable = (field, ids, records) => {
-  const [missing, inactive] =
-    field.startsWith('user')
-      ? ['One of these people does not exist.', 'is disabled']
-      : ['One of these vehicles does not exist.', 'is retired'];
+  const [missing, inactive] = field.startsWith('user')
+    ? ['One of these people does not exist.', 'is disabled']
+    : ['One of these vehicles does not exist.', 'is retired'];
   for (const id of ids) {
     const record = records.get(id);
     if (!record) throw invalid({ [field]: missing });
-    if (!record.active) throw invalid({ [field]: `${record.name} ${inactive}.` });
+    if (!record.active)
+      throw invalid({ [field]: `${record.name} ${inactive}.` });
   }
 };
 
@@ -81,7 +81,11 @@ const checkChange = (change, known) => {
     throw invalid({ firm_id: 'Choose a project to book a partner firm.' });
   }
   checkAvailable('user_ids', newlyBooked(change, 'user_ids'), known.users);
-  checkAvailable('vehicle_ids', newlyBooked(change, 'vehicle_ids'), known.vehicles);
+  checkAvailable(
+    'vehicle_ids',
+    newlyBooked(change, 'vehicle_ids'),
+    known.vehicles,
+  );
   checkPartners(change, known);
 };
 
@@ -137,7 +141,9 @@ export const checkDrivers = async (call, { before, after }, asked = {}) => {
       throw invalid({ drivers: 'Book both the driver and the vehicle.' });
     }
     if (!user.can_drive) {
-      throw invalid({ drivers: `${user.name} is not marked as able to drive.` });
+      throw invalid({
+        drivers: `${user.name} is not marked as able to drive.`,
+      });
     }
     if (Object.values(aboard).filter(id => id === userId).length > 1) {
       throw invalid({ drivers: `${user.name} can drive only one vehicle.` });

@@ -1,8 +1,18 @@
-import { eventCreate, eventPatch, eventQuery, eventRemoval } from '#rules/schemas/dispatch.js';
+import {
+  eventCreate,
+  eventPatch,
+  eventQuery,
+  eventRemoval,
+} from '#rules/schemas/dispatch.js';
 import { readPage } from '../../platform/paging.js';
 import { filterOf } from './filters.js';
 import { BY_START, loadEvent, visibleEvents } from './queries.js';
-import { plannedCreation, plannedRemoval, plannedUpdate, saveEvents } from './service.js';
+import {
+  plannedCreation,
+  plannedRemoval,
+  plannedUpdate,
+  saveEvents,
+} from './service.js';
 import { eventViews, presentEvent } from './views.js';
 import { writeEvents } from './write.js';
 
@@ -32,7 +42,8 @@ export const eventRoutes = [
     route: 'GET /events/:id',
     summary: 'Read an event',
     allow: 'event.read',
-    handle: async call => presentEvent(call, await loadEvent(call, call.params.id)),
+    handle: async call =>
+      presentEvent(call, await loadEvent(call, call.params.id)),
   },
   {
     route: 'PATCH /events/:id',
@@ -52,7 +63,10 @@ export const eventRoutes = [
     query: eventRemoval,
     handle: async call => {
       const event = await loadEvent(call, call.params.id);
-      await writeEvents(call, await plannedRemoval(call, event, call.query.scope));
+      await writeEvents(
+        call,
+        await plannedRemoval(call, event, call.query.scope),
+      );
     },
   },
 ];

@@ -5,7 +5,11 @@ import { isHiddenFrom } from '../../projects/people.js';
 import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
 import { lookUp, lookUpCrews } from '../directory.js';
 
-const eventView = (viewer, event, { users, vehicles, projects, firms, conflicts }) => {
+const eventView = (
+  viewer,
+  event,
+  { users, vehicles, projects, firms, conflicts },
+) => {
   const seesDispatch = can(viewer, 'dispatch.read');
   const seesFirm = seesDispatch || event.firm_id === viewer.firm_id;
   const people = event.user_ids

@@ -1,10 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { indexById, pick, sameValue } from '#rules/collections.js';
-import { describeConflict, findClashes, slotsOfEvent } from '#rules/conflicts.js';
+import {
+  describeConflict,
+  findClashes,
+  slotsOfEvent,
+} from '#rules/conflicts.js';
 import { replaceResource } from '#rules/crew.js';
 import { conflict } from '#rules/errors.js';
 import { isLong } from '#rules/eventTimes.js';
-import { deleteRecords, insertRecords, refuseStale, updateRecords } from '../../platform/records.js';
+import {
+  deleteRecords,
+  insertRecords,
+  refuseStale,
+  updateRecords,
+} from '../../platform/records.js';
 import { dropEventSlots, slotsAround, storeSlots } from '../bookings.js';
 import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
 import { checkEvents } from './checks.js';
@@ -45,11 +54,16 @@ const completeChange = change => ({
   ...change,
   after:
     change.after &&
-    completeEvent({ ...change.after, id: change.before?.id ?? change.after.id }),
+    completeEvent({
+      ...change.after,
+      id: change.before?.id ?? change.after.id,
+    }),
 });
 
 const isReplaced = ({ before, after }) =>
-  !before || !after || PLACEMENT.some(field => !sameValue(before[field], after[field]));
+  !before ||
+  !after ||
+  PLACEMENT.some(field => !sameValue(before[field], after[field]));
 
 /** The slots and clashes that the changes bring, and the conflicts that were not there before. */
 const assess = async (call, changes) => {
@@ -89,11 +103,23 @@ const storeRecords = async (call, changes) => {
     await refuseStale(call, 'events', before, after, { seenVersion, present });
   }
   if (removed.length > 0) {
-    await deleteRecords(call, 'events', removed.map(({ before }) => before));
+    await deleteRecords(
+      call,
+      'events',
+      removed.map(({ before }) => before),
+    );
   }
   const stored = indexById([
-    ...(await insertRecords(call, 'events', created.map(({ after }) => after))),
-    ...(await updateRecords(call, 'events', edited.map(({ before, after }) => ({ before, patch: after })))),
+    ...(await insertRecords(
+      call,
+      'events',
+      created.map(({ after }) => after),
+    )),
+    ...(await updateRecords(
+      call,
+      'events',
+      edited.map(({ before, after }) => ({ before, patch: after })),
+    )),
   ]);
   return changes.map(({ before, after }) => ({
     before: before ?? null,
@@ -123,10 +149,17 @@ export const releaseBookings = async (
   call,
   { resource_id, project_id, replacement_id = null },
 ) => {
-  const events = await loadEvents(call, { resource_id, project_id, from: call.now });
+  const events = await loadEvents(call, {
+    resource_id,
+    project_id,
+    from: call.now,
+  });
   const changes = events.map(before => ({
     before,
-    after: { ...before, ...replaceResource(before, resource_id, replacement_id) },
+    after: {
+      ...before,
+      ...replaceResource(before, resource_id, replacement_id),
+    },
   }));
   return writeEvents(call, changes, { confirm: true });
 };

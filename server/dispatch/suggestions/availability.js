@@ -41,7 +41,11 @@ export const slotsDuring = async (call, resources, spans) => {
     ids => slotsWithin(call.db, ids, envelope),
   );
   const slots = around.filter(slot => spans.some(span => overlaps(slot, span)));
-  const events = await lookUp(call, 'events', slots.map(slot => slot.event_id));
+  const events = await lookUp(
+    call,
+    'events',
+    slots.map(slot => slot.event_id),
+  );
   const projects = await lookUp(
     call,
     'projects',
@@ -51,7 +55,8 @@ export const slotsDuring = async (call, resources, spans) => {
     const event = events.get(slot.event_id);
     const project = projects.get(event?.project_id);
     if (project?.archived_at) return [];
-    const place = event && placeOf({ title: event.title, project_name: project?.name });
+    const place =
+      event && placeOf({ title: event.title, project_name: project?.name });
     return { ...slot, place };
   });
 };
@@ -72,7 +77,10 @@ export const markRoster = ({ people, vehicles }, slots, isMember) => {
   const held = groupBy(slots, slot => slot.resource_id);
   const mark = resource => ({ ...resource, ...stateOf(held.get(resource.id)) });
   return {
-    people: people.map(person => ({ ...mark(person), is_member: isMember(person.id) })),
+    people: people.map(person => ({
+      ...mark(person),
+      is_member: isMember(person.id),
+    })),
     vehicles: vehicles.map(mark),
   };
 };

@@ -1,4 +1,7 @@
-import { availabilityRequest, suggestionRequest } from '#rules/schemas/dispatch.js';
+import {
+  availabilityRequest,
+  suggestionRequest,
+} from '#rules/schemas/dispatch.js';
 import { suggestCrew } from '#rules/suggestions.js';
 import { availability } from './service.js';
 
@@ -19,6 +22,7 @@ export const suggestionRoutes = [
     body: suggestionRequest,
     status: 200,
     readOnly: true,
-    handle: async call => suggestCrew(await availability(call, call.body), call.body),
+    handle: async call =>
+      suggestCrew(await availability(call, call.body), call.body),
   },
 ];

@@ -26,7 +26,11 @@ export const availability = async (call, booking) => {
 /** Reads once what is needed to find stand-ins for any of these events. */
 export const standInFinder = async (call, allEvents) => {
   const roster = await loadRoster(call);
-  const slots = await slotsDuring(call, [...roster.people, ...roster.vehicles], allEvents);
+  const slots = await slotsDuring(
+    call,
+    [...roster.people, ...roster.vehicles],
+    allEvents,
+  );
   const isMember = await loadMemberships(
     call,
     allEvents.map(event => event.project_id),
@@ -45,11 +49,15 @@ export const standInFinder = async (call, allEvents) => {
     }
     const absent = people.find(person => person.id === resourceId);
     return rankStandIns(people, absent ?? { trades: [], firm_id: null }, {
-      mustDrive: events.some(event => Object.values(event.drivers).includes(resourceId)),
+      mustDrive: events.some(event =>
+        Object.values(event.drivers).includes(resourceId),
+      ),
     });
   };
 };
 
 /** Who, or which vehicle, could take a resource's place in all of these events. */
 export const standIns = async (call, events, resourceId) =>
-  events.length === 0 ? [] : (await standInFinder(call, events))(events, resourceId);
+  events.length === 0
+    ? []
+    : (await standInFinder(call, events))(events, resourceId);

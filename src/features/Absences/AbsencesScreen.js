@@ -4,7 +4,17 @@ import { addDays } from '#rules/time.js';
 import { useCan, useCompany, useToday } from '../../data';
 import { useAbsences } from '../../data/absences';
 import { makeStyles } from '../../theme';
-import { Avatar, Card, Column, FloatingButton, List, ListRow, Screen, Segments, StatusWord } from '../../widgets';
+import {
+  Avatar,
+  Card,
+  Column,
+  FloatingButton,
+  List,
+  ListRow,
+  Screen,
+  Segments,
+  StatusWord,
+} from '../../widgets';
 import { AbsenceSheet } from './sections/AbsenceSheet';
 
 const PAST_DAYS = 90;
@@ -19,7 +29,9 @@ const AbsenceRow = ({ absence, isCurrent, onPress }) => (
     <ListRow
       last
       title={absence.name}
-      subtitle={[describeSpan(absence, useCompany().time_zone), absence.reason].filter(Boolean).join('\n')}
+      subtitle={[describeSpan(absence, useCompany().time_zone), absence.reason]
+        .filter(Boolean)
+        .join('\n')}
       icon="car-outline"
       left={absence.user_id ? <Avatar name={absence.name} /> : undefined}
       right={isCurrent && <StatusWord label="Off today" tone="warning" />}
@@ -35,16 +47,29 @@ export const AbsencesScreen = ({ route: { params } }) => {
   const zone = useCompany().time_zone;
   const manages = useCan()('dispatch.manage');
   const [period, setPeriod] = useState('coming');
-  const [editing, setEditing] = useState(params?.user_id || params?.vehicle_id ? params : null);
+  const [editing, setEditing] = useState(
+    params?.user_id || params?.vehicle_id ? params : null,
+  );
   const isComing = period === 'coming';
-  const query = useAbsences(isComing ? { from: today } : { from: addDays(today, -PAST_DAYS), to: addDays(today, -1) });
+  const query = useAbsences(
+    isComing
+      ? { from: today }
+      : { from: addDays(today, -PAST_DAYS), to: addDays(today, -1) },
+  );
   const add = { label: 'Record time off', onPress: () => setEditing({}) };
   return (
     <Screen title="Time off" floating={manages && <FloatingButton {...add} />}>
       <Column grow style={styles.column}>
         <List
           query={query}
-          header={<Segments label="Period" options={PERIODS} value={period} onChange={setPeriod} />}
+          header={
+            <Segments
+              label="Period"
+              options={PERIODS}
+              value={period}
+              onChange={setPeriod}
+            />
+          }
           renderItem={absence => (
             <AbsenceRow
               absence={absence}
@@ -55,12 +80,15 @@ export const AbsencesScreen = ({ route: { params } }) => {
           empty={{
             icon: 'sunny-outline',
             title: isComing ? 'Nobody is off' : 'Nobody was off',
-            message: 'Holidays, sick days and garage visits recorded here are flagged when someone books over them.',
+            message:
+              'Holidays, sick days and garage visits recorded here are flagged when someone books over them.',
             action: manages ? add : undefined,
           }}
         />
       </Column>
-      {manages && editing && <AbsenceSheet absence={editing} onClose={() => setEditing(null)} />}
+      {manages && editing && (
+        <AbsenceSheet absence={editing} onClose={() => setEditing(null)} />
+      )}
     </Screen>
   );
 };

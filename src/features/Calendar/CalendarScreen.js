@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { CALENDAR_VIEWS } from '#rules/calendarPages.js';
 import { date as dateSchema } from '#rules/schemas/common.js';
 import { useCan, useToday } from '../../data';
+import { useClashCount } from '../../data/clashes';
 import { EventSheet } from '../../pickers/events/EventSheet';
 import { makeStyles, space } from '../../theme';
 import { Banner, FloatingButton, Loaded, Screen } from '../../widgets';
@@ -18,23 +19,46 @@ export const CalendarScreen = ({ navigation, route }) => {
   const styles = useStyles();
   const can = useCan();
   const today = useToday();
-  const { view: askedView, date: askedDate, schedules, ...filters } = route.params ?? {};
+  const {
+    view: askedView,
+    date: askedDate,
+    schedules,
+    ...filters
+  } = route.params ?? {};
   const view = CALENDAR_VIEWS.includes(askedView) ? askedView : 'month';
   const date = dateSchema.safeParse(askedDate).data ?? today;
   const seesDispatch = can('dispatch.read');
   const showsTasks = seesDispatch && schedules !== 'off';
-  const { query, ownOnly, ...page } = useCalendarPage({ view, date, filters, showsTasks });
+  const { query, ownOnly, ...page } = useCalendarPage({
+    view,
+    date,
+    filters,
+    showsTasks,
+  });
+  const clashCount = useClashCount().data;
   const [openId, setOpenId] = useState(null);
 
   const { project_id, user_id, vehicle_id, firm_id } = filters;
   const book = can('dispatch.manage')
-    ? when => navigation.navigate('EventEdit', { date, project_id, user_id, vehicle_id, firm_id, ...when })
+    ? when =>
+        navigation.navigate('EventEdit', {
+          date,
+          project_id,
+          user_id,
+          vehicle_id,
+          firm_id,
+          ...when,
+        })
     : undefined;
   const on = {
     book,
     show: params => navigation.setParams(params),
     openEvent: event => setOpenId(event.id),
-    openTask: task => navigation.navigate('ProjectDetail', { projectId: task.project_id, tab: 'schedule' }),
+    openTask: task =>
+      navigation.navigate('ProjectDetail', {
+        projectId: task.project_id,
+        tab: 'schedule',
+      }),
   };
   const Page = PAGES[view];
 
@@ -42,22 +66,50 @@ export const CalendarScreen = ({ navigation, route }) => {
     <Screen
       title="Calendar"
       actions={[
+        clashCount > 0 && {
+          icon: 'warning-outline',
+          label: 'Open clashes',
+          badge: clashCount,
+          onPress: () => navigation.navigate('Clashes'),
+        },
         seesDispatch && {
           icon: 'grid-outline',
           label: 'Open the board',
           onPress: () => navigation.navigate('Board', { date }),
         },
       ]}
-      floating={book && <FloatingButton label="New event" onPress={() => book()} />}
+      floating={
+        book && <FloatingButton label="New event" onPress={() => book()} />
+      }
     >
-      <CalendarToolbar view={view} date={date} filters={filters} showsTasks={showsTasks} show={on.show} />
+      <CalendarToolbar
+        view={view}
+        date={date}
+        filters={filters}
+        showsTasks={showsTasks}
+        show={on.show}
+      />
       {ownOnly && (
-        <Banner tone="neutral" message="Only your own bookings for this week and next are saved on this device." style={styles.notice} />
+        <Banner
+          tone="neutral"
+          message="Only your own bookings for this week and next are saved on this device."
+          style={styles.notice}
+        />
       )}
       <Loaded query={query}>
-        {() => <Page {...page} date={date} pending={query.isPlaceholderData} on={on} />}
+        {() => (
+          <Page
+            {...page}
+            date={date}
+            pending={query.isPlaceholderData}
+            on={on}
+          />
+        )}
       </Loaded>
-      <EventSheet event={query.data?.events.find(event => event.id === openId)} onClose={() => setOpenId(null)} />
+      <EventSheet
+        event={query.data?.events.find(event => event.id === openId)}
+        onClose={() => setOpenId(null)}
+      />
     </Screen>
   );
 };

@@ -2,20 +2,39 @@ import { useMemo } from 'react';
 import { daysOfPage, filterCalendar } from '#rules/calendarPages.js';
 import { spansByDay } from '#rules/eventTimes.js';
 import { datesBetween } from '#rules/time.js';
-import { useCompany, usePeople, useViewer } from '../../data';
-import { useCalendar, useCalendarTasks, useOwnBookings } from '../../data/events';
+import { useCompany, usePeople, useViewer, useWorkCalendar } from '../../data';
+import {
+  useCalendar,
+  useCalendarTasks,
+  useOwnBookings,
+} from '../../data/events';
 
 const NO_TASKS = [];
+
+// The same project keeps the same place from day to day.
+const inReadingOrder = (a, b) =>
+  a.starts_at.localeCompare(b.starts_at) ||
+  (a.project_name ?? '').localeCompare(b.project_name ?? '');
+
+/** A task that only passes over a day off is not worked then. */
+const isWorkedOn = (task, day, calendar) =>
+  day === task.start_date ||
+  day === task.end_date ||
+  (task.start_date < day && day < task.end_date && calendar.isWorking(day));
 
 /** What the page's days hold once filtered: `days` is date -> `{date, events, absences, tasks}`. */
 export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
   const zone = useCompany().time_zone;
   const viewer = useViewer();
+  const calendar = useWorkCalendar();
   const people = usePeople().items;
   const { from, to } = daysOfPage(view, date);
   const everyone = useCalendar({ from, to });
   const own = useOwnBookings();
-  const ownOnly = everyone.data === undefined && everyone.error?.status === 0 && own.data !== undefined;
+  const ownOnly =
+    everyone.data === undefined &&
+    everyone.error?.status === 0 &&
+    own.data !== undefined;
   const query = ownOnly ? own : everyone;
   const taskQuery = useCalendarTasks({ from, to, enabled: showsTasks });
   const tasks = (showsTasks && taskQuery.data) || NO_TASKS;
@@ -28,22 +47,42 @@ export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
         projectId: project_id,
         resourceIds: [user_id, vehicle_id, mine && viewer.id].filter(Boolean),
         firmId: firm_id,
-        firmPeople: people.filter(person => person.firm_id === firm_id).map(person => person.id),
+        firmPeople: people
+          .filter(person => person.firm_id === firm_id)
+          .map(person => person.id),
       },
     );
-    const events = spansByDay(shown.events, { from, to }, zone);
+    const events = spansByDay(
+      shown.events.sort(inReadingOrder),
+      { from, to },
+      zone,
+    );
     const absences = spansByDay(shown.absences, { from, to }, zone);
     const dayOf = day => ({
       date: day,
       events: events.get(day),
       absences: absences.get(day),
-      tasks: shown.tasks.filter(task => task.start_date <= day && day <= task.end_date),
+      tasks: shown.tasks.filter(task => isWorkedOn(task, day, calendar)),
     });
     return {
       tasks: shown.tasks,
       days: new Map(datesBetween(from, to).map(day => [day, dayOf(day)])),
     };
-  }, [query.data, tasks, people, viewer.id, zone, from, to, project_id, user_id, vehicle_id, firm_id, mine]);
+  }, [
+    query.data,
+    tasks,
+    people,
+    viewer.id,
+    zone,
+    calendar,
+    from,
+    to,
+    project_id,
+    user_id,
+    vehicle_id,
+    firm_id,
+    mine,
+  ]);
 
   return { ...page, query, ownOnly };
 };

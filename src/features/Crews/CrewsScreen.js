@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { indexById } from '#rules/collections.js';
 import { usePeople, useVehicles } from '../../data';
 import { useCrews } from '../../data/crews';
-import { Card, DetailLine, EmptyState, FloatingButton, Loaded, Screen, useGoBack } from '../../widgets';
+import {
+  Card,
+  DetailLine,
+  EmptyState,
+  FloatingButton,
+  Loaded,
+  Screen,
+  useGoBack,
+} from '../../widgets';
 import { CrewSheet } from './sections/CrewSheet';
 
 const idsIn = text => (text ? text.split(',') : []);
@@ -19,7 +27,9 @@ export const CrewsScreen = ({ route: { params } }) => {
   const query = useCrews();
   const named = indexById([...usePeople().items, ...useVehicles().items]);
   const namesOf = ids => ids.map(id => named.get(id)?.name).join(', ');
-  const [editing, setEditing] = useState(params?.user_ids ? draftOf(params) : null);
+  const [editing, setEditing] = useState(
+    params?.user_ids ? draftOf(params) : null,
+  );
   const add = { label: 'New crew', onPress: () => setEditing(draftOf()) };
   const close = () => {
     setEditing(null);
@@ -38,15 +48,27 @@ export const CrewsScreen = ({ route: { params } }) => {
             />
           ) : (
             crews.map(crew => (
-              <Card key={crew.id} title={crew.name} onPress={() => setEditing(crew)}>
-                <DetailLine icon="people-outline">{namesOf(crew.user_ids)}</DetailLine>
-                {crew.vehicle_ids.length > 0 && <DetailLine icon="car-outline">{namesOf(crew.vehicle_ids)}</DetailLine>}
+              <Card
+                key={crew.id}
+                title={crew.name}
+                onPress={() => setEditing(crew)}
+              >
+                <DetailLine icon="people-outline">
+                  {namesOf(crew.user_ids)}
+                </DetailLine>
+                {crew.vehicle_ids.length > 0 && (
+                  <DetailLine icon="car-outline">
+                    {namesOf(crew.vehicle_ids)}
+                  </DetailLine>
+                )}
               </Card>
             ))
           )
         }
       </Loaded>
-      {editing && <CrewSheet crew={editing} namesOf={namesOf} onClose={close} />}
+      {editing && (
+        <CrewSheet crew={editing} namesOf={namesOf} onClose={close} />
+      )}
     </Screen>
   );
 };

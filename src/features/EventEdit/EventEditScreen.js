@@ -1,5 +1,16 @@
+import { View } from 'react-native';
 import { useEvent } from '../../data/events';
-import { Button, Card, Field, FormError, Loaded, Screen, useLeaveGuard } from '../../widgets';
+import { makeStyles, space, useLayout } from '../../theme';
+import {
+  Button,
+  Card,
+  Column,
+  Field,
+  FormError,
+  Loaded,
+  Screen,
+  useLeaveGuard,
+} from '../../widgets';
 import { CrewCard } from './sections/CrewCard';
 import { FirmCard } from './sections/FirmCard';
 import { WhenCard } from './sections/WhenCard';
@@ -9,10 +20,13 @@ import { useEventForm } from './useEventForm';
 const EventForm = ({ event, params }) => {
   const editor = useEventForm(event, params);
   const { form, values } = editor;
+  const styles = useStyles();
+  const { wide } = useLayout();
   useLeaveGuard(form);
   return (
     <Screen
       scroll
+      maxWidth={1040}
       title={event ? 'Edit event' : 'New event'}
       footer={
         <>
@@ -21,13 +35,25 @@ const EventForm = ({ event, params }) => {
         </>
       }
     >
-      <WorkCard {...editor} />
-      <WhenCard {...editor} mayRepeat={!event} />
-      <CrewCard {...editor} />
-      {values.project_id ? <FirmCard {...editor} /> : null}
-      <Card>
-        <Field form={form} name="note" label="Note for the crew" icon="document-text-outline" multiline />
-      </Card>
+      <View style={[styles.sides, wide && styles.sideBySide]}>
+        <Column gap={space.md} grow={wide}>
+          <WorkCard {...editor} />
+          <WhenCard {...editor} mayRepeat={!event} />
+        </Column>
+        <Column gap={space.md} grow={wide}>
+          <CrewCard {...editor} />
+          {values.project_id ? <FirmCard {...editor} /> : null}
+          <Card>
+            <Field
+              form={form}
+              name="note"
+              label="Note for the crew"
+              icon="document-text-outline"
+              multiline
+            />
+          </Card>
+        </Column>
+      </View>
     </Screen>
   );
 };
@@ -43,3 +69,8 @@ export const EventEditScreen = ({ route: { params = {} } }) => {
     </Screen>
   );
 };
+
+const useStyles = makeStyles(() => ({
+  sides: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+}));

@@ -4,7 +4,14 @@ import { fromClockSpan, toClockSpan } from '#rules/eventTimes.js';
 import { eventFields, eventForm } from '#rules/schemas/dispatch.js';
 
 const FIELDS = Object.keys(eventFields.shape);
-const TIME_FIELDS = ['start_date', 'start_time', 'end_date', 'end_time', 'repeat_kind', 'repeat_count'];
+const TIME_FIELDS = [
+  'start_date',
+  'start_time',
+  'end_date',
+  'end_time',
+  'repeat_kind',
+  'repeat_count',
+];
 const NO_REPEAT = { repeat_kind: null, repeat_count: 2, join_project: true };
 
 export const valuesOfEvent = (event, zone) => ({
@@ -14,7 +21,11 @@ export const valuesOfEvent = (event, zone) => ({
 });
 
 /** A new event, filled in with whatever the screen that opened the editor knew. */
-export const valuesOfParams = (params, { time_zone, day_start, day_end }, today) => {
+export const valuesOfParams = (
+  params,
+  { time_zone, day_start, day_end },
+  today,
+) => {
   const date = params.date ?? today;
   const days = Number(params.days);
   return {
@@ -29,7 +40,12 @@ export const valuesOfParams = (params, { time_zone, day_start, day_end }, today)
     headcount: params.firm_id ? 1 : null,
     ...(params.starts_at
       ? toClockSpan(params, time_zone)
-      : { start_date: date, start_time: day_start, end_date: date, end_time: day_end }),
+      : {
+          start_date: date,
+          start_time: day_start,
+          end_date: date,
+          end_time: day_end,
+        }),
     ...NO_REPEAT,
     ...(days > 1 && { repeat_kind: 'working_days', repeat_count: days }),
   };
@@ -47,13 +63,25 @@ export const fieldsOf = (values, zone) => ({
 /** Only what was edited, so that someone else's change to another field is kept. */
 export const editedFields = (values, initial, zone) => {
   const [now, before] = [values, initial].map(each => fieldsOf(each, zone));
-  return pick(now, FIELDS.filter(field => !sameValue(now[field], before[field])));
+  return pick(
+    now,
+    FIELDS.filter(field => !sameValue(now[field], before[field])),
+  );
 };
 
 /** The times to check people and vehicles against, or null while they make no sense. */
 export const bookingOf = (values, zone, event_id) =>
-  eventForm.safeParse({ ...pick(values, TIME_FIELDS), title: '-', join_project: true }).success
-    ? { ...fromClockSpan(values, zone), repeat: repeatOf(values), project_id: values.project_id, event_id }
+  eventForm.safeParse({
+    ...pick(values, TIME_FIELDS),
+    title: '-',
+    join_project: true,
+  }).success
+    ? {
+        ...fromClockSpan(values, zone),
+        repeat: repeatOf(values),
+        project_id: values.project_id,
+        event_id,
+      }
     : null;
 
 /** In-house people newly booked on a project that they are not members of. */
@@ -64,5 +92,8 @@ export const outsidersOf = (values, event, availability) =>
       person.role !== 'partner' &&
       !person.is_member &&
       values.user_ids.includes(person.id) &&
-      !(event?.project_id === values.project_id && event.user_ids.includes(person.id)),
+      !(
+        event?.project_id === values.project_id &&
+        event.user_ids.includes(person.id)
+      ),
   );

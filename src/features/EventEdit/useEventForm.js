@@ -2,12 +2,27 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { eventForm } from '#rules/schemas/dispatch.js';
 import { formatInstant } from '#rules/time.js';
-import { useCompany, useFirms, useForm, usePeople, useToday, useVehicles } from '../../data';
+import {
+  useCompany,
+  useFirms,
+  useForm,
+  usePeople,
+  useToday,
+  useVehicles,
+} from '../../data';
 import { useAvailability, useSaveEvent } from '../../data/events';
 import { newId } from '../../device/ids';
 import { askForScope, saveWithConsent } from '../../pickers/events/consent';
 import { saveOverStale, toast, useGoBack } from '../../widgets';
-import { bookingOf, editedFields, fieldsOf, outsidersOf, repeatOf, valuesOfEvent, valuesOfParams } from './eventValues';
+import {
+  bookingOf,
+  editedFields,
+  fieldsOf,
+  outsidersOf,
+  repeatOf,
+  valuesOfEvent,
+  valuesOfParams,
+} from './eventValues';
 
 const LABELS = {
   title: 'Title',
@@ -25,8 +40,13 @@ const LABELS = {
 
 /** Words a field's value for the question about a stale edit. */
 const useValueWords = zone => {
-  const named = [...usePeople().items, ...useVehicles().items, ...useFirms().items];
-  const nameOf = id => named.find(record => record.id === id)?.name ?? 'A different one';
+  const named = [
+    ...usePeople().items,
+    ...useVehicles().items,
+    ...useFirms().items,
+  ];
+  const nameOf = id =>
+    named.find(record => record.id === id)?.name ?? 'A different one';
   return (value, field) => {
     if (field.endsWith('_at')) return formatInstant(value, zone);
     if (!/_ids?$|^drivers$/.test(field) || !value) return undefined;
@@ -47,24 +67,44 @@ export const useEventForm = (latest, params) => {
   const [id] = useState(() => event?.id ?? newId());
 
   const send = (body, add_members) =>
-    saveWithConsent(consents => saving.run({ id, ...body, ...consents }), { add_members });
+    saveWithConsent(consents => saving.run({ id, ...body, ...consents }), {
+      add_members,
+    });
 
   const change = async (mine, joining) => {
     const scope = event.series_id ? await askForScope('Change which?') : 'one';
-    const save = (version, patch) => send({ ...patch, version, scope }, joining);
-    return scope && saveOverStale({ save, mine, version: event.version, seen: event, labels: LABELS, format });
+    const save = (version, patch) =>
+      send({ ...patch, version, scope }, joining);
+    return (
+      scope &&
+      saveOverStale({
+        save,
+        mine,
+        version: event.version,
+        seen: event,
+        labels: LABELS,
+        format,
+      })
+    );
   };
 
   const form = useForm({
     schema: eventForm,
-    defaults: event ? valuesOfEvent(event, zone) : valuesOfParams(params, company, today),
+    defaults: event
+      ? valuesOfEvent(event, zone)
+      : valuesOfParams(params, company, today),
     onSubmit: async (parsed, { initial }) => {
-      const joining = parsed.join_project ? outsiders.map(person => person.id) : [];
+      const joining = parsed.join_project
+        ? outsiders.map(person => person.id)
+        : [];
       const edited = editedFields(parsed, initial, zone);
       if (event && Object.keys(edited).length === 0) return goBack();
       const saved = event
         ? await change(edited, joining)
-        : await send({ ...fieldsOf(parsed, zone), repeat: repeatOf(parsed) }, joining);
+        : await send(
+            { ...fieldsOf(parsed, zone), repeat: repeatOf(parsed) },
+            joining,
+          );
       if (!saved) return false;
       toast.success(event ? 'Event saved' : 'Event booked');
       return goBack();
@@ -77,7 +117,10 @@ export const useEventForm = (latest, params) => {
   const outsiders = outsidersOf(values, event, availability);
   const set = fields => {
     for (const [name, value] of Object.entries(fields)) {
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+      form.setValue(name, value, {
+        shouldDirty: true,
+        shouldValidate: form.formState.isSubmitted,
+      });
     }
   };
   return { form, values, set, booking, availability, outsiders };

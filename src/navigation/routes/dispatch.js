@@ -4,14 +4,20 @@ export const dispatchRoutes = [
     path: 'calendar',
     title: 'Calendar',
     menu: { icon: 'calendar-outline', order: 20 },
-    load: () => import('../../features/Calendar/CalendarScreen').then(m => m.CalendarScreen),
+    load: () =>
+      import('../../features/Calendar/CalendarScreen').then(
+        m => m.CalendarScreen,
+      ),
   },
   {
     name: 'EventEdit',
     path: 'calendar/event',
     title: 'Event',
     allow: 'dispatch.manage',
-    load: () => import('../../features/EventEdit/EventEditScreen').then(m => m.EventEditScreen),
+    load: () =>
+      import('../../features/EventEdit/EventEditScreen').then(
+        m => m.EventEditScreen,
+      ),
   },
   {
     name: 'Absences',
@@ -19,13 +25,17 @@ export const dispatchRoutes = [
     title: 'Time off',
     allow: 'dispatch.read',
     menu: { icon: 'sunny-outline', order: 50 },
-    load: () => import('../../features/Absences/AbsencesScreen').then(m => m.AbsencesScreen),
+    load: () =>
+      import('../../features/Absences/AbsencesScreen').then(
+        m => m.AbsencesScreen,
+      ),
   },
   {
     name: 'Crews',
     path: 'crews',
     title: 'Saved crews',
     allow: 'dispatch.manage',
-    load: () => import('../../features/Crews/CrewsScreen').then(m => m.CrewsScreen),
+    load: () =>
+      import('../../features/Crews/CrewsScreen').then(m => m.CrewsScreen),
   },
 ];

@@ -9,11 +9,12 @@ import {
   Banner,
   Button,
   Column,
-  confirm,
   DetailLine,
   Row,
 } from '../../widgets';
 import { vehicleCaption } from '../captions';
+import { EventAnswers } from '../moves/EventAnswers';
+import { useMoveActions } from '../moves/useMoveActions';
 import { ConflictList } from './ConflictList';
 import { askForScope } from './consent';
 import { crewLine, seatsNotice } from './eventWords';
@@ -64,22 +65,12 @@ const Details = ({ event }) => {
   );
 };
 
-const confirmDeletion = event =>
-  confirm({
-    title: `Delete “${event.title}”?`,
-    message: 'The people booked on it will be told.',
-    confirmLabel: 'Delete',
-    tone: 'error',
-  });
-
-/**
- * An event's details and what can be done with it; closed while `event` is
- * absent. `onDelete` takes over deleting one event, for a caller that offers undo.
- */
-export const EventSheet = ({ event, onClose, onDelete, actions = [], children }) => {
+/** An event's details and what can be done with it; closed while `event` is absent. */
+export const EventSheet = ({ event, onClose, actions = [] }) => {
   const navigation = useNavigation();
   const manages = useCan()('dispatch.manage');
   const deletion = useDeleteEvent();
+  const moves = useMoveActions();
   if (!event) return null;
 
   const edit = () => {
@@ -87,12 +78,18 @@ export const EventSheet = ({ event, onClose, onDelete, actions = [], children })
     navigation.navigate('EventEdit', { id: event.id });
   };
   const remove = async () => {
-    const scope = event.series_id ? await askForScope('Delete which?', 'error') : 'one';
-    const agreed = event.series_id ? scope : onDelete || (await confirmDeletion(event));
-    if (!agreed) return;
+    const scope = event.series_id
+      ? await askForScope('Delete which?', 'error')
+      : 'one';
+    if (!scope) return;
     onClose();
-    if (onDelete && scope === 'one') onDelete(event);
-    else await attempt(() => deletion.run({ id: event.id, scope }), 'Event deleted');
+    if (scope === 'one')
+      await moves.edit({ remove: [event.id] }, 'Event deleted');
+    else
+      await attempt(
+        () => deletion.run({ id: event.id, scope }),
+        'Events deleted',
+      );
   };
 
   return (
@@ -135,7 +132,7 @@ export const EventSheet = ({ event, onClose, onDelete, actions = [], children })
       {event.seats_short > 0 && (
         <Banner tone="neutral" message={`${seatsNotice(event.seats_short)}.`} />
       )}
-      {children}
+      <EventAnswers event={event} />
     </ActionSheet>
   );
 };

@@ -10,17 +10,49 @@ const EDITED = { shouldDirty: true };
 export const SpanFields = ({ form, datesOnly }) => {
   const styles = useStyles();
   const today = useToday();
-  const [start, end] = useWatch({ control: form.control, name: ['start_date', 'end_date'] });
+  const [start, end] = useWatch({
+    control: form.control,
+    name: ['start_date', 'end_date'],
+  });
   const keepLength = date =>
-    form.setValue('end_date', addDays(date, Math.max(0, daysBetween(start, end))), EDITED);
+    form.setValue(
+      'end_date',
+      addDays(date, Math.max(0, daysBetween(start, end))),
+      EDITED,
+    );
   const sides = [
-    { side: 'start', label: datesOnly ? 'First day' : 'Start date', timeLabel: 'Start time', onChange: keepLength },
-    { side: 'end', label: datesOnly ? 'Last day' : 'End date', timeLabel: 'End time', min: start },
+    {
+      side: 'start',
+      label: datesOnly ? 'First day' : 'Start date',
+      timeLabel: 'Start time',
+      onChange: keepLength,
+    },
+    {
+      side: 'end',
+      label: datesOnly ? 'Last day' : 'End date',
+      timeLabel: 'End time',
+      min: start,
+    },
   ];
   return sides.map(({ side, timeLabel, ...dateProps }) => (
     <Row key={side} style={styles.pair}>
-      <Field form={form} name={`${side}_date`} as={DateField} today={today} grow {...dateProps} />
-      {!datesOnly && <Field form={form} name={`${side}_time`} as={TimeField} label={timeLabel} style={styles.time} />}
+      <Field
+        form={form}
+        name={`${side}_date`}
+        as={DateField}
+        today={today}
+        grow
+        {...dateProps}
+      />
+      {!datesOnly && (
+        <Field
+          form={form}
+          name={`${side}_time`}
+          as={TimeField}
+          label={timeLabel}
+          style={styles.time}
+        />
+      )}
     </Row>
   ));
 };

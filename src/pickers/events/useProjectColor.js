@@ -9,10 +9,13 @@ const TINT_ALPHA = { light: '1F', dark: '59' };
  */
 export const useProjectColor = () => {
   const { series, dark } = usePalette();
-  return useCallback(projectId => {
-    const last = series.length - 1;
-    const fill =
-      series[projectId ? parseInt(projectId.slice(-6), 16) % last : last];
-    return { fill, tint: fill + TINT_ALPHA[dark ? 'dark' : 'light'] };
-  }, [series, dark]);
+  return useCallback(
+    projectId => {
+      const last = series.length - 1;
+      const fill =
+        series[projectId ? parseInt(projectId.slice(-6), 16) % last : last];
+      return { fill, tint: fill + TINT_ALPHA[dark ? 'dark' : 'light'] };
+    },
+    [series, dark],
+  );
 };

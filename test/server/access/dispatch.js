@@ -1,6 +1,16 @@
-import { ADMIN, ANY_ADMIN, ANY_IN_HOUSE, IN_HOUSE, MEMBERS, SIGNED_IN } from '../../support/who.js';
+import {
+  ADMIN,
+  ANY_ADMIN,
+  ANY_IN_HOUSE,
+  IN_HOUSE,
+  MEMBERS,
+  SIGNED_IN,
+} from '../../support/who.js';
 
-const span = { starts_at: '2027-03-01T08:00:00Z', ends_at: '2027-03-01T12:00:00Z' };
+const span = {
+  starts_at: '2027-03-01T08:00:00Z',
+  ends_at: '2027-03-01T12:00:00Z',
+};
 const WEEK = '?from=2027-03-01&to=2027-03-07';
 
 const booking = async ({ newProject, partner }) => ({
@@ -16,12 +26,20 @@ const onNew = (path, fields) => body => async world => ({
   body,
 });
 const onEvent = onNew('/events', booking);
-const onAbsence = onNew('/absences', ({ staff }) => ({ ...span, user_id: staff.user.id }));
-const onCrew = onNew('/crews', ({ staff }) => ({ name: 'A', user_ids: [staff.user.id] }));
+const onAbsence = onNew('/absences', ({ staff }) => ({
+  ...span,
+  user_id: staff.user.id,
+}));
+const onCrew = onNew('/crews', ({ staff }) => ({
+  name: 'A',
+  user_ids: [staff.user.id],
+}));
 
-const aboutProject = body => async ({ newProject }) => ({
-  body: { ...span, ...body, project_id: (await newProject()).id },
-});
+const aboutProject =
+  body =>
+  async ({ newProject }) => ({
+    body: { ...span, ...body, project_id: (await newProject()).id },
+  });
 
 export const access = {
   'GET /events': [SIGNED_IN],
@@ -30,16 +48,25 @@ export const access = {
   'PATCH /events/:id': [ADMIN, onEvent({ title: 'Second fix' })],
   'DELETE /events/:id': [ADMIN, onEvent()],
   'GET /calendar': [SIGNED_IN, () => ({ url: `/calendar${WEEK}` })],
-  'GET /calendar/tasks': [ANY_IN_HOUSE, () => ({ url: `/calendar/tasks${WEEK}` })],
+  'GET /calendar/tasks': [
+    ANY_IN_HOUSE,
+    () => ({ url: `/calendar/tasks${WEEK}` }),
+  ],
   'GET /clashes': [ANY_IN_HOUSE],
   'GET /clashes/count': [ANY_IN_HOUSE],
   'GET /absences': [ANY_IN_HOUSE],
-  'POST /absences': [ANY_ADMIN, ({ caller }) => ({ body: { ...span, user_id: caller.user?.id } })],
+  'POST /absences': [
+    ANY_ADMIN,
+    ({ caller }) => ({ body: { ...span, user_id: caller.user?.id } }),
+  ],
   'GET /absences/:id': [IN_HOUSE, onAbsence()],
   'PATCH /absences/:id': [ADMIN, onAbsence({ reason: 'Dentist' })],
   'DELETE /absences/:id': [ADMIN, onAbsence()],
   'GET /crews': [ANY_IN_HOUSE],
-  'POST /crews': [ANY_ADMIN, ({ caller }) => ({ body: { name: 'A', user_ids: [caller.user?.id] } })],
+  'POST /crews': [
+    ANY_ADMIN,
+    ({ caller }) => ({ body: { name: 'A', user_ids: [caller.user?.id] } }),
+  ],
   'GET /crews/:id': [IN_HOUSE, onCrew()],
   'PATCH /crews/:id': [ADMIN, onCrew({ name: 'B' })],
   'DELETE /crews/:id': [ADMIN, onCrew()],

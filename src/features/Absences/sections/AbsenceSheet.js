@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { firstDay, fromClockSpan, isWholeDays, lastDay, spanOfDates, toClockSpan } from '#rules/eventTimes.js';
+import {
+  firstDay,
+  fromClockSpan,
+  isWholeDays,
+  lastDay,
+  spanOfDates,
+  toClockSpan,
+} from '#rules/eventTimes.js';
 import { absenceForm } from '#rules/schemas/dispatch.js';
 import { formatInstant } from '#rules/time.js';
 import { useCompany, useForm, useToday } from '../../../data';
@@ -9,7 +16,17 @@ import { newId } from '../../../device/ids';
 import { SpanFields } from '../../../pickers/events/SpanFields';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
 import { VehiclePicker } from '../../../pickers/VehiclePicker';
-import { attempt, Button, confirm, Field, FormSheet, saveOverStale, Segments, SwitchField, toast } from '../../../widgets';
+import {
+  attempt,
+  Button,
+  confirm,
+  Field,
+  FormSheet,
+  saveOverStale,
+  Segments,
+  SwitchField,
+  toast,
+} from '../../../widgets';
 
 const SUBJECTS = [
   { value: 'user_id', label: 'Person', Picker: PeoplePicker },
@@ -19,11 +36,17 @@ const SUBJECTS = [
 const LABELS = { starts_at: 'Start', ends_at: 'End', reason: 'Reason' };
 
 const valuesOf = (absence, { time_zone: zone, day_start, day_end }, today) => {
-  const span = absence.id ? absence : spanOfDates(today, today, zone);
+  const date = absence.date ?? today;
+  const span = absence.id ? absence : spanOfDates(date, date, zone);
   const whole_days = isWholeDays(span, zone);
   return {
     ...(whole_days
-      ? { start_date: firstDay(span, zone), end_date: lastDay(span, zone), start_time: day_start, end_time: day_end }
+      ? {
+          start_date: firstDay(span, zone),
+          end_date: lastDay(span, zone),
+          start_time: day_start,
+          end_time: day_end,
+        }
       : toClockSpan(span, zone)),
     whole_days,
     resource_id: absence.user_id ?? absence.vehicle_id ?? null,
@@ -31,25 +54,31 @@ const valuesOf = (absence, { time_zone: zone, day_start, day_end }, today) => {
   };
 };
 
-/** Edits an absence, or records one when `absence` has no id. */
+/** Edits an absence, or records one from `{user_id?, vehicle_id?, date?}`. */
 export const AbsenceSheet = ({ absence, onClose }) => {
   const company = useCompany();
   const zone = company.time_zone;
   const [saving, deletion] = [useSaveAbsence(), useDeleteAbsence()];
   const [id] = useState(() => absence.id ?? newId());
-  const [subject, setSubject] = useState(absence.vehicle_id ? 'vehicle_id' : 'user_id');
+  const [subject, setSubject] = useState(
+    absence.vehicle_id ? 'vehicle_id' : 'user_id',
+  );
 
   const form = useForm({
     schema: absenceForm,
     defaults: valuesOf(absence, company, useToday()),
     onSubmit: async values => {
-      const span = values.whole_days ? spanOfDates(values.start_date, values.end_date, zone) : fromClockSpan(values, zone);
+      const span = values.whole_days
+        ? spanOfDates(values.start_date, values.end_date, zone)
+        : fromClockSpan(values, zone);
       const saved = await saveOverStale({
-        save: (version, fields) => saving.run({ id, version, [subject]: values.resource_id, ...fields }),
+        save: (version, fields) =>
+          saving.run({ id, version, [subject]: values.resource_id, ...fields }),
         version: absence.version,
         mine: { ...span, reason: values.reason },
         labels: LABELS,
-        format: (value, field) => (field === 'reason' ? undefined : formatInstant(value, zone)),
+        format: (value, field) =>
+          field === 'reason' ? undefined : formatInstant(value, zone),
       });
       if (!saved) return false;
       toast.success('Time off saved');
@@ -59,8 +88,14 @@ export const AbsenceSheet = ({ absence, onClose }) => {
   const wholeDays = useWatch({ control: form.control, name: 'whole_days' });
 
   const remove = async () => {
-    const question = { title: 'Delete this time off?', message: `${absence.name} will be free to book again.` };
-    if (!(await confirm({ ...question, confirmLabel: 'Delete', tone: 'error' }))) return;
+    const question = {
+      title: 'Delete this time off?',
+      message: `${absence.name} will be free to book again.`,
+    };
+    if (
+      !(await confirm({ ...question, confirmLabel: 'Delete', tone: 'error' }))
+    )
+      return;
     if (await attempt(() => deletion.run(id), 'Time off deleted')) onClose();
   };
   const changeSubject = value => {
@@ -74,17 +109,42 @@ export const AbsenceSheet = ({ absence, onClose }) => {
       form={form}
       title={absence.id ? absence.name : 'Record time off'}
       onClose={onClose}
-      footer={absence.id && <Button variant="text" tone="error" title="Delete" onPress={remove} />}
+      footer={
+        absence.id && (
+          <Button variant="text" tone="error" title="Delete" onPress={remove} />
+        )
+      }
     >
       {!absence.id && (
         <>
-          <Segments label="Who or what" options={SUBJECTS} value={subject} onChange={changeSubject} />
-          <Field form={form} name="resource_id" as={Picker} single label={label} />
+          <Segments
+            label="Who or what"
+            options={SUBJECTS}
+            value={subject}
+            onChange={changeSubject}
+          />
+          <Field
+            form={form}
+            name="resource_id"
+            as={Picker}
+            single
+            label={label}
+          />
         </>
       )}
-      <Field form={form} name="whole_days" as={SwitchField} label="Whole days" />
+      <Field
+        form={form}
+        name="whole_days"
+        as={SwitchField}
+        label="Whole days"
+      />
       <SpanFields form={form} datesOnly={wholeDays} />
-      <Field form={form} name="reason" label="Reason" hint="Colleagues see “off”, never the reason." />
+      <Field
+        form={form}
+        name="reason"
+        label="Reason"
+        hint="Colleagues see “off”, never the reason."
+      />
     </FormSheet>
   );
 };

@@ -6,13 +6,36 @@ import { VehiclePicker } from '../../../pickers/VehiclePicker';
 import { Button, Chip, Row, Sheet, SwitchField } from '../../../widgets';
 
 const FILTERS = [
-  { name: 'project_id', Picker: ProjectPicker, label: 'Project', placeholder: 'All projects', optional: true },
-  { name: 'user_id', Picker: PeoplePicker, label: 'Person', placeholder: 'Everyone' },
-  { name: 'firm_id', Picker: FirmPicker, label: 'Partner firm', placeholder: 'Any firm' },
-  { name: 'vehicle_id', Picker: VehiclePicker, label: 'Vehicle', placeholder: 'Any vehicle' },
+  {
+    name: 'project_id',
+    Picker: ProjectPicker,
+    label: 'Project',
+    placeholder: 'All projects',
+    optional: true,
+  },
+  {
+    name: 'user_id',
+    Picker: PeoplePicker,
+    label: 'Person',
+    placeholder: 'Everyone',
+  },
+  {
+    name: 'firm_id',
+    Picker: FirmPicker,
+    label: 'Partner firm',
+    placeholder: 'Any firm',
+  },
+  {
+    name: 'vehicle_id',
+    Picker: VehiclePicker,
+    label: 'Vehicle',
+    placeholder: 'Any vehicle',
+  },
 ];
 
-const CLEARED = Object.fromEntries(FILTERS.map(({ name }) => [name, undefined]));
+const CLEARED = Object.fromEntries(
+  FILTERS.map(({ name }) => [name, undefined]),
+);
 
 export const CalendarFilters = ({ filters, showsTasks, show }) => {
   const [open, setOpen] = useState(false);
@@ -20,21 +43,44 @@ export const CalendarFilters = ({ filters, showsTasks, show }) => {
   const count = FILTERS.filter(({ name }) => filters[name]).length;
   return (
     <Row gap={6}>
-      <Chip label="Mine" selected={Boolean(filters.mine)} onPress={() => show({ mine: filters.mine ? undefined : 'yes' })} />
-      <Chip label="Filter" icon={count ? undefined : 'funnel-outline'} count={count || undefined} selected={count > 0} onPress={() => setOpen(true)} />
+      <Chip
+        label="Mine"
+        selected={Boolean(filters.mine)}
+        onPress={() => show({ mine: filters.mine ? undefined : 'yes' })}
+      />
+      <Chip
+        label="Filter"
+        icon={count ? undefined : 'funnel-outline'}
+        count={count || undefined}
+        selected={count > 0}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         onClose={close}
         title="Filter the calendar"
         footer={
           <Row>
-            <Button grow variant="outline" title="Clear" disabled={count === 0} onPress={() => show(CLEARED)} />
+            <Button
+              grow
+              variant="outline"
+              title="Clear"
+              disabled={count === 0}
+              onPress={() => show(CLEARED)}
+            />
             <Button grow title="Done" onPress={close} />
           </Row>
         }
       >
         {FILTERS.map(({ name, Picker, ...props }) => (
-          <Picker key={name} single clearable {...props} value={filters[name] ?? null} onChange={id => show({ [name]: id ?? undefined })} />
+          <Picker
+            key={name}
+            single
+            clearable
+            {...props}
+            value={filters[name] ?? null}
+            onChange={id => show({ [name]: id ?? undefined })}
+          />
         ))}
         <SwitchField
           label="Site schedules"

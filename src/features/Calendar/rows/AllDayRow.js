@@ -10,8 +10,12 @@ export const AbsenceBar = ({ absence, date, style }) => {
   const hours = describeHoursOn(absence, date, useCompany().time_zone);
   return (
     <Column gap={0} style={[styles.absence, style]}>
-      <Text variant="caption" bold tone="soft" numberOfLines={1}>{absence.name}</Text>
-      <Text variant="caption" tone="soft" numberOfLines={1}>Off · {hours}</Text>
+      <Text variant="caption" bold tone="soft" numberOfLines={1}>
+        {absence.name}
+      </Text>
+      <Text variant="caption" tone="soft" numberOfLines={1}>
+        Off · {hours}
+      </Text>
     </Column>
   );
 };
@@ -21,12 +25,27 @@ export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
   const styles = useStyles();
   if (absences.length + tasks.length === 0) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {absences.map(absence => (
-        <AbsenceBar key={absence.id} absence={absence} date={date} style={styles.bar} />
+        <AbsenceBar
+          key={absence.id}
+          absence={absence}
+          date={date}
+          style={styles.bar}
+        />
       ))}
       {tasks.map(task => (
-        <TaskBar key={task.id} task={task} onPress={onTaskPress} style={styles.bar} />
+        <TaskBar
+          key={task.id}
+          task={task}
+          onPress={onTaskPress}
+          style={styles.bar}
+        />
       ))}
     </ScrollView>
   );

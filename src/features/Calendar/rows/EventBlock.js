@@ -1,6 +1,10 @@
 import { describeHoursOn } from '#rules/eventTimes.js';
 import { useCompany } from '../../../data';
-import { crewLine, eventLabel, vehicleLine } from '../../../pickers/events/eventWords';
+import {
+  crewLine,
+  eventLabel,
+  vehicleLine,
+} from '../../../pickers/events/eventWords';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
 import { makeStyles, radius, space, TARGET } from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../../widgets';
@@ -11,19 +15,39 @@ export const EventBlock = ({ event, date, onPress, style }) => {
   const zone = useCompany().time_zone;
   const { fill, tint } = useProjectColor()(event.project_id);
   const clashes = event.conflicts.length > 0;
-  const lines = [describeHoursOn(event, date, zone), event.project_name, crewLine(event), vehicleLine(event)];
+  const lines = [
+    describeHoursOn(event, date, zone),
+    event.project_name,
+    crewLine(event),
+    vehicleLine(event),
+  ];
   return (
     <Touchable
       label={eventLabel(event, zone)}
       onPress={() => onPress(event)}
-      style={[styles.block, { backgroundColor: tint, borderLeftColor: fill }, clashes && styles.clashing, style]}
+      style={[
+        styles.block,
+        { backgroundColor: tint, borderLeftColor: fill },
+        clashes && styles.clashing,
+        style,
+      ]}
     >
       <Row gap={space.xs}>
         {clashes && <Icon name="warning" size={14} tone="warning" />}
-        <Text variant="caption" bold numberOfLines={2}>{event.title}</Text>
+        <Text variant="caption" bold numberOfLines={2}>
+          {event.title}
+        </Text>
       </Row>
       {lines.filter(Boolean).map((line, index) => (
-        <Text key={index} variant="caption" numberOfLines={2} style={styles.line}>{line}</Text>
+        <Text
+          key={index}
+          variant="caption"
+          tone="soft"
+          numberOfLines={2}
+          style={styles.line}
+        >
+          {line}
+        </Text>
       ))}
     </Touchable>
   );
@@ -39,6 +63,9 @@ const useStyles = makeStyles(palette => ({
     borderLeftWidth: 3,
     overflow: 'hidden',
   },
-  clashing: { backgroundColor: palette.warningTint, boxShadow: `inset 0 0 0 1.5px ${palette.warning}` },
+  clashing: {
+    backgroundColor: palette.warningTint,
+    boxShadow: `inset 0 0 0 1.5px ${palette.warning}`,
+  },
   line: { flexShrink: 0 },
 }));

@@ -1,3 +1,4 @@
+import { isMilestone } from '#rules/scheduling.js';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
 import { makeStyles, radius, space, TARGET } from '../../../theme';
 import { Column, Icon, Text, Touchable } from '../../../widgets';
@@ -5,17 +6,20 @@ import { Column, Icon, Text, Touchable } from '../../../widgets';
 export const TaskBar = ({ task, onPress, style }) => {
   const styles = useStyles();
   const { tint } = useProjectColor()(task.project_id);
-  const isMilestone = task.duration_days === 0;
   return (
     <Touchable
-      label={`${isMilestone ? 'Milestone' : 'Task'}: ${task.name}, ${task.project_name}`}
+      label={`${isMilestone(task) ? 'Milestone' : 'Task'}: ${task.name}, ${task.project_name}`}
       onPress={() => onPress(task)}
       style={[styles.bar, { backgroundColor: tint }, style]}
     >
-      {isMilestone && <Icon name="flag" size={14} />}
+      {isMilestone(task) && <Icon name="flag" size={14} />}
       <Column gap={0} grow>
-        <Text variant="caption" bold numberOfLines={1}>{task.name}</Text>
-        <Text variant="caption" numberOfLines={1}>{task.project_name}</Text>
+        <Text variant="caption" bold numberOfLines={1}>
+          {task.name}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {task.project_name}
+        </Text>
       </Column>
     </Touchable>
   );

@@ -18,7 +18,11 @@ const DayHeading = ({ day, pending, on }) => {
           {formatDate(day.date, 'dddd D MMMM')}
         </Text>
         <Text variant="small" tone="soft">
-          {pending ? 'Loading…' : count ? countOf(count, 'event') : 'Nothing booked'}
+          {pending
+            ? 'Loading…'
+            : count
+              ? countOf(count, 'event')
+              : 'Nothing booked'}
         </Text>
       </Row>
       <AllDayRow day={day} onTaskPress={on.openTask} />
@@ -28,14 +32,20 @@ const DayHeading = ({ day, pending, on }) => {
 
 const rowsOf = day => [
   { id: day.date, type: 'heading', day },
-  ...day.events.map(event => ({ id: day.date + event.id, type: 'event', day, event })),
+  ...day.events.map(event => ({
+    id: day.date + event.id,
+    type: 'event',
+    day,
+    event,
+  })),
 ];
 
 /** The events of some days, each day under its heading. */
 export const Agenda = ({ days, header, pending, on }) => {
   const styles = useStyles();
   const [first] = days;
-  const offersBooking = on.book && days.length === 1 && first.events.length === 0 && !pending;
+  const offersBooking =
+    on.book && days.length === 1 && first.events.length === 0 && !pending;
   return (
     <List
       key={days.length > 1 ? first.date : 'day'}
@@ -45,13 +55,24 @@ export const Agenda = ({ days, header, pending, on }) => {
       style={styles.list}
       renderItem={({ day, event }) =>
         event ? (
-          <EventCard event={event} date={day.date} onPress={() => on.openEvent(event)} />
+          <EventCard
+            event={event}
+            date={day.date}
+            onPress={() => on.openEvent(event)}
+          />
         ) : (
           <DayHeading day={day} pending={pending} on={on} />
         )
       }
       ListFooterComponent={
-        offersBooking ? <Button variant="outline" icon="add" title="Book this day" onPress={() => on.book()} /> : null
+        offersBooking ? (
+          <Button
+            variant="outline"
+            icon="add"
+            title="Book this day"
+            onPress={() => on.book()}
+          />
+        ) : null
       }
     />
   );

@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { titleOfPage, turnPage } from '#rules/calendarPages.js';
 import { useCan, useToday } from '../../../data';
 import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
-import { Button, Column, DateSheet, IconButton, Row, Segments, Text, Touchable } from '../../../widgets';
+import {
+  Button,
+  Column,
+  DateSheet,
+  IconButton,
+  Row,
+  Segments,
+  Text,
+  Touchable,
+} from '../../../widgets';
 import { CalendarFilters } from '../inputs/CalendarFilters';
 
 const VIEWS = [
@@ -20,19 +29,44 @@ export const CalendarToolbar = ({ view, date, filters, showsTasks, show }) => {
   const turn = pages => () => show({ date: turnPage(view, date, pages) });
 
   const segments = (
-    <Segments label="View" options={VIEWS} value={view} onChange={chosen => show({ view: chosen })} style={wide ? styles.views : styles.fill} />
+    <Segments
+      label="View"
+      options={VIEWS}
+      value={view}
+      onChange={chosen => show({ view: chosen })}
+      style={wide ? styles.views : styles.fill}
+    />
   );
   const narrowing = useCan()('dispatch.read') && (
     <CalendarFilters filters={filters} showsTasks={showsTasks} show={show} />
   );
   const pager = (
     <Row gap={0} style={wide ? styles.pager : null}>
-      <IconButton icon="chevron-back" label={`Previous ${view}`} onPress={turn(-1)} />
-      <Touchable label={`${title}. Go to a date`} onPress={() => setPicking(true)} style={styles.title}>
-        <Text variant="heading" center numberOfLines={1}>{title}</Text>
+      <IconButton
+        icon="chevron-back"
+        label={`Previous ${view}`}
+        onPress={turn(-1)}
+      />
+      <Touchable
+        label={`${title}. Go to a date`}
+        onPress={() => setPicking(true)}
+        style={styles.title}
+      >
+        <Text variant="heading" center numberOfLines={1}>
+          {title}
+        </Text>
       </Touchable>
-      <IconButton icon="chevron-forward" label={`Next ${view}`} onPress={turn(1)} />
-      <Button variant="text" compact title="Today" onPress={() => show({ date: today })} />
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${view}`}
+        onPress={turn(1)}
+      />
+      <Button
+        variant="text"
+        compact
+        title="Today"
+        onPress={() => show({ date: today })}
+      />
     </Row>
   );
 
@@ -41,15 +75,28 @@ export const CalendarToolbar = ({ view, date, filters, showsTasks, show }) => {
       {wide ? (
         <Row wrap between gap={space.md} style={styles.wide}>
           {pager}
-          <Row gap={space.md}>{narrowing}{segments}</Row>
+          <Row gap={space.md}>
+            {narrowing}
+            {segments}
+          </Row>
         </Row>
       ) : (
         <>
-          <Row>{segments}{narrowing}</Row>
+          <Row>
+            {segments}
+            {narrowing}
+          </Row>
           {pager}
         </>
       )}
-      <DateSheet visible={picking} onClose={() => setPicking(false)} title="Go to a date" value={date} today={today} onPick={picked => show({ date: picked })} />
+      <DateSheet
+        visible={picking}
+        onClose={() => setPicking(false)}
+        title="Go to a date"
+        value={date}
+        today={today}
+        onPick={picked => show({ date: picked })}
+      />
     </Column>
   );
 };
@@ -60,5 +107,10 @@ const useStyles = makeStyles(() => ({
   views: { width: 260 },
   fill: { flex: 1 },
   pager: { width: 380 },
-  title: { flex: 1, minHeight: TARGET, justifyContent: 'center', borderRadius: radius.sm },
+  title: {
+    flex: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
 }));

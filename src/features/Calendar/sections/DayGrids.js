@@ -7,14 +7,25 @@ import { makeStyles, space, usePalette } from '../../../theme';
 import { Card, Row, Text, useCalendarTheme } from '../../../widgets';
 import { DayCell, markDays } from '../rows/DayCell';
 
-const WEEKDAYS = datesBetween('2024-01-01', '2024-01-07').map(date => formatDate(date, 'ddd'));
+const WEEKDAYS = datesBetween('2024-01-01', '2024-01-07').map(date =>
+  formatDate(date, 'ddd'),
+);
 
 const Weekdays = () => {
   const styles = useStyles();
   return (
     <Row gap={0} aria-hidden>
       {WEEKDAYS.map(name => (
-        <Text key={name} variant="caption" bold tone="soft" center style={styles.weekday}>{name}</Text>
+        <Text
+          key={name}
+          variant="caption"
+          bold
+          tone="soft"
+          center
+          style={styles.weekday}
+        >
+          {name}
+        </Text>
       ))}
     </Row>
   );
@@ -23,12 +34,16 @@ const Weekdays = () => {
 const useGridProps = () => {
   const theme = useCalendarTheme();
   return useMemo(
-    () => ({ theme: { ...theme, weekVerticalMargin: 0 }, firstDay: 1, dayComponent: DayCell }),
+    () => ({
+      theme: { ...theme, weekVerticalMargin: 0 },
+      firstDay: 1,
+      dayComponent: DayCell,
+    }),
     [theme],
   );
 };
 
-export const MonthGrid = ({ days, date, titled, onPick }) => {
+export const MonthGrid = ({ days, date, lines, onPick }) => {
   const styles = useStyles();
   return (
     <Card flush>
@@ -38,7 +53,7 @@ export const MonthGrid = ({ days, date, titled, onPick }) => {
         current={date}
         disableMonthChange
         customHeader={Weekdays}
-        markedDates={markDays(days, { date, titled })}
+        markedDates={markDays(days, { date, lines })}
         onDayPress={day => onPick(day.dateString)}
         style={styles.month}
       />
@@ -54,7 +69,7 @@ export const WeekStrip = ({ days, date, selected, onPick }) => {
       key={usePalette().dark}
       current={date}
       markedDates={markDays(days, { date: selected, weekdays: true })}
-      onDayPress={onPick}
+      onDayPress={day => onPick(day.dateString)}
       style={styles.week}
     />
   );

@@ -12,7 +12,12 @@ export const DayPage = ({ days, date, pending, on }) => {
   const day = days.get(date);
   const strip = (
     <Card flush>
-      <WeekStrip days={days} date={date} selected={date} onPick={picked => on.show({ date: picked })} />
+      <WeekStrip
+        days={days}
+        date={date}
+        selected={date}
+        onPick={picked => on.show({ date: picked })}
+      />
     </Card>
   );
   if (day.events.length === 0 || day.events.length > MOST_ON_GRID) {

@@ -16,12 +16,23 @@ const GUTTER = 50;
 const toHours = time => Number(time.slice(0, 2)) + Number(time.slice(3)) / 60;
 
 // The library reads times in the device's zone, so it is given them on a day when no zone changed its clocks.
-const onPlainDay = hours => new Date(2024, 0, 17, 0, Math.round(hours * 60)).getTime();
+const onPlainDay = hours =>
+  new Date(2024, 0, 17, 0, Math.round(hours * 60)).getTime();
 
 const placeEvents = (spans, firstHour, width) =>
   populateEvents(
-    spans.map(({ event, start, end }) => ({ event, start: onPlainDay(start), end: onPlainDay(end) })),
-    { screenWidth: width, dayStart: firstHour, hourBlockHeight: HOUR_HEIGHT, overlapEventsSpacing: 0, rightEdgeSpacing: 0 },
+    spans.map(({ event, start, end }) => ({
+      event,
+      start: onPlainDay(start),
+      end: onPlainDay(end),
+    })),
+    {
+      screenWidth: width,
+      dayStart: firstHour,
+      hourBlockHeight: HOUR_HEIGHT,
+      overlapEventsSpacing: 0,
+      rightEdgeSpacing: 0,
+    },
   );
 
 const NowLine = ({ date, firstHour, zone }) => {
@@ -32,7 +43,14 @@ const NowLine = ({ date, firstHour, zone }) => {
     return () => clearInterval(timer);
   }, []);
   if (dateIn(now, zone) !== date) return null;
-  return <View style={[styles.now, { top: (toHours(timeIn(now, zone)) - firstHour) * HOUR_HEIGHT }]} />;
+  return (
+    <View
+      style={[
+        styles.now,
+        { top: (toHours(timeIn(now, zone)) - firstHour) * HOUR_HEIGHT },
+      ]}
+    />
+  );
 };
 
 /** A day's events against the company's clock. When many run at once it scrolls sideways. */
@@ -42,12 +60,26 @@ export const HourGrid = ({ day: { date, events }, on }) => {
   const [room, setRoom] = useState(0);
   const spans = events.map(event => {
     const { start, end } = hoursOn(event, date, zone);
-    return { event, start: toHours(start), end: Math.max(toHours(end), toHours(start) + SHORTEST_HOURS) };
+    return {
+      event,
+      start: toHours(start),
+      end: Math.max(toHours(end), toHours(start) + SHORTEST_HOURS),
+    };
   });
-  const firstHour = Math.floor(Math.min(toHours(day_start), ...spans.map(span => span.start)));
-  const lastHour = Math.min(24, Math.ceil(Math.max(toHours(day_end), ...spans.map(span => span.end))));
-  const hours = Array.from({ length: lastHour - firstHour }, (_, index) => firstHour + index);
-  const narrowestShare = Math.min(...placeEvents(spans, firstHour, 1).map(block => block.width));
+  const firstHour = Math.floor(
+    Math.min(toHours(day_start), ...spans.map(span => span.start)),
+  );
+  const lastHour = Math.min(
+    24,
+    Math.ceil(Math.max(toHours(day_end), ...spans.map(span => span.end))),
+  );
+  const hours = Array.from(
+    { length: lastHour - firstHour },
+    (_, index) => firstHour + index,
+  );
+  const narrowestShare = Math.min(
+    ...placeEvents(spans, firstHour, 1).map(block => block.width),
+  );
   const width = Math.max(room, NARROWEST_BLOCK / narrowestShare);
 
   return (
@@ -63,13 +95,30 @@ export const HourGrid = ({ day: { date, events }, on }) => {
           ))}
           <NowLine date={date} firstHour={firstHour} zone={zone} />
         </View>
-        <ScrollView horizontal style={styles.lanes} onLayout={event => setRoom(event.nativeEvent.layout.width)}>
+        <ScrollView
+          horizontal
+          style={styles.lanes}
+          onLayout={event => setRoom(event.nativeEvent.layout.width)}
+        >
           <View style={{ width }}>
-            {placeEvents(spans, firstHour, width).map(({ event, top, left, height, width: blockWidth }) => (
-              <View key={event.id} style={[styles.place, { top, left, height, width: blockWidth }]}>
-                <EventBlock event={event} date={date} onPress={on.openEvent} style={styles.block} />
-              </View>
-            ))}
+            {placeEvents(spans, firstHour, width).map(
+              ({ event, top, left, height, width: blockWidth }) => (
+                <View
+                  key={event.id}
+                  style={[
+                    styles.place,
+                    { top, left, height, width: blockWidth },
+                  ]}
+                >
+                  <EventBlock
+                    event={event}
+                    date={date}
+                    onPress={on.openEvent}
+                    style={styles.block}
+                  />
+                </View>
+              ),
+            )}
           </View>
         </ScrollView>
       </ScrollView>
@@ -81,9 +130,19 @@ const useStyles = makeStyles(palette => ({
   panel: { flex: 1 },
   content: { marginTop: -1 },
   hours: { overflow: 'hidden', marginBottom: FLOATING_CLEARANCE },
-  hour: { height: HOUR_HEIGHT, borderTopWidth: 1, borderColor: palette.hairline },
+  hour: {
+    height: HOUR_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
   clock: { width: GUTTER, paddingTop: space.xs, fontVariant: ['tabular-nums'] },
-  now: { position: 'absolute', left: 0, right: 0, height: 2, backgroundColor: palette.today },
+  now: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: palette.today,
+  },
   lanes: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, right: 0 },
   place: { position: 'absolute', padding: 2, backgroundColor: palette.card },
   block: { flex: 1 },

@@ -1,14 +1,32 @@
 import { ScrollView, View } from 'react-native';
 import { makeStyles, space, useLayout } from '../../../theme';
+import { BAR_HEIGHT, CELL_HEADING_HEIGHT } from '../rows/DayCell';
 import { Agenda } from './Agenda';
 import { MonthGrid } from './DayGrids';
 
 const SIDE_BY_SIDE_FROM = 1180;
+const ABOVE_AND_BELOW_GRID = 156;
+
+const linesThatFit = (height, weeks) =>
+  Math.max(
+    2,
+    Math.floor(
+      ((height - ABOVE_AND_BELOW_GRID) / weeks - CELL_HEADING_HEIGHT) /
+        BAR_HEIGHT,
+    ),
+  );
 
 export const MonthPage = ({ days, date, pending, on }) => {
   const styles = useStyles();
-  const { wide, width } = useLayout();
-  const grid = <MonthGrid days={days} date={date} titled={wide} onPick={picked => on.show({ date: picked })} />;
+  const { wide, width, height } = useLayout();
+  const grid = (
+    <MonthGrid
+      days={days}
+      date={date}
+      lines={wide ? linesThatFit(height, days.size / 7) : undefined}
+      onPick={picked => on.show({ date: picked })}
+    />
+  );
   const agenda = { days: [days.get(date)], pending, on };
   if (width < SIDE_BY_SIDE_FROM) return <Agenda {...agenda} header={grid} />;
   return (
@@ -23,6 +41,10 @@ export const MonthPage = ({ days, date, pending, on }) => {
 
 const useStyles = makeStyles(() => ({
   page: { flex: 1, flexDirection: 'row' },
-  month: { paddingLeft: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  month: {
+    paddingLeft: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
   day: { width: 372 },
 }));

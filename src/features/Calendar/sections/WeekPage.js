@@ -4,7 +4,14 @@ import { stackTasks } from '#rules/calendarPages.js';
 import { daysBetween } from '#rules/time.js';
 import { useWorkCalendar } from '../../../data';
 import { makeStyles, space, useLayout } from '../../../theme';
-import { Button, Card, Column, Divider, FLOATING_CLEARANCE, Row } from '../../../widgets';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  FLOATING_CLEARANCE,
+  Row,
+} from '../../../widgets';
 import { AbsenceBar } from '../rows/AllDayRow';
 import { EventBlock } from '../rows/EventBlock';
 import { TaskBar } from '../rows/TaskBar';
@@ -24,7 +31,10 @@ const TaskRow = ({ tasks, monday, onPress }) => {
     <Row gap={0}>
       {tasks.map((task, index) => {
         const gap = first(task) - (index ? after(tasks[index - 1]) : 0);
-        const place = { marginLeft: share(gap), width: share(after(task) - first(task)) };
+        const place = {
+          marginLeft: share(gap),
+          width: share(after(task) - first(task)),
+        };
         return (
           <View key={task.id} style={[styles.slot, place]}>
             <TaskBar task={task} onPress={onPress} />
@@ -38,20 +48,29 @@ const TaskRow = ({ tasks, monday, onPress }) => {
 const TaskRows = ({ tasks, monday, sunday, onPress }) => {
   const styles = useStyles();
   const [unfolded, setUnfolded] = useState(false);
-  const rows = stackTasks(tasks.filter(task => task.start_date <= sunday && task.end_date >= monday));
+  const rows = stackTasks(
+    tasks.filter(task => task.start_date <= sunday && task.end_date >= monday),
+  );
   if (rows.length === 0) return null;
   const folded = rows.slice(FOLDED_TASK_ROWS).flat().length;
   return (
     <Column gap={space.xs} style={styles.tasks}>
       {rows.slice(0, unfolded ? undefined : FOLDED_TASK_ROWS).map(row => (
-        <TaskRow key={row[0].id} tasks={row} monday={monday} onPress={onPress} />
+        <TaskRow
+          key={row[0].id}
+          tasks={row}
+          monday={monday}
+          onPress={onPress}
+        />
       ))}
       {folded > 0 && (
         <Button
           variant="text"
           compact
           icon={unfolded ? 'chevron-up' : 'chevron-down'}
-          title={unfolded ? 'Fewer tasks' : `${folded} more in the site schedules`}
+          title={
+            unfolded ? 'Fewer tasks' : `${folded} more in the site schedules`
+          }
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
@@ -68,10 +87,20 @@ const DayColumn = ({ day: { date, events, absences }, on, openDay }) => {
         <AbsenceBar key={absence.id} absence={absence} date={date} />
       ))}
       {events.slice(0, MOST_IN_COLUMN).map(event => (
-        <EventBlock key={event.id} event={event} date={date} onPress={on.openEvent} />
+        <EventBlock
+          key={event.id}
+          event={event}
+          date={date}
+          onPress={on.openEvent}
+        />
       ))}
       {events.length > MOST_IN_COLUMN && (
-        <Button variant="text" compact title={`${events.length - MOST_IN_COLUMN} more`} onPress={() => openDay(date)} />
+        <Button
+          variant="text"
+          compact
+          title={`${events.length - MOST_IN_COLUMN} more`}
+          onPress={() => openDay(date)}
+        />
       )}
     </Column>
   );
@@ -82,13 +111,25 @@ export const WeekPage = ({ days, tasks, date, pending, on }) => {
   const week = [...days.values()];
   const openDay = picked => on.show({ date: picked, view: 'day' });
   const strip = <WeekStrip days={days} date={date} onPick={openDay} />;
-  const schedules = <TaskRows tasks={tasks} monday={week[0].date} sunday={week[6].date} onPress={on.openTask} />;
+  const schedules = (
+    <TaskRows
+      tasks={tasks}
+      monday={week[0].date}
+      sunday={week[6].date}
+      onPress={on.openTask}
+    />
+  );
 
   if (!useLayout().wide) {
     return (
       <Agenda
         days={week.map(day => ({ ...day, tasks: [] }))}
-        header={<Card flush>{strip}{schedules}</Card>}
+        header={
+          <Card flush>
+            {strip}
+            {schedules}
+          </Card>
+        }
         pending={pending}
         on={on}
       />
@@ -113,9 +154,18 @@ export const WeekPage = ({ days, tasks, date, pending, on }) => {
 const useStyles = makeStyles(palette => ({
   panel: { flex: 1, margin: space.md, marginTop: space.xs },
   fill: { flexGrow: 1 },
-  tasks: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: palette.hairline },
+  tasks: {
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
   slot: { paddingHorizontal: 2 },
   columns: { flexGrow: 1, flexDirection: 'row' },
-  column: { padding: space.xs, paddingBottom: FLOATING_CLEARANCE, borderRightWidth: 1, borderColor: palette.hairline },
+  column: {
+    padding: space.xs,
+    paddingBottom: FLOATING_CLEARANCE,
+    borderRightWidth: 1,
+    borderColor: palette.hairline,
+  },
   off: { backgroundColor: palette.dayOff },
 }));

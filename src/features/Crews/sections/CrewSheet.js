@@ -6,7 +6,15 @@ import { useDeleteCrew, useSaveCrew } from '../../../data/crews';
 import { newId } from '../../../device/ids';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
 import { VehiclePicker } from '../../../pickers/VehiclePicker';
-import { attempt, Button, confirm, Field, FormSheet, saveOverStale, toast } from '../../../widgets';
+import {
+  attempt,
+  Button,
+  confirm,
+  Field,
+  FormSheet,
+  saveOverStale,
+  toast,
+} from '../../../widgets';
 
 const LABELS = { name: 'Name', user_ids: 'People', vehicle_ids: 'Vehicles' };
 
@@ -37,16 +45,26 @@ export const CrewSheet = ({ crew, namesOf, onClose }) => {
       confirmLabel: 'Delete',
       tone: 'error',
     });
-    if (agreed && (await attempt(() => deletion.run(id), 'Crew deleted'))) onClose();
+    if (agreed && (await attempt(() => deletion.run(id), 'Crew deleted')))
+      onClose();
   };
   return (
     <FormSheet
       form={form}
       title={crew.id ? 'Edit crew' : 'New crew'}
       onClose={onClose}
-      footer={crew.id && <Button variant="text" tone="error" title="Delete" onPress={remove} />}
+      footer={
+        crew.id && (
+          <Button variant="text" tone="error" title="Delete" onPress={remove} />
+        )
+      }
     >
-      <Field form={form} name="name" label="Name" placeholder="Kitchen fitters" />
+      <Field
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="Kitchen fitters"
+      />
       <Field form={form} name="user_ids" as={PeoplePicker} />
       <Field form={form} name="vehicle_ids" as={VehiclePicker} />
     </FormSheet>

@@ -3,8 +3,12 @@ import { PeoplePicker } from '../../../pickers/PeoplePicker';
 /** A driver for each vehicle, from those of the crew who can drive. Nobody drives two. */
 export const DriversField = ({ value, onChange, error, vehicles, userIds }) => {
   const assign = (vehicleId, userId) => {
-    const others = Object.entries(value).filter(([vehicle, driver]) => vehicle !== vehicleId && driver !== userId);
-    onChange(Object.fromEntries(userId ? [...others, [vehicleId, userId]] : others));
+    const others = Object.entries(value).filter(
+      ([vehicle, driver]) => vehicle !== vehicleId && driver !== userId,
+    );
+    onChange(
+      Object.fromEntries(userId ? [...others, [vehicleId, userId]] : others),
+    );
   };
   return vehicles.map(({ id, name }) => (
     <PeoplePicker

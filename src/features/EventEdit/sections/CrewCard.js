@@ -13,26 +13,49 @@ import { SuggestSheet } from './SuggestSheet';
 
 const noteOf = ({ state, busy_with }, zone) => {
   if (state === 'free') return { label: 'Free', tone: 'success' };
-  if (state === 'off') return { label: `Off · ${describeSpan(busy_with, zone)}`, tone: 'error' };
+  if (state === 'off')
+    return { label: `Off · ${describeSpan(busy_with, zone)}`, tone: 'error' };
   return { label: `Busy · ${busy_with.place}`, tone: 'warning' };
 };
 
 /** The project's own people come first, and within that the free ones. */
-const placeInList = mark => (mark?.is_member ? 0 : 2) + (mark?.state === 'free' ? 0 : 1);
+const placeInList = mark =>
+  (mark?.is_member ? 0 : 2) + (mark?.state === 'free' ? 0 : 1);
 
-export const CrewCard = ({ form, values, set, booking, availability, outsiders }) => {
+export const CrewCard = ({
+  form,
+  values,
+  set,
+  booking,
+  availability,
+  outsiders,
+}) => {
   const zone = useCompany().time_zone;
   const [suggesting, setSuggesting] = useState(false);
-  const marks = indexById([...(availability?.people ?? []), ...(availability?.vehicles ?? [])]);
-  const annotate = ({ id }) => (marks.has(id) ? noteOf(marks.get(id), zone) : null);
-  const people = [...usePeople().items].sort((a, b) => placeInList(marks.get(a.id)) - placeInList(marks.get(b.id)));
-  const vehicles = useVehicles().items.filter(({ id }) => values.vehicle_ids.includes(id));
+  const marks = indexById([
+    ...(availability?.people ?? []),
+    ...(availability?.vehicles ?? []),
+  ]);
+  const annotate = ({ id }) =>
+    marks.has(id) ? noteOf(marks.get(id), zone) : null;
+  const people = [...usePeople().items].sort(
+    (a, b) => placeInList(marks.get(a.id)) - placeInList(marks.get(b.id)),
+  );
+  const vehicles = useVehicles().items.filter(({ id }) =>
+    values.vehicle_ids.includes(id),
+  );
   const short = seatsShort(values.user_ids.length, vehicles);
   return (
     <Card
       title="Crew"
       icon="people-outline"
-      action={booking && { label: 'Suggest', icon: 'sparkles-outline', onPress: () => setSuggesting(true) }}
+      action={
+        booking && {
+          label: 'Suggest',
+          icon: 'sparkles-outline',
+          onPress: () => setSuggesting(true),
+        }
+      }
     >
       <SavedCrews values={values} set={set} />
       <Field
@@ -40,7 +63,9 @@ export const CrewCard = ({ form, values, set, booking, availability, outsiders }
         name="user_ids"
         as={PeoplePicker}
         people={people}
-        filter={person => Boolean(values.project_id) || person.role !== 'partner'}
+        filter={person =>
+          Boolean(values.project_id) || person.role !== 'partner'
+        }
         annotate={annotate}
       />
       {outsiders.length > 0 && (
@@ -52,13 +77,34 @@ export const CrewCard = ({ form, values, set, booking, availability, outsiders }
           hint={`Not yet members: ${outsiders.map(person => person.name).join(', ')}`}
         />
       )}
-      <Field form={form} name="vehicle_ids" as={VehiclePicker} annotate={annotate} />
+      <Field
+        form={form}
+        name="vehicle_ids"
+        as={VehiclePicker}
+        annotate={annotate}
+      />
       {vehicles.length > 0 && values.user_ids.length > 0 && (
-        <Field form={form} name="drivers" as={DriversField} vehicles={vehicles} userIds={values.user_ids} />
+        <Field
+          form={form}
+          name="drivers"
+          as={DriversField}
+          vehicles={vehicles}
+          userIds={values.user_ids}
+        />
       )}
-      {short > 0 && <Banner tone="neutral" message={`${seatsNotice(short)}. You can still save.`} />}
+      {short > 0 && (
+        <Banner
+          tone="neutral"
+          message={`${seatsNotice(short)}. You can still save.`}
+        />
+      )}
       {suggesting && (
-        <SuggestSheet booking={booking} size={values.user_ids.length || 2} onUse={set} onClose={() => setSuggesting(false)} />
+        <SuggestSheet
+          booking={booking}
+          size={values.user_ids.length || 2}
+          onUse={set}
+          onClose={() => setSuggesting(false)}
+        />
       )}
     </Card>
   );

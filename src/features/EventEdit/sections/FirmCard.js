@@ -13,6 +13,8 @@ export const FirmCard = ({ form, values, set }) => (
       clearable
       onChange={id => set({ headcount: id ? (values.headcount ?? 1) : null })}
     />
-    {values.firm_id ? <Field form={form} name="headcount" as={NumberField} label="Headcount" /> : null}
+    {values.firm_id ? (
+      <Field form={form} name="headcount" as={NumberField} label="Headcount" />
+    ) : null}
   </Card>
 );

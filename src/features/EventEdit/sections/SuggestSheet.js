@@ -3,7 +3,20 @@ import { unique } from '#rules/collections.js';
 import { usePeople } from '../../../data';
 import { useSuggestion } from '../../../data/events';
 import { makeStyles } from '../../../theme';
-import { Avatar, Banner, Button, Card, Chips, IconButton, ListRow, Loaded, Row, Sheet, SwitchField, Text } from '../../../widgets';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  Chips,
+  IconButton,
+  ListRow,
+  Loaded,
+  Row,
+  Sheet,
+  SwitchField,
+  Text,
+} from '../../../widgets';
 
 const LARGEST_CREW = 50;
 
@@ -21,7 +34,14 @@ const Proposal = ({ people, vehicle, gaps }) => (
             last={!vehicle && index === people.length - 1}
           />
         ))}
-        {vehicle && <ListRow last icon="car-outline" title={vehicle.name} subtitle={vehicle.reasons.join(' · ')} />}
+        {vehicle && (
+          <ListRow
+            last
+            icon="car-outline"
+            title={vehicle.name}
+            subtitle={vehicle.reasons.join(' · ')}
+          />
+        )}
       </Card>
     )}
   </>
@@ -38,8 +58,15 @@ export const SuggestSheet = ({ booking, size: firstSize, onUse, onClose }) => {
   const [size, setSize] = useState(Math.min(firstSize, LARGEST_CREW));
   const [trade, setTrade] = useState('');
   const [withVehicle, setWithVehicle] = useState(true);
-  const trades = unique(usePeople().items.flatMap(person => person.trades)).sort();
-  const query = useSuggestion({ ...booking, size, trade, with_vehicle: withVehicle });
+  const trades = unique(
+    usePeople().items.flatMap(person => person.trades),
+  ).sort();
+  const query = useSuggestion({
+    ...booking,
+    size,
+    trade,
+    with_vehicle: withVehicle,
+  });
   const use = () => {
     onUse(crewOf(query.data));
     onClose();
@@ -48,18 +75,52 @@ export const SuggestSheet = ({ booking, size: firstSize, onUse, onClose }) => {
     <Sheet
       title="Suggest a crew"
       onClose={onClose}
-      footer={<Button title="Use this crew" disabled={!query.data?.people.length} busy={query.isPlaceholderData} onPress={use} />}
+      footer={
+        <Button
+          title="Use this crew"
+          disabled={!query.data?.people.length}
+          busy={query.isPlaceholderData}
+          onPress={use}
+        />
+      }
     >
       <Row>
-        <Text variant="label" style={styles.label}>How many people</Text>
-        <IconButton icon="remove-circle-outline" label="Fewer people" size={28} disabled={size === 1} onPress={() => setSize(size - 1)} />
-        <Text variant="heading" role="status">{size}</Text>
-        <IconButton icon="add-circle-outline" label="More people" size={28} disabled={size === LARGEST_CREW} onPress={() => setSize(size + 1)} />
+        <Text variant="label" style={styles.label}>
+          How many people
+        </Text>
+        <IconButton
+          icon="remove-circle-outline"
+          label="Fewer people"
+          size={28}
+          disabled={size === 1}
+          onPress={() => setSize(size - 1)}
+        />
+        <Text variant="heading" role="status">
+          {size}
+        </Text>
+        <IconButton
+          icon="add-circle-outline"
+          label="More people"
+          size={28}
+          disabled={size === LARGEST_CREW}
+          onPress={() => setSize(size + 1)}
+        />
       </Row>
       {trades.length > 0 && (
-        <Chips options={['', ...trades].map(value => ({ value, label: value || 'Any trade' }))} value={trade} onChange={setTrade} />
+        <Chips
+          options={['', ...trades].map(value => ({
+            value,
+            label: value || 'Any trade',
+          }))}
+          value={trade}
+          onChange={setTrade}
+        />
       )}
-      <SwitchField label="With a vehicle and driver" value={withVehicle} onChange={setWithVehicle} />
+      <SwitchField
+        label="With a vehicle and driver"
+        value={withVehicle}
+        onChange={setWithVehicle}
+      />
       <Loaded query={query}>{proposal => <Proposal {...proposal} />}</Loaded>
     </Sheet>
   );

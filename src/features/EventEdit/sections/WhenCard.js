@@ -10,7 +10,10 @@ const REPEATS = [
 ];
 
 const COUNTS = {
-  working_days: { label: 'Working days', hint: 'One booking a day. Weekends and holidays stay free.' },
+  working_days: {
+    label: 'Working days',
+    hint: 'One booking a day. Weekends and holidays stay free.',
+  },
   weekly: { label: 'Weeks', hint: 'On the same weekday, at the same time.' },
 };
 
@@ -18,7 +21,10 @@ export const WhenCard = ({ form, values, set, mayRepeat }) => {
   const company = useCompany();
   const presets = presetHours(company);
   const current = presets.find(
-    ({ start, end }) => values.start_date === values.end_date && values.start_time === start && values.end_time === end,
+    ({ start, end }) =>
+      values.start_date === values.end_date &&
+      values.start_time === start &&
+      values.end_time === end,
   );
   const apply = key => {
     const { start, end } = presets.find(preset => preset.key === key);
@@ -45,7 +51,14 @@ export const WhenCard = ({ form, values, set, mayRepeat }) => {
           onChange={kind => kind || form.resetField('repeat_count')}
         />
       )}
-      {values.repeat_kind ? <Field form={form} name="repeat_count" as={NumberField} {...COUNTS[values.repeat_kind]} /> : null}
+      {values.repeat_kind ? (
+        <Field
+          form={form}
+          name="repeat_count"
+          as={NumberField}
+          {...COUNTS[values.repeat_kind]}
+        />
+      ) : null}
     </Card>
   );
 };

@@ -10,7 +10,8 @@ const TaskField = ({ form, values, set }) => {
   if (tasks.length === 0) return null;
   const nameOf = id => tasks.find(task => task.id === id)?.name;
   const nameAfterTask = id => {
-    const isUntouched = !values.title || values.title === nameOf(values.task_id);
+    const isUntouched =
+      !values.title || values.title === nameOf(values.task_id);
     if (id && isUntouched) set({ title: nameOf(id) });
   };
   return (
@@ -22,7 +23,11 @@ const TaskField = ({ form, values, set }) => {
       icon="list-outline"
       placeholder="No task"
       clearable
-      options={tasks.map(task => ({ value: task.id, label: task.name, detail: describeDates(task) }))}
+      options={tasks.map(task => ({
+        value: task.id,
+        label: task.name,
+        detail: describeDates(task),
+      }))}
       onChange={nameAfterTask}
     />
   );
@@ -30,13 +35,30 @@ const TaskField = ({ form, values, set }) => {
 
 export const WorkCard = ({ form, values, set }) => {
   const leaveProject = id => {
-    if (id !== values.project_id) set({ task_id: null, ...(!id && { firm_id: null }) });
+    if (id !== values.project_id)
+      set({ task_id: null, ...(!id && { firm_id: null }) });
   };
   return (
     <Card>
-      <Field form={form} name="project_id" as={ProjectPicker} label="Project" icon="briefcase-outline" optional onChange={leaveProject} />
-      {values.project_id ? <TaskField form={form} values={values} set={set} /> : null}
-      <Field form={form} name="title" label="Title" icon="hammer-outline" placeholder="What is to be done" />
+      <Field
+        form={form}
+        name="project_id"
+        as={ProjectPicker}
+        label="Project"
+        icon="briefcase-outline"
+        optional
+        onChange={leaveProject}
+      />
+      {values.project_id ? (
+        <TaskField form={form} values={values} set={set} />
+      ) : null}
+      <Field
+        form={form}
+        name="title"
+        label="Title"
+        icon="hammer-outline"
+        placeholder="What is to be done"
+      />
     </Card>
   );
 };

@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { dateIn, instantAt } from '#rules/time.js';
+import { storage } from '../../src/device/storage';
+import { launchApp, press, setOnline, setUpApp, type } from './support/app';
+
+const { standIn, renderApp } = setUpApp();
+
+const zone = 'Asia/Tokyo';
+const DAY = '2027-03-10';
+
+const setUp = async (date = DAY) => {
+  const { admin } = await standIn.newCompany();
+  await admin.patch('/company', { time_zone: zone });
+  const van = await admin.post('/vehicles', {
+    name: 'Van 1',
+    plate: 'V 1',
+    capacity: 3,
+  });
+  await admin.post('/events', {
+    title: 'Tiling',
+    starts_at: instantAt(date, '08:00', zone),
+    ends_at: instantAt(date, '12:00', zone),
+    user_ids: [admin.user.id],
+    vehicle_ids: [van.id],
+  });
+  return { admin, van };
+};
+
+const findButton = name => screen.findByRole('button', { name });
+
+test('month, week and day each show an event with its vehicle', async () => {
+  const { admin } = await setUp();
+  await renderApp({ as: admin, at: `/calendar?date=${DAY}` });
+  for (const view of ['Month', 'Week', 'Day']) {
+    await press(view, 'tab');
+    expect(await findButton(/^Tiling, 08:00–12:00.*Van 1$/)).toBeOnTheScreen();
+  }
+  await press(/^Tiling/);
+  expect(await screen.findByText('Wed 10 Mar, 08:00–12:00')).toBeOnTheScreen();
+});
+
+test('the editor asks for a title, warns of a clash and saves once confirmed', async () => {
+  const { admin, van } = await setUp();
+  await renderApp({
+    as: admin,
+    at: `/calendar/event?date=${DAY}&vehicle_id=${van.id}`,
+  });
+  await press('Save');
+  await screen.findByText('Title is required.');
+  await type('Title', 'Skip run');
+  await press('Save');
+  await screen.findByText(
+    'Van 1 is also booked for Tiling, Wed 10 Mar, 08:00–12:00.',
+  );
+  await press('Save anyway');
+  await screen.findByText('Event booked');
+  const { items } = await admin.get('/events');
+  expect(items.map(event => event.conflicts.length)).toEqual([1, 1]);
+});
+
+test('with no signal, a cold start still shows the user’s own bookings', async () => {
+  const today = dateIn(Date.now(), zone);
+  const { admin } = await setUp(today);
+  const at = `/calendar?date=${today}`;
+  await renderApp({ as: admin, at });
+  await findButton(/^Tiling/);
+  await waitFor(async () =>
+    expect(JSON.stringify(await storage.entries(''))).toContain('Tiling'),
+  );
+  await setOnline(false);
+  await launchApp({ at });
+  expect(await findButton(/^Tiling/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Saved copy/)).toBeOnTheScreen();
+});
+
+test('time off is recorded and listed', async () => {
+  const { admin, van } = await setUp();
+  await renderApp({
+    as: admin,
+    at: `/time-off?vehicle_id=${van.id}&date=2099-03-10`,
+  });
+  await type('Reason', 'New tyres');
+  await press('Save');
+  expect(
+    await screen.findByText(/10 Mar, all day\s+New tyres/),
+  ).toBeOnTheScreen();
+});
+
+test('a crew is saved under a name', async () => {
+  const { admin } = await setUp();
+  await renderApp({ as: admin, at: `/crews?user_ids=${admin.user.id}` });
+  await type('Name', 'Tilers');
+  await press('Save');
+  await screen.findByText('Crew saved');
+  expect((await admin.get('/crews')).items).toMatchObject([
+    { name: 'Tilers', user_ids: [admin.user.id] },
+  ]);
+});
