@@ -11,16 +11,15 @@ const LIST_KINDS = [
 
 const HISTORY_KINDS = [...LIST_KINDS, 'tasks'];
 
-export const projectRead = id => ({
-  key: ['projects', id],
-  fetch: () => projectsApi.read(id),
-  follows: ['projects', 'tasks'],
-  projectId: id,
-  offline: true,
-  enabled: Boolean(id),
-});
-
-export const useProject = id => useRead(projectRead(id));
+export const useProject = id =>
+  useRead({
+    key: ['projects', id],
+    fetch: () => projectsApi.read(id),
+    follows: ['projects', 'tasks'],
+    projectId: id,
+    offline: true,
+    enabled: Boolean(id),
+  });
 
 export const useProjects = (filters = {}) =>
   usePagedList({
@@ -88,8 +87,8 @@ const linksRead = (name, follows) => id => ({
   enabled: Boolean(id),
 });
 
-export const membersRead = linksRead('members', ['project_members', 'users']);
-export const partiesRead = linksRead('contacts', ['project_contacts']);
+const membersRead = linksRead('members', ['project_members', 'users']);
+const partiesRead = linksRead('contacts', ['project_contacts']);
 const firmsRead = linksRead('firms', ['project_firms', 'firms']);
 
 export const useProjectMembers = id => useRead(membersRead(id));

@@ -6,6 +6,7 @@ import { Button, Card, Column, Row, ScrollColumn } from '../../../widgets';
 import { copyAddress, hasPlace, openDirections } from '../placeActions';
 import { CallList } from './CallList';
 import { DatesCard } from './DatesCard';
+import { NextVisits } from './NextVisits';
 import { PinFacts } from './PinFacts';
 import { InternalNotes, SiteNotes } from './SiteNotes';
 
@@ -45,6 +46,7 @@ export const SiteTab = ({ project }) => {
             <DatesCard project={project} />
             <PlaceCard project={project} />
             <InternalNotes project={project} />
+            <NextVisits projectId={project.id} />
           </Column>
         </Column>
       </ScrollColumn>

@@ -1,0 +1,28 @@
+import { unique } from '#rules/collections.js';
+import { useOwnBookings } from '../../../data/events';
+import {
+  useProject,
+  useProjectMembers,
+  useProjectParties,
+} from '../../../data/projects';
+import { useMyTasks, useSchedule } from '../../../data/schedule';
+
+const MOST_KEPT = 15;
+
+const KeptProject = ({ id }) => {
+  useProject(id);
+  useProjectMembers(id);
+  useProjectParties(id);
+  useSchedule(id);
+  return null;
+};
+
+/** Draws nothing. It keeps the projects that the user is due at fresh on the device, opened or not. */
+export const OfflineProjects = () => {
+  const events = useOwnBookings().data?.events ?? [];
+  const tasks = useMyTasks().items;
+  return unique([...events, ...tasks].map(work => work.project_id))
+    .filter(Boolean)
+    .slice(0, MOST_KEPT)
+    .map(id => <KeptProject key={id} id={id} />);
+};

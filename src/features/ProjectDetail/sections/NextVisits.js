@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { daysTouched } from '#rules/eventTimes.js';
+import { formatDate } from '#rules/time.js';
+import { useCompany, useToday } from '../../../data';
+import { useProjectBookings } from '../../../data/schedule';
+import { EventCard } from '../../../pickers/events/EventCard';
+import { EventSheet } from '../../../pickers/events/EventSheet';
+import { Column, SectionTitle } from '../../../widgets';
+
+/** Who is on site today, or else on the next day that anyone is. */
+export const NextVisits = ({ projectId }) => {
+  const zone = useCompany().time_zone;
+  const today = useToday();
+  const [openId, setOpenId] = useState(null);
+  const visits = useProjectBookings(projectId).items.map(event => ({
+    event,
+    date: daysTouched(event, zone).find(day => day >= today),
+  }));
+  const date = visits.find(visit => visit.date)?.date;
+  if (!date) return null;
+
+  const events = visits
+    .filter(visit => visit.date === date)
+    .map(visit => visit.event);
+  return (
+    <Column>
+      <SectionTitle
+        title={
+          date === today ? 'On site today' : `Next on site: ${formatDate(date)}`
+        }
+      />
+      {events.map(event => (
+        <EventCard
+          key={event.id}
+          event={{ ...event, project_name: null }}
+          date={date}
+          onPress={() => setOpenId(event.id)}
+        />
+      ))}
+      <EventSheet
+        event={events.find(event => event.id === openId)}
+        onClose={() => setOpenId(null)}
+      />
+    </Column>
+  );
+};
