@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { isInHouse } from '#rules/permissions.js';
 import { DAY_MS, addDays, addMilliseconds } from '#rules/time.js';
 import { notFound } from '#rules/errors.js';
@@ -66,6 +67,15 @@ export const visibleEvents = (call, { from, to, ...filter }) => {
   };
   const dayBefore = addMilliseconds(span.starts_at, -DAY_MS);
   const events = matching(call, filter, span);
+  if (filter.resource_ids?.length > 0) {
+    // The resource's own slots bound the search; a plain test of the company would draw SQLite to that index.
+    const own = events.where(
+      sql`events.company_id || ''`,
+      '=',
+      call.company.id,
+    );
+    return call.db.selectFrom(own.as('events')).selectAll();
+  }
   const longOnes = call.db
     .selectFrom('events as long')
     .select('long.id')

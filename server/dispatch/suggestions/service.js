@@ -36,9 +36,18 @@ export const standInFinder = async (call, allEvents) => {
     allEvents.map(event => event.project_id),
   );
   return (events, resourceId) => {
+    const taken = new Set(
+      slots
+        .filter(slot => events.some(event => overlaps(slot, event)))
+        .map(slot => slot.resource_id),
+    );
+    const isFree = resource => !taken.has(resource.id);
     const { people, vehicles } = markRoster(
-      roster,
-      slots.filter(slot => events.some(event => overlaps(slot, event))),
+      {
+        people: roster.people.filter(isFree),
+        vehicles: roster.vehicles.filter(isFree),
+      },
+      [],
       userId => events.every(event => isMember(event.project_id, userId)),
     );
     if (events.some(event => event.vehicle_ids.includes(resourceId))) {
@@ -47,7 +56,7 @@ export const standInFinder = async (call, allEvents) => {
       );
       return rankVehicles(vehicles, Math.max(1, ...shares));
     }
-    const absent = people.find(person => person.id === resourceId);
+    const absent = roster.people.find(person => person.id === resourceId);
     return rankStandIns(people, absent ?? { trades: [], firm_id: null }, {
       mustDrive: events.some(event =>
         Object.values(event.drivers).includes(resourceId),

@@ -1,6 +1,14 @@
-import { RECORD_COLUMNS, createTable } from '../database/schema.js';
+import {
+  RECORD_COLUMNS,
+  createIndex,
+  createTable,
+} from '../database/schema.js';
 
 const SPAN = { starts_at: 'text not null', ends_at: 'text not null' };
+
+// Most rows leave these columns empty, and then a save does not touch the index.
+const indexWhereSet = (db, table, ...columns) =>
+  createIndex(db, table, columns, { where: `${columns[0]} is not null` });
 
 export const up = async db => {
   await createTable(
@@ -26,13 +34,12 @@ export const up = async db => {
       indexes: [
         ['company_id', 'starts_at', 'id'],
         ['company_id', 'is_long', 'ends_at'],
-        ['project_id', 'company_id', 'starts_at'],
-        ['task_id', 'company_id', 'starts_at'],
-        ['series_id', 'company_id', 'starts_at'],
-        ['firm_id', 'company_id', 'starts_at'],
       ],
     },
   );
+  for (const column of ['project_id', 'task_id', 'series_id', 'firm_id']) {
+    await indexWhereSet(db, 'events', column, 'company_id', 'starts_at', 'id');
+  }
   await createTable(
     db,
     'absences',
@@ -69,13 +76,10 @@ export const up = async db => {
       is_long: 'boolean not null',
     },
     {
-      indexes: [
-        ['resource_id', 'is_long', 'ends_at'],
-        ['event_id'],
-        ['absence_id'],
-      ],
+      indexes: [['resource_id', 'is_long', 'ends_at'], ['event_id']],
     },
   );
+  await indexWhereSet(db, 'bookings', 'absence_id');
   await createTable(
     db,
     'clashes',
@@ -89,12 +93,8 @@ export const up = async db => {
       absence_id: 'text references absences(id) on delete cascade',
     },
     {
-      indexes: [
-        ['company_id', 'ends_at'],
-        ['event_id'],
-        ['other_event_id'],
-        ['absence_id'],
-      ],
+      indexes: [['company_id', 'ends_at'], ['event_id'], ['other_event_id']],
     },
   );
+  await indexWhereSet(db, 'clashes', 'absence_id');
 };
