@@ -20,6 +20,16 @@ export const scheduleRoutes = [
       ),
   },
   {
+    name: 'WorkingDays',
+    path: 'projects/:projectId/working-days',
+    title: 'Working days',
+    allow: 'schedule.manage',
+    load: () =>
+      import('../../features/Schedule/WorkingDaysScreen').then(
+        m => m.WorkingDaysScreen,
+      ),
+  },
+  {
     name: 'Progress',
     path: 'projects/:projectId/progress',
     title: 'Progress',

@@ -8,7 +8,10 @@ export const OwnTaskSheet = ({ tasks, taskId, onClose }) => {
   const task = tasks.find(one => one.id === taskId);
   if (!task) return null;
   const openProject = () =>
-    navigation.navigate('ProjectDetail', { projectId: task.project_id });
+    navigation.navigate('ProjectDetail', {
+      projectId: task.project_id,
+      tab: 'schedule',
+    });
   const footer = leave => (
     <Button
       variant="outline"

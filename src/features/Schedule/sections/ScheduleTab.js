@@ -22,7 +22,7 @@ const PANES = [
   { value: 'bookings', label: 'Bookings' },
 ];
 
-const Schedule = ({ schedule, isRoomy, header }) => {
+const Schedule = ({ schedule, isRoomy }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const projectId = schedule.project_id;
@@ -33,7 +33,6 @@ const Schedule = ({ schedule, isRoomy, header }) => {
 
   const top = (
     <>
-      {header}
       {schedule.tasks.length > 0 && (
         <StandingCard schedule={schedule}>
           <ScheduleTools schedule={schedule} />
@@ -58,6 +57,14 @@ const Schedule = ({ schedule, isRoomy, header }) => {
     label: 'Add task',
     onPress: open('TaskEdit', { projectId }),
   };
+  const firstTasks = [
+    { icon: 'create-outline', ...addTask },
+    {
+      icon: 'grid-outline',
+      label: 'Import a spreadsheet',
+      onPress: open('Import', { projectId, kind: 'tasks' }),
+    },
+  ];
   const addBooking = {
     label: 'Add booking',
     onPress: open('EventEdit', { project_id: projectId }),
@@ -78,7 +85,12 @@ const Schedule = ({ schedule, isRoomy, header }) => {
           <BookingList projectId={projectId} query={bookings} header={top} />
         )}
         {schedule.can_edit && (
-          <FloatingButton {...(showsTasks ? addTask : addBooking)} />
+          <FloatingButton
+            {...(showsTasks ? addTask : addBooking)}
+            actions={
+              showsTasks && schedule.tasks.length === 0 ? firstTasks : undefined
+            }
+          />
         )}
       </View>
       {isRoomy && (
@@ -104,7 +116,7 @@ const Schedule = ({ schedule, isRoomy, header }) => {
   );
 };
 
-export const ScheduleTab = ({ project, header }) => {
+export const ScheduleTab = ({ project }) => {
   const styles = useStyles();
   const query = useSchedule(project.id);
   const [isRoomy, setIsRoomy] = useState(false);
@@ -117,12 +129,7 @@ export const ScheduleTab = ({ project, header }) => {
     >
       <Loaded query={query}>
         {schedule => (
-          <Schedule
-            key={project.id}
-            schedule={schedule}
-            isRoomy={isRoomy}
-            header={header}
-          />
+          <Schedule key={project.id} schedule={schedule} isRoomy={isRoomy} />
         )}
       </Loaded>
     </View>

@@ -13,8 +13,8 @@ export const ScheduleTools = ({ schedule }) => {
   const baseline = useBaselineAction(schedule);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const open = screen => () =>
-    navigation.navigate(screen, { projectId: schedule.project_id });
+  const open = (screen, params) => () =>
+    navigation.navigate(screen, { projectId: schedule.project_id, ...params });
   const sharePdf = () => attempt(() => shareSchedulePdf(schedule));
 
   const actions = [
@@ -48,6 +48,11 @@ export const ScheduleTools = ({ schedule }) => {
       icon: 'bookmark-outline',
       label: 'Save as a template',
       onPress: () => setSheet('template'),
+    },
+    {
+      icon: 'grid-outline',
+      label: 'Import or export a spreadsheet',
+      onPress: open('Import', { kind: 'tasks' }),
     },
   ];
 

@@ -32,7 +32,12 @@ export const StandingCard = ({ schedule, children }) => {
       <Column gap={2}>
         <Row>
           <Icon name={icon} tone={tone} />
-          <Text variant="heading" tone={tone} style={styles.standing}>
+          <Text
+            role="status"
+            variant="heading"
+            tone={tone}
+            style={styles.standing}
+          >
             {describeStanding(schedule)}
           </Text>
           {replan && (

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { ownCalendar } from '#rules/schemas/schedule.js';
+import { useCompany, useForm } from '../../data';
+import { useChangeProject, useProject } from '../../data/projects';
+import { useSchedule } from '../../data/schedule';
+import { HolidaysField } from '../../pickers/HolidaysField';
+import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { WorkingDaysField } from '../../pickers/WorkingDaysField';
+import {
+  Button,
+  Card,
+  Field,
+  FormError,
+  Loaded,
+  saveOverStale,
+  Screen,
+  SwitchField,
+  useGoBack,
+  useLeaveGuard,
+} from '../../widgets';
+import { startsOf } from './taskWords';
+
+const PARTS = [
+  {
+    name: 'working_days',
+    label: 'Working days',
+    input: WorkingDaysField,
+    own: 'Its own working week',
+    hint: 'For a site that works Saturdays, or only some days.',
+  },
+  {
+    name: 'holidays',
+    label: 'Holidays',
+    input: HolidaysField,
+    own: 'Its own holidays',
+    hint: 'These replace the company’s for this project.',
+  },
+];
+
+/** Null follows the company; switching on starts from a copy of the company's. */
+const OwnOrCompany = ({
+  part: { input: Input, label, own, hint },
+  fallback,
+  value,
+  onChange,
+  error,
+}) => (
+  <Card>
+    <SwitchField
+      label={own}
+      hint={hint}
+      value={value !== null}
+      onChange={isOwn => onChange(isOwn ? fallback : null)}
+    />
+    {value !== null && (
+      <Input label={label} value={value} onChange={onChange} error={error} />
+    )}
+  </Card>
+);
+
+const CalendarForm = ({ project }) => {
+  const goBack = useGoBack();
+  const company = useCompany();
+  const change = useChangeProject(project.id);
+  const schedule = useSchedule(project.id).data;
+  const { offerBookings } = useMoveActions();
+  const [seen] = useState(project);
+  const form = useForm({
+    schema: ownCalendar,
+    defaults: { working_days: seen.working_days, holidays: seen.holidays },
+    onSubmit: async (_values, { changed }) => {
+      const save = (version, mine) => change.run({ ...mine, version });
+      if (
+        !(await saveOverStale({
+          save,
+          version: seen.version,
+          mine: changed,
+          seen,
+        }))
+      )
+        return false;
+      if (schedule)
+        await offerBookings({
+          projectId: project.id,
+          oldStarts: startsOf(schedule),
+        });
+      return goBack();
+    },
+  });
+  useLeaveGuard(form);
+  return (
+    <>
+      {PARTS.map(part => (
+        <Field
+          key={part.name}
+          form={form}
+          name={part.name}
+          as={OwnOrCompany}
+          part={part}
+          fallback={company[part.name]}
+        />
+      ))}
+      <FormError form={form} />
+      <Button
+        title="Save and reschedule"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+};
+
+export const WorkingDaysScreen = ({ route }) => {
+  const query = useProject(route.params.projectId);
+  return (
+    <Screen scroll title="Working days" subtitle={query.data?.name}>
+      <Loaded query={query}>
+        {project => <CalendarForm project={project} />}
+      </Loaded>
+    </Screen>
+  );
+};
