@@ -84,12 +84,14 @@ test('a booking is stretched into a clash, then mended from its menu', async ({
   const end = { x: bar.right - 6, y: bar.middle };
   await carry(page, end, { ...end, x: end.x + bar.width / 2 }, '08:00–14:00');
   await page.getByRole('button', { name: /anyway/ }).click();
-  await expect(barNamed(page, /, clash$/)).toHaveCount(2);
+  await expect(barNamed(page, /, clash/)).toHaveCount(2);
 
   await barNamed(page, /08:00–14:00/).click();
   await page.getByRole('button', { name: 'Give to someone else' }).click();
   await page.getByRole('radio', { name: /Ben.*Free/ }).click();
-  await expect(barNamed(page, /^Ben: Tiling.*08:00–14:00$/)).toBeVisible();
+  await expect(
+    barNamed(page, /^Ben: Tiling.*08:00–14:00, No answer yet$/),
+  ).toBeVisible();
   expect(await read(morning)).toMatchObject({
     user_ids: [ids.Ben],
     conflicts: [],
@@ -146,8 +148,8 @@ test('a drag across empty time opens a booking for it', async ({
     '09:00–12:00',
   );
 
-  await expect(page.getByLabel('From', { exact: true })).toHaveValue('09:00');
-  await expect(page.getByLabel('To', { exact: true })).toHaveValue('12:00');
+  await expect(page.getByLabel('Start time')).toHaveValue('09:00');
+  await expect(page.getByLabel('End time')).toHaveValue('12:00');
 });
 
 test('a long board draws what is on screen, and scrolls by swipe, wheel and a drag at its edge', async ({

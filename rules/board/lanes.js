@@ -1,3 +1,4 @@
+import { indexById } from '../collections.js';
 import { resourcesOf } from '../crew.js';
 import { fold } from '../text.js';
 import {
@@ -113,7 +114,7 @@ const laneOf = (resource, board) => {
 };
 
 // An exclusive lane belongs to something that can be in one place only.
-const personLane = person => ({
+const personLane = (person, firm) => ({
   id: person.id,
   kind: 'person',
   family: 'crew',
@@ -121,7 +122,7 @@ const personLane = person => ({
   avatar: true,
   partner: person.role === 'partner',
   title: person.name,
-  note: person.firm_name ?? person.trades.join(', '),
+  note: firm?.name ?? person.trades.join(', '),
   phone: person.phone,
 });
 
@@ -166,8 +167,7 @@ const projectsOn = (events, projects) => {
     id: event.project_id,
     name: event.project_name,
   }));
-  const byId = new Map([...booked, ...projects].map(each => [each.id, each]));
-  return [...byId.values()].sort(
+  return [...indexById([...booked, ...projects]).values()].sort(
     (a, b) => Number(!a.id) - Number(!b.id) || a.name.localeCompare(b.name),
   );
 };
@@ -190,9 +190,10 @@ export const boardSections = (records, period, { editable, known = true }) => {
   const board = { bookingsOf, absencesOf, period, editable, known };
   const lanes = resources => resources.map(each => laneOf(each, board));
   const isBooked = ({ id }) => bookingsOf(id).length > 0;
+  const firmsById = indexById(firms);
   const shownPeople = people
     .filter(person => (person.active && person.on_board) || isBooked(person))
-    .map(personLane);
+    .map(person => personLane(person, firmsById.get(person.firm_id)));
 
   return {
     people: lanes([

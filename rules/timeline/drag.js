@@ -7,7 +7,7 @@ import { laneAt } from './lanes.js';
 
 const HANDLE_WIDTH = 20;
 // A bar that changes lane keeps its time until the pointer strays this far.
-const LANE_CHANGE_SLACK = 24;
+const LANE_CHANGE_SLACK = 48;
 const EDGE_WIDTH = 44;
 const EDGE_SPEED = 0.6;
 

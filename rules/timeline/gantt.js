@@ -160,7 +160,7 @@ export const ganttLinks = (tasks, shows) => {
 };
 
 /** The change to a task that a dropped bar asks for, or null. */
-export const taskPatchOf = ({ mode, bar, start, end }, axis, calendar) =>
+export const taskPatchOf = ({ mode, bar, start, end, axis }, calendar) =>
   mode === 'move'
     ? moveTaskTo(bar.task, dateOfUnit(axis, start), calendar)
     : resizeTaskTo(bar.task, dateOfUnit(axis, end - 1), calendar);

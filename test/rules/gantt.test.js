@@ -102,8 +102,7 @@ test('a stretch over a weekend counts working days; a pinned task moves its pin'
   const patch = (id, mode, days) => {
     const bar = barOf(lanes, id);
     return taskPatchOf(
-      { mode, bar, start: bar.start + days, end: bar.end + days },
-      axis,
+      { mode, bar, start: bar.start + days, end: bar.end + days, axis },
       calendar,
     );
   };

@@ -17,8 +17,7 @@ const VIEW_OPTIONS = Object.entries(BOARD_VIEWS).map(([value, label]) => ({
 }));
 
 // The address may have been typed by hand.
-const usePlace = (params = {}) => {
-  const today = useToday();
+const usePlace = (today, params = {}) => {
   const { wide } = useLayout();
   return {
     date: dateSchema.safeParse(params.date).data ?? today,
@@ -28,7 +27,8 @@ const usePlace = (params = {}) => {
 };
 
 export const BoardScreen = ({ navigation, route }) => {
-  const place = usePlace(route.params);
+  const today = useToday();
+  const place = usePlace(today, route.params);
   const { date, view } = place;
   const board = useBoard(place);
   const [search, setSearch] = useState(null);
@@ -42,6 +42,11 @@ export const BoardScreen = ({ navigation, route }) => {
     <Screen
       title="Board"
       actions={[
+        date !== today && {
+          icon: 'today-outline',
+          label: 'Go to today',
+          onPress: () => navigation.setParams({ date: today }),
+        },
         {
           icon: search === null ? 'search' : 'close',
           label: search === null ? 'Find a lane' : 'Stop finding',

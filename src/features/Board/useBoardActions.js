@@ -24,7 +24,8 @@ export const useBoardActions = period => {
       toast.info(`${lane.title} is already on this booking.`);
       return false;
     }
-    return update(event, patch, `Booking given to ${lane.title}`);
+    const verb = patch.starts_at ? 'moved and given' : 'given';
+    return update(event, patch, `Booking ${verb} to ${lane.title}`);
   };
 
   return {

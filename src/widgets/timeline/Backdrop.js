@@ -52,6 +52,5 @@ const useStyles = makeStyles(palette => ({
   },
   marker: { ...upright, width: 2, opacity: 0.75 },
   now: { backgroundColor: palette.today },
-  deadcurrent: { backgroundColor: `${palette.today}14` },
-  line: { backgroundColor: palette.error },
+  deadline: { backgroundColor: palette.error },
 }));

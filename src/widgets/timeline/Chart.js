@@ -15,10 +15,11 @@ import { Pane } from './Pane';
 import { Ruler } from './Ruler';
 import { Scrollbars } from './Scrollbars';
 import { Tray } from './Tray';
-import { dropHandler, useChartWheel, useGuardedPress } from './useChartEvents';
+import { useChartWheel, useGuardedPress } from './useChartEvents';
 import { useChartGestures } from './useChartGestures';
 import { useDrag } from './useDrag';
 import { useGrid } from './useGrid';
+import { useHold } from './useHold';
 import { usePressGuard } from './usePressGuard';
 import { useScroll } from './useScroll';
 import { offsetOf, useScrollKeeping } from './useScrollKeeping';
@@ -45,8 +46,10 @@ const useOnScreen = (geometry, area, { links, rulerOf }) => {
   };
 };
 
-export const Chart = ({ ref, geometry, BarFace, ...props }) => {
+export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
   const styles = useStyles();
+  const hold = useHold(props.geometry, props);
+  const { geometry, held } = hold;
   const { body, content, layout } = geometry;
   const frameRef = useAnimatedRef();
   const [initial] = useState(() => offsetOf(props.startAt, geometry));
@@ -60,8 +63,7 @@ export const Chart = ({ ref, geometry, BarFace, ...props }) => {
   );
 
   const { grid, targets } = useGrid(geometry, lanes);
-  const onDrop = dropHandler(props);
-  const { drag, held } = useDrag({ grid, scroll, body, layout, onDrop });
+  const drag = useDrag({ grid, scroll, body, hold });
   const pressGuard = usePressGuard();
   const gesture = useChartGestures({
     ...{ geometry, grid, targets, scroll, drag, pressGuard },
@@ -79,12 +81,13 @@ export const Chart = ({ ref, geometry, BarFace, ...props }) => {
   const chart = useMemo(
     () => ({
       ...geometry,
-      ...{ BarFace, scroll, uncover, pressGuard },
+      ...{ BarFace, noteOf, scroll, uncover, pressGuard },
       ...{ pressBar, pressLane, pressColumn, pressItem },
     }),
     [
       BarFace,
       geometry,
+      noteOf,
       pressBar,
       pressColumn,
       pressGuard,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { reachOf, spansOverlap } from '#rules/timeline/lanes.js';
+import { joined } from '#rules/timeline/words.js';
 import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles } from '../../theme';
 import { Touchable } from '../basics/Touchable';
@@ -13,12 +14,12 @@ export const CAPTION_WIDTH = 260;
 const Bar = memo(({ lane, bar, lifted }) => {
   const styles = useStyles();
   const chart = useChart();
-  const { BarFace, pressBar, uncover } = chart;
+  const { BarFace, noteOf, pressBar, uncover } = chart;
   const box = barBox(lane, bar, chart);
   const width = box.right - box.left;
   return (
     <Touchable
-      label={bar.label}
+      label={joined([bar.label, noteOf?.(bar)], ', ')}
       testID="timeline-bar"
       onPress={() => pressBar(bar, lane)}
       onFocus={() => uncover(box)}

@@ -65,7 +65,8 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
  * shapes of `axis`, `lanes` and `links`.
  *
  * - `rulerOf(range)` gives the headings and shading of a stretch of the axis.
- * - `BarFace` draws a bar; `corner` sits above the lane labels.
+ * - `BarFace` draws a bar, and `noteOf(bar)` adds to its spoken label.
+ * - `corner` sits above the lane labels, and `empty` stands in for no lanes.
  * - `startAt`, like `ref.show()`, takes `{unit, share?, laneId?}`.
  * - `onChange` gets a moved or resized bar, `onDraw` a stretch of empty time and
  *   `onPlace` a tray item. The outline stays until the promise they return ends.

@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   measure,
@@ -94,12 +94,13 @@ const TrayCard = memo(({ item, drag, frameRef, lifted }) => {
   );
 });
 
-const CarriedCard = ({ item, pointer }) => {
+const CarriedCard = ({ item, drag: { pointer, landing } }) => {
   const styles = useStyles();
   const { left, top } = useChart().body;
   const position = useAnimatedStyle(() => {
     const point = pointer.get();
-    if (!point) return { opacity: 0 };
+    // Over a lane the outline takes its place.
+    if (!point || landing.get()) return { opacity: 0 };
     return {
       opacity: 0.9,
       transform: [
@@ -120,31 +121,35 @@ export const Tray = ({ title, items, drag, held, frameRef }) => {
   const styles = useStyles();
   return (
     <>
-      <ScrollView
+      <FlatList
         horizontal
+        data={items}
+        extraData={held}
+        initialNumToRender={8}
+        windowSize={5}
         showsHorizontalScrollIndicator={HAS_POINTER}
         style={styles.tray}
         contentContainerStyle={styles.cards}
-      >
-        <View style={styles.count}>
-          <Text variant="heading" tone="brand">
-            {items.length}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {title}
-          </Text>
-        </View>
-        {items.map(item => (
+        ListHeaderComponent={
+          <View style={styles.count}>
+            <Text variant="heading" tone="brand">
+              {items.length}
+            </Text>
+            <Text variant="caption" tone="soft">
+              {title}
+            </Text>
+          </View>
+        }
+        renderItem={({ item }) => (
           <TrayCard
-            key={item.id}
             item={item}
             drag={drag}
             frameRef={frameRef}
             lifted={held?.item?.id === item.id}
           />
-        ))}
-      </ScrollView>
-      {held?.item && <CarriedCard item={held.item} pointer={drag.pointer} />}
+        )}
+      />
+      {held?.item && <CarriedCard item={held.item} drag={drag} />}
     </>
   );
 };

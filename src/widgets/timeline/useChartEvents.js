@@ -26,17 +26,3 @@ export const useChartWheel = (frameRef, scroll, onZoom) => {
 
 export const useGuardedPress = (pressGuard, onPress) =>
   useSteady((...input) => pressGuard.allows() && onPress?.(...input));
-
-/** Hands a finished drag to whichever handler it is for. */
-export const dropHandler =
-  ({ onChange, onDraw, onPlace, onPressBar }) =>
-  drop => {
-    const { mode, bar, lane, fromLane, start, end } = drop;
-    if (mode === 'draw') return onDraw(drop);
-    if (mode === 'place') return onPlace(drop);
-    if (lane !== fromLane || start !== bar.start || end !== bar.end) {
-      return onChange(drop);
-    }
-    // Held and let go in one spot is a slow press.
-    return drop.stayed && onPressBar(bar, lane);
-  };

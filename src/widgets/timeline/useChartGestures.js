@@ -11,6 +11,7 @@ import { SCROLLBAR_REACH } from './Scrollbars';
 
 export const HOLD_MS = 300;
 const DRAG_DISTANCE = 8;
+const LONGEST_GLIDE_MS = 1000;
 const PINCH_STEP = 1.25;
 
 /** How far the chart scrolls for each pixel of a swipe, on each axis. */
@@ -44,6 +45,7 @@ export const useChartGestures = ({
 }) => {
   const pressedAt = useSharedValue(null);
   const gears = useSharedValue(null);
+  const glidesUntil = useSharedValue(0);
 
   return useMemo(() => {
     const pointOf = event => {
@@ -60,7 +62,12 @@ export const useChartGestures = ({
     };
     const glide = (offset, velocity, limit) => {
       'worklet';
-      if (limit > 0) offset.set(withDecay({ velocity, clamp: [0, limit] }));
+      const room = velocity > 0 ? limit - offset.get() : offset.get();
+      if (room <= 0 || velocity === 0) return;
+      const speed = Math.abs(velocity);
+      const lasts = Math.min(speed, (1000 * room) / speed, LONGEST_GLIDE_MS);
+      glidesUntil.set(Math.max(glidesUntil.get(), Date.now() + lasts));
+      offset.set(withDecay({ velocity, clamp: [0, limit] }));
     };
 
     const pan = afterHold =>
@@ -71,7 +78,9 @@ export const useChartGestures = ({
           cancelAnimation(scroll.x);
           cancelAnimation(scroll.y);
           pressedAt.set(pointOf(event));
-          pressGuard.reset();
+          // A touch that stops a glide presses nothing.
+          if (Date.now() < glidesUntil.get()) pressGuard.block();
+          else pressGuard.reset();
         })
         .onStart(event => {
           'worklet';
@@ -115,9 +124,11 @@ export const useChartGestures = ({
       .maxDistance(DRAG_DISTANCE)
       .onEnd((event, completed) => {
         'worklet';
-        const taken = completed ? grabUnder(pointOf(event)) : null;
+        const pressed = completed && pressGuard.allows();
+        const taken = pressed ? grabUnder(pointOf(event)) : null;
         if (taken?.mode === 'draw') scheduleOnRN(onTapEmpty, taken);
-      });
+      })
+      .onFinalize(pressGuard.release);
 
     const pinch = Gesture.Pinch().onEnd(({ scale }) => {
       'worklet';
@@ -138,6 +149,7 @@ export const useChartGestures = ({
     content,
     drag,
     gears,
+    glidesUntil,
     grid,
     pressGuard,
     onTapEmpty,

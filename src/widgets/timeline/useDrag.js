@@ -1,57 +1,20 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { edgeSpeed, landingOf, sameLanding } from '#rules/timeline/drag.js';
-import { useSteady } from './useSteady';
 
 const SLOP = 6;
 const LONGEST_FRAME_MS = 50;
 
 /**
- * One drag, from pick-up to the end of its save. React hears of its start and
- * its end; in between only shared values change. Points are pixels from the
- * top left of the chart's body as it shows on screen.
+ * One drag as it runs beside React, which hears only of its start and its end.
+ * Points are pixels from the top left of the chart's body as it shows on screen.
  */
-export const useDrag = ({ grid, scroll, body, layout, onDrop }) => {
+export const useDrag = ({ grid, scroll, body, hold }) => {
+  const { moving, lift, drop } = hold;
   const grab = useSharedValue(null);
   const pointer = useSharedValue(null);
   const landing = useSharedValue(null);
-  const [held, setHeld] = useState(null);
-
-  const lift = useSteady((taken, item) => {
-    const lane = layout.lanes[taken.lane];
-    const bar = lane?.bars.find(({ id }) => id === taken.bar);
-    setHeld({ grab: taken, lane, bar, item, lanes: layout.lanes });
-  });
-
-  const drop = useSteady((place, stayed) => {
-    // Through state, since a flick can end before React has drawn its start.
-    setHeld(lifted => lifted && { ...lifted, place, stayed, released: true });
-  });
-
-  const save = useSteady(async dropped => {
-    const { grab: taken, place, lanes, lane, bar, item, stayed } = dropped;
-    try {
-      if (place) {
-        await onDrop({
-          mode: taken.mode,
-          bar,
-          item,
-          stayed,
-          fromLane: lane,
-          lane: lanes[place.lane],
-          start: place.start,
-          end: place.end,
-        });
-      }
-    } finally {
-      setHeld(current => (current === dropped ? null : current));
-    }
-  });
-
-  useEffect(() => {
-    if (held?.released) save(held);
-  }, [held, save]);
 
   const { width, height } = body;
   const drag = useMemo(() => {
@@ -83,7 +46,7 @@ export const useDrag = ({ grid, scroll, body, layout, onDrop }) => {
       pointer.set(null);
       scheduleOnRN(drop, completed ? landing.get() : null, stayed);
     };
-    return { grab, pointer, landing, start, follow, finish };
+    return { pointer, landing, start, follow, finish };
   }, [drop, grab, grid, height, landing, lift, pointer, scroll]);
 
   const { follow } = drag;
@@ -105,8 +68,7 @@ export const useDrag = ({ grid, scroll, body, layout, onDrop }) => {
     follow(point);
   }, false);
 
-  const moving = held !== null && !held.released;
   useEffect(() => edgeScrolling.setActive(moving), [edgeScrolling, moving]);
 
-  return { drag, held };
+  return drag;
 };

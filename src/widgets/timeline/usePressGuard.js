@@ -21,7 +21,10 @@ export const usePressGuard = () => {
         blockedUntil.set(Date.now() + CLICK_AFTER_DRAG_MS);
       }
     };
-    const allows = () => Date.now() >= blockedUntil.get();
+    const allows = () => {
+      'worklet';
+      return Date.now() >= blockedUntil.get();
+    };
     return { reset, block, release, allows };
   }, [blockedUntil]);
 };

@@ -13,11 +13,7 @@ export const useScroll = (body, content, initial) => {
   const y = useSharedValue(clamp(initial.y, 0, maxY));
   const limits = useSharedValue({ x: maxX, y: maxY });
 
-  useLayoutEffect(() => {
-    limits.set({ x: maxX, y: maxY });
-    if (x.get() > maxX) x.set(maxX);
-    if (y.get() > maxY) y.set(maxY);
-  }, [limits, maxX, maxY, x, y]);
+  useLayoutEffect(() => limits.set({ x: maxX, y: maxY }), [limits, maxX, maxY]);
 
   return useMemo(() => {
     const by = (dx, dy) => {

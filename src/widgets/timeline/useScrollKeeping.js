@@ -6,16 +6,17 @@ import { useSteady } from './useSteady';
 // Zooming holds the moment this far across the screen in place.
 const PIVOT = 1 / 3;
 
+const withinChart = ({ x, y }, { body, content }) => ({
+  x: clamp(x, 0, Math.max(0, content.width - body.width)),
+  y: clamp(y, 0, Math.max(0, content.height - body.height)),
+});
+
 /** The scroll that shows `{unit, laneId}`, the unit `share` of the way across. */
 export const offsetOf = ({ unit, share = 0, laneId }, geometry) => {
-  const { body, content, layout, unitWidth } = geometry;
+  const { body, layout, unitWidth } = geometry;
   const lane = layout.lanes.find(({ id }) => id === laneId);
-  const within = (offset, side) =>
-    clamp(offset, 0, Math.max(0, content[side] - body[side]));
-  return {
-    x: within(unit * unitWidth - body.width * share, 'width'),
-    y: within(lane?.top ?? 0, 'height'),
-  };
+  const x = unit * unitWidth - body.width * share;
+  return withinChart({ x, y: lane?.top ?? 0 }, geometry);
 };
 
 /** Keeps the same dates on screen when the axis changes, and offers `ref.show(place)`. Returns a way to uncover a box. */
@@ -27,14 +28,20 @@ export const useScrollKeeping = (ref, scroll, geometry) => {
   useLayoutEffect(() => {
     const old = before.current;
     before.current = { originDay, unitWidth, width: body.width };
-    if (old.originDay === originDay && old.unitWidth === unitWidth) return;
+    const rescaled = old.originDay !== originDay || old.unitWidth !== unitWidth;
     const unit =
       (scroll.x.get() + old.width * PIVOT) / old.unitWidth +
       old.originDay -
       originDay;
-    const x = unit * unitWidth - body.width * PIVOT;
-    scroll.x.set(clamp(x, 0, Math.max(0, content.width - body.width)));
-  }, [body.width, content.width, originDay, scroll, unitWidth]);
+    const wanted = {
+      x: rescaled ? unit * unitWidth - body.width * PIVOT : scroll.x.get(),
+      y: scroll.y.get(),
+    };
+    const allowed = withinChart(wanted, { body, content });
+    // Setting an offset stops a glide, so one that is right is left alone.
+    if (rescaled || allowed.x !== wanted.x) scroll.x.set(allowed.x);
+    if (allowed.y !== wanted.y) scroll.y.set(allowed.y);
+  }, [body, content, originDay, scroll, unitWidth]);
 
   useImperativeHandle(ref, () => ({
     show: place => {

@@ -7,7 +7,7 @@ import { makeStyles, radius, space } from '../../../theme';
 import { Icon, Text } from '../../../widgets';
 import { Pinned } from '../../../widgets/timeline/Pinned';
 
-/** `stateOf(eventId, userId?)`: how the crew answered the last change. */
+/** Gives, for a bar, how its person or crew answered the last change. */
 export const AnswersContext = createContext(null);
 
 const ROOM_FOR_WORDS = 44;
@@ -25,9 +25,9 @@ const detailOf = ({ event, title }, inProjectLane) =>
 
 export const BookingBar = ({ bar, left, width }) => {
   const styles = useStyles();
-  const { event, clash, userId, laneKind } = bar;
+  const { event, clash, laneKind } = bar;
   const { fill, tint } = useProjectColor()(event.project_id);
-  const answer = useContext(AnswersContext)(event.id, userId);
+  const answer = useContext(AnswersContext)(bar);
   const headcount =
     laneKind === 'firm' && event.headcount && `×${event.headcount}`;
   const detail =
@@ -40,7 +40,7 @@ export const BookingBar = ({ bar, left, width }) => {
       <Pinned left={left} width={width} labelWidth={200} style={styles.words}>
         <View style={styles.line}>
           {clash && <Icon name="warning" size={14} tone="warning" />}
-          {laneKind !== 'vehicle' && <AnswerMark state={answer} />}
+          <AnswerMark state={answer} />
           {width >= ROOM_FOR_WORDS && (
             <Text variant="caption" bold numberOfLines={1}>
               {bar.title}

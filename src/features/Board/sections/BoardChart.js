@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { boardAxis, boardOpening } from '#rules/board/period.js';
 import { boardRuler } from '#rules/board/totals.js';
+import { weekdayOf } from '#rules/time.js';
 import { useToday } from '../../../data';
 import { useAnswers } from '../../../data/answers';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
+import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
 import { useLayout } from '../../../theme';
 import { Timeline } from '../../../widgets/timeline/Timeline';
 import { LanePicker } from '../inputs/LanePicker';
@@ -21,6 +23,7 @@ const LABEL_WIDTHS = { narrow: 92, wide: 208 };
 export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   const { period, sections, totals, tray } = board;
   const { date, span, view } = place;
+  const timeline = useRef(null);
   const navigation = useNavigation();
   const today = useToday();
   const { wide } = useLayout();
@@ -31,6 +34,20 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   // At most one of these sheets is open: `{booking}`, `{lane}` or `{item}`.
   const [open, setOpen] = useState({});
   const close = () => setOpen({});
+
+  const answerTo = useCallback(
+    ({ event, userId, laneKind }) =>
+      laneKind === 'vehicle' ? null : stateOf(event.id, userId),
+    [stateOf],
+  );
+  const noteOf = useCallback(
+    bar => ANSWER_STATES[answerTo(bar)]?.label,
+    [answerTo],
+  );
+
+  useEffect(() => {
+    if (span === 'week') timeline.current?.show({ unit: weekdayOf(date) - 1 });
+  }, [date, span]);
 
   const axis = useMemo(() => boardAxis(period, { fine: wide }), [period, wide]);
   const ruler = useMemo(
@@ -47,9 +64,10 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   );
 
   return (
-    <AnswersContext value={stateOf}>
+    <AnswersContext value={answerTo}>
       <Timeline
         key={`${span} ${view}`}
+        ref={timeline}
         axis={axis}
         lanes={lanes}
         markers={markers}
@@ -60,6 +78,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         startAt={boardOpening(period, date)}
         rulerOf={useCallback(() => ruler, [ruler])}
         BarFace={BookingBar}
+        noteOf={noteOf}
         empty={
           <NoLanes
             view={view}

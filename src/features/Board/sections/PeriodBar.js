@@ -4,7 +4,6 @@ import { describeDay, describeWeek } from '#rules/board/totals.js';
 import { useToday } from '../../../data';
 import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
 import {
-  Button,
   Column,
   DateSheet,
   IconButton,
@@ -24,13 +23,13 @@ export const PeriodBar = ({
   const today = useToday();
   const { wide } = useLayout();
   const [picking, setPicking] = useState(false);
-  const { span, from, to } = period;
+  const { span } = period;
   const step = by => () => onChange({ date: stepPeriod(span, date, by) });
-  const describe =
+  const totalsLine =
     span === 'day' ? describeDay(totals[0]) : describeWeek(totals);
   const summary = (
     <Text variant={wide ? 'small' : 'caption'} tone="soft" numberOfLines={1}>
-      {known ? describe : 'Loading…'}
+      {known ? totalsLine : 'Loading…'}
     </Text>
   );
 
@@ -58,19 +57,7 @@ export const PeriodBar = ({
           label={`Next ${span}`}
           onPress={step(1)}
         />
-        {wide && (
-          <Row style={styles.summary}>
-            {summary}
-            {(today < from || today > to) && (
-              <Button
-                compact
-                variant="text"
-                title="Today"
-                onPress={() => onChange({ date: today })}
-              />
-            )}
-          </Row>
-        )}
+        {wide && <Row style={styles.summary}>{summary}</Row>}
         <ZoomSegments
           zooms={['day', 'week']}
           value={span}
@@ -91,7 +78,7 @@ export const PeriodBar = ({
 };
 
 const useStyles = makeStyles(() => ({
-  bar: { paddingRight: space.md, paddingBottom: 6 },
+  bar: { paddingRight: space.md, paddingTop: space.xs, paddingBottom: 6 },
   date: {
     minHeight: TARGET,
     alignItems: 'center',

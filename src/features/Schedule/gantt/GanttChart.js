@@ -71,7 +71,7 @@ export const GanttChart = ({ schedule, shows }) => {
 
   const fold = lane => setCollapsed(toggled(collapsed, lane.id));
   const save = drop => {
-    const patch = taskPatchOf(drop, axis, calendar);
+    const patch = taskPatchOf(drop, calendar);
     const { id, version } = drop.bar.task;
     const task = { id, version, ...patch };
     return patch && slip({ projectId: schedule.project_id, task });

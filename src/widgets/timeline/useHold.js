@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { useSteady } from './useSteady';
+
+/** Hands a finished drag to whichever handler it is for. */
+const deliver = (held, { onChange, onDraw, onPlace, onPressBar }) => {
+  const { grab, geometry, lane: fromLane, bar, item, place, stayed } = held;
+  if (!place) return null;
+  const { mode } = grab;
+  const { start, end } = place;
+  const { axis, layout } = geometry;
+  const lane = layout.lanes[place.lane];
+  if (mode === 'draw') return onDraw({ lane, start, end });
+  if (mode === 'place') return onPlace({ item, lane });
+  if (lane !== fromLane || start !== bar.start || end !== bar.end) {
+    return onChange({ mode, bar, fromLane, lane, start, end, axis });
+  }
+  // Held and let go in one spot is a slow press.
+  return stayed && onPressBar(bar, lane);
+};
+
+/**
+ * What is being dragged, until its save ends or shows. While it moves, the
+ * `geometry` given back stays as it was, so that somebody else's change cannot
+ * slide another lane under the finger.
+ */
+export const useHold = (live, handlers) => {
+  const [held, setHeld] = useState(null);
+
+  const lift = useSteady((grab, item) => {
+    const lane = live.layout.lanes[grab.lane];
+    const bar = lane?.bars.find(({ id }) => id === grab.bar);
+    if (grab.bar && !bar) setHeld(null);
+    else setHeld({ grab, lane, bar, item, geometry: live });
+  });
+
+  // Through state, since a flick can end before React has drawn its start.
+  const drop = useSteady((place, stayed) =>
+    setHeld(lifted => lifted && { ...lifted, place, stayed, released: true }),
+  );
+
+  const save = useSteady(async dropped => {
+    try {
+      await deliver(dropped, handlers);
+    } finally {
+      setHeld(current => (current === dropped ? null : current));
+    }
+  });
+
+  useEffect(() => {
+    if (held?.released) save(held);
+  }, [held, save]);
+
+  const moving = held !== null && !held.released;
+  return {
+    lift,
+    drop,
+    moving,
+    held: moving || held?.geometry === live ? held : null,
+    geometry: moving ? held.geometry : live,
+  };
+};
