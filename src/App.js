@@ -14,13 +14,11 @@ import { restoreTheme, useThemeChoice } from './data/themeChoice';
 import { Entrance } from './navigation/Entrance';
 import { store } from './store';
 import { PaletteProvider } from './theme';
-import { QuestionLayer } from './widgets/overlays/questions';
 import { ToastLayer } from './widgets/overlays/toast';
 
 const Themed = () => (
   <PaletteProvider choice={useThemeChoice()}>
     <Entrance />
-    <QuestionLayer />
     <ToastLayer />
   </PaletteProvider>
 );

@@ -40,6 +40,13 @@ body {
   outline-offset: -2px;
 }
 
+/* A field's own border shows its focus. */
+input:focus-visible,
+textarea:focus-visible,
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
 /* Safari on a phone zooms the page into any field with smaller type. */
 @supports (-webkit-touch-callout: none) {
   input,

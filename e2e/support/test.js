@@ -58,15 +58,20 @@ export const test = base.extend({
   openAs: ({ page, standIn }, use) =>
     use((client, path) => openSignedIn(page, standIn.url, client, path)),
 
-  /** Like `openAs`, in a browser of its own, as a second person would have. */
-  openAnother: async ({ browser, standIn, watchErrors }, use) => {
+  /** Opens a blank page in a browser of its own, as a second person would have. */
+  newVisitor: async ({ browser, watchErrors }, use) => {
     const contexts = [];
-    await use(async (client, path) => {
+    await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       watchErrors(context);
-      return openSignedIn(await context.newPage(), standIn.url, client, path);
+      return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
   },
+
+  openAnother: ({ newVisitor, standIn }, use) =>
+    use(async (client, path) =>
+      openSignedIn(await newVisitor(), standIn.url, client, path),
+    ),
 });

@@ -4,7 +4,7 @@ export const authApi = {
   withPassword: credentials => api.post('/auth/login', credentials),
   withCode: credentials => api.post('/auth/code', credentials),
   askForCode: email => api.post('/auth/code', { email }),
-  signOut: () => api.post('/auth/logout', {}, { timeout: 4000 }),
+  signOut: () => api.post('/auth/logout'),
 };
 
 export const profileApi = {

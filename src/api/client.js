@@ -30,6 +30,9 @@ const refusal = ({ status, data }) =>
         },
   );
 
+const isWebPage = ({ data, config }) =>
+  !config.responseType && typeof data === 'string' && data !== '';
+
 let connection = { server: '', token: null };
 
 /** `onRejected(error)` is told when the server no longer accepts this token. */
@@ -51,6 +54,8 @@ const send = async ({ headers, ...request }) => {
       headers: { ...authHeaders(), ...headers },
       ...request,
     });
+    // A site's Wi-Fi may answer every request with its own sign-in page.
+    if (isWebPage(response)) throw unreachable();
     return response.data;
   } catch (failure) {
     if (!axios.isAxiosError(failure)) throw failure;

@@ -105,13 +105,9 @@ export const askForCode = ({ server, email }) => {
   return authApi.askForCode(email);
 };
 
-export const signOut = async () => {
-  stopLiveChanges?.();
-  stopLiveChanges = null;
-  // With no signal the token cannot be revoked, but it still leaves this device.
-  await authApi.signOut().catch(() => {});
-  await endSession(null);
-};
+// With no signal the token cannot be revoked, but it still leaves this device at once.
+export const signOut = () =>
+  Promise.all([authApi.signOut().catch(() => {}), endSession(null)]);
 
 export const rememberUser = user => {
   const { server, user: known } = store.getState().user;

@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { CompanyContext, useCompanyRead } from '../data/company';
 import { useSession, useViewerRefresh } from '../data/viewer';
+import { forgetAddress } from '../device/browserPage';
 import { SetUpScreen } from '../features/Company/SetUpScreen';
 import { PasswordOffer } from '../features/Settings/sections/PasswordOffer';
 import { SignInScreen } from '../features/SignIn/SignInScreen';
 import { makeStyles } from '../theme';
 import { ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
-import { dismissQuestion } from '../widgets/overlays/questions';
+import { dismissQuestion, QuestionLayer } from '../widgets/overlays/questions';
 import { Navigator } from './Navigator';
 
 const SignedIn = ({ user, startsAtHome, onEntered }) => {
@@ -18,6 +19,7 @@ const SignedIn = ({ user, startsAtHome, onEntered }) => {
       // Nothing addressed to this user may be left for the next.
       dismissQuestion();
       toast.hide();
+      forgetAddress();
     },
     [],
   );
@@ -38,6 +40,7 @@ const SignedIn = ({ user, startsAtHome, onEntered }) => {
           <PasswordOffer />
         </>
       )}
+      <QuestionLayer />
     </CompanyContext>
   );
 };

@@ -1,5 +1,4 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { CommonActions } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany, useViewer } from '../data';
@@ -16,6 +15,7 @@ import {
   Touchable,
 } from '../widgets';
 import { menuFor } from './routes';
+import { useMenuChoice } from './useMenuChoice';
 
 const MenuRow = ({ icon, title, current, quiet, ...props }) => {
   const styles = useStyles();
@@ -36,12 +36,6 @@ const MenuRow = ({ icon, title, current, quiet, ...props }) => {
   );
 };
 
-// A menu choice starts afresh above Home, which keeps its place.
-const startAt = (name, stack) =>
-  CommonActions.reset({
-    routes: [stack.routes[0], ...(name === 'Home' ? [] : [{ name }])],
-  });
-
 export const SideMenu = ({ navigation, state }) => {
   const styles = useStyles();
   const viewer = useViewer();
@@ -51,20 +45,12 @@ export const SideMenu = ({ navigation, state }) => {
   const { wide } = useLayout();
   const hidden = useDrawerStatus() === 'closed' && !wide;
   const menu = menuFor(viewer);
+  const open = useMenuChoice(navigation);
   const stack = state.routes[0].state;
   const current = stack?.routes
     .map(route => route.name)
     .filter(name => menu.some(entry => entry.name === name))
     .pop();
-
-  const open = name => {
-    navigation.closeDrawer();
-    navigation.dispatch(
-      stack?.key
-        ? { ...startAt(name, stack), target: stack.key }
-        : CommonActions.navigate('Main', { screen: name }, { pop: true }),
-    );
-  };
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { lazy, Suspense, useMemo } from 'react';
+import { lazy, Suspense, useMemo, useState } from 'react';
 import { useOnline, useViewer } from '../data';
 import { EmptyState, ErrorBoundary, Loading, Screen } from '../widgets';
 import { PlaceContext } from '../widgets/frame/place';
@@ -25,13 +25,15 @@ const hostFor = entry => {
     const nearRoot = useNavigationState(state =>
       state.routes.slice(0, 2).some(({ key }) => key === route.key),
     );
+    // The menu opens a screen bare; a link from another screen says what to show.
+    const [bare] = useState(!route.params);
     const place = useMemo(
       () => ({
-        fromDrawer: nearRoot && Boolean(entry.menu),
+        fromDrawer: (nearRoot || bare) && Boolean(entry.menu),
         menu: menuFor(viewer),
         online,
       }),
-      [nearRoot, viewer, online],
+      [nearRoot, bare, viewer, online],
     );
     return (
       <PlaceContext value={place}>

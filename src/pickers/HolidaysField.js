@@ -60,7 +60,7 @@ export const HolidaysField = ({ value, onChange, country, ...frame }) => {
           <Text variant="caption" tone="soft" bold>
             {year}
           </Text>
-          <Row wrap gap={0} style={CHIP_GAP}>
+          <Row wrap gap={6} rowGap={0}>
             {dates.map(date => (
               <Chip
                 key={date}
@@ -108,5 +108,3 @@ export const HolidaysField = ({ value, onChange, country, ...frame }) => {
     </FieldFrame>
   );
 };
-
-const CHIP_GAP = { columnGap: 6 };

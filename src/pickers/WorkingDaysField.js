@@ -10,6 +10,7 @@ const OPTIONS = WEEKDAY_NAMES.map((label, index) => ({
 export const WorkingDaysField = ({ onChange, ...props }) => (
   <ChipsField
     multiple
+    even
     label="Working days"
     icon="calendar-outline"
     options={OPTIONS}

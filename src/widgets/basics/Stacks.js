@@ -1,13 +1,20 @@
 import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 
-export const Row = ({ gap = space.sm, wrap, between, style, ...props }) => {
+export const Row = ({
+  gap = space.sm,
+  rowGap,
+  wrap,
+  between,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   return (
     <View
       style={[
         styles.row,
-        { gap },
+        { gap, rowGap },
         wrap && styles.wrap,
         between && styles.between,
         style,

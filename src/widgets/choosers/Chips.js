@@ -14,6 +14,7 @@ export const Chip = ({
   onPress,
   onRemove,
   role = 'button',
+  even,
   disabled,
 }) => {
   const styles = useStyles();
@@ -24,6 +25,7 @@ export const Chip = ({
       style={[
         styles.pill,
         counted && styles.counted,
+        even && styles.evenPill,
         selected && styles.selected,
       ]}
     >
@@ -51,7 +53,7 @@ export const Chip = ({
       {...state}
       disabled={disabled}
       onPress={onRemove ?? onPress}
-      style={styles.target}
+      style={[styles.target, even && styles.even]}
     >
       {pill}
     </Touchable>
@@ -104,6 +106,8 @@ const useStyles = makeStyles(palette => ({
     gap: 6,
     backgroundColor: palette.card,
   },
+  even: { flex: 1, maxWidth: 72 },
+  evenPill: { minWidth: 0, paddingHorizontal: 0 },
   counted: { paddingLeft: 5 },
   count: { minWidth: 24, minHeight: 24 },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },

@@ -66,8 +66,6 @@ const useStyles = makeStyles(palette => ({
     minHeight: TARGET,
     fontSize: 14,
     color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   invertedInput: { color: palette.onBrand },
 }));

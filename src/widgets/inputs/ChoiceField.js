@@ -52,24 +52,25 @@ export const ChoiceField = ({
   );
 };
 
+/** `even` shares one line equally between short options. */
 export const ChipsField = ({
   options,
   value,
   onChange,
   multiple,
+  even,
   disabled,
   ...frame
 }) => {
-  const styles = useStyles();
   const values = multiple ? (value ?? []) : [value];
   return (
     <FieldFrame {...frame}>
       <Row
-        wrap
-        gap={0}
+        wrap={!even}
+        gap={even ? space.xs : 6}
+        rowGap={0}
         role={multiple ? 'group' : 'radiogroup'}
         aria-label={frame.label}
-        style={styles.chips}
       >
         {options.map(option => (
           <Chip
@@ -77,6 +78,7 @@ export const ChipsField = ({
             role={multiple ? 'checkbox' : 'radio'}
             label={option.label}
             icon={option.icon}
+            even={even}
             selected={values.includes(option.value)}
             disabled={disabled}
             onPress={() =>
@@ -122,7 +124,6 @@ export const SwitchField = ({
 };
 
 const useStyles = makeStyles(palette => ({
-  chips: { columnGap: 6 },
   switchRow: {
     minHeight: TARGET,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
+import { warnBeforeClosing } from '../../device/browserPage';
 import { Banner } from '../basics/Banner';
 import { Button } from '../basics/Button';
 import { confirm } from '../overlays/questions';
@@ -55,17 +56,20 @@ const askToDiscard = () =>
   });
 
 /** Asks before a screen with unsaved typing is left. */
-export const useLeaveGuard = ({ wouldLoseTyping }) => {
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', async event => {
+export const useLeaveGuard = ({ wouldLoseTyping }, enabled = true) => {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (!enabled) return;
+    const stops = [
+      warnBeforeClosing(wouldLoseTyping),
+      navigation?.addListener('beforeRemove', async event => {
         if (!wouldLoseTyping()) return;
         event.preventDefault();
         if (await askToDiscard()) navigation.dispatch(event.data.action);
       }),
-    [navigation, wouldLoseTyping],
-  );
+    ];
+    return () => stops.forEach(stop => stop?.());
+  }, [enabled, navigation, wouldLoseTyping]);
 };
 
 export const FormSheet = ({
@@ -75,6 +79,7 @@ export const FormSheet = ({
   footer,
   ...sheetProps
 }) => {
+  useLeaveGuard(form, sheetProps.visible);
   const close = async () => {
     if (form.dirty && !(await askToDiscard())) return;
     form.reset();

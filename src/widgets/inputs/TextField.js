@@ -138,8 +138,6 @@ const useStyles = makeStyles(palette => ({
     paddingHorizontal: space.md,
     fontSize: 14,
     color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: {
     minHeight: 96,

@@ -1,9 +1,16 @@
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { makeStyles, radius, space, toneColors, usePalette } from '../../theme';
+import {
+  makeStyles,
+  useLayout,
+  radius,
+  space,
+  toneColors,
+  usePalette,
+} from '../../theme';
 import { TONE_ICONS } from '../basics/Banner';
-import { Button } from '../basics/Button';
+import { Button, IconButton } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
@@ -16,6 +23,8 @@ const BELOW_HEADER = 58;
 const current = createSignal(null);
 const useIsTopLayer = createLayers();
 
+const lingers = ({ tone, action }) => Boolean(action) || tone === 'error';
+
 const showing =
   tone =>
   (message, { action } = {}) =>
@@ -23,7 +32,7 @@ const showing =
       tone,
       action,
       message: message?.message ?? message,
-      until: Date.now() + (action || tone === 'error' ? LONG_MS : BRIEF_MS),
+      until: Date.now() + (lingers({ tone, action }) ? LONG_MS : BRIEF_MS),
     });
 
 export const toast = {
@@ -53,12 +62,28 @@ const ToastCard = ({ tone, message, action }) => {
     action.onPress();
   };
   return (
-    <Row role="alert" style={[styles.card, { borderLeftColor: ink }]}>
+    <Row
+      role="alert"
+      style={[
+        styles.card,
+        !lingers({ tone, action }) && styles.passing,
+        { borderLeftColor: ink },
+      ]}
+    >
       <Icon name={TONE_ICONS[tone]} tone={tone} />
       <Text variant="label" style={styles.message}>
         {message}
       </Text>
       {action && <Button variant="text" title={action.label} onPress={act} />}
+      {lingers({ tone, action }) && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          size={18}
+          tone="soft"
+          onPress={toast.hide}
+        />
+      )}
     </Row>
   );
 };
@@ -69,7 +94,9 @@ const CARDS = {
 
 const ShownToast = () => {
   const shown = current.useValue();
-  const topOffset = useSafeAreaInsets().top + BELOW_HEADER;
+  const { wide } = useLayout();
+  // A wide header has room to spare; a phone's holds the way back.
+  const topOffset = useSafeAreaInsets().top + (wide ? space.sm : BELOW_HEADER);
   useEffect(() => {
     const visibilityTime = shown ? shown.until - Date.now() : 0;
     if (visibilityTime > 0) {
@@ -95,5 +122,7 @@ const useStyles = makeStyles(palette => ({
     backgroundColor: palette.dark ? palette.well : palette.card,
     boxShadow: palette.raised,
   },
+  // A brief note never stands between a thumb and what lies under it.
+  passing: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
 }));

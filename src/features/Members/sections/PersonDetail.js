@@ -13,9 +13,7 @@ import { RecordActions, RecordSummary } from './RecordSummary';
 export const standingOf = ({ active, email, first_sign_in_at }) => {
   if (!active) return { label: 'Disabled', tone: 'error' };
   if (!email) return { label: 'No account', tone: 'neutral' };
-  return first_sign_in_at
-    ? null
-    : { label: 'Not signed in yet', tone: 'neutral' };
+  return first_sign_in_at ? null : { label: 'Not joined', tone: 'neutral' };
 };
 
 export const PersonDetail = ({ record: person, onLeave }) => {
