@@ -1,5 +1,6 @@
 import { unique } from './collections.js';
 import { describeSpan } from './eventTimes.js';
+import { PART_SEPARATOR } from './notices.js';
 import { isInHouse } from './permissions.js';
 import { countOf } from './text.js';
 
@@ -22,7 +23,7 @@ const describeFor = (user, event, when, { projects, vehicles }) =>
     ),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(PART_SEPARATOR);
 
 const sideOf = (event, known) => {
   const audience = new Set(audienceOf(event, known));

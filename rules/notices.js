@@ -18,10 +18,24 @@ export const mergeLines = (earlier, later) => {
   return [...lines.values()].filter(line => line.before !== line.after);
 };
 
+/** Joins the parts of a line's value, such as when, where and in what. */
+export const PART_SEPARATOR = ' · ';
+
+/** The parts of the old value that no longer hold, or all of it when the change only adds. */
+export const outdatedPart = ({ before, after }) => {
+  const kept = after?.split(PART_SEPARATOR) ?? [];
+  return (
+    before
+      .split(PART_SEPARATOR)
+      .filter(part => !kept.includes(part))
+      .join(PART_SEPARATOR) || before
+  );
+};
+
 export const describeLine = ({ label, before, after }) => {
   if (!before) return `New: ${label}, ${after}`;
   if (!after) return `Cancelled: ${label}, ${before}`;
-  return `Changed: ${label}, now ${after} (was ${before})`;
+  return `Changed: ${label}, now ${after} (was ${outdatedPart({ before, after })})`;
 };
 
 /** The notice as plain text, with at most `most` of its lines. */

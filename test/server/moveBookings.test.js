@@ -104,6 +104,22 @@ test('a sick day records the absence and swaps a free stand-in for those days on
   );
 });
 
+test('somebody who was booked twice gets two stand-ins, not one who is booked twice', async t => {
+  const { admin, staff, addUser, site } = await setUp(t);
+  await addUser();
+  for (const from of ['08:00', '09:00'])
+    await site.book(MON, { from, people: [staff], confirm_conflicts: true });
+  const { uncovered, conflicts } = await admin.post('/moves', {
+    kind: 'absence',
+    user_id: staff.user.id,
+    from_date: MON,
+  });
+  assert.deepEqual(
+    [uncovered.filter(each => each.stand_in_id).length, conflicts],
+    [2, []],
+  );
+});
+
 test('a breakdown splits a long booking, and one left uncovered becomes a clash', async t => {
   const { admin, site, diary } = await setUp(t);
   const addVan = name =>

@@ -1,6 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { notFound } from '#rules/errors.js';
 import { addDays } from '#rules/time.js';
+import { hashToken } from '../../accounts/signIn/sessions.js';
 import { download } from '../../platform/http/download.js';
 import { newCall } from '../../platform/transact.js';
 import { loadAssignments } from '../home/assignments.js';
@@ -8,8 +9,6 @@ import { calendarText } from './calendar.js';
 
 const DAYS_BACK = 30;
 const DAYS_AHEAD = 335;
-
-const hashOf = token => createHash('sha256').update(token).digest('base64url');
 
 export const revokeFeeds = (call, userIds) =>
   call.db.deleteFrom('feeds').where('user_id', 'in', userIds).execute();
@@ -31,7 +30,7 @@ export const issueFeed = async call => {
     .insertInto('feeds')
     .values({
       user_id: call.viewer.id,
-      token_hash: hashOf(token),
+      token_hash: hashToken(token),
       created_at: call.now,
     })
     .execute();
@@ -46,7 +45,7 @@ export const serveFeed = async ({ db, platform, params }) => {
     .selectFrom('feeds')
     .innerJoin('users', 'users.id', 'feeds.user_id')
     .selectAll('users')
-    .where('token_hash', '=', hashOf(params.token))
+    .where('token_hash', '=', hashToken(params.token))
     .executeTakeFirstOrThrow(() => notFound());
   const company = await db
     .selectFrom('companies')

@@ -1,5 +1,6 @@
 import { useOpenAnswers } from '../../data/answers';
-import { List, Screen } from '../../widgets';
+import { Screen } from '../../widgets';
+import { CardList } from '../../widgets/CardList';
 import { ChaseCard } from './rows/ChaseCard';
 
 const refusalsFirst = (a, b) =>
@@ -9,7 +10,7 @@ export const AnswersScreen = () => {
   const query = useOpenAnswers();
   return (
     <Screen title="To chase">
-      <List
+      <CardList
         query={query}
         items={[...(query.data ?? [])].sort(refusalsFirst)}
         renderItem={item => <ChaseCard key={item.id} item={item} />}

@@ -65,7 +65,7 @@ export const CalendarFeedScreen = () => {
   const replace = async () =>
     (await askToEnd('Make a new address?', 'Replace')) && issue();
   const revoke = async () =>
-    (await askToEnd('Turn the feed off?', 'Turn off')) &&
+    (await askToEnd('Turn the feed off?', 'End it')) &&
     attempt(() => revoking.run(), 'Feed turned off');
 
   return (

@@ -1,10 +1,11 @@
 import { useClashes } from '../../data/clashes';
-import { List, Screen } from '../../widgets';
+import { Screen } from '../../widgets';
+import { CardList } from '../../widgets/CardList';
 import { ClashCard } from './rows/ClashCard';
 
 export const ClashesScreen = () => (
   <Screen title="Open clashes">
-    <List
+    <CardList
       query={useClashes()}
       renderItem={clash => <ClashCard key={clash.id} clash={clash} />}
       empty={{

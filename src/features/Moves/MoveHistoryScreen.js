@@ -2,7 +2,8 @@ import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../data';
 import { useMoveHistory } from '../../data/moves';
 import { useUndo } from '../../pickers/moves/useUndo';
-import { Badge, Button, Card, List, ListRow, Screen } from '../../widgets';
+import { Badge, Button, Card, ListRow, Screen } from '../../widgets';
+import { CardList } from '../../widgets/CardList';
 
 const ICONS = {
   shift: 'rainy-outline',
@@ -50,7 +51,7 @@ const MoveCard = ({ move }) => {
 
 export const MoveHistoryScreen = () => (
   <Screen title="History of moves">
-    <List
+    <CardList
       query={useMoveHistory()}
       renderItem={move => <MoveCard move={move} />}
       empty={{

@@ -6,6 +6,7 @@ import { useToday } from '../../data';
 import { useDayWork } from '../../data/moves';
 import { space } from '../../theme';
 import {
+  Banner,
   Card,
   DateField,
   EmptyState,
@@ -41,10 +42,12 @@ export const RainDayScreen = ({ route }) => {
   const dayWork = useDayWork(date);
   const jobs = dayWork.data?.items ?? [];
 
-  const onlyJob = jobs.find(job => job.id === route.params?.projectId);
+  const presetJob =
+    jobs.length === 1
+      ? jobs[0]
+      : jobs.find(job => job.id === route.params?.projectId);
   const stops = work =>
-    ticks[work.id] ??
-    (route.params?.projectId ? Boolean(onlyJob?.work.includes(work)) : true);
+    ticks[work.id] ?? Boolean(presetJob?.work.includes(work));
   const setStops = (work, ticked) =>
     setTicks({
       ...ticks,
@@ -59,7 +62,7 @@ export const RainDayScreen = ({ route }) => {
   const move = draft.preview.data;
   const summary = move
     ? `${describeReach(move.changes) ?? 'Nothing'} will move`
-    : 'Tick the work that has to wait';
+    : 'Tick the jobs that have to wait';
   const tickAll = {
     label: count > 0 ? 'Untick all' : 'Tick all',
     onPress: () =>
@@ -72,6 +75,13 @@ export const RainDayScreen = ({ route }) => {
   return (
     <MoveScreen
       title="Rain day"
+      outcome={
+        move ? (
+          <Outcome move={move} title="What moves" />
+        ) : (
+          <Banner message="Tasks, those that follow them and their bookings all move together. Finished and pinned work stays, and everyone affected is told." />
+        )
+      }
       draft={draft}
       summary={summary}
       action={count > 0 ? `Move ${countOf(count, 'job')}` : 'Move'}
@@ -106,7 +116,10 @@ export const RainDayScreen = ({ route }) => {
             />
           ) : (
             <>
-              <SectionTitle title="Untick indoor work" action={tickAll} />
+              <SectionTitle
+                title={count > 0 ? 'Untick indoor work' : 'Which jobs stop?'}
+                action={tickAll}
+              />
               {jobs.map(job => (
                 <JobCard
                   key={job.id}
@@ -119,7 +132,6 @@ export const RainDayScreen = ({ route }) => {
           )
         }
       </Loaded>
-      <Outcome move={move} title="What moves" />
     </MoveScreen>
   );
 };

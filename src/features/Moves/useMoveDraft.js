@@ -1,8 +1,17 @@
 import { useState } from 'react';
 import { useApplyMove, useMovePreview } from '../../data/moves';
 import { newId } from '../../device/ids';
+import { ConflictList } from '../../pickers/events/ConflictList';
 import { useUndo } from '../../pickers/moves/useUndo';
-import { toast, useGoBack } from '../../widgets';
+import { confirm, toast, useGoBack } from '../../widgets';
+
+const confirmConflicts = conflicts =>
+  confirm({
+    title: 'This would clash',
+    message: <ConflictList conflicts={conflicts} />,
+    confirmLabel: 'Do it anyway',
+    cancelLabel: 'Go back',
+  });
 
 /** Previews `request` (null while it is incomplete) and applies exactly what was shown. */
 export const useMoveDraft = request => {
@@ -16,12 +25,14 @@ export const useMoveDraft = request => {
   });
 
   const apply = async () => {
+    const { conflicts, fingerprint } = preview.data;
+    if (conflicts.length > 0 && !(await confirmConflicts(conflicts))) return;
     try {
       offerUndo(
         await applying.run({
           ...request,
           id,
-          fingerprint: preview.data.fingerprint,
+          fingerprint,
           confirm_conflicts: true,
         }),
       );

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { describeLine } from '#rules/notices.js';
+import { describeLine, outdatedPart } from '#rules/notices.js';
 import { makeStyles } from '../../theme';
 import { Button, Column, Divider, Row, StatusWord, Text } from '../../widgets';
 
@@ -23,7 +23,7 @@ const NoticeLine = ({ line }) => {
       </Row>
       {line.before ? (
         <Text variant="small" tone="soft" style={styles.old}>
-          {line.before}
+          {outdatedPart(line)}
         </Text>
       ) : null}
       {line.after ? <Text>{line.after}</Text> : null}

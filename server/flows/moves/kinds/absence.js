@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { indexById } from '#rules/collections.js';
+import { overlaps } from '#rules/conflicts.js';
 import { describeSpan, spanOfDates } from '#rules/eventTimes.js';
 import { partToCover, planCover } from '#rules/moves/absence.js';
 import { changeOf } from '#rules/moves/changes.js';
@@ -21,12 +22,16 @@ const isRecorded = (call, { user_id, vehicle_id, starts_at, ends_at }) =>
 const suggestCover = async (call, parts, absentId, chosen) => {
   if (parts.length === 0) return [];
   const findStandIns = await standInFinder(call, parts);
-  const [throughout] = findStandIns(parts, absentId);
+  const throughout = findStandIns(parts, absentId);
   const views = indexById(await eventViews(call, parts));
+  const handed = [];
   return parts.map(part => {
     const free = findStandIns([part], absentId);
-    const suggested = (throughout ?? free[0])?.id ?? null;
+    const isSpare = ({ id }) =>
+      !handed.some(other => other.stand_in_id === id && overlaps(other, part));
+    const suggested = [...throughout, ...free].find(isSpare)?.id ?? null;
     const stand_in_id = part.id in chosen ? chosen[part.id] : suggested;
+    handed.push({ ...part, stand_in_id });
     return {
       event: views.get(part.id),
       stand_in_id,

@@ -1,18 +1,14 @@
 import { useCan } from '../../../data';
-import { useOwnBookings } from '../../../data/events';
 import { Assignments } from './Assignments';
 import { ChangesToAnswer } from './ChangesToAnswer';
 import { DispatchCounts } from './DispatchCounts';
+import { OfflineProjects } from './OfflineProjects';
 
-export const DaySections = () => {
-  const manages = useCan()('dispatch.manage');
-  // Read here so that the Calendar has its copy before the signal goes.
-  useOwnBookings();
-  return (
-    <>
-      {manages && <DispatchCounts />}
-      <ChangesToAnswer />
-      <Assignments />
-    </>
-  );
-};
+export const DaySections = () => (
+  <>
+    {useCan()('dispatch.manage') && <DispatchCounts />}
+    <ChangesToAnswer />
+    <Assignments />
+    <OfflineProjects />
+  </>
+);

@@ -3,7 +3,8 @@ import { groupBy, unique } from '#rules/collections.js';
 import { resourcesOf } from '#rules/crew.js';
 import { fold } from '#rules/text.js';
 import { useCalendar } from '../../../data/events';
-import { Avatar, Card, List, ListRow, SearchPill } from '../../../widgets';
+import { Avatar, Card, ListRow, SearchPill } from '../../../widgets';
+import { CardList } from '../../../widgets/CardList';
 
 /** The people or vehicles to choose from, with those who are booked that day first. */
 export const AbsenteeList = ({ query, subject, date, onChoose }) => {
@@ -22,7 +23,7 @@ export const AbsenteeList = ({ query, subject, date, onChoose }) => {
     .filter(({ active, name }) => active && fold(name).includes(fold(search)))
     .sort((a, b) => Number(bookings.has(b.id)) - Number(bookings.has(a.id)));
   return (
-    <List
+    <CardList
       query={query}
       items={items}
       header={<SearchPill value={search} onChange={setSearch} />}

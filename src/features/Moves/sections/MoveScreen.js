@@ -1,20 +1,25 @@
+import { View } from 'react-native';
 import { countOf } from '#rules/text.js';
+import { makeStyles, space, useLayout } from '../../../theme';
 import { Banner, Button, Column, Screen, Text } from '../../../widgets';
+
+const TWO_COLUMNS_WIDTH = 1080;
 
 const Footer = ({ draft, summary, action }) => {
   const clashes = draft.preview.data?.conflicts.length ?? 0;
-  const warning =
-    clashes > 0 && `${countOf(clashes, 'new clash', 'new clashes')}`;
   return (
     <Column>
       <Text role="status" variant="small" tone="soft" center>
         {summary}
-        {warning && (
-          <Text variant="label" tone="warning">{` · ${warning}`}</Text>
+        {clashes > 0 && (
+          <Text
+            variant="label"
+            tone="warning"
+          >{` · ${countOf(clashes, 'new clash', 'new clashes')}`}</Text>
         )}
       </Text>
       <Button
-        title={warning ? `${action} anyway` : action}
+        title={action}
         busy={draft.busy}
         disabled={!draft.ready}
         onPress={draft.apply}
@@ -23,13 +28,23 @@ const Footer = ({ draft, summary, action }) => {
   );
 };
 
-/** The frame of every move: choices and preview above, what it amounts to and the button below. */
-export const MoveScreen = ({ draft, summary, action, children, ...header }) => {
+/** The frame of every move: its choices, its `outcome` below or beside them, and the button that applies it. */
+export const MoveScreen = ({
+  draft,
+  summary,
+  action,
+  outcome,
+  children,
+  ...header
+}) => {
+  const styles = useStyles();
   const { error, refetch } = draft.preview;
+  const beside = useLayout().wide && Boolean(outcome);
   return (
     <Screen
       {...header}
       scroll
+      maxWidth={beside ? TWO_COLUMNS_WIDTH : undefined}
       footer={
         <Footer
           draft={draft}
@@ -38,14 +53,26 @@ export const MoveScreen = ({ draft, summary, action, children, ...header }) => {
         />
       }
     >
-      {children}
-      {error && error.status !== 422 && (
-        <Banner
-          tone="error"
-          message={error.message}
-          action={{ label: 'Try again', onPress: () => refetch() }}
-        />
-      )}
+      <View style={beside ? styles.columns : styles.rows}>
+        <Column gap={space.md} grow={beside}>
+          {children}
+          {error && error.status !== 422 && (
+            <Banner
+              tone="error"
+              message={error.message}
+              action={{ label: 'Try again', onPress: () => refetch() }}
+            />
+          )}
+        </Column>
+        <Column gap={space.md} grow={beside}>
+          {outcome}
+        </Column>
+      </View>
     </Screen>
   );
 };
+
+const useStyles = makeStyles(() => ({
+  rows: { gap: space.md },
+  columns: { flexDirection: 'row', gap: space.xl },
+}));
