@@ -101,7 +101,6 @@ test('a sick-day swap takes at most 6 taps, the stand-in confirms, and it can be
 }) => {
   const { admin, worker, date, site } = await openFirm(company);
   const standIn = await company.addUser({ name: 'Stan Dinn', role: 'staff' });
-  await admin.patch(`/users/${admin.user.id}`, { on_board: false });
   await site.book(date, { people: [worker] });
   await agreeToAll(worker);
   const [page, standInPage] = [

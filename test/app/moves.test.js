@@ -14,7 +14,6 @@ const setUp = async () => {
     time_zone: 'UTC',
     working_days: [1, 2, 3, 4, 5, 6, 7],
   });
-  await admin.patch(`/users/${admin.user.id}`, { on_board: false });
   const date = addDays(dateIn(Date.now(), 'UTC'), 3);
   const worker = await addUser({
     name: 'Wanda Worker',

@@ -60,7 +60,6 @@ test('a sick day records the absence and swaps a free stand-in for those days on
     await addUser({ name: 'Bo Busy' }),
     await addUser({ name: 'Fay Free' }),
   ];
-  await admin.patch(`/users/${admin.user.id}`, { on_board: false });
   for (const date of [MON, TUE, WED])
     await site.book(date, { people: [staff] });
   await site.book(TUE, { people: [busy], from: '09:00' });
@@ -106,7 +105,7 @@ test('a sick day records the absence and swaps a free stand-in for those days on
 
 test('somebody who was booked twice gets two stand-ins, not one who is booked twice', async t => {
   const { admin, staff, addUser, site } = await setUp(t);
-  await addUser();
+  await Promise.all([addUser(), addUser()]);
   for (const from of ['08:00', '09:00'])
     await site.book(MON, { from, people: [staff], confirm_conflicts: true });
   const { uncovered, conflicts } = await admin.post('/moves', {
