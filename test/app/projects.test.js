@@ -36,7 +36,7 @@ test('a worker finds the job, its key box and its owner, and pins the site', asy
   await press('Call Joanna Hartley');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:07700900500');
 
-  phone.position = { lat: 51.47062, lng: -2.60184 };
+  phone.position = { latitude: 51.47062, longitude: -2.60184 };
   await press('Site location: 14 Elm Grove');
   await press(/Use my location/);
   expect(
@@ -93,7 +93,7 @@ test('with no signal, a cold start shows a project that was opened before', asyn
   await renderApp({ as: worker, at: project.url });
   await screen.findByText('Joanna Hartley');
 
-  await standIn.fault({ match: 'GET /', mode: 'drop' });
+  await standIn.fault({ match: 'GET /', mode: 'fail', times: 1000 });
   await setOnline(false);
   await launchApp({ at: project.url });
   expect(await screen.findByText('Key box 4471')).toBeVisible();

@@ -1,5 +1,5 @@
 import { CONTACT_KIND_LABELS } from '#rules/projects.js';
-import { personCaption } from '../../../pickers/captions';
+import { ROLE_LABELS } from '../../../pickers/captions';
 import { PersonRow } from '../../../widgets/projects/PersonRow';
 
 const badgeOf = ({ active, is_lead }) => {
@@ -13,7 +13,7 @@ export const MemberRow = ({ member, ...props }) => (
     caption={
       member.role_in_project
         ? [member.role_in_project, member.firm_name]
-        : [personCaption(member)]
+        : [member.firm_name ?? ROLE_LABELS[member.role]]
     }
     badge={badgeOf(member)}
     {...props}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { pick } from '#rules/collections.js';
 import { memberPatch } from '#rules/schemas/projects.js';
-import { usePeople } from '../../../data';
+import { useFirms, usePeople } from '../../../data';
 import { useProjectLinks, useProjectMembers } from '../../../data/projects';
 import { personCaption } from '../../../pickers/captions';
 import {
@@ -19,6 +19,7 @@ import { RosterCard } from './RosterCard';
 /** Whoever is ticked when the sheet closes joins. */
 const AddMembersSheet = ({ members, onAdd, onClose }) => {
   const [ids, setIds] = useState([]);
+  const firms = useFirms().items;
   const options = usePeople()
     .items.filter(
       person => person.active && !members.some(({ id }) => id === person.id),
@@ -26,7 +27,7 @@ const AddMembersSheet = ({ members, onAdd, onClose }) => {
     .map(person => ({
       value: person.id,
       label: person.name,
-      detail: personCaption(person),
+      detail: personCaption(person, firms),
       left: <Avatar name={person.name} />,
     }));
   const finish = () => {
