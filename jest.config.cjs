@@ -11,6 +11,7 @@ const FAKES = {
   '@react-native-community/netinfo': 'netInfo',
   '@react-native-documents/picker': 'documentPicker',
   'expo-image': 'expoImage',
+  'react-native-actions-sheet': 'actionsSheet',
   'react-native-blob-util': 'blobUtil',
   'react-native-image-crop-picker': 'cropPicker',
   'react-native-image-picker': 'imagePicker',

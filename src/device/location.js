@@ -2,6 +2,7 @@ import { geolocation } from './geolocation';
 import { askPermission } from './permissions';
 
 const FIX = { enableHighAccuracy: true, timeout: 10_000, maximumAge: 60_000 };
+const ROUGH_FIX = { ...FIX, enableHighAccuracy: false };
 
 const placeOf = ({ coords }) => ({
   lat: coords.latitude,
@@ -22,16 +23,29 @@ export const currentPosition = async () =>
       )
     : null;
 
-/** Reports each new place until stopped. Denied, or in a basement, it reports nothing. */
+const follow = onPlace => {
+  let hasFix = false;
+  const ignore = () => {};
+  // Satellites are slow to find and out of reach indoors, so a rough, recent place comes first.
+  geolocation.getCurrentPosition(
+    position => hasFix || onPlace(placeOf(position)),
+    ignore,
+    ROUGH_FIX,
+  );
+  return geolocation.watchPosition(
+    position => {
+      hasFix = true;
+      onPlace(placeOf(position));
+    },
+    ignore,
+    { ...FIX, distanceFilter: 5 },
+  );
+};
+
+/** Reports each new place until stopped. With location denied it reports nothing. */
 export const watchPosition = onPlace => {
   const watching = mayLocate().then(allowed =>
-    allowed
-      ? geolocation.watchPosition(
-          position => onPlace(placeOf(position)),
-          () => {},
-          { ...FIX, distanceFilter: 5 },
-        )
-      : null,
+    allowed ? follow(onPlace) : null,
   );
   return () =>
     watching.then(

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { countOf } from '#rules/text.js';
 import { cropJustTaken, takeInPicture } from '../data/photos/intake';
-import { dropTemporaryFile } from '../device/files';
 import { pickPhotos } from '../device/photoLibrary';
 import { CAN_QUICK_CROP } from '../device/quickCrop';
 import { toast } from '../widgets';
@@ -22,15 +21,6 @@ export const usePhotoIntake = details => {
   const [preparing, setPreparing] = useState(0);
   const [addedCount, setAddedCount] = useState(0);
   const [latest, setLatest] = useState(null);
-
-  useEffect(
-    () => () => {
-      if (latest) {
-        dropTemporaryFile(latest.shrunk);
-      }
-    },
-    [latest],
-  );
 
   /** Resolves with those that were added, and says why any other was not. */
   const add = async pictures => {

@@ -5,6 +5,7 @@ import { newId } from '../../device/ids';
 import { quickCrop } from '../../device/quickCrop';
 import { shrinkPhoto } from '../../device/shrinkPhoto';
 import { store } from '../../store';
+import { onSignOut } from '../session';
 import { addPhoto, editPhoto } from './actions';
 
 const signedInUserId = () => store.getState().user.user?.id;
@@ -36,16 +37,30 @@ const queue = async (picture, details, userId) => {
   }
 };
 
+// The outbox deletes its file once sent, so "Crop now" needs a copy. Only the newest is held.
+let heldCopy = null;
+
+const holdCopy = copy => {
+  const previous = heldCopy;
+  heldCopy = copy;
+  return previous && dropTemporaryFile(previous);
+};
+
+onSignOut(() => holdCopy(null));
+
 let line = Promise.resolve();
 
 /**
  * Shrinks a shot or a pick and puts it in the outbox. Pictures take turns, which keeps their order
- * and only one decoded in memory. Gives the photo's `id` and a `shrunk` copy for the caller to drop.
+ * and only one decoded in memory. Gives the photo's `id` and its `shrunk` copy.
  */
 export const takeInPicture = (picture, details) => {
   const userId = signedInUserId();
   const turn = line.then(() => queue(picture, details, userId));
-  line = turn.finally(() => dropTemporaryFile(picture)).catch(() => {});
+  line = turn
+    .then(({ shrunk }) => holdCopy(shrunk))
+    .finally(() => dropTemporaryFile(picture))
+    .catch(() => {});
   return turn;
 };
 

@@ -46,16 +46,21 @@ export const CaptureScreen = ({ navigation, route }) => {
   const [lens, setLens] = useState(null);
   const [flash, setFlash] = useState('auto');
   const [details, setDetails] = useState({ caption: '', part: 'other' });
+  const [exposing, setExposing] = useState(0);
   const [dragging, setDragging] = useState(false);
   const intake = usePhotoIntake({ ...details, project_id: projectId });
 
+  useEffect(() => () => setLens(null), [active]);
+
   const shoot = async () => {
+    setExposing(count => count + 1);
     const facts = { taken_at: new Date().toISOString(), ...place.current };
     try {
       intake.add([{ ...(await camera.current.capture({ flash })), ...facts }]);
     } catch {
       toast.error('The camera did not take that photo. Try again.');
     }
+    setExposing(count => count - 1);
   };
   const addFiles = files =>
     projectId ? intake.add(files) : toast.error('Choose a project first.');
@@ -75,7 +80,8 @@ export const CaptureScreen = ({ navigation, route }) => {
           behavior="padding"
           style={[styles.fill, sideways && styles.sideways]}
         >
-          <View style={styles.fill}>
+          <View style={[styles.fill, exposing > 0 && styles.blink]}>
+            {' '}
             {access.status === 'granted' ? (
               <CameraView
                 ref={camera}
@@ -111,6 +117,7 @@ export const CaptureScreen = ({ navigation, route }) => {
 const useStyles = makeStyles(palette => ({
   stage: { flex: 1, backgroundColor: palette.stage },
   fill: { flex: 1 },
+  blink: { opacity: 0.5 },
   sideways: { flexDirection: 'row' },
   controls: { gap: space.sm, padding: space.md },
   controlsBeside: { width: 390, justifyContent: 'center' },

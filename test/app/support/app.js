@@ -51,8 +51,10 @@ export const setUpApp = options => {
 };
 
 /** Waits for the control to be there and enabled, then presses it. */
-export const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') => {
+  // Not returned: the handler's promise may wait for an answer that the test has yet to give.
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+};
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

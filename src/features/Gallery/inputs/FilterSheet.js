@@ -56,9 +56,16 @@ export const FilterSheet = ({
         options={[{ value: null, label: 'Any' }, ...PART_OPTIONS]}
         {...field('part')}
       />
-      <DateField label="From" today={today} clearable {...field('from')} />
+      <DateField
+        label="From"
+        icon="calendar-outline"
+        today={today}
+        clearable
+        {...field('from')}
+      />
       <DateField
         label="To"
+        icon="calendar-outline"
         today={today}
         min={filters.from}
         clearable

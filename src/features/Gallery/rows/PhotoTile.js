@@ -8,9 +8,9 @@ import { Icon, Text, Touchable } from '../../../widgets';
 import { PhotoImage } from '../../../widgets/PhotoImage';
 import { UploadBadge } from '../../../widgets/UploadBadge';
 
-/** `selected` is undefined outside selection mode. */
+/** `selected` is undefined outside selection mode. Only a `roomy` tile fits both caption and time. */
 export const PhotoTile = memo(
-  ({ photo, zone, selected, inLedger, onOpen, onToggle }) => {
+  ({ photo, zone, roomy, selected, inLedger, onOpen, onToggle }) => {
     const styles = useStyles();
     const { onStage } = usePalette();
     const selecting = selected !== undefined;
@@ -38,9 +38,11 @@ export const PhotoTile = memo(
             >
               {name}
             </Text>
-            <Text variant="caption" tone="onBrand">
-              {time}
-            </Text>
+            {(roomy || !photo.caption) && (
+              <Text variant="caption" tone="onBrand">
+                {time}
+              </Text>
+            )}
           </View>
           {selected && <View style={styles.outline} />}
           {selecting && (

@@ -70,6 +70,7 @@ export const PhotoGrid = ({ query, selection, ledger, empty, onOpen }) => {
         key={column}
         photo={photo}
         zone={zone}
+        roomy={columns > FEWEST_COLUMNS}
         selected={selection.ids?.has(photo.id)}
         inLedger={ledger?.has(photo.id)}
         onOpen={onOpen}

@@ -79,7 +79,8 @@ export const PhotosPane = ({ projectId }) => {
       : {
           icon: 'images-outline',
           title: 'No photos yet',
-          message: 'Photos that you take here are filed under this project.',
+          message:
+            'Take one with the camera button, or add those that you already have.',
           action: { label: 'Add from library', onPress: pickFromLibrary },
         };
 
