@@ -11,35 +11,33 @@ import {
 
 const later = (a, b) => (a === null || b > a ? b : a);
 
-const shownDates = (step, outlook, calendar) => {
+// A started task shows when it really began, and keeps its planned length until it ends.
+const shownEnd = (step, outlook, calendar) =>
+  step.task.actual_finish ??
+  calendar.dateAt(
+    isStarted(step.task) ? outlook.first + step.length - 1 : step.last,
+  );
+
+const slipOf = (step, outlook, calendar) => {
   const { task } = step;
-  if (!isStarted(task))
-    return {
-      shown_start: calendar.dateAt(step.first),
-      shown_end: calendar.dateAt(step.last),
-    };
-  return {
-    shown_start: task.actual_start,
-    shown_end:
-      task.actual_finish ?? calendar.dateAt(outlook.first + step.length - 1),
-  };
+  if (!task.baseline_end) return null;
+  return (
+    (isFinished(task) ? outlook.last : step.last) -
+    dayUntil(calendar, task.baseline_end)
+  );
 };
 
+// Object.assign, because adding fields after a spread is many times slower in Node 20.
 const datedTask = (step, outlook, calendar) =>
-  Object.assign(
-    {},
-    step.task,
-    plannedDates(step, calendar),
-    shownDates(step, outlook, calendar),
-    {
-      forecast_start: calendar.dateAt(outlook.first),
-      forecast_end: calendar.dateAt(outlook.last),
-      slip_days: step.task.baseline_end
-        ? (isFinished(step.task) ? outlook.last : step.last) -
-          dayUntil(calendar, step.task.baseline_end)
-        : null,
-    },
-  );
+  Object.assign({}, step.task, plannedDates(step, calendar), {
+    shown_start: isStarted(step.task)
+      ? step.task.actual_start
+      : calendar.dateAt(step.first),
+    shown_end: shownEnd(step, outlook, calendar),
+    forecast_start: calendar.dateAt(outlook.first),
+    forecast_end: calendar.dateAt(outlook.last),
+    slip_days: slipOf(step, outlook, calendar),
+  });
 
 const judge = (project, { steps, finishDay }, outlooks, calendar) => {
   const lastStep = steps.reduce((a, b) =>

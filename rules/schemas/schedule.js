@@ -72,12 +72,17 @@ export const taskQuery = pageQuery.extend({
   mine: flag,
 });
 
-export const progressReport = z.object({
-  progress,
-  note: optionalLine(),
-  // When it was tapped, which for a report sent from a basement may be days ago.
-  reported_at: instant.optional(),
-});
+export const progressReport = z
+  .object({
+    progress: progress.optional(),
+    note: optionalLine(),
+    // When it was tapped, which for a report sent from a basement may be days ago.
+    reported_at: instant.optional(),
+  })
+  .refine(report => report.progress !== undefined || report.note, {
+    path: ['progress'],
+    error: 'Give a figure, a note or both.',
+  });
 
 export const phaseRename = z.object({
   from: line('Phase'),

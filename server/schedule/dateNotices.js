@@ -1,5 +1,10 @@
-import { groupBy, indexById, unique } from '#rules/collections.js';
-import { describeDates, isFinished, planTasks } from '#rules/scheduling.js';
+import { groupBy, indexById, sameValue, unique } from '#rules/collections.js';
+import {
+  describeDates,
+  isFinished,
+  planTasks,
+  projectCalendar,
+} from '#rules/scheduling.js';
 import { notify } from '../notices/notify.js';
 import { activeMembersOfFirms } from './queries.js';
 
@@ -24,7 +29,12 @@ const linesFor = (before, after, oldDates, peopleOf) => {
   const task = after ?? before;
   if (isFinished(task)) return [];
   const [had, has] = [peopleOf(before), peopleOf(after)];
-  const from = before && describeDates(oldDates.get(task.id));
+  const old = oldDates.get(task.id);
+  const stays =
+    old?.start_date === after?.start_date && old?.end_date === after?.end_date;
+  if (stays && sameValue(had, has)) return [];
+
+  const from = before && describeDates(old);
   const to = after && describeDates(after);
   return unique([...had, ...has])
     .map(user_id => ({
@@ -44,7 +54,7 @@ export const tellAssignees = async (call, old, { project, tasks }) => {
 
   const { dates } = planTasks(old.tasks, {
     start_date: old.project.start_date,
-    calendar: old.calendar,
+    calendar: projectCalendar(old.project, old.company),
   });
   const peopleOf = await peopleFinder(call, project, staffed);
   const [before, after] = [indexById(old.tasks), indexById(tasks)];

@@ -1,6 +1,5 @@
 // Projects carry a copy of what their tasks add up to, so that the list can filter and sort on it.
 import { chunk, groupBy, sameValue } from '#rules/collections.js';
-import { projectCalendar } from '#rules/scheduling.js';
 import { dateIn } from '#rules/time.js';
 import { announce } from '../platform/records.js';
 import { newCall, transact } from '../platform/transact.js';
@@ -75,11 +74,7 @@ const reassess = async (call, projectIds) => {
 };
 
 const tellOfNewDates = (call, plan, project, company) =>
-  tellAssignees(
-    call,
-    { project, tasks: plan.tasks, calendar: projectCalendar(project, company) },
-    plan,
-  );
+  tellAssignees(call, { project, tasks: plan.tasks, company }, plan);
 
 export const followProjects = async (call, changes) => {
   const relevant = changes.filter(

@@ -95,6 +95,10 @@ export const saveTasks = async (call, project, changes, options = {}) => {
     ids: [project.id],
   });
   if (notify)
-    await tellAssignees(call, { project, tasks: rows, calendar }, plan);
+    await tellAssignees(
+      call,
+      { project, tasks: rows, company: call.company },
+      plan,
+    );
   return plan;
 };

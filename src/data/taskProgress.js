@@ -32,7 +32,11 @@ const withReport = (task, { state, payload }) =>
     ? { ...task, report_state: state }
     : {
         ...task,
-        ...applyProgress(task, payload.report.progress, payload.date),
+        ...applyProgress(
+          task,
+          payload.report.progress ?? task.progress,
+          payload.date,
+        ),
         report_state: state,
       };
 

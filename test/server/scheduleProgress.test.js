@@ -115,6 +115,19 @@ test('a report that waited for signal keeps its note, but does not undo a newer 
   );
 });
 
+test('a note can be sent alone, and leaves the figure as it is', async () => {
+  const task = await (await newPlan(firm)).add('A', 5, { progress: 40 });
+  assert.equal((await report(admin, task, { note: ' ' })).status, 422);
+  assert.equal(
+    (await report(admin, task, { note: 'Tiles are late' })).body.progress,
+    40,
+  );
+  assert.equal(
+    (await admin.get(`/tasks/${task.id}/progress`)).items[0].note,
+    'Tiles are late',
+  );
+});
+
 test('a job turns late as days pass, names its cause, and is replanned from today', async () => {
   const plan = await newPlan(firm, { name: 'Slipping', end_date: march(5) });
   const strip = await plan.add('Strip', 2);

@@ -18,7 +18,7 @@ export const authoriseProgress = (call, task) =>
 export const reportProgress = async (
   call,
   { task, project },
-  { progress, note = '', reported_at },
+  { progress = task.progress, note = '', reported_at },
 ) => {
   const tappedAt = reported_at < call.now ? reported_at : call.now;
   const [latest] = (

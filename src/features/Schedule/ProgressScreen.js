@@ -101,7 +101,9 @@ const Progress = ({ schedule }) => {
           }
         </Loaded>
       </Card>
-      <Phases tasks={schedule.tasks} />
+      {schedule.tasks.some(task => task.phase) && (
+        <Phases tasks={schedule.tasks} />
+      )}
       <BaselineCard schedule={schedule} />
     </>
   );

@@ -12,7 +12,10 @@ export const taskProgress = {
   describe: ({ payload: { name, report } }) => ({
     icon: 'checkmark-done-outline',
     title: name,
-    detail: [`Progress ${report.progress}%`, report.note]
+    detail: [
+      report.progress !== undefined && `Progress ${report.progress}%`,
+      report.note,
+    ]
       .filter(Boolean)
       .join(' · '),
   }),

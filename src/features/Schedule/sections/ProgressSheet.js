@@ -19,6 +19,11 @@ import { ProgressButtons } from '../inputs/ProgressButtons';
 import { lengthOf, shownDates } from '../taskWords';
 import { ReportHistory } from './ReportHistory';
 
+const inWords = progress => {
+  if (progress === undefined) return 'note added';
+  return progress === 100 ? 'done' : `${progress}%`;
+};
+
 const askToDropNote = () =>
   confirm({
     title: 'Leave without sending the note?',
@@ -44,7 +49,7 @@ export const ProgressSheet = ({ task, onClose, children, footer }) => {
     then?.();
   };
   const report = async progress => {
-    const said = `${task.name}: ${progress === 100 ? 'done' : `${progress}%`}`;
+    const said = `${task.name}: ${inWords(progress)}`;
     const message = online
       ? said
       : `${said}. It will be sent when you have signal.`;
@@ -89,7 +94,7 @@ export const ProgressSheet = ({ task, onClose, children, footer }) => {
             <Button
               variant="outline"
               title="Send only the note"
-              onPress={() => report(task.progress)}
+              onPress={() => report()}
             />
           )}
         </>
