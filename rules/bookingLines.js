@@ -25,9 +25,19 @@ const describeFor = (user, event, when, { projects, vehicles }) =>
     .filter(Boolean)
     .join(PART_SEPARATOR);
 
+// Most bookings of a move share their hours, and putting a span into words is the slow part.
+const spanDescriber = zone => {
+  const texts = new Map();
+  return span => {
+    const key = span.starts_at + span.ends_at;
+    if (!texts.has(key)) texts.set(key, describeSpan(span, zone));
+    return texts.get(key);
+  };
+};
+
 const sideOf = (event, known) => {
   const audience = new Set(audienceOf(event, known));
-  const when = event && describeSpan(event, known.zone);
+  const when = event && known.describeSpan(event);
   return {
     audience,
     textFor: user =>
@@ -35,8 +45,7 @@ const sideOf = (event, known) => {
   };
 };
 
-/** What one change to an event means for each person: a line of a notice, in terms that they may know. */
-export const bookingLines = ({ before, after }, known) => {
+const linesOf = ({ before, after }, known) => {
   const [was, is] = [sideOf(before, known), sideOf(after, known)];
   return unique([...was.audience, ...is.audience]).flatMap(id => {
     const user = known.users.get(id);
@@ -62,4 +71,10 @@ export const bookingLines = ({ before, after }, known) => {
       },
     };
   });
+};
+
+/** What changes to events mean for each person: `{user, line}`, a line of a notice in terms that they may know. */
+export const bookingLines = (changes, known) => {
+  const context = { ...known, describeSpan: spanDescriber(known.zone) };
+  return changes.flatMap(change => linesOf(change, context));
 };

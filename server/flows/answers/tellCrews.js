@@ -119,7 +119,7 @@ export const tellCrews = async (call, logged) => {
     eventsOf(change).some(event => event.ends_at > call.now),
   );
   const known = await loadKnown(call, changes.flatMap(eventsOf));
-  const told = changes.flatMap(change => bookingLines(change, known));
+  const told = bookingLines(changes, known);
   if (told.length === 0) return;
 
   await dropOwnQuestions(call, told);
