@@ -1,5 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import {
+  daysOfPage,
+  filterCalendar,
+  hoursOn,
+  titleOfPage,
+  turnPage,
+} from '#rules/calendarPages.js';
 import { replaceResource } from '#rules/crew.js';
 import {
   describeHoursOn,
@@ -82,4 +89,47 @@ test('half days are offered only where the company’s hours span lunch', () => 
     'Afternoon',
   ]);
   assert.deepEqual(labels('14:00', '22:00'), ['All day']);
+});
+
+test('a month page runs from Monday to Sunday, and turning from the 31st skips no month', () => {
+  assert.deepEqual(daysOfPage('month', '2027-01-31'), {
+    from: '2026-12-28',
+    to: '2027-01-31',
+  });
+  assert.equal(turnPage('month', '2027-01-31', 1), '2027-02-28');
+  assert.equal(titleOfPage('week', '2027-03-31'), '29 Mar – 4 Apr 2027');
+});
+
+test('the hour grid cuts night work at midnight', () => {
+  const night = span('2027-03-10 22:00', '2027-03-11 05:00');
+  assert.deepEqual(hoursOn(night, '2027-03-10', zone), {
+    start: '22:00',
+    end: '24:00',
+  });
+  assert.deepEqual(hoursOn(night, '2027-03-11', zone), {
+    start: '00:00',
+    end: '05:00',
+  });
+});
+
+test('a firm’s filter finds its headcount bookings and its named people', () => {
+  const event = (id, fields) => ({
+    id,
+    user_ids: [],
+    vehicle_ids: [],
+    ...fields,
+  });
+  const events = [
+    event(1, { firm_id: 'volt' }),
+    event(2, { user_ids: ['pat'] }),
+    event(3, { user_ids: ['sam'] }),
+  ];
+  const shown = filterCalendar(
+    { events, absences: [], tasks: [] },
+    { resourceIds: [], firmId: 'volt', firmPeople: ['pat'] },
+  );
+  assert.deepEqual(
+    shown.events.map(({ id }) => id),
+    [1, 2],
+  );
 });

@@ -5,7 +5,6 @@ import {
   findClashes,
   slotsOfEvent,
 } from '#rules/conflicts.js';
-import { replaceResource } from '#rules/crew.js';
 import { conflict } from '#rules/errors.js';
 import { isLong } from '#rules/eventTimes.js';
 import {
@@ -17,7 +16,6 @@ import {
 import { dropEventSlots, slotsAround, storeSlots } from '../bookings.js';
 import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
 import { checkEvents } from './checks.js';
-import { loadEvents } from './queries.js';
 import { presentEvent } from './views.js';
 
 // A change is `{before, after}`: whole events, with null for "not there".
@@ -142,24 +140,4 @@ export const writeEvents = async (call, changes, { confirm } = {}) => {
   await dropEventSlots(call, vacated);
   await storeSlots(call, slots, clashes);
   return stored;
-};
-
-/** Takes a person or vehicle off the events that have not ended, or hands those over. */
-export const releaseBookings = async (
-  call,
-  { resource_id, project_id, replacement_id = null },
-) => {
-  const events = await loadEvents(call, {
-    resource_id,
-    project_id,
-    from: call.now,
-  });
-  const changes = events.map(before => ({
-    before,
-    after: {
-      ...before,
-      ...replaceResource(before, resource_id, replacement_id),
-    },
-  }));
-  return writeEvents(call, changes, { confirm: true });
 };

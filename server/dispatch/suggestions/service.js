@@ -23,7 +23,7 @@ export const availability = async (call, booking) => {
   );
 };
 
-/** Reads once what is needed to find stand-ins for any of these events. */
+/** Reads once for all these events, and gives `(events, resourceId) =>` who could stand in, best first. */
 export const standInFinder = async (call, allEvents) => {
   const roster = await loadRoster(call);
   const slots = await slotsDuring(
@@ -64,9 +64,3 @@ export const standInFinder = async (call, allEvents) => {
     });
   };
 };
-
-/** Who, or which vehicle, could take a resource's place in all of these events. */
-export const standIns = async (call, events, resourceId) =>
-  events.length === 0
-    ? []
-    : (await standInFinder(call, events))(events, resourceId);

@@ -4,6 +4,7 @@ import { fromClockSpan, toClockSpan } from '#rules/eventTimes.js';
 import { eventFields, eventForm } from '#rules/schemas/dispatch.js';
 
 const FIELDS = Object.keys(eventFields.shape);
+const SPAN = ['starts_at', 'ends_at'];
 const TIME_FIELDS = [
   'start_date',
   'start_time',
@@ -63,10 +64,10 @@ export const fieldsOf = (values, zone) => ({
 /** Only what was edited, so that someone else's change to another field is kept. */
 export const editedFields = (values, initial, zone) => {
   const [now, before] = [values, initial].map(each => fieldsOf(each, zone));
-  return pick(
-    now,
-    FIELDS.filter(field => !sameValue(now[field], before[field])),
-  );
+  const edited = FIELDS.filter(field => !sameValue(now[field], before[field]));
+  // Half of one person's times and half of another's would be nobody's.
+  const moved = edited.some(field => SPAN.includes(field));
+  return pick(now, moved ? [...edited, ...SPAN] : edited);
 };
 
 /** The times to check people and vehicles against, or null while they make no sense. */
