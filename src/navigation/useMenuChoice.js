@@ -1,20 +1,21 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { CommonActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+} from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { useLayout } from '../theme';
 
 // On a phone a menu choice starts afresh above Home. On a wide screen it is
 // stacked, so that the browser's back button returns to the screen before.
-const actionFor = (name, stack, wide) =>
-  wide || !stack?.key || name === 'Home'
-    ? CommonActions.navigate('Main', { screen: name, pop: true })
-    : {
-        ...CommonActions.reset({ routes: [stack.routes[0], { name }] }),
-        target: stack.key,
-      };
+const actionFor = (name, [home], wide) =>
+  wide || name === 'Home'
+    ? CommonActions.navigate(name, undefined, { pop: true })
+    : CommonActions.reset({ routes: [home, { name }] });
 
 /** Answers a function that closes the drawer and opens the screen of that name. */
 export const useMenuChoice = navigation => {
+  const root = useContext(NavigationContainerRefContext);
   const { wide } = useLayout();
   const closed = useDrawerStatus() === 'closed';
   const [choice, setChoice] = useState(null);
@@ -25,12 +26,14 @@ export const useMenuChoice = navigation => {
     if (!choice || !closed) return;
     const timer = setTimeout(() => {
       setChoice(null);
-      navigation.dispatch(
-        actionFor(choice, navigation.getState().routes[0].state, wide),
-      );
+      const stack = root.getRootState().routes[0].state;
+      root.dispatch({
+        ...actionFor(choice, stack.routes, wide),
+        target: stack.key,
+      });
     });
     return () => clearTimeout(timer);
-  }, [choice, closed, navigation, wide]);
+  }, [choice, closed, root, wide]);
 
   return name => {
     navigation.closeDrawer();

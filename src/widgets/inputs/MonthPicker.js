@@ -9,14 +9,14 @@ import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { useCalendarTheme } from './useCalendarTheme';
 
-const Day = ({ date: { dateString, day }, marking, state, onPress }) => {
+const Day = ({ date, marking, state, onPress }) => {
   const styles = useStyles();
   return (
     <Touchable
-      label={formatDate(dateString, 'dddd D MMMM YYYY')}
+      label={formatDate(date.dateString, 'dddd D MMMM YYYY')}
       aria-pressed={Boolean(marking?.selected)}
       disabled={state === 'disabled'}
-      onPress={() => onPress(dateString)}
+      onPress={() => onPress(date)}
       style={[
         styles.day,
         marking?.today && styles.today,
@@ -27,7 +27,7 @@ const Day = ({ date: { dateString, day }, marking, state, onPress }) => {
         bold={marking?.selected}
         tone={marking?.selected ? 'onBrand' : undefined}
       >
-        {day}
+        {date.day}
       </Text>
     </Touchable>
   );
