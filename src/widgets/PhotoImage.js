@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cropPlacement, shownSize } from '#rules/crop.js';
+import { cropPlacement, sameCrop, shownSize } from '#rules/crop.js';
 import { RemoteImage } from '../device/RemoteImage';
 import { PhotoOriginal } from './PhotoOriginal';
 import { fitScale, useViewSize } from './useViewSize';
@@ -21,44 +22,74 @@ const layOut = (photo, box, fit) => {
   };
 };
 
-const CroppedHere = ({ photo, fit, style, ...imageProps }) => {
+const CroppedHere = ({ photo, fit, label }) => {
   const [box, onLayout] = useViewSize();
   const layout = box && layOut(photo, box, fit);
   return (
-    <View style={[styles.clip, styles.centre, style]} onLayout={onLayout}>
+    <View
+      style={[styles.clip, styles.centre, StyleSheet.absoluteFill]}
+      onLayout={onLayout}
+    >
       {layout && (
         <View style={[styles.clip, layout.window]}>
-          <PhotoOriginal photo={photo} style={layout.picture} {...imageProps} />
+          <PhotoOriginal photo={photo} style={layout.picture} label={label} />
         </View>
       )}
     </View>
   );
 };
 
+const DrawnHere = ({ photo, fit, label }) =>
+  photo.crop ? (
+    <CroppedHere photo={photo} fit={fit} label={label} />
+  ) : (
+    <PhotoOriginal
+      photo={photo}
+      contentFit={fit}
+      label={label}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+
+const samePicture = (first, second) =>
+  first?.id === second.id && sameCrop(second, first.crop, second.crop);
+
 /**
- * A photo with its crop. The server's render is used once it exists; until
- * then the original is cut on the device, by the same geometry.
+ * A photo with its crop. Until the server has both, the original is cut on the
+ * device by the same geometry, and that stays up until the server's render loads.
  */
 export const PhotoImage = ({
   photo,
   size = 'thumb',
   fit = 'cover',
-  ...imageProps
+  label,
+  style,
 }) => {
-  if (!photo.file && !photo.crop_pending) {
-    return (
-      <RemoteImage
-        uri={size === 'thumb' ? photo.thumb_url : photo.image_url}
-        contentFit={fit}
-        recyclingKey={photo.id}
-        {...imageProps}
-      />
-    );
-  }
-  return photo.crop ? (
-    <CroppedHere photo={photo} fit={fit} {...imageProps} />
-  ) : (
-    <PhotoOriginal photo={photo} contentFit={fit} {...imageProps} />
+  const isAhead = Boolean(photo.file || photo.crop_pending);
+  const [drawn, setDrawn] = useState(null);
+  if (isAhead && !samePicture(drawn, photo)) setDrawn(photo);
+  const isHandingOver = !isAhead && samePicture(drawn, photo);
+
+  return (
+    <View style={[styles.clip, style]}>
+      {isAhead || isHandingOver ? (
+        <DrawnHere
+          photo={isAhead ? photo : drawn}
+          fit={fit}
+          label={isAhead ? label : undefined}
+        />
+      ) : null}
+      {!isAhead && (
+        <RemoteImage
+          uri={size === 'thumb' ? photo.thumb_url : photo.image_url}
+          contentFit={fit}
+          recyclingKey={photo.id}
+          label={label}
+          onLoad={() => setDrawn(null)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
   );
 };
 

@@ -62,6 +62,7 @@ export const StageButton = ({
     <Touchable
       label={label}
       aria-pressed={selected}
+      accessibilityState={{ selected }}
       {...pressProps}
       disabled={pressProps.disabled || busy}
       style={[
@@ -114,7 +115,7 @@ const useStyles = makeStyles(palette => ({
   panel: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 760,
+    maxWidth: 840,
     paddingBottom: space.sm,
   },
   button: {
@@ -132,7 +133,7 @@ const useStyles = makeStyles(palette => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
-    backgroundColor: palette.scrim,
+    backgroundColor: palette.overPhoto,
     pointerEvents: 'none',
   },
 }));

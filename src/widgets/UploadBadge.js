@@ -7,7 +7,7 @@ import { Touchable } from './basics/Touchable';
 export const UPLOAD_STATES = {
   queued: { label: 'Queued', icon: 'time-outline', tone: 'neutral' },
   uploading: { label: 'Uploading', icon: 'arrow-up', tone: 'brand' },
-  done: { label: 'Done', icon: 'checkmark', tone: 'success' },
+  done: { label: 'Done', icon: 'cloud-done', tone: 'success' },
   failed: { label: 'Failed', icon: 'refresh', tone: 'error' },
 };
 
@@ -47,7 +47,7 @@ const useStyles = makeStyles(palette => ({
     minHeight: 22,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
-    backgroundColor: palette.scrim,
+    backgroundColor: palette.overPhoto,
   },
   uploading: { backgroundColor: palette.brand },
   done: { paddingHorizontal: space.xs },

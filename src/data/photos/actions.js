@@ -20,7 +20,7 @@ export const editPhoto = (photo, changes) =>
   outbox.add({
     kind: 'photo.edit',
     subject: photo.id,
-    payload: { changes, version: photo.version },
+    payload: { changes, version: photo.version, thumb_url: photo.thumb_url },
   });
 
 export const retryPhoto = photo => outbox.retry(photo.outbox_id);

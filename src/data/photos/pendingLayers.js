@@ -1,16 +1,7 @@
 // How unsent photos and edits lie over a list of the server's photos.
 import { sameCrop } from '#rules/crop.js';
 import { fold } from '#rules/text.js';
-import { dateIn, instantAt } from '#rules/time.js';
-
-const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
-
-const takenAt = ({ payload: { fields }, created_at }, zone) => {
-  const time = fields.taken_at ?? created_at;
-  return HAS_OFFSET.test(time)
-    ? new Date(time).toISOString()
-    : instantAt(...time.split('T'), zone);
-};
+import { asInstant, dateIn } from '#rules/time.js';
 
 const progressOf = item => ({
   upload_state: item.state,
@@ -27,7 +18,7 @@ const unsentPhoto = (item, viewer, zone) => ({
   ...progressOf(item),
   id: item.subject,
   file: item.payload.file,
-  taken_at: takenAt(item, zone),
+  taken_at: asInstant(item.payload.fields.taken_at ?? item.created_at, zone),
   uploader_id: viewer.id,
   uploader: viewer,
   version: 1,

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { sameCrop, tidyCrop } from '#rules/crop.js';
 import { editSession, openSession } from '#rules/cropEditor/session.js';
 import { editPhoto } from '../../data/photos/actions';
@@ -18,7 +17,6 @@ const isChanged = ({ opened, session }) =>
  * the photo as it was opened, so a crop made elsewhere meanwhile is not overrun.
  */
 export const useCropSessions = photos => {
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const [drafts, setDrafts] = useState(() => photos.map(open));
   const [saving, setSaving] = useState(false);
@@ -28,11 +26,6 @@ export const useCropSessions = photos => {
   useLeaveGuard({
     wouldLoseTyping: () => changed.length > 0 && !isSaved.current,
   });
-
-  useEffect(() => {
-    // The swipe back would take drags meant for the left handles.
-    navigation.setOptions({ gestureEnabled: false });
-  }, [navigation]);
 
   /** Edits the photo at `index`, or every photo when there is none. */
   const edit = useCallback(

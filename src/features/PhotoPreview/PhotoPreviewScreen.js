@@ -55,7 +55,7 @@ export const PhotoPreviewScreen = ({ navigation, route }) => {
       right={
         mayCompare && (
           <StageButton
-            icon="git-compare-outline"
+            icon="contrast-outline"
             label="Before and after"
             primary={Boolean(photo.before_photo_id)}
             onPress={() =>
@@ -125,7 +125,7 @@ const useStyles = makeStyles(palette => ({
     top: '50%',
     marginTop: -TARGET / 2,
     borderRadius: TARGET / 2,
-    backgroundColor: palette.scrim,
+    backgroundColor: palette.overPhoto,
   },
   previous: { left: space.lg },
   next: { right: space.lg },

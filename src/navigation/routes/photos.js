@@ -1,8 +1,12 @@
+// Swiping back would take the drags meant for the picture and its left handles.
+const KEEPS_ITS_DRAGS = { gestureEnabled: false };
+
 export const photoRoutes = [
   {
     name: 'PhotoPreview',
     path: 'projects/:projectId/photos/:photoId',
     title: 'Photo',
+    options: KEEPS_ITS_DRAGS,
     load: () =>
       import('../../features/PhotoPreview/PhotoPreviewScreen').then(
         m => m.PhotoPreviewScreen,
@@ -12,6 +16,7 @@ export const photoRoutes = [
     name: 'Crop',
     path: 'photos/:photoId/crop',
     title: 'Crop',
+    options: KEEPS_ITS_DRAGS,
     load: () =>
       import('../../features/Crop/CropScreen').then(m => m.CropScreen),
   },
@@ -19,6 +24,7 @@ export const photoRoutes = [
     name: 'BatchCrop',
     path: 'photos/crop',
     title: 'Crop photos',
+    options: KEEPS_ITS_DRAGS,
     load: () =>
       import('../../features/Crop/BatchCropScreen').then(
         m => m.BatchCropScreen,
@@ -28,6 +34,7 @@ export const photoRoutes = [
     name: 'ComparePhotos',
     path: 'photos/:photoId/compare',
     title: 'Before and after',
+    options: KEEPS_ITS_DRAGS,
     load: () =>
       import('../../features/ComparePhotos/ComparePhotosScreen').then(
         m => m.ComparePhotosScreen,

@@ -47,18 +47,16 @@ export const PanZoom = ({
       onLayout={view.onLayout}
       testID={testID}
     >
-      <GestureDetector gesture={gesture}>
-        <View style={styles.surface} collapsable={false}>
-          {bounds && (
-            <>
-              <Animated.View style={[styles.content, bounds.content, placed]}>
-                {children}
-              </Animated.View>
-              {overlay}
-            </>
-          )}
-        </View>
-      </GestureDetector>
+      {bounds && (
+        <GestureDetector gesture={gesture}>
+          <View style={styles.surface} collapsable={false}>
+            <Animated.View style={[styles.content, bounds.content, placed]}>
+              {children}
+            </Animated.View>
+            {overlay}
+          </View>
+        </GestureDetector>
+      )}
     </View>
   );
 };

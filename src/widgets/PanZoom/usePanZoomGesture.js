@@ -24,7 +24,7 @@ export const usePanZoomGesture = ({ camera, bounds }, grab, testID) => {
     () =>
       Gesture.Pan()
         .withTestId(testID)
-        .enabled(Boolean(bounds))
+
         .minDistance(1)
         .shouldCancelWhenOutside(false)
         .onBegin(({ x, y }) => {

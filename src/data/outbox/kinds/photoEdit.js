@@ -23,10 +23,11 @@ export const photoEdit = {
 
   refresh: refreshAfterSending,
 
-  describe: ({ payload: { changes } }) => ({
+  describe: ({ subject, payload: { changes, thumb_url } }) => ({
     icon: 'crop' in changes ? 'crop-outline' : 'create-outline',
     title: 'Photo edit',
     detail: summary(changes, changes),
+    photo: thumb_url && { id: subject, thumb_url },
   }),
 
   rebase: (payload, current) => ({ ...payload, version: current.version }),

@@ -10,6 +10,7 @@ const PresetChip = ({ label, selected, onPress }) => {
     <Touchable
       label={label}
       aria-pressed={selected}
+      accessibilityState={{ selected }}
       onPress={onPress}
       style={styles.target}
     >

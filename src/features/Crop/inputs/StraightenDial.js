@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -55,45 +55,49 @@ export const StraightenDial = ({ session, live, onEdit }) => {
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        style={styles.dial}
-        accessible
-        role="slider"
-        aria-label="Straighten"
-        aria-valuemin={-MAX_STRAIGHTEN}
-        aria-valuemax={MAX_STRAIGHTEN}
-        aria-valuenow={Math.round(angle)}
-        aria-valuetext={inDegrees(angle)}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onEdit({
-            type: 'straighten',
-            degrees: angle + SPOKEN_STEPS[nativeEvent.actionName],
-          })
-        }
-      >
-        <LiveText text={text} initial={inDegrees(angle)} style={styles.angle} />
-        <Animated.View style={[styles.ruler, slid]}>
-          {TICKS.map(tick => (
-            <View
-              key={tick}
-              style={[styles.tick, tick % 5 === 0 && styles.major]}
-            />
-          ))}
-        </Animated.View>
-        <View style={styles.needle} />
-      </View>
-    </GestureDetector>
+    <View style={styles.dial}>
+      <LiveText text={text} initial={inDegrees(angle)} style={styles.angle} />
+      <GestureDetector gesture={gesture}>
+        <View
+          style={styles.track}
+          accessible
+          tabIndex={0}
+          role="slider"
+          aria-label="Straighten"
+          aria-valuemin={-MAX_STRAIGHTEN}
+          aria-valuemax={MAX_STRAIGHTEN}
+          aria-valuenow={Math.round(angle)}
+          aria-valuetext={inDegrees(angle)}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onEdit({
+              type: 'straighten',
+              degrees: angle + SPOKEN_STEPS[nativeEvent.actionName],
+            })
+          }
+        >
+          <Animated.View style={[styles.ruler, slid]}>
+            {TICKS.map(tick => (
+              <View
+                key={tick}
+                style={[styles.tick, tick % 5 === 0 && styles.major]}
+              />
+            ))}
+          </Animated.View>
+          <View style={styles.needle} />
+        </View>
+      </GestureDetector>
+    </View>
   );
 };
 
 const useStyles = makeStyles(palette => ({
-  dial: {
-    flex: 1,
-    height: 52,
+  dial: { flex: 1, height: 56, alignItems: 'center' },
+  track: {
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    paddingBottom: 7,
     overflow: 'hidden',
     cursor: 'pointer',
   },
@@ -110,7 +114,7 @@ const useStyles = makeStyles(palette => ({
   major: { height: 18, opacity: 1 },
   needle: {
     position: 'absolute',
-    bottom: 1,
+    bottom: 8,
     width: 4,
     height: 28,
     borderRadius: 2,

@@ -15,21 +15,25 @@ const TURNS = { '[': -1, ']': 1 };
 const TILTS = { ',': -0.1, '.': 0.1 };
 const ZOOMS = { '+': 1.25, '=': 1.25, '-': 0.8 };
 
-const editFor = ({ key, shiftKey, altKey, ctrlKey, metaKey }, session) => {
+const tiltBy = (degrees, session) => ({
+  type: 'straighten',
+  degrees: session.step.crop.straighten + degrees,
+});
+
+const editFor = (event, session) => {
+  const { key, target, shiftKey, altKey, ctrlKey, metaKey } = event;
   if (ctrlKey || metaKey) {
     if (key.toLowerCase() === 'z') return { type: shiftKey ? 'redo' : 'undo' };
     return key === 'y' ? { type: 'redo' } : null;
   }
   if (key in ARROWS) {
+    const [x, y] = ARROWS[key];
+    if (target.role === 'slider') return tiltBy((x - y) * TILTS['.'], session);
     const step = altKey ? 1 : nudgeStep(session.size);
-    return (shiftKey ? resizeBy : moveBy)(...ARROWS[key], step);
+    return (shiftKey ? resizeBy : moveBy)(x, y, step);
   }
   if (key in TURNS) return { type: 'turn', direction: TURNS[key] };
-  if (key in TILTS) {
-    const degrees = session.step.crop.straighten + TILTS[key];
-    return { type: 'straighten', degrees };
-  }
-  return null;
+  return key in TILTS ? tiltBy(TILTS[key], session) : null;
 };
 
 export const useCropKeys = ({ session, view, onEdit, enabled }) => {

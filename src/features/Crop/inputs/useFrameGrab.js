@@ -5,7 +5,7 @@ import { dragHandle, handleAt, wholePixels } from '#rules/cropEditor/frame.js';
 import { toScreen } from '../../../widgets/PanZoom/camera';
 
 /** How far from an edge a thumb still takes it, on screen. */
-const REACH = 28;
+export const REACH = 28;
 
 const isInView = (box, viewport) => {
   'worklet';

@@ -3,8 +3,10 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import { HAS_POINTER } from '../../../device/browserEvents';
 import { makeStyles } from '../../../theme';
 import { toScreen } from '../../../widgets/PanZoom/camera';
+import { HandleCursors } from './HandleCursors';
 
 const THIRDS = ['33.333%', '66.667%'];
 const HANDLE_LENGTH = 24;
@@ -85,13 +87,14 @@ export const CropFrame = ({ view, live, children }) => {
             <View style={[styles.bar, bar]} />
           </View>
         ))}
+        {HAS_POINTER && <HandleCursors />}
       </Animated.View>
     </View>
   );
 };
 
 const useStyles = makeStyles(palette => ({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   shade: {
     position: 'absolute',
     backgroundColor: palette.stage,
@@ -106,7 +109,9 @@ const useStyles = makeStyles(palette => ({
   third: {
     position: 'absolute',
     backgroundColor: palette.onStage,
-    opacity: 0.45,
+    // The dark edge keeps the line visible on white plaster.
+    boxShadow: `0 0 1px ${palette.stage}`,
+    opacity: 0.55,
   },
   upright: { top: 0, bottom: 0, width: 1 },
   level: { left: 0, right: 0, height: 1 },

@@ -4,7 +4,7 @@ import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { useCropHistory } from '../../../data/photos/queries';
 import { radius } from '../../../theme';
-import { Badge, EmptyState, ListRow, Loaded } from '../../../widgets';
+import { EmptyState, Icon, ListRow, Loaded, Text } from '../../../widgets';
 import { PhotoImage } from '../../../widgets/PhotoImage';
 
 const HistoryRow = ({ photo, crop, current, onRestore, ...words }) => (
@@ -17,33 +17,50 @@ const HistoryRow = ({ photo, crop, current, onRestore, ...words }) => (
         style={styles.thumb}
       />
     }
-    right={sameCrop(photo, crop, current) && <Badge label="In the frame" />}
+    aria-current={sameCrop(photo, crop, current)}
+    right={
+      sameCrop(photo, crop, current) && (
+        <Icon name="checkmark-circle" tone="brand" />
+      )
+    }
     onPress={() => onRestore(crop)}
   />
 );
 
-const describe = crop =>
+const sizeOf = crop =>
+  crop ? `${crop.w} × ${crop.h}` : 'Reset to the original';
+
+const turnsOf = crop =>
   [
-    `${crop.w} × ${crop.h}`,
-    crop.rotation && `turned ${crop.rotation}°`,
-    crop.straighten && `straightened ${crop.straighten}°`,
+    crop?.rotation && `Turned ${crop.rotation}°`,
+    crop?.straighten && `Straightened ${crop.straighten}°`,
   ]
     .filter(Boolean)
-    .join(', ');
+    .join(' · ');
+
+// The oldest entry is the upload; with no crop it is the original, listed apart.
+const withoutPlainUpload = items =>
+  items.filter(({ crop }, index) => crop || index < items.length - 1);
 
 const SavedCrops = props => {
   const zone = useCompany().time_zone;
   return (
     <Loaded query={useCropHistory(props.photo)}>
       {({ items }) =>
-        items.map(({ crop, at, by }, index) => (
+        withoutPlainUpload(items).map(({ crop, at, by }, index) => (
           <HistoryRow
             key={index}
             {...props}
             crop={crop}
-            title={crop ? describe(crop) : 'Reset to the original'}
-            subtitle={`${by?.name ?? 'Someone'} · ${formatInstant(at, zone)}`}
-          />
+            title={sizeOf(crop)}
+            subtitle={`${by?.name ?? 'Someone'} · ${formatInstant(at, zone, 'D MMM, HH:mm')}`}
+          >
+            {turnsOf(crop) ? (
+              <Text variant="caption" tone="soft">
+                {turnsOf(crop)}
+              </Text>
+            ) : null}
+          </HistoryRow>
         ))
       }
     </Loaded>

@@ -27,6 +27,7 @@ export const SizeReadout = ({ session, live }) => {
           style={styles.size}
           testID="crop-size"
         />
+        <Text style={styles.spoken}>{spoken}</Text>
       </View>
       {warning && (
         <View style={styles.warning} role="alert">
@@ -50,6 +51,14 @@ const useStyles = makeStyles(palette => ({
     paddingHorizontal: space.sm,
   },
   size: { width: 120 },
+  // A live region announces changes to its text, not to its label.
+  spoken: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    opacity: 0,
+    overflow: 'hidden',
+  },
   warning: {
     flexDirection: 'row',
     alignItems: 'center',

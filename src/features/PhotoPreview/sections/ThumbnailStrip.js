@@ -43,6 +43,7 @@ export const ThumbnailStrip = ({ photos, index, onSelect, onEndReached }) => {
         <Touchable
           label={`Photo ${at + 1}${photo.caption ? `: ${photo.caption}` : ''}`}
           aria-current={at === index}
+          accessibilityState={{ selected: at === index }}
           onPress={() => onSelect(photo)}
           style={[styles.thumb, at === index && styles.current]}
         >

@@ -67,7 +67,7 @@ const Remedy = ({ upload }) => {
 export const UploadRow = ({ upload }) => {
   const zone = useCompany().time_zone;
   const { label, tone } = UPLOAD_STATES[upload.state];
-  const facts = [upload.detail, formatInstant(upload.created_at, zone)];
+
   return (
     <Card>
       <Row gap={space.md}>
@@ -77,11 +77,19 @@ export const UploadRow = ({ upload }) => {
           <IconDisc icon={upload.icon} size={48} />
         )}
         <Column gap={2} grow>
-          <Text variant="title" numberOfLines={2}>
-            {upload.title}
-          </Text>
-          <Text variant="caption" tone="soft" numberOfLines={3}>
-            {facts.filter(Boolean).join(' · ')}
+          <Row between>
+            <Text variant="title" numberOfLines={2}>
+              {upload.title}
+            </Text>
+            <StatusWord label={label} tone={tone} />
+          </Row>
+          {upload.detail ? (
+            <Text variant="small" numberOfLines={3}>
+              {upload.detail}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="soft">
+            {formatInstant(upload.created_at, zone)}
           </Text>
           {upload.blocked && (
             <Text variant="caption" tone="warning">
@@ -89,7 +97,7 @@ export const UploadRow = ({ upload }) => {
             </Text>
           )}
         </Column>
-        <StatusWord label={label} tone={tone} />
+
         <IconButton
           icon="trash-outline"
           label={`Discard ${upload.title}`}

@@ -1,0 +1,116 @@
+// The outbox with the app's own session, storage and client, against the real server.
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { addPhoto, editPhoto } from '../../src/data/photos/actions';
+import { keepFile, keptFileNames } from '../../src/device/files';
+import { uriOf } from '../../src/device/filePaths';
+import { jpeg } from '../support/pictures.js';
+import { addProject } from '../support/projects.js';
+import { launchApp, press, setOnline, setUpApp } from './support/app';
+import { phone } from './support/phone';
+
+const { standIn, renderApp } = setUpApp();
+
+let admin;
+let worker;
+let project;
+
+const openUploads = async client => {
+  await renderApp({ as: client, at: '/uploads' });
+  await screen.findByRole('heading', { name: 'Uploads' });
+};
+
+const queuePhoto = async caption => {
+  const size = { width: 400, height: 300 };
+  const shot = {
+    uri: uriOf(phone.writeToCache(await jpeg(size.width, size.height))),
+  };
+  const file = await keepFile(shot, `${caption}.jpg`);
+  return act(() =>
+    addPhoto({ project_id: project.id, file, caption, ...size }),
+  );
+};
+
+const expectAllSent = async photos => {
+  await screen.findByText('Everything is sent');
+  const { items } = await admin.get(`/photos?project_id=${project.id}`);
+  items.sort((first, second) => first.caption.localeCompare(second.caption));
+  expect(items).toMatchObject(
+    photos.map(photo => ({ ...photo, uploader_id: worker.user.id })),
+  );
+  await waitFor(async () => expect(await keptFileNames()).toEqual([]));
+};
+
+beforeEach(async () => {
+  const company = await standIn.newCompany();
+  admin = company.admin;
+  worker = await company.addUser({ name: 'Sam Ito', role: 'staff' });
+  project = await addProject(admin);
+  await openUploads(worker);
+  await setOnline(false);
+});
+
+test('O1: replies are lost for the file, the photo and its crop, and each is saved once', async () => {
+  const crop = { x: 10, y: 20, w: 200, h: 100 };
+  const id = await queuePhoto('A');
+  await act(() => editPhoto({ id, version: 1 }, { crop }));
+  for (const match of ['POST /media', 'POST /photos', 'PATCH /photos']) {
+    await standIn.fault({ match, mode: 'drop', times: 1 });
+  }
+  await screen.findByText('2 pending uploads');
+  await setOnline(true);
+  await expectAllSent([{ id, crop, version: 2 }]);
+});
+
+test('O4: a 401 with three queued; they are hidden from the next user, then sent as the first', async () => {
+  for (const caption of ['A', 'B', 'C']) await queuePhoto(caption);
+  await standIn.fault({ match: 'POST /media', mode: 401, times: 1 });
+  await setOnline(true);
+  await screen.findByText(/Your session has ended/);
+
+  await openUploads(admin);
+  await expect(keptFileNames()).resolves.toHaveLength(3);
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+
+  await openUploads(worker);
+  await waitFor(async () => expect(await keptFileNames()).toEqual([]));
+  await expectAllSent([{ caption: 'A' }, { caption: 'B' }, { caption: 'C' }]);
+});
+
+test('a refusal shows its reason and keeps the photo, while the next one goes', async () => {
+  for (const caption of ['A', 'B']) await queuePhoto(caption);
+  await standIn.fault({ match: 'POST /photos', mode: 422, times: 1 });
+  await setOnline(true);
+  await screen.findByText('This was refused.');
+  await screen.findByText('1 pending upload');
+  await press('Retry all');
+  await expectAllSent([{ caption: 'A' }, { caption: 'B' }]);
+});
+
+test("a Wi-Fi sign-in page is not taken for the server's answer", async () => {
+  await queuePhoto('A');
+  const { env } = axios.defaults;
+  const reachServer = env.fetch;
+  let pagesLeft = 1;
+  env.fetch = (request, ...rest) =>
+    request.method === 'POST' && pagesLeft-- > 0
+      ? Promise.resolve(new Response('<html>Welcome</html>'))
+      : reachServer(request, ...rest);
+  try {
+    await setOnline(true);
+    await expectAllSent([{ caption: 'A' }]);
+    expect(pagesLeft).toBeLessThan(0);
+  } finally {
+    env.fetch = reachServer;
+  }
+});
+
+test('signing out with uploads pending warns with their count', async () => {
+  for (const caption of ['A', 'B']) await queuePhoto(caption);
+  await launchApp({ at: '/settings' });
+  await screen.findByRole('button', { name: /Pending uploads\s*2/ });
+  fireEvent.press(screen.getByRole('button', { name: /Sign out/ }));
+  expect(
+    await screen.findByText(/^2 uploads have not been sent/),
+  ).toBeOnTheScreen();
+});
