@@ -63,3 +63,14 @@ export const describeLink = ({ kind, lag_days }, otherName) => {
     : '';
   return `${kind === 'start_start' ? 'With' : 'After'} ${otherName}${lag}`;
 };
+
+/** A task's links once `gone` is deleted: it follows what that one followed, so the order of work holds. */
+export const linksWithout = (links, gone) => {
+  const kept = links.filter(link => link.task_id !== gone.id);
+  if (kept.length === links.length) return links;
+  const isNew = link =>
+    !kept.some(
+      other => other.task_id === link.task_id && other.kind === link.kind,
+    );
+  return [...kept, ...gone.depends_on.filter(isNew)];
+};

@@ -19,10 +19,10 @@ import {
   yesOrNo,
 } from './common.js';
 
-export const MAX_TASK_DAYS = 3650;
+const MAX_TASK_DAYS = 3650;
 const MAX_LAG_DAYS = 365;
 
-export const taskLink = z.object({
+const taskLink = z.object({
   task_id: id,
   kind: oneOf('Link kind', ['finish_start', 'start_start']).default(
     'finish_start',

@@ -4,6 +4,7 @@ import { indexById } from '#rules/collections.js';
 import { idTaken, notFound } from '#rules/errors.js';
 import { applyProgress } from '#rules/progress.js';
 import { taskFields } from '#rules/schemas/schedule.js';
+import { linksWithout } from '#rules/taskLinks.js';
 import { refuseTask } from './taskChecks.js';
 
 const EDITABLE = Object.keys(taskFields.shape);
@@ -93,12 +94,14 @@ export const draftTasks = (
     drafts.set(fields.id, patched(existing(fields.id), fields, dates));
 
   const removed = remove.map(existing);
-  const gone = new Set(remove);
-  for (const [id, task] of gone.size ? drafts : []) {
-    const depends_on = task.depends_on.filter(link => !gone.has(link.task_id));
-    if (gone.has(id)) drafts.delete(id);
-    else if (depends_on.length < task.depends_on.length)
-      drafts.set(id, { ...task, depends_on });
+  for (const id of remove) {
+    const gone = drafts.get(id);
+    drafts.delete(id);
+    for (const task of drafts.values()) {
+      const depends_on = linksWithout(task.depends_on, gone);
+      if (depends_on !== task.depends_on)
+        drafts.set(task.id, { ...task, depends_on });
+    }
   }
 
   const tasks = [...drafts.values()];

@@ -94,7 +94,7 @@ export const taskRoutes = [
   },
   {
     route: 'DELETE /tasks/:id',
-    summary: 'Delete a task and the links to it',
+    summary: 'Delete a task; its followers then follow what it followed',
     allow: 'schedule.manage',
     handle: async call => {
       const { task, project } = await loadTask(call, call.params.id);

@@ -110,13 +110,27 @@ test('a project holds 2,000 tasks and no more', async () => {
   await assert.rejects(plan.add('One more', 1), /422.*at most 2,000 tasks/);
 });
 
-test('deleting a task drops the links to it', async () => {
+test('deleting a task closes the gap and keeps the order of work', async () => {
   const plan = await newPlan(firm);
   const a = await plan.add('A', 3);
-  await plan.add('B', 1, { after: [a] });
+  const b = await plan.add('B', 2, { after: [a] });
+  await plan.add('C', 1, { after: [b] });
+  await plan.add('D', 1, { after: [a, b] });
+  const lastTwo = async () =>
+    (await plan.schedule()).tasks
+      .slice(-2)
+      .map(task => [task.start_date, task.depends_on.length]);
+
+  await admin.delete(`/tasks/${b.id}`);
+  assert.deepEqual(await lastTwo(), [
+    [march(4), 1],
+    [march(4), 1],
+  ]);
   await admin.delete(`/tasks/${a.id}`);
-  const [b] = (await plan.schedule()).tasks;
-  assert.deepEqual([b.depends_on, b.start_date], [[], march(1)]);
+  assert.deepEqual(await lastTwo(), [
+    [march(1), 0],
+    [march(1), 0],
+  ]);
 });
 
 test('two admins keep both edits, unless they change the same field', async () => {

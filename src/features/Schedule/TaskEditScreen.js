@@ -22,10 +22,10 @@ const askToDelete = (task, { tasks }) => {
   const followers = tasks.filter(other =>
     other.depends_on.some(link => link.task_id === task.id),
   );
-  const unlinked = ` ${countOf(followers.length, 'task')} will lose the link to it, and may start sooner.`;
+  const relinked = ` ${countOf(followers.length, 'task')} after it will close the gap, and may start sooner.`;
   return confirm({
     title: `Delete ${task.name}?`,
-    message: `Its progress reports go with it; its bookings stay.${followers.length ? unlinked : ''}`,
+    message: `Its progress reports go with it; its bookings stay.${followers.length ? relinked : ''}`,
     confirmLabel: 'Delete',
     tone: 'error',
   });

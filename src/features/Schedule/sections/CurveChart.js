@@ -8,47 +8,16 @@ import Svg, {
   Text as SvgText,
 } from 'react-native-svg';
 import { unique } from '#rules/collections.js';
-import { dayUntil } from '#rules/scheduling.js';
 import { formatDate } from '#rules/time.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { font, makeStyles, usePalette } from '../../../theme';
 import { Row, Text } from '../../../widgets';
+import { toSeries } from '../curveSeries';
 
 const HEIGHT = 240;
 const INSET = { left: 40, right: 10, top: 22, bottom: 26 };
 const LEVELS = [0, 25, 50, 75, 100];
 const LABEL_ROOM = 90;
-
-/** Points as `[day, progress]`, where a day's figure stands at its end and days off take no room. */
-const toSeries = (curve, schedule, calendar) => {
-  const place = points =>
-    points.map(({ date, progress }) => [
-      dayUntil(calendar, date) + 1,
-      progress,
-    ]);
-  const [planned, baseline, reported] = [
-    curve.planned,
-    curve.baseline,
-    curve.actual,
-  ].map(place);
-  const isOver = schedule.standing === 'finished';
-  const today = calendar.indexOf(schedule.today);
-  const start = Math.min(planned[0][0], (reported[0]?.[0] ?? Infinity) - 1);
-  const actual = [[start, 0], ...reported];
-  if (!isOver && today > actual.at(-1)[0])
-    actual.push([today, actual.at(-1)[1]]);
-  const hasBegun = actual.length > 1;
-  const finish = [calendar.indexOf(schedule.forecast_finish) + 1, 100];
-  return {
-    today,
-    lines: {
-      baseline,
-      planned,
-      forecast: hasBegun && !isOver ? [actual.at(-1), finish] : [],
-      actual: hasBegun ? actual : [],
-    },
-  };
-};
 
 const useStrokes = () => {
   const palette = usePalette();
