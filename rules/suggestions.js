@@ -7,11 +7,13 @@ const isFree = resource => resource.state === 'free';
 const tradeAmong = (person, trades) =>
   person.trades.find(own => trades.some(trade => fold(trade) === fold(own)));
 
-/** Proposing a partner from outside the project would hand them access to it. */
-const mayBeProposed = person =>
+/** A partner is proposed only for their own trade or firm, and only where that grants them no new access. */
+const mayBeProposed = (person, trades, firmId) =>
   isFree(person) &&
   person.on_board &&
-  (person.role !== 'partner' || person.is_member);
+  (person.role !== 'partner' ||
+    (person.is_member &&
+      (person.firm_id === firmId || tradeAmong(person, trades))));
 
 /** Orders by each test in turn, those who pass first, and then by name. */
 const rank = (people, tests) =>
@@ -55,7 +57,7 @@ export const rankStandIns = (people, absent, { mustDrive }) =>
     people.filter(
       person =>
         person.id !== absent.id &&
-        mayBeProposed(person) &&
+        mayBeProposed(person, absent.trades, absent.firm_id) &&
         (person.can_drive || !mustDrive),
     ),
     [
@@ -69,7 +71,7 @@ const chooseCrew = (people, { size, trades, with_vehicle }) => {
   const ranked = rank(
     people.filter(
       person =>
-        mayBeProposed(person) &&
+        mayBeProposed(person, trades) &&
         (trades.length === 0 || tradeAmong(person, trades)),
     ),
     [person => person.is_member, person => person.role !== 'partner'],

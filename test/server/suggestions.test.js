@@ -135,3 +135,26 @@ test('a saved crew needs a name and somebody of this company', async () => {
   });
   assert.deepEqual((await admin.get('/crews')).items, [changed]);
 });
+
+test('Suggest offers a partner only for their trade, and only on their project', async () => {
+  const { user } = desk.partner;
+  await admin.patch(`/users/${user.id}`, { trades: ['Electrical'] });
+  const theirs = await addProject('Rewire', [user]);
+  const isOffered = async fields => {
+    const { people } = await admin.post('/dispatch/suggestion', {
+      ...hours('2027-04-01'),
+      size: 50,
+      ...fields,
+    });
+    return people.some(person => person.id === user.id);
+  };
+  assert.equal(
+    await isOffered({ project_id: theirs.id, trade: 'Electrical' }),
+    true,
+  );
+  assert.equal(await isOffered({ project_id: theirs.id }), false);
+  assert.equal(
+    await isOffered({ project_id: project.id, trade: 'Electrical' }),
+    false,
+  );
+});

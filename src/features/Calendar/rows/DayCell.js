@@ -76,17 +76,23 @@ const Tally = ({ count, clashes }) => {
   );
 };
 
+/** An event is filled, and a task of the schedule only outlined. */
 const Bar = ({ projectId, text, isEvent, icon }) => {
   const styles = useStyles();
   const { fill, tint } = useProjectColor()(projectId);
-  const tone = isEvent ? 'onBrand' : undefined;
+  const look = isEvent
+    ? [styles.event, { backgroundColor: tint, borderColor: fill }]
+    : [styles.task, { borderColor: tint }];
   return (
-    <Row
-      gap={space.xs}
-      style={[styles.bar, { backgroundColor: isEvent ? fill : tint }]}
-    >
-      {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="caption" tone={tone} numberOfLines={1}>
+    <Row gap={space.xs} style={[styles.bar, look]}>
+      {icon && (
+        <Icon name={icon} size={12} tone={isEvent ? 'warning' : 'soft'} />
+      )}
+      <Text
+        variant="caption"
+        tone={isEvent ? undefined : 'soft'}
+        numberOfLines={1}
+      >
         {text}
       </Text>
     </Row>
@@ -212,6 +218,8 @@ const useStyles = makeStyles(palette => ({
   counted: { backgroundColor: palette.brandTint },
   amber: { backgroundColor: palette.warning },
   onAmber: { color: palette.onWarning },
+  event: { borderLeftWidth: 3 },
+  task: { borderWidth: 1.5 },
   dots: { height: 3 },
   dot: { width: 7, height: 3, borderRadius: 2 },
   bar: {

@@ -18,9 +18,11 @@ const noteOf = ({ state, busy_with }, zone) => {
   return { label: `Busy · ${busy_with.place}`, tone: 'warning' };
 };
 
-/** The project's own people come first, and within that the free ones. */
-const placeInList = mark =>
-  (mark?.is_member ? 0 : 2) + (mark?.state === 'free' ? 0 : 1);
+/** The project's own people come first and outside partners last; within each, the free ones. */
+const placeInList = ({ is_member, role, state } = {}) => {
+  const group = is_member ? 0 : role === 'partner' ? 2 : 1;
+  return group * 2 + (state === 'free' ? 0 : 1);
+};
 
 export const CrewCard = ({
   form,
