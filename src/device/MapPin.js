@@ -2,7 +2,7 @@ import { NativeModules, Platform, Settings } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 // A Google map with no key crashes, so each native shell says whether it was built with one.
-export const HAS_MAP = Boolean(
+const HAS_MAP = Boolean(
   Platform.OS === 'ios'
     ? Settings.get('hasMapsKey')
     : NativeModules.BuildFacts.hasMapsKey,

@@ -1,3 +1,1 @@
-export const HAS_MAP = false;
-
 export const MapPin = () => null;

@@ -21,12 +21,5 @@ export const RemoteImage = ({
   />
 );
 
-export const prefetchImage = async uri => {
-  const source = mediaSource(uri);
-  if (source) {
-    await Image.prefetch(source.uri, { headers: source.headers });
-  }
-};
-
 export const clearImageCache = () =>
   Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

@@ -82,13 +82,6 @@ export const RemoteImage = ({
   );
 };
 
-export const prefetchImage = async uri => {
-  if (isServerPath(uri)) {
-    // A failure is reported when the picture is shown.
-    await pictures.fetch(uri).catch(() => {});
-  }
-};
-
 export const clearImageCache = async () => pictures.clear();
 
 const FILL = {

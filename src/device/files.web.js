@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 
 const store = createStore('renosite-files', 'files');
 const objectUrls = new Map();
@@ -43,7 +43,5 @@ export const dropFile = async name => {
   URL.revokeObjectURL(objectUrls.get(name));
   objectUrls.delete(name);
 };
-
-export const keptFileNames = () => keys(store);
 
 export const dropTemporaryFile = async file => URL.revokeObjectURL(file.uri);

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { keptFileNames } from '../../src/device/files';
+import { HOUR_MS } from '#rules/time.js';
 import { cornerColours, jpeg, quarters } from '../support/pictures.js';
 import { launchApp, press, setOnline, setUpApp, type } from './support/app';
 import { phone } from './support/phone';
@@ -64,7 +63,7 @@ const expectThreeUploaded = async () => {
     'Second',
     'Third',
   ]);
-  await waitFor(async () => expect(await keptFileNames()).toEqual([]));
+  await waitFor(() => expect(phone.keptFiles()).toEqual([]));
 };
 
 test('acceptance check 5: three photos taken offline show as queued, then all become done', async () => {
@@ -135,6 +134,40 @@ test('the caption, part and flash are kept for the next shot, and each shot has 
   expect(phone.shots).toEqual([{ flashMode: 'on' }, { flashMode: 'on' }]);
 });
 
+test("from Home the camera opens on today's booking, named on screen", async () => {
+  const fitter = await company.addUser({ name: 'Fay Fitter', role: 'staff' });
+  await company.admin.post('/events', {
+    project_id: project.id,
+    title: 'Fit units',
+    starts_at: new Date(Date.now() - HOUR_MS).toISOString(),
+    ends_at: new Date(Date.now() + HOUR_MS).toISOString(),
+    user_ids: [fitter.user.id],
+  });
+  await renderApp({ as: fitter });
+
+  await screen.findAllByText(/Fit units/);
+  await press('Take photos');
+  await screen.findByRole('button', { name: /Saving to.*Smith kitchen/ });
+  await press('Take photo');
+  expect(await storedPhotos(1)).toMatchObject([
+    { uploader_id: fitter.user.id },
+  ]);
+});
+
+test('with no booking the camera asks for a project before it will shoot', async () => {
+  project = await company.admin.post('/projects', {
+    name: 'Attic',
+    start_date: '2027-03-01',
+  });
+  await renderApp({ as: worker });
+  await press('Take photos');
+  await screen.findByText('Save photos to');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  await press(/Attic/, 'radio');
+  await press('Take photo');
+  await storedPhotos(1);
+});
+
 test('with location denied a shot is saved without coordinates', async () => {
   phone.permissions.location = 'blocked';
   await openCamera();
@@ -163,8 +196,7 @@ test('with the camera denied there is a settings prompt, and a library pick keep
   ]);
 
   phone.permissions.camera = 'granted';
-  const [, onAppState] = AppState.addEventListener.mock.calls.at(-1);
-  await act(() => onAppState('active'));
+  await act(async () => phone.setAppState('active'));
   await press('Take photo');
   await storedPhotos(2);
 });
@@ -181,7 +213,7 @@ test('a pick that is not a picture is named, leaves nothing behind, and does not
     await screen.findByText(/^notes\.jpg was not added\./),
   ).toBeOnTheScreen();
   await storedPhotos(1);
-  await waitFor(async () => expect(await keptFileNames()).toEqual([]));
+  await waitFor(() => expect(phone.keptFiles()).toEqual([]));
 });
 
 test('a refused upload shows as failed with its cause, and Retry all sends it', async () => {

@@ -3,12 +3,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Linking } from 'react-native';
 import { pickDocuments } from '../../src/device/documentPicker';
-import {
-  dropFile,
-  keepFile,
-  keptFile,
-  keptFileNames,
-} from '../../src/device/files';
+import { dropFile, keepFile, keptFile } from '../../src/device/files';
 import { callPhone, openMaps, writeMail } from '../../src/device/links';
 import { currentPosition } from '../../src/device/location';
 import { mediaSource, setMediaAccess } from '../../src/device/mediaAccess';
@@ -98,7 +93,7 @@ test('a kept file outlives the cache and a move of the app, until it is dropped'
 
   await dropFile(name);
   await dropFile(name);
-  expect(await keptFileNames()).toEqual([]);
+  expect(phone.keptFiles()).toEqual([]);
   await expect(keptFile(name, {})).rejects.toThrow('no longer on this device');
 });
 

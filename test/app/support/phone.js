@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import {
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   renameSync,
   rmSync,
   writeFileSync,
@@ -49,6 +50,11 @@ export const phone = {
     writeFileSync(file, bytes);
     return file;
   },
+
+  keptFiles: () => readdirSync(phone.folder('Documents/outbox')),
+
+  /** 'active', 'inactive' or 'background'. */
+  setAppState: state => phone.events.emit('appState', state),
 
   emptyCache: () => rmSync(phone.folder('Caches'), { recursive: true }),
 

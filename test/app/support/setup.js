@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 import '../../../src/device/absoluteFill';
@@ -19,6 +20,11 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({
 // Only a failing test waits this long; a busy machine must not fail a good one.
 configure({ asyncUtilTimeout: 30_000 });
 connectPhoneNetwork();
+AppState.addEventListener.mockImplementation((type, listener) => {
+  const event = type === 'change' ? 'appState' : type;
+  phone.events.on(event, listener);
+  return { remove: () => phone.events.off(event, listener) };
+});
 
 // A real server answers when it likes, outside act(); and the navigators use a deprecated helper.
 const EXPECTED_NOISE =

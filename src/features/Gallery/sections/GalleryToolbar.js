@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '#rules/limits.js';
@@ -34,6 +34,7 @@ export const GalleryToolbar = ({
 }) => {
   const styles = useStyles();
   const navigation = useNavigation();
+  const embedded = useRoute().name !== 'Gallery';
   const counts = usePhotoCounts(projectId).data;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -103,6 +104,11 @@ export const GalleryToolbar = ({
             icon: 'images-outline',
             label: 'Add from library',
             onPress: onPick,
+          },
+          embedded && {
+            icon: 'expand-outline',
+            label: 'Full screen',
+            onPress: () => navigation.navigate('Gallery', { projectId }),
           },
           {
             icon: 'trash-outline',
