@@ -1,37 +1,37 @@
 import { mergeSpans } from '../timeline/axis.js';
 import { spansOverlap } from '../timeline/lanes.js';
 import { clockOf, describeMinutes } from '../timeline/words.js';
-import { DAY_MINUTES } from './period.js';
 
 const SHORTEST_GAP = { day: 60, week: 120 };
 
 const lengthOf = ({ start, end }) => end - start;
 
 /** The parts of `spans` that fall inside `within`, joined up. */
-export const partsWithin = (spans, within) =>
-  mergeSpans(
-    spans
-      .filter(span => spansOverlap(span, within))
-      .map(({ start, end }) => ({
-        start: Math.max(start, within.start),
-        end: Math.min(end, within.end),
-      })),
-  );
+const partsWithin = (spans, within) =>
+  spans.length === 0
+    ? spans
+    : mergeSpans(
+        spans
+          .filter(span => spansOverlap(span, within))
+          .map(({ start, end }) => ({
+            start: Math.max(start, within.start),
+            end: Math.min(end, within.end),
+          })),
+      );
 
 export const minutesIn = spans =>
   spans.reduce((sum, span) => sum + lengthOf(span), 0);
 
 /** What is left of `within` once `taken` is cut out. */
 export const gapsIn = (within, taken) => {
-  const edges = [
-    { end: within.start },
-    ...partsWithin(taken, within),
-    { start: within.end },
-  ];
-  return edges
-    .slice(1)
-    .map((next, index) => ({ start: edges[index].end, end: next.start }))
-    .filter(gap => lengthOf(gap) > 0);
+  const gaps = [];
+  let start = within.start;
+  for (const part of partsWithin(taken, within)) {
+    if (start < part.start) gaps.push({ start, end: part.start });
+    start = part.end;
+  }
+  if (start < within.end) gaps.push({ start, end: within.end });
+  return gaps;
 };
 
 /** How one person or vehicle spends each day of the period. */
@@ -56,18 +56,22 @@ const hoursOf = (spans, day) =>
     : `${shortClock(spans[0].start - day.start)}–${shortClock(spans[0].end - day.start)}`;
 
 const weekZone = ({ day, busy, off, free }, offWord) => {
-  const cell = { start: day.index, end: day.index + 1, foot: busy.length > 0 };
+  const booked = busy.length > 0;
+  const cell = (kind, label, foot) => ({
+    start: day.index,
+    end: day.index + 1,
+    kind,
+    label,
+    foot,
+  });
   if (off.length > 0) {
-    const allDay = day.hours
-      ? gapsIn(day.hours, off).length === 0
-      : minutesIn(off) === DAY_MINUTES;
+    const allDay = gapsIn(day.hours ?? day, off).length === 0;
     return allDay
-      ? { ...cell, kind: 'off', label: offWord }
-      : { ...cell, kind: 'off', label: `Off ${hoursOf(off, day)}`, foot: true };
+      ? cell('off', offWord, booked)
+      : cell('off', `Off ${hoursOf(off, day)}`, true);
   }
   if (free.length === 0) return null;
-  const label = cell.foot ? `Free ${hoursOf(free, day)}` : 'Free';
-  return { ...cell, kind: 'free', label };
+  return cell('free', booked ? `Free ${hoursOf(free, day)}` : 'Free', booked);
 };
 
 const dayZones = ({ off, free }, offWord) => [

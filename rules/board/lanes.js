@@ -1,14 +1,9 @@
 import { indexById } from '../collections.js';
 import { resourcesOf } from '../crew.js';
 import { fold } from '../text.js';
-import {
-  clockOf,
-  shortDates,
-  describeMinutes,
-  joined,
-} from '../timeline/words.js';
+import { clockOf, describeMinutes, joined } from '../timeline/words.js';
 import { spansOverlap } from '../timeline/lanes.js';
-import { addDays } from '../time.js';
+
 import { daysOf, minutesIn, zonesOf } from './freeTime.js';
 import { DAY_MINUTES, onAxis, placeInPeriod } from './period.js';
 
@@ -52,16 +47,14 @@ const bookingOf = ({ record: event, start, end }, period, editable) => {
   const shown = onAxis(period, { start, end });
   const byMinute = editable && period.span === 'day';
   const hours = hoursOf({ start, end });
-  const date = addDays(period.from, Math.floor(start / DAY_MINUTES));
+  const day = period.days[Math.floor(start / DAY_MINUTES)];
+  const date = day?.label ?? 'began earlier';
   return {
     id: event.id,
     event,
-    title: event.project_name ?? event.title,
+
     hours,
-    summary: joined(
-      [event.title, event.project_name, shortDates(date), hours],
-      ', ',
-    ),
+    summary: joined([event.title, event.project_name, date, hours], ', '),
     ...shown,
     canMove: editable,
     canResizeStart: byMinute && shown.start === start,
@@ -81,12 +74,15 @@ const laneOf = (resource, board) => {
   const bars = bookings.map(({ record, booking }) => {
     const clash = clashesIn(record, resource);
     return {
-      ...booking,
       clash,
       laneKind: resource.kind,
-      title: resource.kind === 'project' ? record.title : booking.title,
+      title:
+        resource.kind === 'project'
+          ? record.title
+          : (record.project_name ?? record.title),
       userId: resource.kind === 'person' ? resource.id : undefined,
       label: `${resource.title}: ${booking.summary}${clash ? ', clash' : ''}`,
+      ...booking,
     };
   });
   const lane = {
@@ -109,7 +105,7 @@ const laneOf = (resource, board) => {
     // What a partner does for other clients is unknown, so they are never called free.
     zones: resource.partner ? zones.filter(zone => zone.kind === 'off') : zones,
     detail: load || resource.note,
-    longDetail: joined([resource.note, load], ' · '),
+    longDetail: joined([load, resource.note], ' · '),
   };
 };
 

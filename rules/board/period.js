@@ -35,6 +35,7 @@ export const boardPeriod = (span, date, company, calendar) => {
     const start = index * DAY_MINUTES;
     return {
       date: day,
+      label: shortDates(day),
       index,
       start,
       end: start + DAY_MINUTES,

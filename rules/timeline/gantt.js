@@ -1,6 +1,6 @@
 import { indexById } from '../collections.js';
 import { countWorkingDays, describeSlip, groupByPhase } from '../progress.js';
-import { isFinished, isMilestone } from '../scheduling.js';
+import { isFinished, isMilestone, planTasks } from '../scheduling.js';
 import {
   canMoveTask,
   canResizeTask,
@@ -164,6 +164,16 @@ export const taskPatchOf = ({ mode, bar, start, end, axis }, calendar) =>
   mode === 'move'
     ? moveTaskTo(bar.task, dateOfUnit(axis, start), calendar)
     : resizeTaskTo(bar.task, dateOfUnit(axis, end - 1), calendar);
+
+/** Whether a task would stay put despite a new earliest start, held by its links or the project's start. */
+export const isHeldBack = (task, patch, { tasks, start_date }, calendar) => {
+  if (!patch.not_before) return false;
+  const patched = tasks.map(each =>
+    each.id === task.id ? { ...each, ...patch } : each,
+  );
+  const { dates } = planTasks(patched, { start_date, calendar });
+  return dates.get(task.id).start_date === task.start_date;
+};
 
 /** Where the chart opens: on the first unfinished task, as near to `today` (a unit) as it reaches. */
 export const ganttOpening = (lanes, today) => {

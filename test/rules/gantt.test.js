@@ -6,6 +6,7 @@ import {
   ganttLanes,
   ganttLinks,
   ganttOpening,
+  isHeldBack,
   taskPatchOf,
 } from '#rules/timeline/gantt.js';
 import { portfolioLanes } from '#rules/timeline/portfolio.js';
@@ -155,4 +156,18 @@ test('a late job is drawn to its promised end, then on to its forecast', () => {
     bar.label,
     'Bath, 8 Mar – 12 Mar, 40% done, 2 working days late',
   );
+});
+
+test('a task dragged earlier is held back by its link, unless it had been put off', () => {
+  const heldBack = changes => {
+    const tasks = planOf(changes);
+    return isHeldBack(
+      tasks[2],
+      { not_before: MONDAY },
+      { tasks, start_date: MONDAY },
+      calendar,
+    );
+  };
+  assert.equal(heldBack(), true);
+  assert.equal(heldBack({ tile: { not_before: '2027-03-15' } }), false);
 });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { trayItems } from '#rules/board/edits.js';
 import { boardSections } from '#rules/board/lanes.js';
 import { boardPeriod, nowMarkers } from '#rules/board/period.js';
@@ -17,6 +17,14 @@ import { useCalendar, useCalendarTasks } from '../../data/events';
 import { usePortfolio } from '../../data/portfolio';
 
 const NONE = [];
+
+/** Lets React redraw a changed `value` in slices between gestures. It never lags into another `scope`. */
+const useUnhurried = (value, scope) => {
+  const lagging = useDeferredValue(
+    useMemo(() => ({ value, scope }), [scope, value]),
+  );
+  return lagging.scope === scope ? lagging.value : value;
+};
 
 export const useNowMarkers = period => {
   const [now, setNow] = useState(Date.now);
@@ -52,7 +60,8 @@ export const useBoard = ({ span, date, view }) => {
   });
 
   // The last period's bookings would show everyone as free in this one.
-  const current = bookings.isPlaceholderData ? undefined : bookings.data;
+  const arrived = bookings.isPlaceholderData ? undefined : bookings.data;
+  const current = useUnhurried(arrived, `${from} ${to}`);
   const sections = useMemo(
     () =>
       boardSections(

@@ -46,7 +46,7 @@ const useOnScreen = (geometry, area, { links, rulerOf }) => {
   };
 };
 
-export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
+export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
   const styles = useStyles();
   const hold = useHold(props.geometry, props);
   const { geometry, held } = hold;
@@ -98,6 +98,7 @@ export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
     ],
   );
 
+  const markers = <Markers markers={props.markers} />;
   const upright = {
     box: body,
     size: { width: content.width, height: body.height },
@@ -124,6 +125,7 @@ export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
           </Pane>
           <Pane {...upright}>
             <Backdrop columns={ruler.columns} shades={ruler.shades} />
+            {!markersOnTop && markers}
           </Pane>
           <Pane
             box={{ ...body, left: 0, width: body.left }}
@@ -143,7 +145,7 @@ export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
             y={scroll.y}
             overlay={
               <>
-                {held && <Ghost held={held} grid={grid} drag={drag} />}
+                <Ghost held={held} grid={grid} drag={drag} />
                 <Scrollbars scroll={scroll} body={body} content={content} />
               </>
             }
@@ -160,7 +162,7 @@ export const Chart = ({ ref, BarFace, noteOf, ...props }) => {
             ))}
           </Pane>
           <Pane {...upright} style={styles.untouchable}>
-            <Markers markers={props.markers} />
+            {markersOnTop && markers}
           </Pane>
         </Animated.View>
       </GestureDetector>

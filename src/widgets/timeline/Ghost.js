@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -17,28 +17,32 @@ const HINT_WIDTHS = { minutes: 112, days: 196 };
 // Clear of the finger that holds the bar.
 const HINT_LIFT = 44;
 
-/** Where the held bar would land, with its lane lit and its times written above it. */
-export const Ghost = ({ held, grid, drag: { landing, pointer } }) => {
+/**
+ * Where the held bar would land, with its lane lit and its times written above
+ * it. It waits hidden between drags, so that picking a bar up costs little.
+ */
+export const Ghost = ({ held, grid, drag: { grab, landing, pointer } }) => {
   const styles = useStyles();
   const { axis, body, layout, minBarWidth, scroll, unitWidth } = useChart();
-  const { grab, bar, item } = held;
+
   const { x, y } = scroll;
   const { originDay } = axis;
   const { padding, rowHeight } = layout;
   const hintWidth = HINT_WIDTHS[originDay === undefined ? 'minutes' : 'days'];
-  const fixedHint = item?.hint;
 
   const topOf = place => {
     'worklet';
-    return place.lane === grab.lane && grab.top !== undefined
-      ? grab.top
-      : grid.get().tops[place.lane] + padding;
+    const { lane, top } = grab.get();
+    return place.lane === lane && top !== undefined
+      ? top
+      : (grid.get().tops[place.lane] ?? 0) + padding;
   };
 
   const laneLight = useAnimatedStyle(() => {
     const place = landing.get();
-    if (!place) return { opacity: 0 };
     const { tops } = grid.get();
+    // The lane of the last drag may be gone.
+    if (!place || place.lane >= tops.length - 1) return { opacity: 0 };
     return {
       opacity: 1,
       top: tops[place.lane] - y.get(),
@@ -71,38 +75,41 @@ export const Ghost = ({ held, grid, drag: { landing, pointer } }) => {
 
   const hintText = useAnimatedProps(() => {
     const place = landing.get();
-    const text = place ? (fixedHint ?? spanLabel({ originDay }, place)) : '';
-    // `text` applies only once it changes.
-    return { text, defaultValue: text };
+    const text = place
+      ? (grab.get().hint ?? spanLabel({ originDay }, place))
+      : '';
+    return { text };
   });
 
   return (
-    <>
+    <View aria-hidden style={[styles.layer, !held && styles.hidden]}>
       <Animated.View style={[styles.laneLight, laneLight]} />
       <Animated.View
-        testID="timeline-ghost"
+        testID={held ? 'timeline-ghost' : undefined}
         style={[styles.outline, { height: rowHeight - 4 }, outline]}
       >
         <Text variant="caption" bold tone="onBrand" numberOfLines={1}>
-          {(bar ?? item)?.title}
+          {(held?.bar ?? held?.item)?.title}
         </Text>
       </Animated.View>
       <Animated.View style={[styles.hint, { width: hintWidth }, hintPlace]}>
         <LiveText
           testID="timeline-hint"
-          aria-label="Lands on"
+          tabIndex={-1}
           readOnly
           animatedProps={hintText}
           style={styles.hintText}
         />
       </Animated.View>
-    </>
+    </View>
   );
 };
 
 const floating = { position: 'absolute', pointerEvents: 'none' };
 
 const useStyles = makeStyles(palette => ({
+  layer: { ...floating, left: 0, right: 0, top: 0, bottom: 0 },
+  hidden: { opacity: 0 },
   laneLight: {
     ...floating,
     left: 0,

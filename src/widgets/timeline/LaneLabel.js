@@ -77,7 +77,14 @@ export const LaneLabel = memo(({ lane }) => {
           </Text>
         )}
       </View>
-      {lane.warning && <Icon name="warning" size={14} tone="warning" />}
+      {lane.warning && (
+        <Icon
+          name="warning"
+          size={14}
+          tone="warning"
+          style={!roomy && styles.tucked}
+        />
+      )}
     </Touchable>
   );
 });
@@ -100,5 +107,6 @@ const useStyles = makeStyles(palette => ({
   nested: { paddingLeft: space.md + 14 + space.sm },
   heading: { backgroundColor: palette.canvas },
   words: { flex: 1 },
+  tucked: { position: 'absolute', top: 2, right: 2 },
   swatch: { width: 4, height: 32, borderRadius: 2 },
 }));

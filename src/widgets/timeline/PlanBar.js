@@ -152,9 +152,9 @@ const useStyles = makeStyles(palette => ({
     height: 8,
     overflow: 'hidden',
     borderRadius: 4,
-    backgroundColor: `${palette.textSoft}59`,
+    backgroundColor: `${palette.textSoft}40`,
   },
-  summaryDone: { backgroundColor: palette.text },
+  summaryDone: { backgroundColor: palette.textSoft },
   baseline: {
     position: 'absolute',
     top: '50%',

@@ -69,7 +69,7 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
  * - `corner` sits above the lane labels, and `empty` stands in for no lanes.
  * - `startAt`, like `ref.show()`, takes `{unit, share?, laneId?}`.
  * - `onChange` gets a moved or resized bar, `onDraw` a stretch of empty time and
- *   `onPlace` a tray item. The outline stays until the promise they return ends.
+ *   `onPlace` a tray item. They resolve to true once saved, and never reject.
  */
 export const Timeline = ({
   links = NONE,

@@ -59,8 +59,8 @@ const TrayCard = memo(({ item, drag, frameRef, lifted }) => {
             y: card.pageY - frame.pageY - body.top,
           });
           pressGuard.block();
-          const { start, end } = item;
-          drag.start({ mode: 'place', start, end }, pointOf(event), item);
+          const { start, end, hint } = item;
+          drag.start({ mode: 'place', start, end, hint }, pointOf(event), item);
         })
         .onUpdate(event => {
           'worklet';

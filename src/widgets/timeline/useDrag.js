@@ -46,7 +46,7 @@ export const useDrag = ({ grid, scroll, body, hold }) => {
       pointer.set(null);
       scheduleOnRN(drop, completed ? landing.get() : null, stayed);
     };
-    return { pointer, landing, start, follow, finish };
+    return { grab, pointer, landing, start, follow, finish };
   }, [drop, grab, grid, height, landing, lift, pointer, scroll]);
 
   const { follow } = drag;
@@ -69,6 +69,11 @@ export const useDrag = ({ grid, scroll, body, hold }) => {
   }, false);
 
   useEffect(() => edgeScrolling.setActive(moving), [edgeScrolling, moving]);
+
+  const idle = !hold.held;
+  useEffect(() => {
+    if (idle && !pointer.get()) landing.set(null);
+  }, [idle, landing, pointer]);
 
   return drag;
 };

@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useSteady } from './useSteady';
 
+// A saved change is drawn a moment later; until then its outline stays.
+const REDRAW_MS = 1000;
+
 /** Hands a finished drag to whichever handler it is for. */
 const deliver = (held, { onChange, onDraw, onPlace, onPressBar }) => {
   const { grab, geometry, lane: fromLane, bar, item, place, stayed } = held;
@@ -39,11 +42,11 @@ export const useHold = (live, handlers) => {
   );
 
   const save = useSteady(async dropped => {
-    try {
-      await deliver(dropped, handlers);
-    } finally {
+    const letGo = () =>
       setHeld(current => (current === dropped ? null : current));
-    }
+    const saved = await deliver(dropped, handlers);
+    if (saved === true) setTimeout(letGo, REDRAW_MS);
+    else letGo();
   });
 
   useEffect(() => {

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { boardAxis, boardOpening } from '#rules/board/period.js';
 import { boardRuler } from '#rules/board/totals.js';
 import { weekdayOf } from '#rules/time.js';
@@ -28,7 +35,9 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   const today = useToday();
   const { wide } = useLayout();
   const actions = useBoardActions(period);
-  const { stateOf } = useAnswers({ from: period.from, to: period.to });
+  const { stateOf } = useDeferredValue(
+    useAnswers({ from: period.from, to: period.to }),
+  );
   const colorOf = useProjectColor();
   const markers = useNowMarkers(period);
   // At most one of these sheets is open: `{booking}`, `{lane}` or `{item}`.
@@ -71,6 +80,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         axis={axis}
         lanes={lanes}
         markers={markers}
+        markersOnTop
         trayItems={trayItems}
         trayTitle="To book"
         corner={corner}

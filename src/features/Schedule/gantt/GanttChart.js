@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { describeStanding } from '#rules/progress.js';
 import { axisAround, unitOfDate } from '#rules/timeline/axis.js';
 import {
@@ -6,13 +6,14 @@ import {
   ganttLanes,
   ganttLinks,
   ganttOpening,
+  isHeldBack,
   taskPatchOf,
 } from '#rules/timeline/gantt.js';
 import { shortDates, joined } from '#rules/timeline/words.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { useMoveActions } from '../../../pickers/moves/useMoveActions';
 import { useLayout } from '../../../theme';
-import { Column, Text } from '../../../widgets';
+import { Column, Text, toast } from '../../../widgets';
 import { toggled } from '../../../widgets/overlays/PickSheet';
 import {
   ChartToolbar,
@@ -48,7 +49,9 @@ const Standing = ({ schedule }) => {
   );
 };
 
-export const GanttChart = ({ schedule, shows }) => {
+export const GanttChart = ({ schedule: latest, shows }) => {
+  // A changed plan is redrawn in slices, between gestures.
+  const schedule = useDeferredValue(latest);
   const { tasks, can_edit: editable } = schedule;
   const [zoom, setZoom] = useState(useLayout().wide ? 'day' : 'week');
   const [collapsed, setCollapsed] = useState([]);
@@ -72,9 +75,19 @@ export const GanttChart = ({ schedule, shows }) => {
   const fold = lane => setCollapsed(toggled(collapsed, lane.id));
   const save = drop => {
     const patch = taskPatchOf(drop, calendar);
-    const { id, version } = drop.bar.task;
-    const task = { id, version, ...patch };
-    return patch && slip({ projectId: schedule.project_id, task });
+    const { task } = drop.bar;
+    if (!patch) return false;
+    if (isHeldBack(task, patch, schedule, calendar)) {
+      toast.info(
+        `${task.name} cannot start before ${task.depends_on.length > 0 ? 'the work that it waits for' : 'the project does'}.`,
+      );
+      return false;
+    }
+    const { id, version } = task;
+    return slip({
+      projectId: schedule.project_id,
+      task: { id, version, ...patch },
+    });
   };
 
   return (
@@ -97,7 +110,7 @@ export const GanttChart = ({ schedule, shows }) => {
         onChange={save}
       />
       <TaskSheet
-        schedule={schedule}
+        schedule={latest}
         taskId={taskId}
         onClose={() => setTaskId(null)}
       />
