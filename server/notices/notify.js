@@ -94,6 +94,14 @@ const push = (call, notice) =>
     },
   });
 
+// Its push may have been seen, so it is overwritten with word that the change is off.
+const asRetraction = notice => ({
+  ...notice,
+  title: 'That change was undone',
+  body: 'Things are as they were.',
+  link: { screen: 'Home' },
+});
+
 const withdraw = async (call, notices) => {
   if (notices.length === 0) return;
   await call.db
@@ -104,8 +112,6 @@ const withdraw = async (call, notices) => {
       notices.map(notice => notice.id),
     )
     .execute();
-  for (const { id, user_id } of notices)
-    sendFrame(call, { user_ids: [user_id], type: 'notice.gone', data: { id } });
 };
 
 /**
@@ -125,10 +131,14 @@ export const notify = async (call, messages) => {
   const touched = new Map();
   for (const message of allowed) {
     const key = burstKey(message.user_id, message.group);
-    const notice = extend(call, bursts.get(key), message);
-    bursts.set(key, notice);
+    const notice = extend(
+      call,
+      touched.get(key)?.notice ?? bursts.get(key),
+      message,
+    );
     touched.set(key, {
       notice,
+      wasSent: bursts.has(key),
       isVoid: Boolean(message.lines) && notice.lines.length === 0,
       isWanted: wantsTopic(message.user, message.topic),
     });
@@ -144,7 +154,11 @@ export const notify = async (call, messages) => {
   );
   await store(call, standing);
   announce(call, { kind: 'notices', user_ids: userIds });
-  for (const notice of wanted) push(call, notice);
+  const retracted = noticesWhere(
+    entry => entry.isVoid && entry.isWanted && entry.wasSent,
+  );
+  for (const notice of [...wanted, ...retracted.map(asRetraction)])
+    push(call, notice);
   await mailAfterBurst(call, wanted);
   return standing;
 };

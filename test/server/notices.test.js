@@ -62,10 +62,13 @@ test('a burst of edits makes one notice with the first old and the last new valu
   socket.close();
 });
 
-test('a move undone unseen leaves no trace, and one that was seen is told again', async t => {
+test('a move undone unread is only retracted, and one that was read is told again', async t => {
   const { admin, staff, site } = await setUp(t);
   await site.book(MON, { people: [staff] });
   await answer(staff, { answer: 'got_it' });
+  const socket = await staff.socket();
+  const nextPush = async () =>
+    (await socket.next(frame => frame.type === 'notice.new')).data;
 
   await admin.post(
     `/moves/${(await admin.post('/moves', site.shift(MON, 1))).id}/undo`,
@@ -74,6 +77,13 @@ test('a move undone unseen leaves no trace, and one that was seen is told again'
     [await unread(staff), await states(admin)],
     [[], ['Sam Staff got_it']],
   );
+
+  const [told, retracted] = [await nextPush(), await nextPush()];
+  assert.deepEqual(
+    [retracted.id, retracted.title],
+    [told.id, 'That change was undone'],
+  );
+  socket.close();
 
   const move = await admin.post('/moves', site.shift(MON, 1));
   await staff.post('/notices/read', {});
