@@ -61,7 +61,7 @@ export const asInstant = (time, zone) =>
     : instantAt(...time.split('T'), zone);
 
 export const formatDate = (date, pattern = 'ddd D MMM') =>
-  moment.utc(date).format(pattern);
+  moment.utc(Date.parse(date)).format(pattern);
 
 export const formatInstant = (instant, zone, pattern = 'ddd D MMM, HH:mm') =>
   moment.tz(instant, zone).format(pattern);
