@@ -1,5 +1,6 @@
 import { contactRoutes } from './contacts/routes.js';
 import { spreadContactChanges } from './contacts/service.js';
+import { followFirmMoves } from './members/firms.js';
 import { memberRoutes } from './members/routes.js';
 import { locatePending, retryUnreachable } from './pins/locate.js';
 import {
@@ -20,6 +21,7 @@ export const reactions = {
       changes.map(change => change.project_id),
     ),
   contacts: spreadContactChanges,
+  users: followFirmMoves,
   companies: locateInNewCountry,
 };
 

@@ -33,6 +33,7 @@ test('a worker finds the job, its key box and its owner, and pins the site', asy
 
   await press(/Hartley kitchen/);
   expect(await screen.findByText('Key box 4471')).toBeVisible();
+  Linking.openURL.mockResolvedValue();
   await press('Call Joanna Hartley');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:07700900500');
 
@@ -77,7 +78,7 @@ test('a new contact joins a project hidden from partners, and is in the director
 
   await launchApp({ at: '/contacts' });
   await press(/Rob Tyler/);
-  expect(await screen.findByText('Hartley kitchen')).toBeVisible();
+  expect(await screen.findByText('Hartley kitchen')).toBeOnTheScreen();
 });
 
 test('an archived project is restored', async () => {

@@ -110,6 +110,18 @@ test('the list shows the next visit, and to a partner only their own', async () 
   );
 });
 
+test('a booking that runs for weeks is the next visit while it lasts', async () => {
+  const project = await addProject(admin);
+  const starts_at = '2027-03-01T08:00:00.000Z';
+  await admin.post('/events', {
+    project_id: project.id,
+    title: 'Scaffold',
+    starts_at,
+    ends_at: '2027-03-20T17:00:00Z',
+  });
+  assert.deepEqual((await listed(admin, project)).next_visit, { starts_at });
+});
+
 test('a late project is found by the filter, with its cause, until it is completed', async () => {
   const project = await addProject(admin, {
     name: 'Overrun',

@@ -69,6 +69,21 @@ test('a firm gives access only to the people who join with it, and takes them wh
   assert.deepEqual(await namesAt(admin, `${url}/members`), ['Sam Staff']);
 });
 
+test('a partner who changes firm brings the new one to their projects', async () => {
+  const { user } = await firm.addUser({
+    role: 'partner',
+    firm_id: partner.user.firm_id,
+  });
+  const { url } = await addProject(admin, { member_ids: [user.id] });
+  await admin.patch(`/users/${user.id}`, {
+    firm_id: otherPartner.user.firm_id,
+  });
+  assert.deepEqual(await namesAt(admin, `${url}/firms`), [
+    'Pipe Masters',
+    'Volt Works',
+  ]);
+});
+
 test('a removed partner is told, so that their app drops the project', async () => {
   const { id, url } = await addProject(admin, {
     member_ids: [partner.user.id],

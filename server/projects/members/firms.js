@@ -1,5 +1,6 @@
 import { invalid } from '#rules/errors.js';
 import { recordsByIds } from '../../platform/records.js';
+import { projectIdsOfMember } from '../access.js';
 import { firmLinks } from '../links.js';
 import { peopleByIds } from '../people.js';
 import { addMembers, removeMember } from './service.js';
@@ -19,6 +20,19 @@ export const addFirm = async (
   await firmLinks.save(call, { project_id: project.id, firm_id });
   await addMembers(call, project, user_ids);
   return firm;
+};
+
+/** A partner who moves to another firm brings it to their projects. */
+export const followFirmMoves = async (call, changes) => {
+  for (const { before, after } of changes) {
+    if (!before || !after?.firm_id || before.firm_id === after.firm_id)
+      continue;
+    for (const { project_id } of await projectIdsOfMember(
+      call,
+      after.id,
+    ).execute())
+      await firmLinks.save(call, { project_id, firm_id: after.firm_id });
+  }
 };
 
 /** Its people leave with it. */

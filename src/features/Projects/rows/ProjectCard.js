@@ -19,9 +19,12 @@ import {
 const NextVisit = ({ visit: { starts_at } }) => {
   const zone = useCompany().time_zone;
   const today = useToday();
-  return dateIn(starts_at, zone) === today ? (
+  const date = dateIn(starts_at, zone);
+  return date <= today ? (
     <DetailLine icon="time-outline" tone="brand">
-      Visit today, {timeIn(starts_at, zone)}
+      {date === today
+        ? `Visit today, ${timeIn(starts_at, zone)}`
+        : 'On site now'}
     </DetailLine>
   ) : (
     <DetailLine icon="time-outline">
