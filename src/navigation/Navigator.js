@@ -1,77 +1,31 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
-  DarkTheme,
-  DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
 import { useOutboxService } from '../data/outbox';
-import { makeStyles, useLayout, usePalette } from '../theme';
-import { HOME_STATE, linking } from './linking';
-import { SCREENS } from './screens';
+import { makeStyles, useLayout } from '../theme';
+import { ScreenStack } from './ScreenStack';
 import { SideMenu } from './SideMenu';
+import { useNavigationTheme } from './useNavigationTheme';
 import { useNoticeService } from './useNoticeService';
 
 const Drawer = createDrawerNavigator();
-const Stack = createStackNavigator();
 
-const DOCUMENT_TITLE = {
-  formatter: options =>
-    [options?.title, 'Renosite'].filter(Boolean).join(' · '),
-};
-
-const MainStack = () => {
-  const styles = useStyles();
-  return (
-    <Stack.Navigator
-      initialRouteName="Home"
-      screenOptions={{ headerShown: false, cardStyle: styles.card }}
-    >
-      {SCREENS.map(screen => (
-        <Stack.Screen key={screen.name} {...screen} />
-      ))}
-    </Stack.Navigator>
-  );
-};
-
-const useNavigationTheme = () => {
-  const palette = usePalette();
-  return useMemo(
-    () => ({
-      ...(palette.dark ? DarkTheme : DefaultTheme),
-      colors: {
-        primary: palette.brand,
-        background: palette.canvas,
-        card: palette.card,
-        text: palette.text,
-        border: palette.hairline,
-        notification: palette.errorFill,
-      },
-    }),
-    [palette],
-  );
-};
-
-const renderMenu = props => <SideMenu {...props} />;
+const UNTITLED = { enabled: false };
 
 /** A drawer round one stack. */
-export const Navigator = ({ startsAtHome, onReady }) => {
+export const Navigator = stackProps => {
   const styles = useStyles();
   const { wide } = useLayout();
-  const navigationRef = useNavigationContainerRef();
+  const stackRef = useNavigationContainerRef();
   useOutboxService();
-  useNoticeService(navigationRef);
+  useNoticeService(stackRef);
+  const renderMenu = ({ navigation }) => (
+    <SideMenu stackRef={stackRef} onChosen={navigation.closeDrawer} />
+  );
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={useNavigationTheme()}
-      linking={linking}
-      initialState={startsAtHome ? HOME_STATE : undefined}
-      documentTitle={DOCUMENT_TITLE}
-      onReady={onReady}
-    >
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={UNTITLED}>
       <Drawer.Navigator
         drawerContent={renderMenu}
         screenOptions={{
@@ -82,14 +36,21 @@ export const Navigator = ({ startsAtHome, onReady }) => {
           swipeEnabled: false,
         }}
       >
-        <Drawer.Screen name="Main" component={MainStack} />
+        <Drawer.Screen name="Screens">
+          {({ navigation }) => (
+            <ScreenStack
+              stackRef={stackRef}
+              openMenu={navigation.openDrawer}
+              {...stackProps}
+            />
+          )}
+        </Drawer.Screen>
       </Drawer.Navigator>
     </NavigationContainer>
   );
 };
 
 const useStyles = makeStyles(() => ({
-  card: { flex: 1 },
   rail: { width: 236 },
   drawer: { width: 296 },
 }));

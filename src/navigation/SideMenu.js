@@ -1,7 +1,9 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany, useViewer } from '../data';
+import { newId } from '../device/ids';
 import { useSignOut } from '../features/Settings/useSignOut';
 import { ROLE_LABELS } from '../pickers/captions';
 import { makeStyles, radius, space, useLayout } from '../theme';
@@ -15,7 +17,6 @@ import {
   Touchable,
 } from '../widgets';
 import { menuFor } from './routes';
-import { useMenuChoice } from './useMenuChoice';
 
 const MenuRow = ({ icon, title, current, quiet, ...props }) => {
   const styles = useStyles();
@@ -36,7 +37,23 @@ const MenuRow = ({ icon, title, current, quiet, ...props }) => {
   );
 };
 
-export const SideMenu = ({ navigation, state }) => {
+const useStackedNames = stackRef => {
+  const [names, setNames] = useState([]);
+  useEffect(() => {
+    const read = () => {
+      if (stackRef.isReady())
+        setNames(stackRef.getRootState().routes.map(({ name }) => name));
+    };
+    read();
+    const stops = ['ready', 'state'].map(event =>
+      stackRef.addListener(event, read),
+    );
+    return () => stops.forEach(stop => stop());
+  }, [stackRef]);
+  return names;
+};
+
+export const SideMenu = ({ stackRef, onChosen }) => {
   const styles = useStyles();
   const viewer = useViewer();
   const company = useCompany();
@@ -45,12 +62,23 @@ export const SideMenu = ({ navigation, state }) => {
   const { wide } = useLayout();
   const hidden = useDrawerStatus() === 'closed' && !wide;
   const menu = menuFor(viewer);
-  const open = useMenuChoice(navigation);
-  const stack = state.routes[0].state;
-  const current = stack?.routes
-    .map(route => route.name)
+  const current = useStackedNames(stackRef)
     .filter(name => menu.some(entry => entry.name === name))
     .pop();
+
+  // On a phone a choice starts afresh above Home. On a wide screen it is stacked,
+  // so that the browser's back button returns to the screen before.
+  const open = name => {
+    onChosen();
+    if (wide || name === 'Home')
+      return stackRef.navigate(name, undefined, { pop: true });
+    const stack = stackRef.getRootState();
+    stackRef.reset({
+      ...stack,
+      index: 1,
+      routes: [stack.routes[0], { name, key: newId() }],
+    });
+  };
 
   return (
     <View
@@ -76,7 +104,7 @@ export const SideMenu = ({ navigation, state }) => {
             key={name}
             icon={icon}
             title={title}
-            current={name === (current ?? 'Home')}
+            current={name === current}
             tabIndex={hidden ? -1 : 0}
             onPress={() => open(name)}
           />

@@ -1,22 +1,14 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { ROUTES } from './routes';
 
-export const HOME_STATE = {
-  routes: [{ name: 'Main', state: { routes: [{ name: 'Home' }] } }],
-};
+export const HOME_STATE = { routes: [{ name: 'Home' }] };
 
 export const linking = {
   prefixes: ['renosite://'],
   config: {
     path: 'app',
-    screens: {
-      Main: {
-        initialRouteName: 'Home',
-        screens: Object.fromEntries(
-          ROUTES.map(({ name, path }) => [name, path]),
-        ),
-      },
-    },
+    initialRouteName: 'Home',
+    screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])),
   },
   // An address that names no screen, such as a used invitation, leads Home and is forgotten.
   getStateFromPath: (path, config) =>

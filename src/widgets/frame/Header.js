@@ -5,13 +5,13 @@ import { makeStyles, space, TARGET, useLayout } from '../../theme';
 import { IconButton } from '../basics/Button';
 import { Column, Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
-import { PlaceContext, useGoBack, useOpenDrawer } from './place';
+import { OpenMenuContext, PlaceContext, useGoBack } from './place';
 
 const WayOut = ({ onBack }) => {
   const { fromDrawer } = useContext(PlaceContext);
   const { wide } = useLayout();
   const goBack = useGoBack();
-  const openDrawer = useOpenDrawer();
+  const openDrawer = useContext(OpenMenuContext);
   if (onBack || !fromDrawer) {
     return (
       <IconButton
@@ -29,7 +29,7 @@ const WayOut = ({ onBack }) => {
       label="Menu"
       tone="onBrand"
       size={24}
-      onPress={openDrawer}
+      onPress={() => openDrawer()}
     />
   );
 };

@@ -1,4 +1,4 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { createContext } from 'react';
 
 /** What the navigator tells each screen's frame: whether the drawer leads here, where else it leads, and whether there is signal. */
@@ -14,7 +14,4 @@ export const useGoBack = () => {
     navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home');
 };
 
-export const useOpenDrawer = () => {
-  const navigation = useNavigation();
-  return () => navigation.dispatch(DrawerActions.openDrawer());
-};
+export const OpenMenuContext = createContext(null);

@@ -1,0 +1,49 @@
+import {
+  NavigationContainer,
+  NavigationIndependentTree,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
+import { OpenMenuContext } from '../widgets/frame/place';
+import { HOME_STATE, linking } from './linking';
+import { SCREENS } from './screens';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const DOCUMENT_TITLE = {
+  formatter: options =>
+    [options?.title, 'Renosite'].filter(Boolean).join(' · '),
+};
+
+/**
+ * The one stack. It has a container of its own, apart from the drawer's, so
+ * that opening the drawer never becomes an entry in the browser's history.
+ */
+export const ScreenStack = memo(
+  ({ stackRef, startsAtHome, openMenu, onReady }) => (
+    <NavigationIndependentTree>
+      <OpenMenuContext value={openMenu}>
+        <NavigationContainer
+          ref={stackRef}
+          theme={useNavigationTheme()}
+          linking={linking}
+          initialState={startsAtHome ? HOME_STATE : undefined}
+          documentTitle={DOCUMENT_TITLE}
+          onReady={onReady}
+        >
+          <Stack.Navigator
+            initialRouteName="Home"
+            screenOptions={SCREEN_OPTIONS}
+          >
+            {SCREENS.map(screen => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </OpenMenuContext>
+    </NavigationIndependentTree>
+  ),
+);
