@@ -54,6 +54,13 @@ const sideZones = [
   { target: './server', from: ['./src', './test'] },
 ];
 
+// Node and Chromium have these, so only a phone would show the crash.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+].map(rule => ({ ...rule, message: 'Hermes lacks it.' }));
+
 module.exports = {
   root: true,
   ignorePatterns: ['android', 'ios', 'dist', 'test-results'],
@@ -95,6 +102,10 @@ module.exports = {
       files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'],
       env: { browser: true },
     },
+    {
+      files: ['src/**'],
+      rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+    },
     { files: ['test/app/**'], env: { jest: true } },
     {
       files: ['rules/**'],
@@ -106,6 +117,7 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
+          ...NOT_IN_HERMES,
           { object: 'Date', property: 'now', message: 'Rules have no clock.' },
         ],
       },
