@@ -4,6 +4,8 @@ import { button, fieldButton, heading } from './support/app.js';
 import { expect, test } from './support/test.js';
 import { barNamed } from './support/timeline.js';
 
+test.skip(({ hasTouch }) => !hasTouch, 'These journeys count taps on a phone.');
+
 const zone = 'Asia/Tokyo';
 
 // Every day is a working day, so that the journeys are the same on any weekday.
@@ -34,10 +36,10 @@ const agreeToAll = async client => {
   });
 };
 
-const tapCounter = hasTouch => {
+const tapCounter = () => {
   const tap = locator => {
     tap.count += 1;
-    return hasTouch ? locator.tap() : locator.click();
+    return locator.tap();
   };
   return Object.assign(tap, { count: 0 });
 };
@@ -49,7 +51,6 @@ test('a rain day takes at most 5 taps from the board, and the worker\'s "Got it"
   company,
   openAs,
   openAnother,
-  hasTouch,
 }) => {
   const { admin, worker, date, site } = await openFirm(company);
   const [roof, tiling] = [
@@ -67,7 +68,7 @@ test('a rain day takes at most 5 taps from the board, and the worker\'s "Got it"
   ];
   const nextDay = addDays(date, 1);
 
-  const tap = tapCounter(hasTouch);
+  const tap = tapCounter();
   await tap(button(page, 'Rain day'));
   await tap(page.getByRole('checkbox', { name: 'Mill Lane' }));
   await tap(
@@ -97,7 +98,6 @@ test('a sick-day swap takes at most 6 taps, the stand-in confirms, and it can be
   company,
   openAs,
   openAnother,
-  hasTouch,
 }) => {
   const { admin, worker, date, site } = await openFirm(company);
   const standIn = await company.addUser({ name: 'Stan Dinn', role: 'staff' });
@@ -108,7 +108,7 @@ test('a sick-day swap takes at most 6 taps, the stand-in confirms, and it can be
     await openAnother(standIn, '/'),
   ];
 
-  const tap = tapCounter(hasTouch);
+  const tap = tapCounter();
   await tap(button(page, 'Sick day'));
   await tap(
     page

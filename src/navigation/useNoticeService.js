@@ -14,7 +14,8 @@ import {
 import { toast } from '../widgets';
 
 const openLink = (navigationRef, link) => {
-  if (navigationRef.isReady()) return navigationRef.navigate('Main', link);
+  if (navigationRef.isReady())
+    return navigationRef.navigate(link.screen, link.params);
   const stopWaiting = navigationRef.addListener('ready', () => {
     stopWaiting();
     openLink(navigationRef, link);
