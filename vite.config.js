@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import {
+  freeOfSideEffects,
   nativePictures,
   nativeSource,
   replaceFile,
@@ -21,6 +22,7 @@ export default defineConfig(({ mode }) => ({
       cacheFolder: here('node_modules/.cache/renosite-worklets'),
     }),
     nativePictures(),
+    freeOfSideEffects(/node_modules\/(@rneui|react-native-progress)\//),
     // zod's messages in fifty other languages are never shown.
     replaceFile(
       /zod\/v4\/locales\/index\.js$/,

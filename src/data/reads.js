@@ -56,10 +56,6 @@ const toQueryOptions = ({
  */
 export const useRead = read => useQuery(toQueryOptions(read));
 
-/** Reads ahead of need, so that the copy is there when the signal is not. */
-export const readAhead = read =>
-  queryClient.prefetchQuery(toQueryOptions(read));
-
 /** `fetch` is handed `{cursor}` and answers one page. */
 export const usePagedList = ({ fetch, ...read }) => {
   const query = useInfiniteQuery({

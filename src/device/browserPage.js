@@ -3,3 +3,8 @@
 export const forgetAddress = () => {};
 
 export const warnBeforeClosing = () => () => {};
+
+// Every screen is already in the app's bundle.
+export const fetchCodeAhead = () => () => {};
+
+export const reloadPage = null;

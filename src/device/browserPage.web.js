@@ -8,3 +8,24 @@ export const warnBeforeClosing = isNeeded => {
   window.addEventListener('beforeunload', warn);
   return () => window.removeEventListener('beforeunload', warn);
 };
+
+const SETTLE_MS = 1500;
+
+/**
+ * Runs `loaders` one by one where no service worker holds the app's files, so that
+ * every screen still opens once the signal goes. Answers a function that stops it.
+ */
+export const fetchCodeAhead = loaders => {
+  const waiting = navigator.serviceWorker?.controller ? [] : [...loaders];
+  const fetchAll = async () => {
+    while (waiting.length && navigator.onLine) await waiting.shift()();
+  };
+  // A failure here is met again, and reported, when that screen is opened.
+  const timer = setTimeout(() => fetchAll().catch(() => {}), SETTLE_MS);
+  return () => {
+    clearTimeout(timer);
+    waiting.length = 0;
+  };
+};
+
+export const reloadPage = () => window.location.reload();

@@ -3,8 +3,12 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useViewer } from '../data';
 import { useOutboxService } from '../data/outbox';
+import { fetchCodeAhead } from '../device/browserPage';
 import { makeStyles, useLayout } from '../theme';
+import { mayOpen, ROUTES } from './routes';
 import { ScreenStack } from './ScreenStack';
 import { SideMenu } from './SideMenu';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -19,6 +23,16 @@ export const Navigator = stackProps => {
   const styles = useStyles();
   const { wide } = useLayout();
   const stackRef = useNavigationContainerRef();
+  const { role } = useViewer();
+  useEffect(
+    () =>
+      fetchCodeAhead(
+        ROUTES.filter(route => mayOpen({ role }, route)).map(
+          route => route.load,
+        ),
+      ),
+    [role],
+  );
   useOutboxService();
   useNoticeService(stackRef);
   const renderMenu = ({ navigation }) => (

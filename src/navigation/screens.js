@@ -1,6 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { useOnline, useViewer } from '../data';
+import { reloadPage } from '../device/browserPage';
+import { reportError } from '../device/crashReports';
 import { EmptyState, ErrorBoundary, Loading, Screen } from '../widgets';
 import { PlaceContext } from '../widgets/frame/place';
 import { mayOpen, menuFor, ROUTES } from './routes';
@@ -16,9 +18,28 @@ const Barred = ({ title, navigation }) => (
   </Screen>
 );
 
+// A browser never asks again for code that it failed to fetch, short of a reload.
+const NotFetched = ({ title }) => (
+  <Screen title={title}>
+    <EmptyState
+      icon="cloud-download-outline"
+      title="This screen did not load"
+      message="The connection dropped, or the app has been updated. Reload once you have signal."
+      action={{ label: 'Reload', onPress: reloadPage }}
+    />
+  </Screen>
+);
+
+const loadScreen = ({ load, title }) =>
+  load().catch(error => {
+    if (!reloadPage) throw error;
+    reportError(error);
+    return () => <NotFetched title={title} />;
+  });
+
 /** Loads a route's screen when it is first opened, and tells its frame where it stands. */
 const hostFor = entry => {
-  const Content = lazy(async () => ({ default: await entry.load() }));
+  const Content = lazy(async () => ({ default: await loadScreen(entry) }));
   return function ScreenHost({ navigation, route }) {
     const viewer = useViewer();
     const online = useOnline();

@@ -31,6 +31,7 @@ export {
   saveOverStale,
 } from './overlays/staleEdit';
 export { attempt, toast } from './overlays/toast';
+export { ListCell } from './states/ListCell';
 export { List } from './states/List';
 export {
   EmptyState,

@@ -102,3 +102,12 @@ export const replaceFile = (id, code) => ({
   enforce: 'pre',
   load: { filter: { id }, handler: () => code },
 });
+
+/** Lets the bundler drop what goes unused from a library that does not declare this safe. */
+export const freeOfSideEffects = id => ({
+  name: 'free-of-side-effects',
+  transform: {
+    filter: { id },
+    handler: code => ({ code, map: null, moduleSideEffects: false }),
+  },
+});

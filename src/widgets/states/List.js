@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../theme';
 import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
+import { ListCell } from './ListCell';
 import { EmptyState, ErrorState, Loading, SavedCopyNote } from './States';
 
 // New rows at the top should come into view, not push the list down out of sight.
@@ -55,6 +56,7 @@ export const List = ({
       data={items}
       renderItem={renderCell}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       numColumns={numColumns}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_FREELY}
