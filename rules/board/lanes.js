@@ -6,6 +6,14 @@ import { spansOverlap } from '../timeline/lanes.js';
 
 import { daysOf, minutesIn, zonesOf } from './freeTime.js';
 import { DAY_MINUTES, onAxis, placeInPeriod } from './period.js';
+import {
+  NOBODY_LANE,
+  NO_PROJECT,
+  firmLane,
+  personLane,
+  projectLane,
+  vehicleLane,
+} from './subjects.js';
 
 export const BOARD_VIEWS = {
   all: 'Everyone',
@@ -14,9 +22,6 @@ export const BOARD_VIEWS = {
   vehicles: 'Vehicles',
   projects: 'Projects',
 };
-
-const NOBODY = 'nobody';
-const NO_PROJECT = 'no project';
 
 const fileUnder = (items, keysOf) => {
   const files = new Map();
@@ -31,7 +36,7 @@ const fileUnder = (items, keysOf) => {
 
 const laneIdsOf = event => [
   ...resourcesOf(event),
-  event.firm_id ?? (event.user_ids.length === 0 ? NOBODY : null),
+  event.firm_id ?? (event.user_ids.length === 0 ? NOBODY_LANE.id : null),
   event.project_id ?? NO_PROJECT,
 ];
 
@@ -108,55 +113,6 @@ const laneOf = (resource, board) => {
     longDetail: joined([load, resource.note], ' · '),
   };
 };
-
-// An exclusive lane belongs to something that can be in one place only.
-const personLane = (person, firm) => ({
-  id: person.id,
-  kind: 'person',
-  family: 'crew',
-  exclusive: true,
-  avatar: true,
-  partner: person.role === 'partner',
-  title: person.name,
-  note: firm?.name ?? person.trades.join(', '),
-  phone: person.phone,
-});
-
-const vehicleLane = vehicle => ({
-  id: vehicle.id,
-  kind: 'vehicle',
-  family: 'vehicle',
-  exclusive: true,
-  icon: 'car-outline',
-  title: vehicle.name,
-  note: joined([vehicle.plate, `${vehicle.capacity} seats`], ' · '),
-});
-
-const firmLane = firm => ({
-  id: firm.id,
-  kind: 'firm',
-  family: 'firm',
-  icon: 'business-outline',
-  title: firm.name,
-  note: firm.trade,
-});
-
-const NOBODY_LANE = {
-  id: NOBODY,
-  kind: 'nobody',
-  family: 'crew',
-  icon: 'help-outline',
-  title: 'Nobody yet',
-};
-
-const projectLane = project => ({
-  id: project.id ?? NO_PROJECT,
-  kind: 'project',
-  projectId: project.id,
-  icon: 'briefcase-outline',
-  title: project.name ?? 'No project',
-  note: project.client_name,
-});
 
 const projectsOn = (events, projects) => {
   const booked = events.map(event => ({

@@ -7,6 +7,7 @@ import {
   axisAround,
   dateOfUnit,
   dateRuler,
+  spanOfDays,
   stepZoom,
   unitOfDate,
 } from '#rules/timeline/axis.js';
@@ -71,7 +72,7 @@ describe('axis', () => {
     const axis = axisAround(['2027-03-10'], 'day');
     const { shades, columns } = dateRuler(
       axis,
-      { start: 0, end: 10 },
+      spanOfDays(axis, '2027-03-08', '2027-03-17'),
       { calendar, today: '2027-03-10' },
     );
     assert.deepEqual(
@@ -102,7 +103,7 @@ describe('axis', () => {
       SEEDED,
     );
     assert.equal(
-      spanLabel(axis, { start: 0, end: 3 }),
+      spanLabel(axis, spanOfDays(axis, '2027-03-08', '2027-03-10')),
       'Mon 8 Mar – Wed 10 Mar',
     );
     assert.equal(spanLabel({}, { start: 495, end: 1440 }), '08:15–24:00');

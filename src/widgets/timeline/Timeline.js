@@ -61,8 +61,8 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
 
 /**
  * Lanes of bars along an axis: the Gantt, the portfolio and the board. It fills
- * its parent and draws only what is on screen. See rules/timeline for the
- * shapes of `axis`, `lanes` and `links`.
+ * its parent and draws only what is on screen. rules/timeline/gantt.js and
+ * rules/board build its `axis`, `lanes` and `links`.
  *
  * - `rulerOf(range)` gives the headings and shading of a stretch of the axis.
  * - `BarFace` draws a bar, and `noteOf(bar)` adds to its spoken label.
