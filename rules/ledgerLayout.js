@@ -8,7 +8,7 @@ const MM_PER_INCH = 25.4;
 const SHARP_DPI = 150;
 
 /** Dots per inch of a picture that is fitted whole into a ledger frame. */
-export const printDpi = (size, perPage) => {
+const printDpi = (size, perPage) => {
   const frame = LEDGER_FRAMES[perPage];
   return (
     MM_PER_INCH * Math.max(size.width / frame.width, size.height / frame.height)

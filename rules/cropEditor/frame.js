@@ -37,7 +37,7 @@ const slide = (size, from, to) => {
   return crop;
 };
 
-export const moveFrame = (size, crop, dx, dy) => {
+const moveFrame = (size, crop, dx, dy) => {
   'worklet';
   return slide(size, crop, { ...crop, x: crop.x + dx, y: crop.y + dy });
 };

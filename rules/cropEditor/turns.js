@@ -28,7 +28,7 @@ export const largestFrame = (size, crop, ratio) => {
 };
 
 /** The frame nearest to `wanted` that fits: moved in, shrunk only if need be. */
-export const fitFrame = (size, wanted) => {
+const fitFrame = (size, wanted) => {
   'worklet';
   if (Math.min(...cropMargins(size, wanted)) >= 0) return wanted;
   const largest = largestFrame(size, wanted, wanted.w / wanted.h);

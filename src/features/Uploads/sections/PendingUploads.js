@@ -36,19 +36,19 @@ export const PendingUploads = () => {
   );
 };
 
-export const PendingUploadsRow = props => {
+export const PendingUploadsRow = () => {
   const navigation = useNavigation();
   const count = usePendingCount();
   return (
     <ListRow
       icon="cloud-upload-outline"
       title="Pending uploads"
+      label={`Pending uploads: ${count}`}
       right={
         <Badge label={String(count)} tone={count ? 'warning' : 'neutral'} />
       }
       chevron
       onPress={() => navigation.navigate('Uploads')}
-      {...props}
     />
   );
 };
