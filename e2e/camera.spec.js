@@ -43,9 +43,7 @@ test('acceptance check 5: three photos taken offline are queued, then done in th
   const { worker, gallery, storedPhotos } = await setUpSite(company);
   const page = await openAs(worker, gallery);
   await button(page, 'Take photos').click();
-  await expect(
-    page.getByRole('button', { name: /Saving to\s*Smith kitchen/ }),
-  ).toBeVisible();
+  await expect(button(page, 'Saving to: Smith kitchen')).toBeVisible();
 
   await context.setOffline(true);
   await textbox(page, 'Caption').fill('Basement damp');

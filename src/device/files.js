@@ -7,12 +7,6 @@ const { fs } = ReactNativeBlobUtil;
 const folder = () => `${fs.dirs.DocumentDir}/outbox`;
 const keptPath = name => `${folder()}/${name}`;
 
-const removeIfThere = async path => {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
-};
-
 const makeFolder = () =>
   fs.mkdir(folder()).catch(error => {
     if (error.code !== 'EEXIST') {
@@ -35,9 +29,15 @@ export const keptFile = async (name, { type }) => {
   return { uri: await keptFileUri(name), name, type };
 };
 
-export const dropFile = name => removeIfThere(keptPath(name));
+export const dropFile = async name => {
+  if (await fs.exists(keptPath(name))) {
+    await fs.unlink(keptPath(name));
+  }
+};
 
 export const keptFileNames = async () =>
   (await fs.exists(folder())) ? fs.ls(folder()) : [];
 
-export const dropTemporaryFile = file => removeIfThere(pathOf(file.uri));
+// One that cannot be removed is in the cache, which the system empties.
+export const dropTemporaryFile = file =>
+  fs.unlink(pathOf(file.uri)).catch(() => {});

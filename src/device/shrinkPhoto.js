@@ -20,12 +20,15 @@ const readHead = async uri => {
 export const shrinkPhoto = async photo => {
   // Resizing drops the metadata, so read it first. A fresh shot brings its own.
   const facts = photo.taken_at ? {} : captureFacts(await readHead(photo.uri));
+  // As a JPEG, Android would paint the clear parts of a PNG black. The server puts them on white.
+  const [format, type] =
+    photo.type === 'image/png' ? ['PNG', photo.type] : ['JPEG', 'image/jpeg'];
   const { path, name, size, width, height } =
     await ImageResizer.createResizedImage(
       photo.uri,
       LONG_EDGE,
       LONG_EDGE,
-      'JPEG',
+      format,
       JPEG_QUALITY,
       0,
       null,
@@ -36,7 +39,7 @@ export const shrinkPhoto = async photo => {
     ...facts,
     ...photo,
     uri: uriOf(path),
-    type: 'image/jpeg',
+    type,
     name,
     size,
     width,

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import sharp from 'sharp';
 import { HOUR_MS } from '#rules/time.js';
 import { cornerColours, jpeg, quarters } from '../support/pictures.js';
 import { launchApp, press, setOnline, setUpApp, type } from './support/app';
@@ -44,7 +45,7 @@ const expectBadges = (label, count) =>
 
 const queueThreeOffline = async () => {
   await openCamera();
-  await screen.findAllByText(project.name);
+  await screen.findByLabelText('Saving to: Smith kitchen');
   await setOnline(false);
   for (const caption of ['First', 'Second', 'Third']) {
     await type('Caption', caption);
@@ -145,9 +146,9 @@ test("from Home the camera opens on today's booking, named on screen", async () 
   });
   await renderApp({ as: fitter });
 
-  await screen.findAllByText(/Fit units/);
+  await within(await screen.findByLabelText('Today')).findByText('Fit units');
   await press('Take photos');
-  await screen.findByRole('button', { name: /Saving to.*Smith kitchen/ });
+  await screen.findByRole('button', { name: 'Saving to: Smith kitchen' });
   await press('Take photo');
   expect(await storedPhotos(1)).toMatchObject([
     { uploader_id: fitter.user.id },
@@ -214,6 +215,25 @@ test('a pick that is not a picture is named, leaves nothing behind, and does not
   ).toBeOnTheScreen();
   await storedPhotos(1);
   await waitFor(() => expect(phone.keptFiles()).toEqual([]));
+});
+
+test('the clear parts of a picked PNG come out white', async () => {
+  const create = { width: 40, height: 30, channels: 4, background: '#0000' };
+  phone.picks = [
+    {
+      name: 'sketch.png',
+      type: 'image/png',
+      bytes: await sharp({ create }).png().toBuffer(),
+    },
+  ];
+  await openCamera();
+  await press('Add from library');
+
+  const [photo] = await storedPhotos(1);
+  const pixels = await sharp(await worker.get(photo.original_url))
+    .raw()
+    .toBuffer();
+  expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
 });
 
 test('a refused upload shows as failed with its cause, and Retry all sends it', async () => {

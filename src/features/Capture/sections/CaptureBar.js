@@ -18,11 +18,13 @@ const FLASH = {
   off: { icon: 'flash-off', word: 'Off', next: 'auto' },
 };
 
-const ProjectName = ({ projectId }) => {
-  const project = useProject(projectId);
+const useProjectName = projectId => {
+  const { data, error } = useProject(projectId);
+  if (!projectId) {
+    return 'Choose a project';
+  }
   return (
-    project.data?.name ??
-    (project.error?.status === 404 ? 'Project not found' : 'This project')
+    data?.name ?? (error?.status === 404 ? 'Project not found' : 'This project')
   );
 };
 
@@ -30,6 +32,7 @@ const ProjectName = ({ projectId }) => {
 export const CaptureBar = ({ projectId, onChooseProject, flash, onFlash }) => {
   const styles = useStyles();
   const { onStage } = usePalette();
+  const name = useProjectName(projectId);
   const goBack = useGoBack();
   const [choosing, setChoosing] = useState(!projectId);
   return (
@@ -43,6 +46,7 @@ export const CaptureBar = ({ projectId, onChooseProject, flash, onFlash }) => {
         />
       </View>
       <Touchable
+        label={`Saving to: ${name}`}
         accessibilityHint="Changes the project"
         onPress={() => setChoosing(true)}
         style={styles.project}
@@ -57,11 +61,7 @@ export const CaptureBar = ({ projectId, onChooseProject, flash, onFlash }) => {
             numberOfLines={1}
             style={styles.shrink}
           >
-            {projectId ? (
-              <ProjectName projectId={projectId} />
-            ) : (
-              'Choose a project'
-            )}
+            {name}
           </Text>
           <Icon name="chevron-down" size={14} color={onStage} />
         </Row>

@@ -8,7 +8,7 @@ const createResizedImage = async (
   uri,
   maxWidth,
   maxHeight,
-  _format,
+  format,
   quality,
   ...rest
 ) => {
@@ -19,7 +19,7 @@ const createResizedImage = async (
       fit: 'inside',
       withoutEnlargement: onlyScaleDown,
     })
-    .jpeg({ quality })
+    .toFormat(format.toLowerCase(), format === 'JPEG' ? { quality } : {})
     .toBuffer({ resolveWithObject: true });
   const path = phone.writeToCache(data);
   const { width, height, size } = info;
