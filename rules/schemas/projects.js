@@ -52,13 +52,15 @@ const projectFields = siteNotes.extend({
   holidays: holidays.nullish(),
 });
 
+const bothDates = z.object({ start_date: date, end_date: date });
+
 const withFieldsInAgreement = schema =>
   schema
     .refine(project => !endsBeforeStart(project), {
       path: ['end_date'],
       error: END_BEFORE_START,
       // Reported together with the other fields' errors, not after they are mended.
-      when: ({ value }) => value != null,
+      when: ({ value }) => bothDates.safeParse(value).success,
     })
     .refine(({ lat, lng }) => (lat == null) === (lng == null), {
       path: ['lng'],

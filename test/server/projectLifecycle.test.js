@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { startFirm } from '../support/firm.js';
+import { jpeg } from '../support/pictures.js';
 import { addProject, namesAt } from '../support/projects.js';
 
 const NOW = '2027-03-10T10:00:00.000Z';
@@ -62,6 +63,9 @@ test('an archived project is kept for 30 days, and then purged with all that it 
   const [restored, purged] = [await addProject(admin), await addProject(admin)];
   await addTask(purged);
   await book(purged, '11');
+
+  const { storage_key } = await admin.upload('/media', await jpeg());
+  await admin.post('/photos', { project_id: purged.id, storage_key });
   for (const { url } of [restored, purged]) await admin.delete(url);
 
   await firm.setNow('2027-04-09T09:59:59Z');
@@ -71,9 +75,16 @@ test('an archived project is kept for 30 days, and then purged with all that it 
   await firm.setNow('2027-04-09T10:00:00Z');
   await assert.rejects(admin.post(`${purged.url}/restore`), { status: 404 });
   await firm.runChores();
-  for (const table of ['tasks', 'events', 'changes'])
+  for (const table of ['tasks', 'events', 'photos', 'changes'])
     assert.deepEqual(await rowsOf(table, purged), [], table);
   assert.equal((await admin.get(restored.url)).id, restored.id);
+
+  const storedFile = () => firm.platform.store.read(storage_key);
+  await firm.runChores();
+  await storedFile();
+  await firm.setNow('2027-04-17T10:00:00Z');
+  await firm.runChores();
+  await assert.rejects(storedFile);
 });
 
 test('releasing deletes only the project’s bookings that have not begun', async () => {

@@ -72,6 +72,27 @@ test('coordinates come as a pair within the globe', async () => {
     await assert.rejects(addProject(admin, pin), { status: 422 });
 });
 
+test('clearing either coordinate clears the pin', async () => {
+  for (const patch of [{ lat: null }, { lng: null }]) {
+    const { url } = await addProject(admin, { lat: 1, lng: 2 });
+    const { lat, lng, pin_source } = await admin.patch(url, patch);
+    assert.deepEqual([lat, lng, pin_source], [null, null, null]);
+  }
+});
+
+test('each bad field is named at once, and only those', async () => {
+  const fieldsOf = async body =>
+    Object.keys((await admin.try.post('/projects', body)).body.fields);
+  assert.deepEqual(
+    await fieldsOf({ start_date: '2027-03-02', end_date: '2027-03-01' }),
+    ['name', 'end_date'],
+  );
+  assert.deepEqual(
+    await fieldsOf({ name: 'Job', start_date: 'soon', end_date: '2027-03-01' }),
+    ['start_date'],
+  );
+});
+
 test('a project with a bad member is not saved at all', async () => {
   const member_ids = [firm.staff.user.id, firm.stranger.user.id];
   const { body } = await admin.try.post('/projects', {

@@ -18,8 +18,9 @@ const pinForAddress = address => {
 /** The pin columns that a save changes. A pin set by hand stays until the address changes. */
 export const pinAfter = (before, { address = before.address, lat, lng }) => {
   const isMoved =
-    lat !== undefined && (lat !== before.lat || lng !== before.lng);
-  if (isMoved && lat !== null) return pinAt({ lat, lng }, 'manual');
+    (lat !== undefined && lat !== before.lat) ||
+    (lng !== undefined && lng !== before.lng);
+  if (isMoved && lat != null) return pinAt({ lat, lng }, 'manual');
   return isMoved || address !== before.address ? pinForAddress(address) : {};
 };
 

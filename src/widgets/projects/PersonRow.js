@@ -1,5 +1,5 @@
 import { callPhone, writeMail } from '../../device/links';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, useLayout } from '../../theme';
 import { Avatar } from '../basics/Avatar';
 import { IconButton } from '../basics/Button';
 import { IconDisc } from '../basics/Icon';
@@ -16,12 +16,14 @@ const reach = (open, address) => async () => {
 export const PersonRow = ({ person, caption, badge, onPress, last }) => {
   const styles = useStyles();
   const { name, phone, email, hidden } = person;
+  // At a desk the number is read off the screen and dialled on another device.
+  const number = useLayout().wide && phone?.replaceAll(' ', '\u00a0');
   return (
     <Row gap={space.xs} style={[styles.row, !last && styles.ruled]}>
       <ListRow
         last
         title={name}
-        subtitle={caption.filter(Boolean).join(' · ')}
+        subtitle={[...caption, number].filter(Boolean).join(' · ')}
         left={
           hidden ? (
             <IconDisc icon="construct-outline" size={36} tone="neutral" />

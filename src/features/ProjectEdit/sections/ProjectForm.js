@@ -19,6 +19,7 @@ import {
   NumberField,
   Screen,
   SwitchField,
+  Text,
   useLeaveGuard,
 } from '../../../widgets';
 import { useSubmitChanges, useSubmitNew } from '../useSubmitProject';
@@ -96,6 +97,10 @@ export const ProjectForm = ({ stored }) => {
     icon,
     label: FIELD_LABELS[name],
   });
+  // The form is longer than a phone, so a field's own error may be out of sight.
+  const faulty = Object.keys(form.formState.errors).map(
+    name => FIELD_LABELS[name] ?? 'Members',
+  );
   const setEdited = (name, value) =>
     form.setValue(name, value, { shouldDirty: true });
 
@@ -106,6 +111,11 @@ export const ProjectForm = ({ stored }) => {
       footer={
         <>
           <FormError form={form} />
+          {faulty.length > 0 && (
+            <Text variant="label" tone="error" center>
+              Not saved. Check: {faulty.join(', ')}
+            </Text>
+          )}
           <Button title="Save" busy={form.busy} onPress={form.submit} />
         </>
       }
