@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { dateIn, instantAt } from '#rules/time.js';
+import { addDays, dateIn, instantAt } from '#rules/time.js';
 import { storage } from '../../src/device/storage';
 import { launchApp, press, setOnline, setUpApp, type } from './support/app';
 
@@ -9,7 +9,7 @@ const zone = 'Asia/Tokyo';
 const DAY = '2027-03-10';
 
 const setUp = async (date = DAY) => {
-  const { admin } = await standIn.newCompany();
+  const { admin, addUser } = await standIn.newCompany();
   await admin.patch('/company', { time_zone: zone });
   const van = await admin.post('/vehicles', {
     name: 'Van 1',
@@ -23,7 +23,7 @@ const setUp = async (date = DAY) => {
     user_ids: [admin.user.id],
     vehicle_ids: [van.id],
   });
-  return { admin, van };
+  return { admin, addUser, van };
 };
 
 const findButton = name => screen.findByRole('button', { name });
@@ -58,10 +58,40 @@ test('the editor asks for a title, warns of a clash and saves once confirmed', a
   expect(items.map(event => event.conflicts.length)).toEqual([1, 1]);
 });
 
+test('a title changed elsewhere meanwhile is shown beside the one typed', async () => {
+  const { admin, addUser } = await setUp();
+  const [{ id }] = (await admin.get('/events')).items;
+  const second = await addUser({ name: 'Second Admin', role: 'admin' });
+  await renderApp({ as: admin, at: `/calendar/event?id=${id}` });
+  await type('Title', 'Grouting');
+  await second.patch(`/events/${id}`, {
+    title: 'Sealing',
+    note: 'Bring silicone',
+  });
+  await press('Save');
+  await screen.findByText('Sealing');
+  await press('Keep mine');
+  await screen.findByText('Event saved');
+  expect(await admin.get(`/events/${id}`)).toMatchObject({
+    title: 'Grouting',
+    note: 'Bring silicone',
+  });
+});
+
+test('an event deleted from its sheet comes back with Undo', async () => {
+  const { admin } = await setUp();
+  await renderApp({ as: admin, at: `/calendar?date=${DAY}` });
+  await press(/^Tiling/);
+  await press('Delete');
+  await screen.findByText('Nothing booked');
+  await press('Undo');
+  expect(await findButton(/^Tiling.*Van 1$/)).toBeOnTheScreen();
+});
+
 test('with no signal, a cold start still shows the user’s own bookings', async () => {
-  const today = dateIn(Date.now(), zone);
-  const { admin } = await setUp(today);
-  const at = `/calendar?date=${today}`;
+  const tomorrow = addDays(dateIn(Date.now(), zone), 1);
+  const { admin } = await setUp(tomorrow);
+  const at = `/calendar?date=${tomorrow}`;
   await renderApp({ as: admin, at });
   await findButton(/^Tiling/);
   await waitFor(async () =>

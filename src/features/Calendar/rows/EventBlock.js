@@ -42,7 +42,6 @@ export const EventBlock = ({ event, date, onPress, style }) => {
         <Text
           key={index}
           variant="caption"
-          tone="soft"
           numberOfLines={2}
           style={styles.line}
         >
