@@ -35,9 +35,6 @@ export const dropFile = async name => {
   }
 };
 
-export const keptFileNames = async () =>
-  (await fs.exists(folder())) ? fs.ls(folder()) : [];
-
 // One that cannot be removed is in the cache, which the system empties.
 export const dropTemporaryFile = file =>
   fs.unlink(pathOf(file.uri)).catch(() => {});

@@ -8,6 +8,7 @@ import {
   EmptyState,
   ErrorState,
   FLOATING_CLEARANCE,
+  ListCell,
   Loading,
 } from '../../../widgets';
 import { dayRows } from '../dayRows';
@@ -104,6 +105,7 @@ export const PhotoGrid = ({ query, selection, ledger, empty, onOpen }) => {
       ) : (
         <FlashList
           data={rows}
+          CellRendererComponent={ListCell}
           renderItem={renderRow}
           keyExtractor={row => row.key}
           getItemType={row => row.type}

@@ -15,7 +15,7 @@ const fs = {
   },
   exists: async path => existsSync(path),
   mkdir: path => disk.mkdir(path),
-  ls: path => disk.readdir(path),
+
   // iOS refuses to copy over a file.
   cp: (from, to) => disk.copyFile(from, to, disk.constants.COPYFILE_EXCL),
   unlink: path => disk.rm(path, { recursive: true }),
