@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { iconFont } from './web/build/iconFont.js';
 import {
   freeOfSideEffects,
   nativePictures,
@@ -22,13 +23,14 @@ export default defineConfig(({ mode }) => ({
       cacheFolder: here('node_modules/.cache/renosite-worklets'),
     }),
     nativePictures(),
+    iconFont(['src', 'rules', 'server'].map(here)),
     freeOfSideEffects(/node_modules\/(@rneui|react-native-progress)\//),
     // zod's messages in fifty other languages are never shown.
     replaceFile(
       /zod\/v4\/locales\/index\.js$/,
       "export { default as en } from './en.js';",
     ),
-    // The icon set would bring Expo along to load a font that page.css already loads.
+    // The icon set would bring Expo along to load a font that main.js already loads.
     replaceFile(/node_modules\/expo-font\//, ''),
     serviceWorker({ source: here('web/serviceWorker.js'), base: BASE }),
     mode !== 'draft' && precompress(),

@@ -1,6 +1,11 @@
 import './strictPolicy';
 import '../index';
 import { AppRegistry } from 'react-native';
+import iconFont from 'virtual:icon-font';
+
+document.fonts.add(
+  new FontFace('Ionicons', `url(${iconFont})`, { display: 'block' }),
+);
 
 AppRegistry.runApplication('Renosite', {
   rootTag: document.getElementById('root'),

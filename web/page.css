@@ -1,11 +1,5 @@
 @import '@fontsource-variable/inter/wght.css';
 
-@font-face {
-  font-family: Ionicons;
-  font-display: block;
-  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
-}
-
 html,
 body,
 #root {

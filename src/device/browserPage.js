@@ -8,3 +8,6 @@ export const warnBeforeClosing = () => () => {};
 export const fetchCodeAhead = () => () => {};
 
 export const reloadPage = null;
+
+// A phone's screen reader announces a sheet by its heading.
+export const nameEnclosingDialog = () => {};

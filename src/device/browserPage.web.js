@@ -29,3 +29,7 @@ export const fetchCodeAhead = loaders => {
 };
 
 export const reloadPage = () => window.location.reload();
+
+/** For a modal drawn by a library that passes no label to it. */
+export const nameEnclosingDialog = (view, name) =>
+  view?.closest('[aria-modal]')?.setAttribute('aria-label', name);

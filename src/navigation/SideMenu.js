@@ -84,8 +84,9 @@ export const SideMenu = ({ stackRef, onChosen }) => {
     <View
       role="navigation"
       aria-hidden={hidden}
-      style={[styles.menu, { paddingTop: top, paddingBottom: bottom }]}
+      style={[styles.menu, { paddingBottom: bottom }]}
     >
+      <View style={[styles.statusBar, { height: top }]} />
       <Row gap={space.md} style={styles.person}>
         <Avatar name={viewer.name} size={44} />
         <Column gap={0} grow>
@@ -126,6 +127,7 @@ export const SideMenu = ({ stackRef, onChosen }) => {
 
 const useStyles = makeStyles(palette => ({
   menu: { flex: 1 },
+  statusBar: { backgroundColor: palette.brand },
   person: { padding: space.lg },
   rows: { padding: space.sm, gap: 2 },
   row: {

@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 // Other alphabets' font files are fetched only by those who read them.
-const KEPT_OFFLINE = /\.(js|css|ttf)$|inter-latin/;
-const COMPRESSIBLE = /\.(js|css|ttf)$/;
+const KEPT_OFFLINE = /\.(js|css)$|\/(inter-latin|icons)-/;
+const COMPRESSIBLE = /\.(js|css)$/;
 
 /** Emits the service worker, headed by the list of this build's files. */
 export const serviceWorker = ({ source, base }) => ({

@@ -7,7 +7,7 @@ import {
   WEEKDAY_NAMES,
   WorkingDaysField,
 } from '../../pickers/WorkingDaysField';
-import { space } from '../../theme';
+import { makeStyles, space } from '../../theme';
 import {
   Banner,
   Button,
@@ -41,6 +41,7 @@ const format = (value, name) =>
     : undefined;
 
 const CompanyForm = ({ company, onSaved }) => {
+  const styles = useStyles();
   const change = useChangeCompany();
   const form = useForm({
     schema: companyPatch,
@@ -84,7 +85,7 @@ const CompanyForm = ({ company, onSaved }) => {
       <Card>
         <Column gap={space.lg}>
           <Field {...field('working_days')} as={WorkingDaysField} />
-          <Row gap={space.md} style={TOP_ALIGNED}>
+          <Row gap={space.md} style={styles.hours}>
             <Field
               {...field('day_start')}
               as={TimeField}
@@ -123,4 +124,4 @@ export const CompanyScreen = () => {
   );
 };
 
-const TOP_ALIGNED = { alignItems: 'flex-start' };
+const useStyles = makeStyles(() => ({ hours: { alignItems: 'flex-start' } }));

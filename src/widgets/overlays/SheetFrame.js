@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import BottomSheet from 'react-native-actions-sheet';
+import { nameEnclosingDialog } from '../../device/browserPage';
 import { makeStyles, radius, space, useLayout } from '../../theme';
 import { IconButton } from '../basics/Button';
 import { Column, Row } from '../basics/Stacks';
@@ -8,10 +9,10 @@ import { Text } from '../basics/Text';
 import { ErrorBoundary } from '../states/States';
 import { ToastLayer } from './toast';
 
-const Centred = ({ title, onClose, roomy, overlay, children }) => {
+const Centred = ({ onClose, roomy, overlay, children }) => {
   const styles = useStyles();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent onRequestClose={onClose}>
       <View style={styles.stage}>
         <View style={[styles.dialog, roomy && styles.roomy]}>{children}</View>
         <Pressable
@@ -73,7 +74,6 @@ export const SheetFrame = ({
   const Frame = wide ? Centred : Rising;
   return (
     <Frame
-      title={title}
       onClose={onClose}
       roomy={roomy}
       draggable={draggable}
@@ -84,7 +84,10 @@ export const SheetFrame = ({
         </>
       }
     >
-      <View style={[styles.content, { maxHeight: height * 0.88 }]}>
+      <View
+        ref={view => nameEnclosingDialog(view, title)}
+        style={[styles.content, { maxHeight: height * 0.88 }]}
+      >
         <Row style={[styles.heading, wide && styles.dialogHeading]}>
           <Column gap={0} grow>
             <Text role="heading" aria-level={2} variant="heading">

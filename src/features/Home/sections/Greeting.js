@@ -47,7 +47,7 @@ export const Greeting = () => {
           </Text>
         </Column>
         <Column gap={0} style={styles.date}>
-          <Text variant="caption" tone="onBrandSoft">
+          <Text variant="caption" tone="onBrand">
             {formatDate(today, 'dddd')}
           </Text>
           <Text variant="heading" tone="onBrand">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { fold } from '#rules/text.js';
-import { useLayout } from '../../../theme';
+import { space, useLayout } from '../../../theme';
 import {
   Card,
   Chips,
@@ -113,7 +113,7 @@ export const Directory = ({
           chosen && (
             <ScrollColumn maxWidth={560}>
               <Card>
-                <Column gap={12}>{detail}</Column>
+                <Column gap={space.md}>{detail}</Column>
               </Card>
             </ScrollColumn>
           )

@@ -1,4 +1,4 @@
-import { space } from '../../../theme';
+import { makeStyles, space } from '../../../theme';
 import { Badge, Column, Divider, ListRow, Row, Text } from '../../../widgets';
 
 /** The top of a person's, firm's or vehicle's detail. */
@@ -22,7 +22,7 @@ export const RecordSummary = ({ picture, name, caption, badges = [] }) => (
 );
 
 export const RecordActions = ({ actions }) => (
-  <Column gap={0} style={FULL_BLEED}>
+  <Column gap={0} style={useStyles().fullBleed}>
     {actions.filter(Boolean).map(action => (
       <Column key={action.title} gap={0}>
         <Divider />
@@ -32,4 +32,6 @@ export const RecordActions = ({ actions }) => (
   </Column>
 );
 
-const FULL_BLEED = { marginHorizontal: -space.md, marginBottom: -space.sm };
+const useStyles = makeStyles(() => ({
+  fullBleed: { marginHorizontal: -space.md, marginBottom: -space.sm },
+}));
