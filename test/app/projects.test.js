@@ -89,10 +89,20 @@ test('an archived project is restored', async () => {
   expect(await screen.findByText('Nothing is archived')).toBeVisible();
 });
 
-test('with no signal, a cold start shows a project that was opened before', async () => {
-  const { worker, project } = await siteWithOwner();
-  await renderApp({ as: worker, at: project.url });
-  await screen.findByText('Joanna Hartley');
+test('with no signal, a cold start shows a project that the worker is due at, never opened', async () => {
+  const { admin, worker, project } = await siteWithOwner();
+  await admin.post('/tasks', {
+    project_id: project.id,
+    name: 'Tiling',
+    duration_days: 2,
+    assignee_ids: [worker.user.id],
+  });
+  await renderApp({ as: worker, at: '/' });
+  await waitFor(() => {
+    const saved = [...phone.storage.values()].join();
+    expect(saved).toContain('Key box 4471');
+    expect(saved).toContain('Joanna Hartley');
+  });
 
   await standIn.fault({ match: 'GET /', mode: 'fail', times: 1000 });
   await setOnline(false);

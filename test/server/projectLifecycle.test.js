@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { startFirm } from '../support/firm.js';
-import { jpeg } from '../support/pictures.js';
+import { addPhoto } from '../support/pictures.js';
 import { addProject, namesAt } from '../support/projects.js';
 
 const NOW = '2027-03-10T10:00:00.000Z';
@@ -64,8 +64,7 @@ test('an archived project is kept for 30 days, and then purged with all that it 
   await addTask(purged);
   await book(purged, '11');
 
-  const { storage_key } = await admin.upload('/media', await jpeg());
-  await admin.post('/photos', { project_id: purged.id, storage_key });
+  const { storage_key } = await addPhoto(admin, purged.id);
   for (const { url } of [restored, purged]) await admin.delete(url);
 
   await firm.setNow('2027-04-09T09:59:59Z');
