@@ -15,6 +15,16 @@ const cornersOf = (from, to, kind, rowHeight) => {
       [to.left, to.y],
     ];
   }
+  // The line turns down at once, since the space after a bar holds its caption.
+  if (to.left >= from.right + 1.5 * STUB) {
+    const turn = from.right + STUB / 2;
+    return [
+      [from.right, from.y],
+      [turn, from.y],
+      [turn, to.y],
+      [to.left, to.y],
+    ];
+  }
   const x = to.left + Math.min(STUB, (to.right - to.left) / 2);
   if (x >= from.right) {
     return [

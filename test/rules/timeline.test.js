@@ -156,6 +156,7 @@ describe('links', () => {
       [0, 2],
       [2, 5],
       [1, 3],
+      [9, 10],
     ].map(([start, end], id) => ({ bars: [{ id, start, end }] })),
     { rowHeight: 40, padding: 0 },
   );
@@ -170,6 +171,13 @@ describe('links', () => {
       direction: 'right',
     });
     assert.equal(route(0, 2, 'start_start')[0].box.left, -8);
+  });
+
+  test('keeps out of the caption after a bar on its way to a distant follower', () => {
+    assert.deepEqual(
+      route(0, 3)[0].lines.map(line => line.width),
+      [4, 0, 66],
+    );
   });
 
   test('a link to a folded task is dropped; one that only passes the screen is kept', () => {
