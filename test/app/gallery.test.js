@@ -146,3 +146,15 @@ test('a selection goes into the ledger selection and out again', async () => {
   await press('Leave out');
   expect(await screen.findByText('1 for the ledger')).toBeOnTheScreen();
 });
+
+test("the project's Photos tab holds the gallery, and opens it full screen", async () => {
+  await renderApp({ as: worker, at: `/projects/${project.id}` });
+  await press(/^Photos/, 'tab');
+  await expectShown(['Café shelf', 'New tiles', 'Old tiles']);
+
+  await press('More photo actions');
+  await press('Full screen');
+  expect(
+    await screen.findByRole('heading', { name: 'Photos' }),
+  ).toBeOnTheScreen();
+});

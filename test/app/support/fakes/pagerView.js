@@ -1,12 +1,14 @@
-import { useImperativeHandle } from 'react';
+import { Component } from 'react';
 import { View } from 'react-native';
 
-const PagerView = ({ ref, onPageSelected, style, children }) => {
-  useImperativeHandle(ref, () => {
-    const setPage = position => onPageSelected({ nativeEvent: { position } });
-    return { setPage, setPageWithoutAnimation: setPage };
-  });
-  return <View style={style}>{children}</View>;
-};
+// A class, as the real one is: Animated attaches its scroll event to the instance.
+export default class PagerView extends Component {
+  setPage = position =>
+    this.props.onPageSelected({ nativeEvent: { position } });
 
-export default PagerView;
+  setPageWithoutAnimation = this.setPage;
+
+  render() {
+    return <View style={this.props.style}>{this.props.children}</View>;
+  }
+}
