@@ -1,5 +1,6 @@
 import { sweepFiles } from './sweep.js';
 
+export { stopPdfRenderer as close } from './pdf/render.js';
 export { routes } from './routes.js';
 
 export const chores = { sweepFiles };

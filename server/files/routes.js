@@ -23,7 +23,7 @@ export const routes = [
   {
     route: 'POST /media',
     summary:
-      'Upload a file. A picture is made upright and, unless it is a document, at most 2048 px',
+      'Upload a PDF or a picture. A picture is made upright and, unless it is a document, at most 2048 px',
     allow: 'media.upload',
     upload: true,
     query: z.object({ as: oneOf('as', ['photo', 'document']).optional() }),

@@ -1,9 +1,11 @@
 import { fileTypeFromFile } from 'file-type';
 import { invalid } from '#rules/errors.js';
 import { newFileKey, thumbKey } from './keys.js';
+import { readPdf } from './pdf/read.js';
 import { readPicture } from './pictures/read.js';
 
 const READERS = {
+  'application/pdf': readPdf,
   'image/jpeg': readPicture,
   'image/png': readPicture,
   'image/webp': readPicture,
@@ -16,7 +18,7 @@ export const readUploaded = async (platform, upload, options) => {
   const read = READERS[(await fileTypeFromFile(upload.path))?.mime];
   if (!read)
     throw invalid({
-      file: 'This file is not a JPEG, PNG, WebP or HEIC picture.',
+      file: 'This file is not a PDF, or a JPEG, PNG, WebP or HEIC picture.',
     });
   return read(platform, upload, options);
 };

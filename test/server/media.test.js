@@ -153,7 +153,7 @@ test('a refused file is told its cause and leaves nothing behind', async () => {
     [
       Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'),
       422,
-      /not a JPEG/,
+      /not a PDF, or a JPEG/,
     ],
     [Buffer.alloc(0), 422, /empty/],
     [whole.subarray(0, whole.length / 2), 422, /damaged/],

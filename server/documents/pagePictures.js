@@ -1,0 +1,68 @@
+import { notFound } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
+import { isPdf } from '#rules/schemas/documents.js';
+import { thumbKey } from '../files/keys.js';
+import { renderPdfRegion } from '../files/pdf/render.js';
+import {
+  fitWithin,
+  inHeavyQueue,
+  loadSharp,
+} from '../files/pictures/engine.js';
+import { download } from '../platform/http/download.js';
+import { loadDocument } from './queries.js';
+
+// A page of text needs less than a large sheet, whose small print must still be legible.
+const READING_PIXELS_PER_POINT = 2.75;
+const READING_EDGE = { least: 1600, most: 4096 };
+const PAGE_JPEG = { quality: 85, chromaSubsampling: '4:4:4' };
+
+const longEdge = ({ width, height }) => Math.max(width, height);
+
+const readingEdge = size =>
+  Math.min(
+    READING_EDGE.most,
+    Math.max(READING_EDGE.least, longEdge(size) * READING_PIXELS_PER_POINT),
+  );
+
+const drawPdfPage = async (platform, key, { page, size, isThumb }) => {
+  const edge = isThumb ? LIMITS.thumbEdge : readingEdge(size);
+  const picture = await renderPdfRegion(platform, key, {
+    page,
+    size,
+    scale: edge / longEdge(size),
+  });
+  return picture.jpeg(PAGE_JPEG).toBuffer();
+};
+
+const shrinkImage = ({ store }, key) =>
+  inHeavyQueue(async () => {
+    const [sharp, bytes] = await Promise.all([loadSharp(), store.read(key)]);
+    return sharp(bytes)
+      .resize(fitWithin(READING_EDGE.most))
+      .jpeg(PAGE_JPEG)
+      .toBuffer();
+  });
+
+const pictureOf = (platform, document, wanted) => {
+  const { page, isThumb } = wanted;
+  const key = document.storage_key;
+  if (isThumb && page === 1) return platform.store.read(thumbKey(key));
+  const draw = isPdf(document) ? drawPdfPage : shrinkImage;
+  return platform.renders.get(
+    key,
+    `page-${page}${isThumb ? '.thumb' : ''}.jpg`,
+    () => draw(platform, key, wanted),
+  );
+};
+
+/** A page as a JPEG. Browsers read these, since an uploaded file is never served as a page. */
+export const servePage = async (call, { isThumb }) => {
+  const document = await loadDocument(call, call.params.id);
+  const page = Number(call.params.page);
+  const size = document.page_sizes[page - 1];
+  if (!size) throw notFound();
+  return download({
+    mime: 'image/jpeg',
+    bytes: await pictureOf(call.platform, document, { page, size, isThumb }),
+  });
+};

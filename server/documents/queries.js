@@ -1,0 +1,34 @@
+import { notFound } from '#rules/errors.js';
+import { readPage } from '../platform/paging.js';
+import { visibleProjects } from '../projects/access.js';
+
+const NEWEST_FIRST = [
+  ['documents.created_at', 'desc'],
+  ['documents.id', 'desc'],
+];
+
+export const visibleDocuments = call =>
+  visibleProjects(call).innerJoin(
+    'documents',
+    'documents.project_id',
+    'projects.id',
+  );
+
+export const loadDocument = (call, id) =>
+  visibleDocuments(call)
+    .selectAll('documents')
+    .where('documents.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound());
+
+export const pageOfDocuments = (call, { project_id, ...page }) =>
+  readPage(
+    visibleDocuments(call)
+      .selectAll('documents')
+      .where(
+        project_id ? 'documents.project_id' : 'documents.company_id',
+        '=',
+        project_id ?? call.company.id,
+      ),
+    page,
+    NEWEST_FIRST,
+  );

@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import { invalid } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
+import { pageSizes } from './pageSizes.js';
+import {
+  damagedPdf,
+  drawRegion,
+  openDocument,
+  openPage,
+  startPdfium,
+} from './pdfium.js';
+
+// Each upload gets an engine of its own, which is thrown away whole, whatever the file did to it.
+export default async ({ path }) => {
+  const [engine, bytes] = await Promise.all([startPdfium(), readFile(path)]);
+  try {
+    const document = openDocument(engine, bytes);
+    const count = engine.FPDF_GetPageCount(document.handle);
+    if (count < 1) throw damagedPdf();
+    if (count > LIMITS.pdfPages)
+      throw invalid({
+        file: `This PDF has ${count} pages; the limit is ${LIMITS.pdfPages}.`,
+      });
+    const sizes = pageSizes(engine, document, count);
+    const [size] = sizes;
+    const cover = drawRegion(engine, openPage(engine, document, 1), {
+      size,
+      scale: LIMITS.thumbEdge / Math.max(size.width, size.height),
+    });
+    return { sizes, cover };
+  } catch (error) {
+    throw error instanceof WebAssembly.RuntimeError ? damagedPdf() : error;
+  }
+};

@@ -1,0 +1,78 @@
+// PDFium's C interface, compiled to WebAssembly. Its calls block, so only workers load this.
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { init } from '@embedpdf/pdfium';
+import { invalid } from '#rules/errors.js';
+import { supplyFallbackFont } from './fallbackFont.js';
+
+const WASM = createRequire(import.meta.url).resolve(
+  '@embedpdf/pdfium/pdfium.wasm',
+);
+const WHITE = 0xffffffff;
+const WITH_ANNOTATIONS = 0x01;
+const IN_RGB_ORDER = 0x10;
+const REFUSALS = {
+  4: 'This PDF needs a password. Save a copy without one and upload that.',
+  5: 'This PDF is locked by a security scheme. Save a copy without it and upload that.',
+};
+
+export const damagedPdf = () =>
+  invalid({ file: 'This PDF is damaged or incomplete.' });
+
+export const startPdfium = async () => {
+  const engine = await init({ wasmBinary: await readFile(WASM) });
+  engine.PDFiumExt_Init();
+  supplyFallbackFont(engine);
+  return engine;
+};
+
+/** `{handle, close}`. A PDF that has only an owner password opens like any other. */
+export const openDocument = (engine, bytes) => {
+  const { malloc, free } = engine.pdfium.wasmExports;
+  const memory = malloc(bytes.length);
+  engine.pdfium.HEAPU8.set(bytes, memory);
+  const handle = engine.FPDF_LoadMemDocument(memory, bytes.length, '');
+  if (!handle) {
+    const refusal = REFUSALS[engine.FPDF_GetLastError()];
+    free(memory);
+    throw refusal ? invalid({ file: refusal }) : damagedPdf();
+  }
+  return {
+    handle,
+    close() {
+      engine.FPDF_CloseDocument(handle);
+      free(memory);
+    },
+  };
+};
+
+export const openPage = (engine, document, number) => {
+  const page = engine.FPDF_LoadPage(document.handle, number - 1);
+  if (!page) throw damagedPdf();
+  return page;
+};
+
+/** RGBA pixels of a region of a page of `size`, drawn at `scale` pixels a unit. */
+export const drawRegion = (engine, page, { size, scale, ...region }) => {
+  const [across, down] = [size.width, size.height].map(length =>
+    Math.max(1, Math.round(length * scale)),
+  );
+  const { left = 0, top = 0, width = across, height = down } = region;
+  const bitmap = engine.FPDFBitmap_Create(width, height, 0);
+  if (!bitmap) throw new Error(`No memory for ${width} by ${height} pixels.`);
+  engine.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+  engine.FPDF_RenderPageBitmap(
+    bitmap,
+    page,
+    -left,
+    -top,
+    across,
+    down,
+    0,
+    WITH_ANNOTATIONS + IN_RGB_ORDER,
+  );
+  const start = engine.FPDFBitmap_GetBuffer(bitmap);
+  const pixels = engine.pdfium.HEAPU8.slice(start, start + width * height * 4);
+  engine.FPDFBitmap_Destroy(bitmap);
+  return { pixels, width, height };
+};

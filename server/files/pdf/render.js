@@ -1,0 +1,42 @@
+import { createBoundedQueue } from '../../platform/boundedQueue.js';
+import { createWorkers } from '../../platform/workers/workers.js';
+import { loadSharp } from '../pictures/engine.js';
+
+const WORKER = new URL('./renderWorker.js', import.meta.url);
+const TIME_LIMIT = { timeLimitMs: 30_000 };
+const KEPT_OPEN_MS = 120_000;
+
+const renderers = new WeakMap();
+
+const rendererOf = platform => {
+  if (!renderers.has(platform))
+    renderers.set(platform, {
+      thread: createWorkers({ threads: 1, idleMs: KEPT_OPEN_MS }),
+      // One at a time, so that a screenful of tiles reads their file once.
+      inTurn: createBoundedQueue({ atOnce: 1, mostWaiting: 500 }),
+    });
+  return renderers.get(platform);
+};
+
+export const stopPdfRenderer = platform =>
+  renderers.get(platform)?.thread.stop();
+
+export const asPicture = async ({ pixels, width, height }) =>
+  (await loadSharp())(pixels, {
+    raw: { width, height, channels: 4 },
+  }).removeAlpha();
+
+/**
+ * A sharp picture of a stored PDF's `page`, whose shown size is `size`, at `scale`
+ * pixels a point: all of it, or the pixels `left`, `top`, `width` and `height`.
+ */
+export const renderPdfRegion = async (platform, key, { page, ...region }) => {
+  const { thread, inTurn } = rendererOf(platform);
+  const draw = bytes =>
+    thread.run(WORKER, { key, bytes, page, region }, TIME_LIMIT);
+  return asPicture(
+    await inTurn(
+      async () => (await draw()) ?? draw(await platform.store.read(key)),
+    ),
+  );
+};

@@ -1,0 +1,46 @@
+// Reading a page costs far more than drawing a tile of it, so recent pages stay open.
+import { LRUCache } from 'lru-cache';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { drawRegion, openDocument, openPage, startPdfium } from './pdfium.js';
+
+const MOST_DOCUMENTS = 6;
+const MOST_PAGES_EACH = 3;
+// WebAssembly memory never shrinks, so past this the engine is replaced.
+const MOST_MEMORY = 384 * MEGABYTE;
+
+const startShelf = async () => ({
+  engine: await startPdfium(),
+  documents: new LRUCache({
+    max: MOST_DOCUMENTS,
+    maxSize: 2 * LIMITS.pdfBytes,
+    dispose: ({ document, pages }) => {
+      pages.clear();
+      document.close();
+    },
+  }),
+});
+
+const open = ({ engine, documents }, key, bytes) => {
+  const document = openDocument(engine, bytes);
+  const pages = new LRUCache({
+    max: MOST_PAGES_EACH,
+    memoMethod: number => openPage(engine, document, number),
+    dispose: page => engine.FPDF_ClosePage(page),
+  });
+  documents.set(key, { document, pages }, { size: bytes.length });
+};
+
+let shelf;
+
+/** A region's pixels, or null when the file is not open and its `bytes` were not sent. */
+export default async ({ key, bytes, page, region }) => {
+  const current = shelf ?? (await startShelf());
+  const { engine, documents } = current;
+  // An engine that throws is not trusted with the next request.
+  shelf = undefined;
+  if (bytes) open(current, key, bytes);
+  const pages = documents.get(key)?.pages;
+  const drawn = pages ? drawRegion(engine, pages.memo(page), region) : null;
+  if (engine.pdfium.HEAPU8.length <= MOST_MEMORY) shelf = current;
+  return drawn;
+};
