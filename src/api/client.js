@@ -40,9 +40,7 @@ export const connectTo = ({ server, token = null, onRejected }) => {
   connection = { server, token, onRejected };
 };
 
-export const serverUrl = path => `${connection.server}${path}`;
-
-export const authHeaders = () =>
+const authHeaders = () =>
   connection.token ? { Authorization: `Bearer ${connection.token}` } : {};
 
 const send = async ({ headers, ...request }) => {

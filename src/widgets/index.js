@@ -25,11 +25,7 @@ export { useCalendarTheme } from './inputs/useCalendarTheme';
 export { PickSheet } from './overlays/PickSheet';
 export { ask, confirm } from './overlays/questions';
 export { ActionSheet, Sheet } from './overlays/Sheet';
-export {
-  askAboutStaleEdit,
-  saveChanges,
-  saveOverStale,
-} from './overlays/staleEdit';
+export { saveChanges, saveOverStale } from './overlays/staleEdit';
 export { attempt, toast } from './overlays/toast';
 export { ListCell } from './states/ListCell';
 export { List } from './states/List';

@@ -1,4 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { launchApp, press, setUpApp, type } from './support/app';
 
 const { standIn, renderApp } = setUpApp();
@@ -51,4 +56,19 @@ test('a company keeps at least one working day, and takes a day off from the cal
     working_days: [6],
     holidays: [expect.stringMatching(/-15$/)],
   });
+});
+
+test('the drawer opens, offers staff no admin screen, and closes on a choice', async () => {
+  const { addUser } = await standIn.newCompany();
+  await renderApp({ as: await addUser({ name: 'Sam Site', role: 'staff' }) });
+  await press('Menu');
+  // Its slide runs on the phone's UI thread, so here it never comes into view.
+  const unseen = { includeHiddenElements: true };
+  const drawer = screen.UNSAFE_getAllByProps({ role: 'navigation' }).pop();
+  await waitFor(() => expect(drawer).toHaveProp('aria-hidden', false));
+  expect(within(drawer).queryByText('Company', unseen)).toBeNull();
+
+  fireEvent.press(within(drawer).getByText('Settings', unseen));
+  await screen.findByRole('heading', { name: 'Settings' });
+  expect(drawer).toHaveProp('aria-hidden', true);
 });

@@ -99,7 +99,7 @@ test('M4: signing out with no signal leaves nothing for the next user', async ()
   await screen.findByText('Sam Site');
 
   await setOnline(false);
-  await press('Menu');
+  await launchApp({ at: '/settings' });
   await press('Sign out');
   await screen.findByLabelText('Password');
   await waitFor(async () => expect(await storage.keys('read:')).toEqual([]));

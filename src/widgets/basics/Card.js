@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Icon, IconDisc } from './Icon';
 import { Row } from './Stacks';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { MaybeTouchable } from './Touchable';
 
 const HeadingAction = ({ label, icon, onPress }) => (
   <Button
@@ -33,8 +32,6 @@ export const Card = ({
   title,
   icon,
   action,
-  onPress,
-  label,
   selected,
   flush,
   style,
@@ -42,10 +39,9 @@ export const Card = ({
   ...props
 }) => {
   const styles = useStyles();
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame
-      {...(onPress && { onPress, label, 'aria-current': selected })}
+    <MaybeTouchable
+      aria-current={selected || undefined}
       {...props}
       style={[
         styles.card,
@@ -64,7 +60,7 @@ export const Card = ({
         </Row>
       ) : null}
       {children}
-    </Frame>
+    </MaybeTouchable>
   );
 };
 

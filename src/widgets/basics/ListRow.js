@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { font, makeStyles, space } from '../../theme';
 import { Icon, IconDisc } from './Icon';
 import { Column } from './Stacks';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { MaybeTouchable } from './Touchable';
 
 export const ListRow = ({
   title,
@@ -11,7 +10,6 @@ export const ListRow = ({
   icon,
   left,
   right,
-  onPress,
   chevron,
   selected,
   tone,
@@ -21,10 +19,8 @@ export const ListRow = ({
   ...props
 }) => {
   const styles = useStyles();
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame
-      {...(onPress && { onPress })}
+    <MaybeTouchable
       {...props}
       style={[
         styles.row,
@@ -47,7 +43,7 @@ export const ListRow = ({
       </Column>
       {right}
       {chevron && <Icon name="chevron-forward" size={18} tone="soft" />}
-    </Frame>
+    </MaybeTouchable>
   );
 };
 

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { makeStyles } from '../../theme';
 
 export const Touchable = ({
@@ -24,6 +24,14 @@ export const Touchable = ({
     />
   );
 };
+
+/** Can be pressed when given `onPress`, and is otherwise a plain view. */
+export const MaybeTouchable = ({ onPress, label, disabled, ...props }) =>
+  onPress ? (
+    <Touchable onPress={onPress} label={label} disabled={disabled} {...props} />
+  ) : (
+    <View {...props} />
+  );
 
 const useStyles = makeStyles(palette => ({
   hovered: { backgroundColor: palette.hover, opacity: 0.94 },

@@ -24,7 +24,7 @@ const Difference = ({ label, mine, theirs }) => (
 );
 
 /** Resolves to 'mine', 'theirs', or null to go on editing. */
-export const askAboutStaleEdit = ({ rows }) =>
+const askAboutStaleEdit = ({ rows }) =>
   ask({
     title: 'Someone else changed this',
     body: (
