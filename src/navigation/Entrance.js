@@ -1,17 +1,19 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { CompanyContext, useCompanyRead } from '../data/company';
+import { signOut } from '../data/session';
 import { useSession, useViewerRefresh } from '../data/viewer';
 import { forgetAddress } from '../device/browserPage';
 import { SetUpScreen } from '../features/Company/SetUpScreen';
 import { PasswordOffer } from '../features/Settings/sections/PasswordOffer';
 import { SignInScreen } from '../features/SignIn/SignInScreen';
 import { makeStyles } from '../theme';
-import { ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
+import { Button, ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
 import { dismissQuestion, QuestionLayer } from '../widgets/overlays/questions';
 import { Navigator } from './Navigator';
 
 const SignedIn = ({ user, startsAtHome, onEntered }) => {
+  const styles = useStyles();
   const company = useCompanyRead();
   useViewerRefresh();
   useEffect(
@@ -25,7 +27,15 @@ const SignedIn = ({ user, startsAtHome, onEntered }) => {
   );
   if (!company.data) {
     return company.isError ? (
-      <ErrorState error={company.error} onRetry={company.refetch} />
+      <>
+        <ErrorState error={company.error} onRetry={company.refetch} />
+        <Button
+          variant="text"
+          title="Sign out"
+          onPress={signOut}
+          style={styles.wayOut}
+        />
+      </>
     ) : (
       <Loading />
     );
@@ -70,5 +80,6 @@ export const Entrance = () => {
 };
 
 const useStyles = makeStyles(palette => ({
+  wayOut: { alignSelf: 'center', marginBottom: 48 },
   ground: { flex: 1, backgroundColor: palette.canvas },
 }));
