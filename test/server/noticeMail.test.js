@@ -1,46 +1,13 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { startFirm } from '../support/firm.js';
+import { startMailingFirm } from '../support/mailingFirm.js';
 import { openSite } from '../support/site.js';
 
 const MON = '2027-03-08';
 
 const setUp = async t => {
-  const post = { mails: [], isDown: false };
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onMailFrom: (_address, _session, done) =>
-      done(post.isDown ? new Error('Try later') : undefined),
-    onData: async (stream, _session, done) => {
-      post.mails.push(await simpleParser(stream));
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const env = {
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    PUBLIC_URL: 'https://site.example',
-  };
-  const firm = await startFirm({ now: `${MON}T06:00:00Z`, env });
-  t.after(async () => {
-    await firm.stop();
-    smtp.close();
-  });
-  const runJobsAt = async time => {
-    await firm.setNow(`${MON}T${time}:00Z`);
-    await firm.runJobs();
-    return post.mails.splice(0);
-  };
-  return {
-    ...firm,
-    post,
-    runJobsAt,
-    site: await openSite(firm.admin, { start_date: MON }),
-  };
+  const firm = await startMailingFirm(t, MON);
+  return { ...firm, site: await openSite(firm.admin, { start_date: MON }) };
 };
 
 test('a burst is mailed once it has ended, one copy each, to those who want it', async t => {

@@ -1,0 +1,2 @@
+export { mailJobs as jobs } from './mail.js';
+export { frames, routes } from './routes.js';

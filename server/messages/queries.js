@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import { groupBy, unique } from '#rules/collections.js';
+import { notFound } from '#rules/errors.js';
+import { readPage } from '../platform/paging.js';
+import { companyRecords } from '../platform/records.js';
+import { chatProjects, peopleInChat } from './access.js';
+
+const LATEST_FIRST = [
+  ['last_sent_at', 'desc'],
+  ['project_name', 'asc'],
+  ['project_id', 'asc'],
+];
+
+// Messages are numbered without gaps and never removed, so nothing needs counting.
+const UNREAD = sql`coalesce(chats.last_seq, 0) - coalesce(chat_reads.read_seq, 0)`;
+
+export const messagesIn = projects =>
+  projects
+    .innerJoin('messages', 'messages.project_id', 'projects.id')
+    .selectAll('messages')
+    .select('projects.name as project_name');
+
+export const visibleMessages = call => messagesIn(chatProjects(call));
+
+export const loadMessage = (call, id) =>
+  visibleMessages(call)
+    .where('messages.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound());
+
+export const pageOfMessages = (call, { project_id, since, ...page }) =>
+  readPage(
+    visibleMessages(call)
+      .where('projects.id', '=', project_id)
+      .where('messages.seq', '>', since ?? 0),
+    page,
+    [['messages.seq', since === undefined ? 'desc' : 'asc']],
+  );
+
+const ownChats = call =>
+  chatProjects(call)
+    .leftJoin('chats', 'chats.project_id', 'projects.id')
+    .leftJoin('chat_reads', join =>
+      join
+        .onRef('chat_reads.project_id', '=', 'projects.id')
+        .on('chat_reads.user_id', '=', call.viewer.id),
+    );
+
+/** A completed project is listed only if something was said in it. */
+export const pageOfChats = (call, { unread, ...page }) => {
+  const chats = ownChats(call)
+    .leftJoin('messages as last', join =>
+      join
+        .onRef('last.project_id', '=', 'projects.id')
+        .onRef('last.seq', '=', 'chats.last_seq'),
+    )
+    .select([
+      'projects.id as project_id',
+      'projects.name as project_name',
+      'last.id as last_message_id',
+      sql`coalesce(last.sent_at, '')`.as('last_sent_at'),
+      UNREAD.as('unread'),
+    ])
+    .where(eb =>
+      unread
+        ? eb(UNREAD, '>', 0)
+        : eb('projects.status', '<>', 'completed').or('chats.last_seq', '>', 0),
+    );
+  return readPage(
+    call.db.selectFrom(chats.as('listed')).selectAll(),
+    page,
+    LATEST_FIRST,
+  );
+};
+
+export const unreadCounts = call =>
+  ownChats(call)
+    .select(({ fn }) => [
+      sql`coalesce(sum(${UNREAD}), 0)`.as('unread'),
+      fn.countAll().as('chats'),
+    ])
+    .where(UNREAD, '>', 0)
+    .executeTakeFirst();
+
+export const receiptsOf = (call, projectId) =>
+  peopleInChat(call, projectId)
+    .innerJoin('chat_reads', 'chat_reads.user_id', 'users.id')
+    .select('chat_reads.read_seq')
+    .where('chat_reads.project_id', '=', projectId)
+    .orderBy('chat_reads.read_seq', 'desc')
+    .execute();
+
+/** The photos, oldest first, that show each file attached to these messages. */
+export const photosByFile = async (call, messages) => {
+  const keys = unique(
+    messages.flatMap(({ attachments }) => attachments.map(({ key }) => key)),
+  );
+  const photos =
+    keys.length === 0
+      ? []
+      : await companyRecords(call, 'photos')
+          .select(['id', 'project_id', 'storage_key', 'crop', 'trashed_at'])
+          .where('storage_key', 'in', keys)
+          .orderBy('created_at')
+          .orderBy('id')
+          .execute();
+  return groupBy(photos, photo => photo.storage_key);
+};

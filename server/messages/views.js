@@ -1,0 +1,82 @@
+import { indexById, pick } from '#rules/collections.js';
+import { pictureUrls } from '../files/keys.js';
+import { peopleByIds, personView } from '../projects/people.js';
+import { photosByFile, visibleMessages } from './queries.js';
+
+const FIELDS = [
+  'id',
+  'project_id',
+  'project_name',
+  'seq',
+  'kind',
+  'subject',
+  'body',
+  'emailed',
+  'sent_at',
+];
+
+// A photo that has since been moved or deleted keeps its crop here, but is no longer linked.
+const attachmentView = (projectId, { key, width, height }, photos = []) => {
+  const filed = photos.find(
+    photo => photo.project_id === projectId && !photo.trashed_at,
+  );
+  const crop = (filed ?? photos[0])?.crop ?? null;
+  return {
+    storage_key: key,
+    photo_id: filed?.id ?? null,
+    width,
+    height,
+    crop,
+    ...pictureUrls(key, crop),
+  };
+};
+
+/** Loads what these messages show, and answers their view: `(viewer, message) => view`. */
+export const viewOfMessages = async (call, messages) => {
+  const senders = await peopleByIds(
+    call,
+    messages.map(message => message.sender_id),
+  );
+  const photos = await photosByFile(call, messages);
+  return (viewer, message) => {
+    const { project_id, sender_id, attachments } = message;
+    const sender = personView(viewer, project_id, senders.get(sender_id));
+    return {
+      ...pick(message, FIELDS),
+      sender_id: sender.id ?? null,
+      sender,
+      attachment_keys: attachments.map(({ key }) => key),
+      attachments: attachments.map(file =>
+        attachmentView(project_id, file, photos.get(file.key)),
+      ),
+    };
+  };
+};
+
+export const presentMessages = async (call, messages) => {
+  const view = await viewOfMessages(call, messages);
+  return messages.map(message => view(call.viewer, message));
+};
+
+export const presentChats = async (call, chats) => {
+  const ids = chats.map(chat => chat.last_message_id).filter(Boolean);
+  const last =
+    ids.length === 0
+      ? []
+      : await visibleMessages(call).where('messages.id', 'in', ids).execute();
+  const messages = indexById(await presentMessages(call, last));
+  return chats.map(chat => ({
+    ...pick(chat, ['project_id', 'project_name', 'unread']),
+    last_message: messages.get(chat.last_message_id) ?? null,
+  }));
+};
+
+export const presenceView = (viewer, project_id, user) => {
+  const person = personView(viewer, project_id, user);
+  return { project_id, user_id: person.id ?? null, person };
+};
+
+export const receiptView = (viewer, projectId, user, seq) => ({
+  ...presenceView(viewer, projectId, user),
+  seq,
+});
