@@ -1,7 +1,7 @@
 import { replaceResource } from '../crew.js';
 import { firstDay } from '../eventTimes.js';
 import { eventOnDate } from '../series.js';
-import { addDays, datesBetween, daysBetween } from '../time.js';
+import { addDays, daysBetween } from '../time.js';
 import { shortDates } from '../timeline/words.js';
 import { DAY_MINUTES, instantOfMinute, minuteOf } from './period.js';
 
@@ -46,11 +46,16 @@ export const eventPatchOf = (drop, period) => ({
     reassignment(drop.bar.event, drop.fromLane, drop.lane)),
 });
 
+const workingMinutesOn = (date, { from, hours }) => {
+  const midnight = daysBetween(from, date) * DAY_MINUTES;
+  return { start: midnight + hours.start, end: midnight + hours.end };
+};
+
 const workingHoursOn = (date, period) => {
-  const midnight = daysBetween(period.from, date) * DAY_MINUTES;
+  const { start, end } = workingMinutesOn(date, period);
   return {
-    starts_at: instantOfMinute(period, midnight + period.hours.start),
-    ends_at: instantOfMinute(period, midnight + period.hours.end),
+    starts_at: instantOfMinute(period, start),
+    ends_at: instantOfMinute(period, end),
   };
 };
 
@@ -95,35 +100,25 @@ export const draftOf = ({ lane, start, end }, period) => {
   };
 };
 
-/** The days of a task that are still to come; all of them once it lies wholly in the past. */
-export const daysToBook = (task, calendar, today) => {
-  const from =
-    task.start_date < today && today <= task.end_date ? today : task.start_date;
-  const working = datesBetween(from, task.end_date).filter(calendar.isWorking);
-  return working.length > 0 ? working : [from];
-};
-
 /** The tray's cards: tasks that nobody is booked for, each with the stretch of the axis that it would take. */
-export const trayItems = (tasks, period, { calendar, today }) =>
-  tasks
-    .filter(task => task.duration_days > 0)
+export const trayItems = (tasks, period) =>
+  [...tasks]
     .sort((a, b) => a.start_date.localeCompare(b.start_date))
     .map(task => {
-      const dates = daysToBook(task, calendar, today);
-      const hint = shortDates(dates[0], dates.at(-1));
-      const [first, last] = [dates[0], dates.at(-1)].map(date =>
+      const { from, to } = task.to_book;
+      const hint = shortDates(from, to);
+      const [first, last] = [from, to].map(date =>
         Math.min(6, Math.max(0, daysBetween(period.from, date))),
       );
       return {
         id: task.id,
         task,
-        dates,
         title: task.name,
         detail: task.project_name,
         hint,
-        hours: period.days
-          .filter(day => day.hours && dates.includes(day.date))
-          .map(day => day.hours),
+        hours: task.work_dates
+          .filter(date => date >= from)
+          .map(date => workingMinutesOn(date, period)),
         label: `Book ${task.name}, ${task.project_name}, ${hint}`,
         ...(period.span === 'week'
           ? { start: first, end: last + 1 }
@@ -131,15 +126,14 @@ export const trayItems = (tasks, period, { calendar, today }) =>
       };
     });
 
-/** A booking for each of a tray item's days, in one lane. */
-export const bookingsFor = ({ task, dates }, lane, period, seriesId) =>
-  dates.map(date => ({
-    project_id: task.project_id,
-    task_id: task.id,
-    series_id: dates.length > 1 ? seriesId : null,
-    title: task.name,
-    ...workingHoursOn(date, period),
-    user_ids: lane.kind === 'person' ? [lane.id] : [],
-    vehicle_ids: lane.kind === 'vehicle' ? [lane.id] : [],
-    ...(lane.kind === 'firm' && { firm_id: lane.id, headcount: 1 }),
-  }));
+/** A tray item's days in one lane. The server lays the repeat out on the project's working days. */
+export const bookingFor = ({ task }, lane, period) => ({
+  project_id: task.project_id,
+  task_id: task.id,
+  title: task.name,
+  ...workingHoursOn(task.to_book.from, period),
+  repeat: { kind: 'working_days', count: task.to_book.days },
+  user_ids: lane.kind === 'person' ? [lane.id] : [],
+  vehicle_ids: lane.kind === 'vehicle' ? [lane.id] : [],
+  ...(lane.kind === 'firm' && { firm_id: lane.id, headcount: 1 }),
+});

@@ -18,6 +18,19 @@ const reverse = (change, current) => {
   });
 };
 
+/** Deleting a task leaves its bookings without one, so a move's record of them must follow. */
+export const withoutDeletedTasks = (changes, taskExists) => {
+  const detach = record =>
+    record?.task_id && !taskExists(record.task_id)
+      ? { ...record, task_id: null }
+      : record;
+  return changes.map(change => ({
+    ...change,
+    before: detach(change.before),
+    after: detach(change.after),
+  }));
+};
+
 /**
  * The changes that put back what a move set, leaving other fields as they now
  * are, and the move's changes that were `edited` since and so forbid it.

@@ -12,7 +12,7 @@ import {
   wholeNumber,
   yesOrNo,
 } from './common.js';
-import { eventCreate, eventPatch } from './dispatch.js';
+import { eventCreate, eventPatch, eventRemoval } from './dispatch.js';
 import { taskFields } from './schedule.js';
 
 export const MOST_SHIFT_DAYS = 365;
@@ -75,6 +75,8 @@ const absence = move('absence', {
     },
   );
 
+const takeBookings = yesOrNo.default(true);
+
 const slip = move('slip', {
   project_id: id,
   task: taskFields
@@ -83,11 +85,13 @@ const slip = move('slip', {
     .extend({ id, version })
     .optional(),
   old_starts: z.record(id, date, 'Give a start date for each task.').optional(),
-  take_bookings: yesOrNo.default(true),
+  take_bookings: takeBookings,
 }).refine(({ task, old_starts }) => task || old_starts, {
   path: ['task'],
   error: 'Name the task to change.',
 });
+
+const replan = move('replan', { project_id: id, take_bookings: takeBookings });
 
 const copy = move('copy', {
   from_date: date,
@@ -110,6 +114,7 @@ const edit = move('edit', {
   create: listOf(eventCreate),
   update: listOf(eventPatch.safeExtend({ id })),
   remove: listOf(id),
+  remove_scope: eventRemoval.shape.scope,
   add_members: eventCreate.shape.add_members,
 }).refine(request => new Set(idsOf(request)).size === idsOf(request).length, {
   path: ['update'],
@@ -118,8 +123,8 @@ const edit = move('edit', {
 
 export const moveRequest = z.discriminatedUnion(
   'kind',
-  [shift, absence, slip, copy, edit],
-  'Kind must be one of: shift, absence, slip, copy, edit.',
+  [shift, absence, slip, replan, copy, edit],
+  'Kind must be one of: shift, absence, slip, replan, copy, edit.',
 );
 
 export const undoRequest = z.object({

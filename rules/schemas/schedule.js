@@ -78,6 +78,8 @@ export const progressReport = z
     note: optionalLine(),
     // When it was tapped, which for a report sent from a basement may be days ago.
     reported_at: instant.optional(),
+    // The figure on screen then. If it still stands, the report is the latest whatever the phone's clock said.
+    seen_progress: progress.optional(),
   })
   .refine(report => report.progress !== undefined || report.note, {
     path: ['progress'],

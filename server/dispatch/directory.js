@@ -5,7 +5,7 @@ const COLUMNS = {
   users: ['name', 'role', 'firm_id', 'active', 'can_drive'],
   vehicles: ['name', 'plate', 'capacity', 'active'],
   firms: ['name'],
-  projects: ['name', 'archived_at'],
+  projects: ['name', 'color', 'archived_at'],
   tasks: ['project_id'],
   events: ['title', 'project_id', 'starts_at', 'ends_at'],
   absences: ['starts_at', 'ends_at'],

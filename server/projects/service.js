@@ -2,6 +2,7 @@ import { invalid } from '#rules/errors.js';
 import { END_BEFORE_START, endsBeforeStart } from '#rules/projects.js';
 import { fold } from '#rules/text.js';
 import { insertRecords, updateRecords } from '../platform/records.js';
+import { withColors } from './colors.js';
 import { addFirm } from './members/firms.js';
 import { addMembers } from './members/service.js';
 import { pinAfter } from './pins/service.js';
@@ -30,11 +31,14 @@ const givenFields = fields =>
     Object.entries(fields).filter(([, value]) => value !== undefined),
   );
 
-export const createProjects = (call, bodies) =>
+export const createProjects = async (call, bodies) =>
   insertRecords(
     call,
     'projects',
-    bodies.map(body => withDerived({}, givenFields(body))),
+    await withColors(
+      call,
+      bodies.map(body => withDerived({}, givenFields(body))),
+    ),
   );
 
 export const createProject = async (

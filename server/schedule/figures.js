@@ -1,6 +1,8 @@
 // Projects carry a copy of what their tasks add up to, so that the list can filter and sort on it.
 import { chunk, groupBy, sameValue } from '#rules/collections.js';
-import { dateIn } from '#rules/time.js';
+import { startOfDay } from '#rules/eventTimes.js';
+import { addDays, dateIn } from '#rules/time.js';
+import { enqueue } from '../platform/jobs.js';
 import { announce } from '../platform/records.js';
 import { newCall, transact } from '../platform/transact.js';
 import { visibleProjects } from '../projects/access.js';
@@ -113,23 +115,39 @@ export const followCompany = async (caller, changes) => {
   announce(call, { kind: 'projects' });
 };
 
-/** A job grows later by the day without anyone touching it. */
-export const reassessDaily = async platform => {
-  for (const company of await platform.db
+const catchUpWithToday = async (platform, company) => {
+  const reader = newCall(platform, platform.db, { company });
+  const batches = await inBatches(
+    visibleProjects(reader)
+      .where('status', '!=', 'completed')
+      .where('assessed_on', 'is distinct from', reader.today),
+  );
+  for (const ids of batches) {
+    await transact(platform, { company_id: company.id }, async call => {
+      await reassess(call, ids);
+      if (ids === batches.at(-1)) announce(call, { kind: 'projects' });
+    });
+  }
+  const runAt = startOfDay(addDays(reader.today, 1), company.time_zone);
+  await transact(platform, { company_id: company.id }, call =>
+    enqueue(
+      call,
+      'reassessDaily',
+      { company_id: company.id },
+      { key: company.id, runAt },
+    ),
+  );
+};
+
+/**
+ * A job grows later by the day without anyone touching it. Each run books the
+ * next for the company's midnight; the hourly one starts that for a new company.
+ */
+export const reassessDaily = async (platform, { company_id } = {}) => {
+  const companies = await platform.db
     .selectFrom('companies')
     .selectAll()
-    .execute()) {
-    const reader = newCall(platform, platform.db, { company });
-    const batches = await inBatches(
-      visibleProjects(reader)
-        .where('status', '!=', 'completed')
-        .where('assessed_on', 'is distinct from', reader.today),
-    );
-    for (const ids of batches) {
-      await transact(platform, { company_id: company.id }, async call => {
-        await reassess(call, ids);
-        if (ids === batches.at(-1)) announce(call, { kind: 'projects' });
-      });
-    }
-  }
+    .$if(Boolean(company_id), query => query.where('id', '=', company_id))
+    .execute();
+  for (const company of companies) await catchUpWithToday(platform, company);
 };

@@ -13,4 +13,6 @@ export const routes = [
 
 export const reactions = { projects: followProjects, companies: followCompany };
 
+export const jobs = { reassessDaily };
+
 export const chores = { reassessDaily };

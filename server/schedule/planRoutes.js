@@ -3,7 +3,7 @@ import { authorise } from '../platform/authorise.js';
 import { loadProject } from '../projects/access.js';
 import { downloadHandout } from './handout/service.js';
 import { loadPlan } from './plans.js';
-import { renamePhase, replan, saveBaseline } from './planService.js';
+import { renamePhase, saveBaseline } from './planService.js';
 import { applyTemplate } from './templates/service.js';
 import { scheduleView } from './views.js';
 
@@ -37,10 +37,6 @@ export const planRoutes = [
     handle: async call =>
       downloadHandout(call, await loadProject(call, call.params.id)),
   },
-  planAction(replan, {
-    route: 'POST /projects/:id/replan',
-    summary: 'Lay the unfinished work out again from today',
-  }),
   planAction(saveBaseline, {
     route: 'POST /projects/:id/baseline',
     summary: 'Keep the planned dates as the baseline',

@@ -1,5 +1,4 @@
 // Actions on a project's plan as a whole. Each answers the new plan.
-import { replanFromToday } from '#rules/assessment.js';
 import { conflict, notFound } from '#rules/errors.js';
 import { announce, logChanges } from '../platform/records.js';
 import { saveFigures } from './figures.js';
@@ -12,15 +11,6 @@ export const loadPlanWithTasks = async (call, project) => {
   if (plan.tasks.length === 0)
     throw conflict('no_tasks', 'Add some tasks to the schedule first.');
   return plan;
-};
-
-export const replan = async (call, project) => {
-  const { tasks, calendar } = await loadPlan(call, project);
-  const update = replanFromToday(project, tasks, {
-    calendar,
-    today: call.today,
-  });
-  return saveTasks(call, project, { update });
 };
 
 /** A baseline edits no task, so it is one entry in the history and makes no open form stale. */

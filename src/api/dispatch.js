@@ -9,8 +9,7 @@ const savable = path => {
 };
 
 export const eventsApi = {
-  ...savable('/events'),
-  remove: ({ id, scope }) => api.delete(`/events/${id}`, { params: { scope } }),
+  ...resource('/events'),
   calendar: query => api.get('/calendar', query),
   tasks: async query => (await api.get('/calendar/tasks', query)).items,
   availability: booking => api.post('/dispatch/availability', booking),

@@ -12,7 +12,6 @@ export const templatesApi = resource('/templates');
 export const scheduleApi = {
   read: projectId => api.get(`/projects/${projectId}/schedule`),
   curve: projectId => api.get(`/projects/${projectId}/progress-curve`),
-  replan: projectId => api.post(`/projects/${projectId}/replan`),
   saveBaseline: projectId => api.post(`/projects/${projectId}/baseline`),
   renamePhase: ({ projectId, ...names }) =>
     api.patch(`/projects/${projectId}/phases`, names),

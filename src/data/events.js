@@ -3,7 +3,6 @@ import { eventsApi } from '../api/dispatch';
 import { useToday } from './company';
 import { useRead } from './reads';
 import { useCan, useViewer } from './viewer';
-import { useWrite } from './writes';
 
 /** Events carry names and clashes, so they change with all of these. */
 export const DISPATCH_KINDS = [
@@ -74,9 +73,3 @@ export const useSuggestion = request =>
     follows: DISPATCH_KINDS,
     keepPrevious: true,
   });
-
-export const useSaveEvent = () =>
-  useWrite(eventsApi.save, { changes: ['events', 'project_members'] });
-
-export const useDeleteEvent = () =>
-  useWrite(eventsApi.remove, { changes: ['events'] });

@@ -69,8 +69,6 @@ export const useSaveTask = () =>
 
 export const useDeleteTask = () => useWrite(tasksApi.remove, CHANGES_PLAN);
 
-export const useReplan = () => useWrite(scheduleApi.replan, CHANGES_PLAN);
-
 export const useSaveBaseline = () =>
   useWrite(scheduleApi.saveBaseline, CHANGES_PLAN);
 

@@ -21,7 +21,7 @@ export const useReportProgress = () => {
       payload: {
         name: task.name,
         date: dateIn(reported_at, time_zone),
-        report: { progress, note, reported_at },
+        report: { progress, note, reported_at, seen_progress: task.progress },
       },
     });
   };

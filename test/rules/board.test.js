@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
-  bookingsFor,
+  bookingFor,
   draftOf,
   eventPatchOf,
   trayItems,
@@ -234,25 +234,24 @@ test('drawing over days skips the weekend; a tap takes the free stretch', () => 
   );
 });
 
-test('a tray task books its remaining working days, at 08:00 on both sides of the clock change', () => {
+test('a tray task books its remaining days from 08:00, and finds who is free on a Saturday that its project works', () => {
   const { period, lane } = boardOf('week', '10');
   const task = {
     id: 't',
     name: 'Tiling',
-    duration_days: 5,
-    start_date: '2027-03-09',
-    end_date: '2027-03-15',
+    start_date: '2027-03-11',
+    work_dates: ['2027-03-11', '2027-03-12', '2027-03-13'],
+    to_book: { from: '2027-03-12', to: '2027-03-15', days: 3 },
   };
-  const [item] = trayItems([task], period, { calendar, today: '2027-03-12' });
+  const [item] = trayItems([task], period);
   assert.deepEqual(
-    bookingsFor(item, lane('Ben'), period, 's').map(each => [
-      each.starts_at,
-      ...each.user_ids,
-    ]),
-    [
-      ['2027-03-12T13:00:00.000Z', 'Ben'],
-      ['2027-03-15T12:00:00.000Z', 'Ben'],
-    ],
+    item.hours.map(({ start }) => start / 60),
+    [4 * 24 + 8, 5 * 24 + 8],
+  );
+  const { starts_at, repeat, user_ids } = bookingFor(item, lane('Ben'), period);
+  assert.deepEqual(
+    [starts_at, repeat, user_ids],
+    ['2027-03-12T13:00:00.000Z', { kind: 'working_days', count: 3 }, ['Ben']],
   );
 });
 

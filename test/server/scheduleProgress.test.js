@@ -152,7 +152,8 @@ test('a job turns late as days pass, names its cause, and is replanned from toda
   assert.deepEqual(pick(await plan.project(), Object.keys(late)), late);
   assert.equal((await plan.schedule()).cause.reason, 'not_started');
 
-  const replanned = await admin.post(`${plan.path}/replan`);
+  await admin.post('/moves', { kind: 'replan', project_id: plan.id });
+  const replanned = await plan.schedule();
   assert.deepEqual(spansOf(replanned), [
     [march(1), march(2)],
     [march(5), march(8)],
@@ -194,4 +195,32 @@ test('P2: dates follow the company’s calendar, the project’s own week and it
   assert.deepEqual(await ends(), ['2027-05-01', '2027-05-01']);
   await admin.patch(plan.path, { start_date: '2027-05-10' });
   assert.deepEqual(await ends(), ['2027-05-12', '2027-05-12']);
+});
+
+test('a phone with a slow clock still replaces the figure that it showed, and only that one', async () => {
+  const plan = await newPlan(firm);
+  const task = await plan.add('A', 5, { assignee_ids: [staff.user.id] });
+  await firm.setNow(noonOn(4));
+  await report(admin, task, { progress: 25 });
+  const tap = async (progress, seen_progress) => {
+    const reported_at = noonOn(3);
+    const body = { progress, seen_progress, reported_at };
+    return (await report(staff, task, body)).body.progress;
+  };
+  assert.equal(await tap(50, 0), 25);
+  assert.equal(await tap(50, 25), 50);
+});
+
+test('the list turns a job late at the company’s midnight, night after night', async () => {
+  const plan = await newPlan(firm, { end_date: march(1) });
+  await plan.add('A', 1);
+  await firm.runChores();
+  const lateAt = async now => {
+    await firm.setNow(now);
+    await firm.runJobs();
+    return (await plan.project()).late_days;
+  };
+  assert.equal(await lateAt(`${march(1)}T14:59:59.000Z`), 0);
+  assert.equal(await lateAt(`${march(1)}T15:00:00.000Z`), 1);
+  assert.equal(await lateAt(`${march(2)}T15:00:00.000Z`), 2);
 });

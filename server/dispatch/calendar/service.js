@@ -1,6 +1,9 @@
 import { pick } from '#rules/collections.js';
 import { invalid } from '#rules/errors.js';
 import { can } from '#rules/permissions.js';
+import { isFinished, isMilestone } from '#rules/scheduling.js';
+import { daysToBook, isWorkedOn } from '#rules/taskDays.js';
+import { datesBetween } from '#rules/time.js';
 import { runAmong } from '../among.js';
 import { visibleProjects } from '../../projects/access.js';
 import { loadPlans } from '../../schedule/plans.js';
@@ -10,7 +13,7 @@ import { filterOf } from '../events/filters.js';
 import { visibleEvents } from '../events/queries.js';
 import { eventViews } from '../events/views.js';
 
-const MOST_EVENTS = 25_000;
+export const MOST_EVENTS = 25_000;
 
 const inOrder = query => query.orderBy('starts_at').orderBy('id');
 
@@ -52,7 +55,17 @@ const bookedAmong = async (call, tasks) => {
 const TASK_FIELDS = ['id', 'project_id', 'name', 'duration_days', 'progress'];
 
 const needsCrew = task =>
-  !task.booked && task.duration_days > 0 && task.progress < 100;
+  !task.booked && !isMilestone(task) && !isFinished(task);
+
+const taskView = (call, dates, { project, calendar }, task) => ({
+  ...pick(task, [...TASK_FIELDS, 'assignee_ids', 'firm_id']),
+  project_name: project.name,
+  project_color: project.color,
+  start_date: task.shown_start,
+  end_date: task.shown_end,
+  work_dates: dates.filter(date => isWorkedOn(task, date, calendar)),
+  to_book: daysToBook(task, calendar, call.today),
+});
 
 /** Tasks and milestones of running projects that touch the days asked for. */
 export const readCalendarTasks = async call => {
@@ -68,17 +81,13 @@ export const readCalendarTasks = async call => {
     )
     .execute();
   const plans = await loadPlans(call, projects);
-  const tasks = [...plans.values()].flatMap(({ project, tasks: all }) =>
-    all
+  const dates = datesBetween(from, to);
+  const tasks = [...plans.values()].flatMap(plan =>
+    plan.tasks
       .filter(task => task.shown_start <= to && task.shown_end >= from)
-      .map(task => ({ ...task, project_name: project.name })),
+      .map(task => taskView(call, dates, plan, task)),
   );
   const booked = await bookedAmong(call, tasks);
-  const items = tasks.map(task => ({
-    ...pick(task, [...TASK_FIELDS, 'project_name', 'assignee_ids', 'firm_id']),
-    start_date: task.shown_start,
-    end_date: task.shown_end,
-    booked: booked.has(task.id),
-  }));
+  const items = tasks.map(task => ({ ...task, booked: booked.has(task.id) }));
   return { items: unbooked ? items.filter(needsCrew) : items };
 };

@@ -24,58 +24,12 @@ const eventIdsOf = (call, resourceId, span) =>
     .selectFrom(slotsWithin(call.db, [resourceId], span).as('slots'))
     .select('slots.event_id');
 
-const whereVisible = (query, call, span) => {
-  const { viewer } = call;
-  const project = visibleProjects(call)
-    .select('projects.id')
-    .whereRef('projects.id', '=', 'events.project_id');
-  if (!viewer || isInHouse(viewer)) {
-    return query.where(({ eb, or, exists }) =>
-      or([eb('events.project_id', 'is', null), exists(project)]),
-    );
-  }
-  return query
-    .where(({ exists }) => exists(project))
-    .where(({ eb, or }) =>
-      or([
-        eb('events.id', 'in', eventIdsOf(call, viewer.id, span)),
-        eb('events.firm_id', '=', viewer.firm_id),
-      ]),
-    );
-};
-
-const matching = (call, filter, span) => {
-  let query = call.db.selectFrom('events').selectAll('events');
-  for (const field of EQUAL_FILTERS.filter(name => filter[name])) {
-    query = query.where(`events.${field}`, '=', filter[field]);
-  }
-  for (const id of filter.resource_ids ?? []) {
-    query = query.where('events.id', 'in', eventIdsOf(call, id, span));
-  }
-  return whereVisible(query, call, span);
-};
-
 /**
- * The events that the caller may see between two instants, as a table named
- * `events`. One that began more than a day before `from` must be long, so the
- * search never walks through history.
+ * Those of `events` that touch a span. One that began more than a day before it
+ * must be long, so the search never walks through history.
  */
-export const visibleEvents = (call, { from, to, ...filter }) => {
-  const span = {
-    starts_at: from ?? ALL_TIME.starts_at,
-    ends_at: to ?? ALL_TIME.ends_at,
-  };
+const touching = (call, events, span) => {
   const dayBefore = addMilliseconds(span.starts_at, -DAY_MS);
-  const events = matching(call, filter, span);
-  if (filter.resource_ids?.length > 0) {
-    // The resource's own slots bound the search; a plain test of the company would draw SQLite to that index.
-    const own = events.where(
-      sql`events.company_id || ''`,
-      '=',
-      call.company.id,
-    );
-    return call.db.selectFrom(own.as('events')).selectAll();
-  }
   const longOnes = call.db
     .selectFrom('events as long')
     .select('long.id')
@@ -90,9 +44,64 @@ export const visibleEvents = (call, { from, to, ...filter }) => {
   const carriedOver = events
     .where('events.id', 'in', longOnes)
     .where('events.starts_at', '<', dayBefore);
-  return call.db
-    .selectFrom(recent.unionAll(carriedOver).as('events'))
-    .selectAll();
+  return recent.unionAll(carriedOver);
+};
+
+const partnerEventIds = (call, span) => {
+  const ofFirm = call.db
+    .selectFrom('events')
+    .select('events.id')
+    .where('events.firm_id', '=', call.viewer.firm_id);
+  return eventIdsOf(call, call.viewer.id, span).unionAll(
+    call.db
+      .selectFrom(touching(call, ofFirm, span).as('of_firm'))
+      .select('of_firm.id'),
+  );
+};
+
+const isPartner = ({ viewer }) => Boolean(viewer) && !isInHouse(viewer);
+
+const whereVisible = (query, call, span) => {
+  const project = visibleProjects(call)
+    .select('projects.id')
+    .whereRef('projects.id', '=', 'events.project_id');
+  if (!isPartner(call)) {
+    return query.where(({ eb, or, exists }) =>
+      or([eb('events.project_id', 'is', null), exists(project)]),
+    );
+  }
+  return query
+    .where(({ exists }) => exists(project))
+    .where('events.id', 'in', partnerEventIds(call, span));
+};
+
+const matching = (call, filter, span) => {
+  let query = call.db.selectFrom('events').selectAll('events');
+  for (const field of EQUAL_FILTERS.filter(name => filter[name])) {
+    query = query.where(`events.${field}`, '=', filter[field]);
+  }
+  for (const id of filter.resource_ids ?? []) {
+    query = query.where('events.id', 'in', eventIdsOf(call, id, span));
+  }
+  return whereVisible(query, call, span);
+};
+
+// Where a list of ids bounds the search, a plain test of the company would draw SQLite to that index.
+const ofCompany = (call, events) =>
+  events.where(sql`events.company_id || ''`, '=', call.company.id);
+
+/** The events that the caller may see between two instants, as a table named `events`. */
+export const visibleEvents = (call, { from, to, ...filter }) => {
+  const span = {
+    starts_at: from ?? ALL_TIME.starts_at,
+    ends_at: to ?? ALL_TIME.ends_at,
+  };
+  const events = matching(call, filter, span);
+  const found =
+    isPartner(call) || filter.resource_ids?.length > 0
+      ? ofCompany(call, events)
+      : touching(call, events, span);
+  return call.db.selectFrom(found.as('events')).selectAll();
 };
 
 const loadAmong = async (call, column, ids, { from, to, ...filter }) => {

@@ -26,6 +26,7 @@ const eventView = (
     version: event.version,
     project_id: event.project_id,
     project_name: projects.get(event.project_id)?.name ?? null,
+    project_color: projects.get(event.project_id)?.color ?? null,
     task_id: event.task_id,
     series_id: event.series_id,
     repeats: event.repeats,

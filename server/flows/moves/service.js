@@ -11,14 +11,14 @@ import { absence } from './kinds/absence.js';
 import { copy } from './kinds/copy.js';
 import { edit } from './kinds/edit.js';
 import { shift } from './kinds/shift.js';
-import { slip } from './kinds/slip.js';
+import { replan, slip } from './kinds/slip.js';
 import { refuseOversize } from './size.js';
 import { clashKeysBefore } from './undo.js';
 import { changeViews } from './views.js';
 import { writeChanges } from './write.js';
 
 // Each reads the records and answers `{title, changes, details?}`, writing nothing.
-const PLANNERS = { shift, absence, slip, copy, edit };
+const PLANNERS = { shift, absence, slip, replan, copy, edit };
 
 const remember = async (call, move) => {
   const stored = await call.db

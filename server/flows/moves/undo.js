@@ -1,9 +1,10 @@
 import { indexById } from '#rules/collections.js';
 import { conflict } from '#rules/errors.js';
 import { changesOfKind } from '#rules/moves/changes.js';
-import { planUndo } from '#rules/moves/undo.js';
+import { planUndo, withoutDeletedTasks } from '#rules/moves/undo.js';
 import { countOf } from '#rules/text.js';
 import { clashesOfEvents } from '../../dispatch/clashes/conflicts.js';
+import { lookUp } from '../../dispatch/directory.js';
 import { loadEvents } from '../../dispatch/events/queries.js';
 import { addedConflicts } from '../../dispatch/events/write.js';
 import { announce, findRecord, recordsByIds } from '../../platform/records.js';
@@ -53,6 +54,15 @@ const currentRecords = async (call, changes) => {
   return ({ kind, id }) => records[kind].get(id);
 };
 
+const standingChanges = async (call, { changes }) => {
+  const tasks = await lookUp(
+    call,
+    'tasks',
+    changes.flatMap(({ before, after }) => [before?.task_id, after?.task_id]),
+  );
+  return withoutDeletedTasks(changes, id => tasks.has(id));
+};
+
 const editedSince = edited => {
   const [{ before, after }] = edited;
   const { title, name = 'The time off' } = after ?? before;
@@ -74,7 +84,7 @@ export const undoMove = async (call, id, { confirm_conflicts }) => {
   if (move.undone_at)
     throw conflict('already_undone', 'This was undone already.');
   const { changes, edited } = planUndo(
-    move.changes,
+    await standingChanges(call, move),
     await currentRecords(call, move.changes),
   );
   if (edited.length > 0) throw editedSince(edited);

@@ -41,6 +41,7 @@ export const up = async db => {
       archived_at: 'text',
       status: "text not null default 'planned'",
       name: 'text not null',
+      color: 'integer not null default 0',
       sort_name: BLANK_TEXT,
       sort_status: BLANK_TEXT,
       client_name: BLANK_TEXT,

@@ -14,19 +14,23 @@ export const authoriseProgress = (call, task) =>
     'Only those assigned to this task can report its progress.',
   );
 
-/** Answers the plan. A report that waited for signal is kept, but overrules no newer one from someone else. */
+/** Answers the plan. A report that waited for signal is kept, but overrules no newer figure that its author had not seen. */
 export const reportProgress = async (
   call,
   { task, project },
-  { progress = task.progress, note = '', reported_at },
+  { progress = task.progress, note = '', reported_at, seen_progress },
 ) => {
   const tappedAt = reported_at < call.now ? reported_at : call.now;
   const [latest] = (
     await readPage(reportsOfTask(call, task.id), { limit: 1 }, NEWEST_FIRST)
   ).items;
   const isOutOfOrder = latest?.reported_at > tappedAt;
+  const isOverruled =
+    isOutOfOrder &&
+    latest.author_id !== call.viewer.id &&
+    seen_progress !== task.progress;
 
-  if (isOutOfOrder && latest.author_id !== call.viewer.id) {
+  if (isOverruled) {
     await insertReports(call, [
       { task_id: task.id, progress, note, reported_at: tappedAt },
     ]);

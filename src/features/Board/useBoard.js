@@ -9,7 +9,6 @@ import {
   useCompany,
   useFirms,
   usePeople,
-  useToday,
   useVehicles,
   useWorkCalendar,
 } from '../../data';
@@ -39,7 +38,6 @@ export const useNowMarkers = period => {
 export const useBoard = ({ span, date, view }) => {
   const company = useCompany();
   const calendar = useWorkCalendar();
-  const today = useToday();
   const editable = useCan()('dispatch.manage');
   const period = useMemo(
     () => boardPeriod(span, date, company, calendar),
@@ -95,10 +93,7 @@ export const useBoard = ({ span, date, view }) => {
     known: Boolean(current),
     events: current?.events ?? NONE,
     totals: useMemo(() => dailyTotals(sections, period), [period, sections]),
-    tray: useMemo(
-      () => trayItems(tasks, period, { calendar, today }),
-      [calendar, period, tasks, today],
-    ),
+    tray: useMemo(() => trayItems(tasks, period), [period, tasks]),
     query: [people, firms, vehicles].find(read => !read.data) ?? bookings,
   };
 };

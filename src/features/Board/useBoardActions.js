@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  bookingsFor,
+  bookingFor,
   draftOf,
   eventPatchOf,
   isBookedIn,
   reassignment,
 } from '#rules/board/edits.js';
 import { countOf } from '#rules/text.js';
-import { newId } from '../../device/ids';
 import { useMoveActions } from '../../pickers/moves/useMoveActions';
 import { toast } from '../../widgets';
 
@@ -34,7 +33,6 @@ export const useBoardActions = period => {
       handOver(event, lane, reassignment(event, fromLane, lane)),
     takeOff: (event, lane) =>
       update(event, reassignment(event, lane, null), `${lane.title} taken off`),
-    remove: event => edit({ remove: [event.id] }, 'Booking deleted'),
     drop: drop => {
       const { bar, lane, fromLane, mode } = drop;
       const patch = eventPatchOf(drop, period);
@@ -48,8 +46,8 @@ export const useBoardActions = period => {
     draw: span => navigation.navigate('EventEdit', draftOf(span, period)),
     book: ({ item, lane }) =>
       edit(
-        { create: bookingsFor(item, lane, period, newId()) },
-        `${lane.title} booked for ${countOf(item.dates.length, 'day')}`,
+        { create: [bookingFor(item, lane, period)] },
+        `${lane.title} booked for ${countOf(item.task.to_book.days, 'day')}`,
       ),
   };
 };

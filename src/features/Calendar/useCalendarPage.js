@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { daysOfPage, filterCalendar } from '#rules/calendarPages.js';
 import { spansByDay } from '#rules/eventTimes.js';
 import { datesBetween } from '#rules/time.js';
-import { useCompany, usePeople, useViewer, useWorkCalendar } from '../../data';
+import { useCompany, usePeople, useViewer } from '../../data';
 import {
   useCalendar,
   useCalendarTasks,
@@ -16,17 +16,10 @@ const inReadingOrder = (a, b) =>
   a.starts_at.localeCompare(b.starts_at) ||
   (a.project_name ?? '').localeCompare(b.project_name ?? '');
 
-/** A task that only passes over a day off is not worked then. */
-const isWorkedOn = (task, day, calendar) =>
-  day === task.start_date ||
-  day === task.end_date ||
-  (task.start_date < day && day < task.end_date && calendar.isWorking(day));
-
 /** What the page's days hold once filtered: `days` is date -> `{date, events, absences, tasks}`. */
 export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
   const zone = useCompany().time_zone;
   const viewer = useViewer();
-  const calendar = useWorkCalendar();
   const people = usePeople().items;
   const { from, to } = daysOfPage(view, date);
   const everyone = useCalendar({ from, to });
@@ -62,7 +55,7 @@ export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
       date: day,
       events: events.get(day),
       absences: absences.get(day),
-      tasks: shown.tasks.filter(task => isWorkedOn(task, day, calendar)),
+      tasks: shown.tasks.filter(task => task.work_dates.includes(day)),
     });
     return {
       tasks: shown.tasks,
@@ -74,7 +67,6 @@ export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
     people,
     viewer.id,
     zone,
-    calendar,
     from,
     to,
     project_id,

@@ -10,10 +10,12 @@ import {
   useToday,
   useVehicles,
 } from '../../data';
-import { useAvailability, useSaveEvent } from '../../data/events';
+import { useAvailability } from '../../data/events';
+import { useApplyMove } from '../../data/moves';
 import { newId } from '../../device/ids';
 import { askForScope, saveWithConsent } from '../../pickers/events/consent';
-import { saveOverStale, toast, useGoBack } from '../../widgets';
+import { useUndo } from '../../pickers/moves/useUndo';
+import { saveOverStale, useGoBack } from '../../widgets';
 import {
   bookingOf,
   editedFields,
@@ -60,21 +62,26 @@ export const useEventForm = (latest, params) => {
   const zone = company.time_zone;
   const today = useToday();
   const goBack = useGoBack();
-  const saving = useSaveEvent();
+  const applying = useApplyMove();
+  const { offerUndo } = useUndo();
   const format = useValueWords(zone);
   // Live updates must not move the version that this edit began from.
   const [event] = useState(latest);
-  const [id] = useState(() => event?.id ?? newId());
+  // One id for the screen, so that trying again after a lost reply cannot book twice.
+  const [moveId] = useState(newId);
 
-  const send = (body, add_members) =>
-    saveWithConsent(consents => saving.run({ id, ...body, ...consents }), {
-      add_members,
-    });
+  const send = (edit, add_members) =>
+    saveWithConsent(
+      consents => applying.run({ kind: 'edit', ...edit, ...consents }),
+      {
+        add_members,
+      },
+    );
 
   const change = async (mine, joining) => {
     const scope = event.series_id ? await askForScope('Change which?') : 'one';
     const save = (version, patch) =>
-      send({ ...patch, version, scope }, joining);
+      send({ update: [{ ...patch, id: event.id, version, scope }] }, joining);
     return (
       scope &&
       saveOverStale({
@@ -102,11 +109,16 @@ export const useEventForm = (latest, params) => {
       const saved = event
         ? await change(edited, joining)
         : await send(
-            { ...fieldsOf(parsed, zone), repeat: repeatOf(parsed) },
+            {
+              id: moveId,
+              create: [{ ...fieldsOf(parsed, zone), repeat: repeatOf(parsed) }],
+            },
             joining,
           );
       if (!saved) return false;
-      toast.success(event ? 'Event saved' : 'Event booked');
+      // Keeping someone else's values saves nothing, and so makes no move.
+      if (saved.changes)
+        offerUndo(saved, event ? 'Event saved' : 'Event booked');
       return goBack();
     },
   });

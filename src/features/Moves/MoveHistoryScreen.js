@@ -9,6 +9,7 @@ const ICONS = {
   shift: 'rainy-outline',
   absence: 'medkit-outline',
   slip: 'git-commit-outline',
+  replan: 'refresh-outline',
   copy: 'copy-outline',
   edit: 'create-outline',
 };

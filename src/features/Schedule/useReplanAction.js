@@ -3,15 +3,13 @@ import { replanFromToday } from '#rules/assessment.js';
 import { previewPatches } from '#rules/taskEdits.js';
 import { countOf } from '#rules/text.js';
 import { createCalendar } from '#rules/workingDays.js';
-import { useReplan } from '../../data/schedule';
 import { useMoveActions } from '../../pickers/moves/useMoveActions';
-import { attempt, confirm } from '../../widgets';
-import { describeNewFinish, startsOf } from './taskWords';
+import { confirm } from '../../widgets';
+import { describeNewFinish } from './taskWords';
 
 /** Replans from today, after saying what that will do. Null when the plan is up to date or not the viewer's to change. */
 export const useReplanAction = schedule => {
-  const replan = useReplan();
-  const { offerBookings } = useMoveActions();
+  const { replan } = useMoveActions();
   const patches = useMemo(() => {
     const { can_edit, standing, tasks, calendar, today } = schedule;
     if (!can_edit || standing === 'finished') return [];
@@ -29,12 +27,6 @@ export const useReplanAction = schedule => {
       message: `This gives ${countOf(preview.moved.length, 'task')} new dates and tells their assignees. ${describeNewFinish(schedule, preview)} Pinned tasks stay.`,
       confirmLabel: 'Replan',
     });
-    const projectId = schedule.project_id;
-    if (
-      agreed &&
-      (await attempt(() => replan.run(projectId), 'Replanned from today'))
-    ) {
-      await offerBookings({ projectId, oldStarts: startsOf(schedule) });
-    }
+    if (agreed) await replan(schedule.project_id);
   };
 };

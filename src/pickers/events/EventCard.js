@@ -11,7 +11,7 @@ import { useProjectColor } from './useProjectColor';
 export const EventCard = ({ event, date, onPress }) => {
   const styles = useStyles();
   const zone = useCompany().time_zone;
-  const { fill } = useProjectColor()(event.project_id);
+  const { fill } = useProjectColor()(event);
   const clashes = event.conflicts.length > 0;
   return (
     <Card

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { describeSpan } from '#rules/eventTimes.js';
 import { countOf } from '#rules/text.js';
 import { useCan, useCompany } from '../../data';
-import { useDeleteEvent } from '../../data/events';
 import {
   ActionSheet,
-  attempt,
   Banner,
   Button,
   Column,
@@ -69,7 +67,6 @@ const Details = ({ event }) => {
 export const EventSheet = ({ event, onClose, actions = [] }) => {
   const navigation = useNavigation();
   const manages = useCan()('dispatch.manage');
-  const deletion = useDeleteEvent();
   const moves = useMoveActions();
   if (!event) return null;
 
@@ -83,13 +80,10 @@ export const EventSheet = ({ event, onClose, actions = [] }) => {
       : 'one';
     if (!scope) return;
     onClose();
-    if (scope === 'one')
-      await moves.edit({ remove: [event.id] }, 'Event deleted');
-    else
-      await attempt(
-        () => deletion.run({ id: event.id, scope }),
-        'Events deleted',
-      );
+    await moves.edit(
+      { remove: [event.id], remove_scope: scope },
+      scope === 'one' ? 'Event deleted' : 'Events deleted',
+    );
   };
 
   return (

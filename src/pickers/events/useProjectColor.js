@@ -1,21 +1,13 @@
 import { useCallback } from 'react';
 import { usePalette } from '../../theme';
+import { projectColors } from '../../theme/projectColors';
 
-const TINT_ALPHA = { light: '1F', dark: '59' };
-
-/**
- * `colorOf(projectId)` gives `fill`, which carries white text, and `tint`, which
- * carries the theme's. The palette's last colour is kept for work with no project.
- */
+/** `colorOf(eventOrTask)` gives `fill`, for stripes and dots, and `tint`, which carries the theme's text. */
 export const useProjectColor = () => {
-  const { series, dark } = usePalette();
+  const scheme = usePalette().dark ? 'dark' : 'light';
   return useCallback(
-    projectId => {
-      const last = series.length - 1;
-      const fill =
-        series[projectId ? parseInt(projectId.slice(-6), 16) % last : last];
-      return { fill, tint: fill + TINT_ALPHA[dark ? 'dark' : 'light'] };
-    },
-    [series, dark],
+    ({ project_color }) =>
+      projectColors[scheme][project_color] ?? projectColors.none[scheme],
+    [scheme],
   );
 };

@@ -45,8 +45,11 @@ export const useMoveActions = () => {
       bookings.length > 0
         ? await askToTakeBookings(bookings, preview.conflicts)
         : 'leave';
-    if (choice === 'leave')
-      return request.task && applying.run({ ...request, take_bookings: false });
+    if (choice === 'leave') {
+      // With `old_starts` the tasks are saved already, so nothing is left to do.
+      if (request.old_starts) return null;
+      return applying.run({ ...request, take_bookings: false });
+    }
     if (!choice) return null;
     try {
       return await applying.run({
@@ -60,10 +63,8 @@ export const useMoveActions = () => {
     }
   };
 
-  const slip = async fields => {
-    const request = { kind: 'slip', ...fields };
-    return slipAsShown(request, await previewing.run(request));
-  };
+  const slip = async request =>
+    slipAsShown(request, await previewing.run(request));
 
   return {
     edit: (changes, message) =>
@@ -74,10 +75,15 @@ export const useMoveActions = () => {
         message,
       ),
     slip: ({ projectId, task }) =>
-      report(slip({ project_id: projectId, task })),
+      report(slip({ kind: 'slip', project_id: projectId, task })),
+    replan: projectId =>
+      report(
+        slip({ kind: 'replan', project_id: projectId }),
+        'Replanned from today',
+      ),
     offerBookings: ({ projectId, oldStarts }) =>
       report(
-        slip({ project_id: projectId, old_starts: oldStarts }),
+        slip({ kind: 'slip', project_id: projectId, old_starts: oldStarts }),
         'Bookings moved',
       ),
   };

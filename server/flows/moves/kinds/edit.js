@@ -5,6 +5,7 @@ import { countOf } from '#rules/text.js';
 import { loadEvents } from '../../../dispatch/events/queries.js';
 import {
   plannedCreation,
+  plannedRemoval,
   plannedUpdate,
 } from '../../../dispatch/events/service.js';
 import { refuseOversize } from '../size.js';
@@ -20,13 +21,16 @@ const titleOf = changes => {
   return `${what} ${after ? 'changed' : 'removed'}`;
 };
 
-export const edit = async (call, { create, update, remove }) => {
+export const edit = async (call, request) => {
+  const { create, update, remove, remove_scope } = request;
   const ids = [...update.map(patch => patch.id), ...remove];
   const events = indexById(await loadEvents(call, { ids }));
   if (events.size < ids.length) throw notFound();
 
-  const planned = remove.map(id => ({ before: events.get(id), after: null }));
+  const planned = [];
   const add = more => refuseOversize(planned.push(...more));
+  for (const id of remove)
+    add(await plannedRemoval(call, events.get(id), remove_scope));
   for (const patch of update)
     add(await plannedUpdate(call, events.get(patch.id), patch));
   for (const fields of create) add(await plannedCreation(call, fields));

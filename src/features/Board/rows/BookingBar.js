@@ -26,7 +26,7 @@ const detailOf = ({ event, title }, inProjectLane) =>
 export const BookingBar = ({ bar, left, width }) => {
   const styles = useStyles();
   const { event, clash, laneKind } = bar;
-  const { fill, tint } = useProjectColor()(event.project_id);
+  const { fill, tint } = useProjectColor()(event);
   const answer = useContext(AnswersContext)(bar);
   const headcount =
     laneKind === 'firm' && event.headcount && `×${event.headcount}`;

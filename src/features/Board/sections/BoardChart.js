@@ -67,7 +67,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
     () =>
       (view === 'projects' ? [] : tray).map(item => ({
         ...item,
-        color: colorOf(item.task.project_id).fill,
+        color: colorOf(item.task).fill,
       })),
     [colorOf, tray, view],
   );

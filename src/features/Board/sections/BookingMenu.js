@@ -1,7 +1,6 @@
 import { isBookedIn } from '#rules/board/edits.js';
 import { placeInPeriod } from '#rules/board/period.js';
 import { EventSheet } from '../../../pickers/events/EventSheet';
-import { EventAnswers } from '../../../pickers/moves/EventAnswers';
 import { LanePicker } from '../inputs/LanePicker';
 import { RetimeSheet } from '../inputs/RetimeSheet';
 
@@ -58,13 +57,11 @@ export const BookingMenu = ({
     {
       icon: 'time-outline',
       label: 'Change day or hours',
-
       onPress: () => onStep('retime'),
     },
     lane.family && {
       icon: 'swap-horizontal',
       label: HAND_OVER_LABELS[lane.kind],
-
       onPress: () => onStep('hand over'),
     },
     lane.family &&
@@ -78,10 +75,7 @@ export const BookingMenu = ({
     <EventSheet
       event={event}
       actions={editable ? changes : []}
-      onDelete={actions.remove}
       onClose={onClose}
-    >
-      <EventAnswers event={event} />
-    </EventSheet>
+    />
   );
 };

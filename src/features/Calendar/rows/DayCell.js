@@ -23,7 +23,7 @@ const barsOf = (events, tasks) =>
     ...tasks.filter(task => !isMilestone(task)),
   ].map(record => ({
     id: record.id,
-    projectId: record.project_id,
+    record,
     text: record.title ?? record.name,
     isEvent: Boolean(record.title),
     icon: record.title
@@ -42,9 +42,7 @@ export const markDays = (days, { date, lines, weekdays }) =>
         weekday: weekdays,
         count: events.length,
         clashes: events.some(clashesIn),
-        projectIds: unique(
-          [...events, ...tasks].map(each => each.project_id),
-        ).slice(0, MOST_DOTS),
+        records: [...events, ...tasks],
         lines,
         bars: lines && barsOf(events, tasks).slice(0, lines),
       },
@@ -77,9 +75,9 @@ const Tally = ({ count, clashes }) => {
 };
 
 /** An event is filled, and a task of the schedule only outlined. */
-const Bar = ({ projectId, text, isEvent, icon }) => {
+const Bar = ({ record, text, isEvent, icon }) => {
   const styles = useStyles();
-  const { fill, tint } = useProjectColor()(projectId);
+  const { fill, tint } = useProjectColor()(record);
   const look = isEvent
     ? [styles.event, { backgroundColor: tint, borderColor: fill }]
     : [styles.task, { borderColor: tint }];
@@ -111,10 +109,11 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
     weekday,
     count = 0,
     clashes,
-    projectIds = [],
+    records = [],
     lines,
     bars,
   } = marking;
+  const dots = unique(records.map(record => colorOf(record).fill));
   const label = [
     formatDate(dateString, 'dddd D MMMM YYYY'),
     countOf(count, 'event'),
@@ -172,10 +171,10 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
           {number}
           <Tally count={count} clashes={clashes} />
           <Row gap={2} style={styles.dots}>
-            {projectIds.map(id => (
+            {dots.slice(0, MOST_DOTS).map(fill => (
               <View
-                key={id}
-                style={[styles.dot, { backgroundColor: colorOf(id).fill }]}
+                key={fill}
+                style={[styles.dot, { backgroundColor: fill }]}
               />
             ))}
           </Row>

@@ -13,7 +13,7 @@ import { Icon, Row, Text, Touchable } from '../../../widgets';
 export const EventBlock = ({ event, date, onPress, style }) => {
   const styles = useStyles();
   const zone = useCompany().time_zone;
-  const { fill, tint } = useProjectColor()(event.project_id);
+  const { fill, tint } = useProjectColor()(event);
   const clashes = event.conflicts.length > 0;
   const lines = [
     describeHoursOn(event, date, zone),

@@ -5,7 +5,7 @@ import { Column, Icon, Text, Touchable } from '../../../widgets';
 
 export const TaskBar = ({ task, onPress, style }) => {
   const styles = useStyles();
-  const { tint } = useProjectColor()(task.project_id);
+  const { tint } = useProjectColor()(task);
   return (
     <Touchable
       label={`${isMilestone(task) ? 'Milestone' : 'Task'}: ${task.name}, ${task.project_name}`}

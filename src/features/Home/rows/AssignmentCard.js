@@ -42,7 +42,7 @@ export const AssignmentCard = ({ event, date }) => {
   const navigation = useNavigation();
   const viewer = useViewer();
   const zone = useCompany().time_zone;
-  const { fill } = useProjectColor()(event.project_id);
+  const { fill } = useProjectColor()(event);
   const { project_id, project_name, title, site } = event;
   const open = () =>
     project_id
