@@ -162,6 +162,11 @@ test.describe('with the service worker', () => {
     await expect(page.getByText('Sam Site')).toBeVisible();
     await expect(page.getByText(/Saved copy, fetched/).last()).toBeVisible();
 
+    await openMenu(page, 'Home');
+    await expect(page).toHaveURL(/\/app\/$/);
+    await page.reload();
+    await expect(heading(page, 'Home')).toBeVisible();
+
     const kept = await page.evaluate(async () => {
       const cache = await caches.open((await caches.keys())[0]);
       return (await cache.keys()).map(request => new URL(request.url).pathname);

@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { ROUTES } from './routes';
 
 export const HOME_STATE = { routes: [{ name: 'Home' }] };
@@ -10,6 +10,9 @@ export const linking = {
     initialRouteName: 'Home',
     screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])),
   },
+  // Home keeps its slash: /app lies outside the service worker's reach, and would not open offline.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   // An address that names no screen, such as a used invitation, leads Home and is forgotten.
   getStateFromPath: (path, config) =>
     getStateFromPath(path, config) ?? HOME_STATE,
