@@ -92,5 +92,7 @@ export const PARTNER_KINDS = new Set([
   'documents',
   'drawings',
   'markups',
-  'reports',
 ]);
+
+/** The kinds that few may read, whose areas announce each change to just those. */
+export const PRIVATE_KINDS = new Set(['reports']);

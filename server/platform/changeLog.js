@@ -1,4 +1,5 @@
 import { groupBy, sameValue, unique } from '#rules/collections.js';
+import { PRIVATE_KINDS } from '#rules/permissions.js';
 import { insertRows } from './database/rows.js';
 import { announce } from './live/signals.js';
 
@@ -48,7 +49,10 @@ export const logChanges = async (call, entries) => {
   );
   await insertRows(call.db, 'changes', changes);
   for (const change of changes) call.effects.changes.push(change);
-  announceChanges(call, changes);
+  announceChanges(
+    call,
+    changes.filter(change => !PRIVATE_KINDS.has(change.kind)),
+  );
 };
 
 /** Whether any of the fields was changed after a version by someone else, or by the caller on another device. */

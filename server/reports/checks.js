@@ -1,0 +1,46 @@
+import { conflict, invalid } from '#rules/errors.js';
+import { stateAllows } from '#rules/reports.js';
+import { authorise } from '../platform/authorise.js';
+import { loadProject } from '../projects/access.js';
+import { ownReports } from './queries.js';
+import { presentReport } from './views.js';
+
+const REFUSALS = {
+  draft: 'This report has not been submitted yet.',
+  submitted: 'This report is already submitted, and waits for review.',
+  returned: 'This report was returned, and waits for its author.',
+  approved: 'This report is approved, which is final.',
+};
+
+export const checkAuthor = (call, report) =>
+  authorise(
+    call,
+    'report.write',
+    { own: report.author_id === call.viewer.id },
+    'Only its author may change a report.',
+  );
+
+export const checkState = async (call, report, action) => {
+  if (!stateAllows(report, action))
+    throw conflict('wrong_state', REFUSALS[report.status], {
+      current: await presentReport(call, report),
+    });
+};
+
+export const checkSlotIsFree = async (call, slot) => {
+  await loadProject(call, slot.project_id);
+  const taken = await ownReports(call, slot).executeTakeFirst();
+  if (taken)
+    throw conflict(
+      'report_exists',
+      'You already have a report for this project and date.',
+      { current: await presentReport(call, taken) },
+    );
+};
+
+export const checkPlace = ({ lat, lng }) => {
+  if ((lat === null) !== (lng === null))
+    throw invalid({
+      [lat === null ? 'lat' : 'lng']: 'Give both coordinates, or neither.',
+    });
+};

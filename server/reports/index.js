@@ -1,0 +1,5 @@
+import { announceReports } from './audience.js';
+
+export { routes } from './routes.js';
+
+export const reactions = { reports: announceReports };

@@ -1,0 +1,43 @@
+import { indexById, pick, unique } from '#rules/collections.js';
+import { invalid } from '#rules/errors.js';
+import { visiblePhotos } from '../photos/queries.js';
+
+const COPIED_FIELDS = [
+  'id',
+  'storage_key',
+  'width',
+  'height',
+  'crop',
+  'caption',
+  'part',
+  'taken_at',
+];
+
+/**
+ * Answers a function from each of these reports to its photos as they are now,
+ * without those that were deleted or moved to another project.
+ */
+export const livePhotosOf = async (call, reports) => {
+  const ids = unique(reports.flatMap(report => report.photo_ids));
+  const photos = indexById(
+    ids.length === 0
+      ? []
+      : await visiblePhotos(call)
+          .selectAll('photos')
+          .where('photos.id', 'in', ids)
+          .execute(),
+  );
+  return report =>
+    report.photo_ids
+      .map(id => photos.get(id))
+      .filter(photo => photo?.project_id === report.project_id)
+      .map(photo => pick(photo, COPIED_FIELDS));
+};
+
+export const livePhotos = async (call, report) =>
+  (await livePhotosOf(call, [report]))(report);
+
+export const checkPhotos = async (call, report) => {
+  if ((await livePhotos(call, report)).length < report.photo_ids.length)
+    throw invalid({ photo_ids: 'Attach only photos of this project.' });
+};

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { notFound } from '#rules/errors.js';
+import { can, isInHouse } from '#rules/permissions.js';
+import { readPage } from '../platform/paging.js';
+import { visibleProjects } from '../projects/access.js';
+
+const LATEST_FIRST = [
+  ['reports.date', 'desc'],
+  ['reports.id', 'desc'],
+];
+
+const firmMates = ({ db, viewer }) =>
+  db.selectFrom('users').select('id').where('firm_id', '=', viewer.firm_id);
+
+/** Drafts are for their author and admins, and a partner sees no other firm's reports. */
+export const visibleReports = call => {
+  const { viewer } = call;
+  const project = visibleProjects(call)
+    .select('projects.id')
+    .whereRef('projects.id', '=', 'reports.project_id');
+  const reports = call.db
+    .selectFrom('reports')
+    .where(({ exists }) => exists(project));
+  if (can(viewer, 'report.readPrivate')) return reports;
+  const shared = reports.where(eb =>
+    eb('author_id', '=', viewer.id).or('status', '!=', 'draft'),
+  );
+  if (isInHouse(viewer)) return shared;
+  return shared.where(eb =>
+    eb.or([
+      eb('author_id', '=', viewer.id),
+      eb('author_id', 'in', firmMates(call)),
+      eb.exists(
+        eb
+          .selectFrom('users')
+          .select('users.id')
+          .whereRef('users.id', '=', 'reports.author_id')
+          .where('users.role', '!=', 'partner'),
+      ),
+    ]),
+  );
+};
+
+export const findReport = (call, id) =>
+  visibleReports(call).selectAll().where('id', '=', id).executeTakeFirst();
+
+export const loadReport = async (call, id) => {
+  const report = await findReport(call, id);
+  if (!report) throw notFound();
+  return report;
+};
+
+export const matchingReports = (call, filters) => {
+  const reports = visibleReports(call).where(eb => eb.and(filters));
+  // A project or an author has the narrower index, which a test of the company would hide from SQLite.
+  return filters.project_id || filters.author_id
+    ? reports
+    : reports.where('reports.company_id', '=', call.company.id);
+};
+
+export const ownReports = (call, filters) =>
+  matchingReports(call, { ...filters, author_id: call.viewer.id }).selectAll();
+
+export const pageOfReports = (call, { limit, cursor, ...filters }) =>
+  readPage(
+    matchingReports(call, filters).selectAll(),
+    { limit, cursor },
+    LATEST_FIRST,
+  );
+
+export const countReports = (call, filters) =>
+  matchingReports(call, filters)
+    .select(sql`count(*)`.as('count'))
+    .executeTakeFirstOrThrow();

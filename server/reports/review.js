@@ -1,0 +1,81 @@
+import { isInHouse } from '#rules/permissions.js';
+import { statusAfter } from '#rules/reports.js';
+import { formatDate } from '#rules/time.js';
+import { holdFiles, releaseFiles } from '../files/references.js';
+import { notify } from '../notices/notify.js';
+import { updateRecord } from '../platform/records.js';
+import { loadProject } from '../projects/access.js';
+import { adminIds } from './audience.js';
+import { checkState } from './checks.js';
+import { loadOwnReport } from './drafts.js';
+import { livePhotos } from './photos.js';
+import { loadReport } from './queries.js';
+
+const tell = async (call, userIds, report, title, comment) => {
+  const { name } = await loadProject(call, report.project_id);
+  const about = `${name}, ${formatDate(report.date)}`;
+  await notify(
+    call,
+    userIds.map(user_id => ({
+      user_id,
+      project_id: report.project_id,
+      topic: 'reviews',
+      group: `report ${report.id}`,
+      title,
+      body: comment ? `${about}: ${comment}` : about,
+      link: { screen: 'Report', params: { reportId: report.id } },
+    })),
+  );
+};
+
+const advance = (call, report, action, patch) =>
+  updateRecord(call, 'reports', report, {
+    ...patch,
+    status: statusAfter(report, action),
+  });
+
+/** The report takes its own copy of each photo, so later crops, moves and deletions leave it as it was. */
+export const submitReport = async (call, id) => {
+  const before = await loadOwnReport(call, id, 'submit');
+  const photos = await livePhotos(call, before);
+  const report = await advance(call, before, 'submit', {
+    submitted_at: call.now,
+    photo_ids: photos.map(photo => photo.id),
+    photo_copies: photos,
+  });
+  await holdFiles(
+    call,
+    'reports',
+    report,
+    photos.map(photo => photo.storage_key),
+    {
+      // The company's own reports are for all who see the project.
+      audience: isInHouse(call.viewer) ? 'project' : 'firm',
+      author_id: report.author_id,
+    },
+  );
+  const title = `${call.viewer.name} submitted a report`;
+  await tell(call, await adminIds(call), report, title);
+  return report;
+};
+
+const review = async (call, id, action, patch) => {
+  const before = await loadReport(call, id);
+  await checkState(call, before, action);
+  const report = await advance(call, before, action, patch);
+  const title = `Your report was ${report.status}`;
+  await tell(call, [report.author_id], report, title, report.review_comment);
+  return report;
+};
+
+export const approveReport = (call, id) =>
+  review(call, id, 'approve', { review_comment: null });
+
+export const returnReport = async (call, id, { comment }) => {
+  const report = await review(call, id, 'return', {
+    review_comment: comment,
+    photo_copies: null,
+  });
+  await releaseFiles(call, 'reports', [report.id]);
+  return report;
+};

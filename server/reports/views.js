@@ -1,0 +1,57 @@
+import { pick, unique } from '#rules/collections.js';
+import { can } from '#rules/permissions.js';
+import { CONTENT_FIELDS } from '#rules/reports.js';
+import { pictureUrls } from '../files/keys.js';
+import { recordsByIds } from '../platform/records.js';
+import { peopleByIds, personView } from '../projects/people.js';
+import { livePhotosOf } from './photos.js';
+
+const FIELDS = [
+  'id',
+  'project_id',
+  'author_id',
+  'date',
+  ...CONTENT_FIELDS,
+  'status',
+  'submitted_at',
+  'version',
+  'created_at',
+  'updated_at',
+];
+
+const reportView = (viewer, report, { project, author, photos }) => ({
+  ...pick(report, FIELDS),
+  project_name: project.name,
+  author: personView(viewer, report.project_id, author),
+  review_comment: can(viewer, 'report.readPrivate', {
+    own: report.author_id === viewer.id,
+  })
+    ? report.review_comment
+    : null,
+  photo_ids: photos.map(photo => photo.id),
+  photos: photos.map(photo => ({
+    ...photo,
+    ...pictureUrls(photo.storage_key, photo.crop),
+    upload_state: 'done',
+  })),
+});
+
+export const presentReports = async (call, reports) => {
+  const column = name => unique(reports.map(report => report[name]));
+  const projects = await recordsByIds(call, 'projects', column('project_id'));
+  const authors = await peopleByIds(call, column('author_id'));
+  const livePhotos = await livePhotosOf(
+    call,
+    reports.filter(report => !report.photo_copies),
+  );
+  return reports.map(report =>
+    reportView(call.viewer, report, {
+      project: projects.get(report.project_id),
+      author: authors.get(report.author_id),
+      photos: report.photo_copies ?? livePhotos(report),
+    }),
+  );
+};
+
+export const presentReport = async (call, report) =>
+  (await presentReports(call, [report]))[0];
