@@ -4,7 +4,7 @@ export const LEDGER_FRAMES = {
   3: { width: 112, height: 78 },
 };
 
-const MM_PER_INCH = 25.4;
+export const MM_PER_INCH = 25.4;
 const SHARP_DPI = 150;
 
 /** Dots per inch of a picture that is fitted whole into a ledger frame. */

@@ -11,10 +11,13 @@ import {
 } from './pdfium.js';
 
 // Each upload gets an engine of its own, which is thrown away whole, whatever the file did to it.
-export default async ({ path }) => {
-  const [engine, bytes] = await Promise.all([startPdfium(), readFile(path)]);
+export default async ({ path, bytes }) => {
+  const [engine, content] = await Promise.all([
+    startPdfium(),
+    bytes ?? readFile(path),
+  ]);
   try {
-    const document = openDocument(engine, bytes);
+    const document = openDocument(engine, content);
     const count = engine.FPDF_GetPageCount(document.handle);
     if (count < 1) throw damagedPdf();
     if (count > LIMITS.pdfPages)

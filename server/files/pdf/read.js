@@ -4,14 +4,14 @@ import { asPicture } from './render.js';
 
 const WORKER = new URL('./inspectWorker.js', import.meta.url);
 
-/** A PDF on disk as it is stored: `{kind, mime, extension, bytes, thumbnail, facts}`. */
-export const readPdf = async (platform, { path }) => {
-  const { sizes, cover } = await platform.workers.run(WORKER, { path });
+/** A PDF, given by its `path` or its `bytes`, as it is stored: `{kind, mime, extension, bytes, thumbnail, facts}`. */
+export const readPdf = async (platform, { path, bytes }) => {
+  const { sizes, cover } = await platform.workers.run(WORKER, { path, bytes });
   return {
     kind: 'pdf',
     mime: 'application/pdf',
     extension: 'pdf',
-    bytes: await readFile(path),
+    bytes: bytes ?? (await readFile(path)),
     thumbnail: await thumbnailOf(await asPicture(cover)),
     facts: { page_sizes: sizes },
   };

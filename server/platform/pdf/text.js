@@ -86,6 +86,9 @@ export const measureText = (doc, text, options) => {
   return toLines(doc, text, style).length * style.size * LINE_HEIGHT;
 };
 
+export const linesWithin = (height, size) =>
+  Math.floor(height / (size * LINE_HEIGHT));
+
 const SHARE_OF_SPARE_WIDTH = { center: 0.5, right: 1 };
 
 /** Draws text with its top left at x, y and answers its height. It never adds a page. */

@@ -1,5 +1,5 @@
 import { addDocument } from '../../support/documents.js';
-import { jpeg } from '../../support/pictures.js';
+import { addPhoto, jpeg } from '../../support/pictures.js';
 import { ADMIN, IN_HOUSE, MEMBERS, SIGNED_IN } from '../../support/who.js';
 
 const newDocument = async ({ admin, newProject }) =>
@@ -19,6 +19,15 @@ export const access = {
     async world => {
       const { project_id, name, storage_key } = await newDocument(world);
       return { body: { project_id, name, storage_key } };
+    },
+  ],
+  'POST /ledgers': [
+    MEMBERS,
+    async ({ admin, newProject }) => {
+      const { id, project_id } = await addPhoto(admin, (await newProject()).id);
+      return {
+        body: { project_id, title: 'Works', per_page: 2, photo_ids: [id] },
+      };
     },
   ],
   'GET /documents/:id': [MEMBERS, atDocument()],

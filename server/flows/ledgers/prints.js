@@ -1,0 +1,46 @@
+import { LEDGER_FRAMES, MM_PER_INCH } from '#rules/ledgerLayout.js';
+import { MEGABYTE } from '#rules/limits.js';
+import { inPictureQueue, loadSharp } from '../../files/pictures/engine.js';
+import { croppedBytes } from '../../files/serving.js';
+
+// A ledger stays small enough to email up to 100 photos, and inside the PDF limit at 400.
+const SHARED_BYTES = 11 * MEGABYTE;
+const LEAST_BYTES_EACH = SHARED_BYTES / 100;
+
+// Tried in turn until the picture fits its share. The last fits even pure noise.
+const GRADES = [
+  { dpi: 240, quality: 82, worthTryingAbove: 2.5 * LEAST_BYTES_EACH },
+  { dpi: 160, quality: 76 },
+  { dpi: 150, quality: 60 },
+  { dpi: 120, quality: 50 },
+  { dpi: 72, quality: 40 },
+];
+
+const encode = (sharp, bytes, frame, { dpi, quality }) =>
+  sharp(bytes)
+    .resize({
+      width: Math.round((frame.width / MM_PER_INCH) * dpi),
+      height: Math.round((frame.height / MM_PER_INCH) * dpi),
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg({ quality })
+    .toBuffer();
+
+/** A photo with its crop as a JPEG for a ledger of `count` photos, with no metadata. */
+export const printOf = async (platform, photo, { per_page, count }) => {
+  const share = Math.max(LEAST_BYTES_EACH, SHARED_BYTES / count);
+  const [sharp, bytes] = await Promise.all([
+    loadSharp(),
+    croppedBytes(platform, photo.storage_key, photo, photo.crop),
+  ]);
+  return inPictureQueue(async () => {
+    let print;
+    for (const { worthTryingAbove = 0, ...grade } of GRADES) {
+      if (share < worthTryingAbove) continue;
+      print = await encode(sharp, bytes, LEDGER_FRAMES[per_page], grade);
+      if (print.length <= share) break;
+    }
+    return print;
+  });
+};
