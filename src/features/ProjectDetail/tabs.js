@@ -1,3 +1,4 @@
+import { ReportsTab } from '../Reports/sections/ReportsTab';
 import { ScheduleTab } from '../Schedule/sections/ScheduleTab';
 import { PANES } from './panes';
 import { FilesTab } from './sections/FilesTab';
@@ -8,6 +9,7 @@ import { SiteTab } from './sections/SiteTab';
 export const TABS = [
   { key: 'site', title: 'Site', Body: SiteTab },
   { key: 'schedule', title: 'Schedule', Body: ScheduleTab },
+  { key: 'reports', title: 'Reports', Body: ReportsTab },
   { key: 'members', title: 'Members', Body: MembersTab },
   {
     key: 'files',

@@ -6,6 +6,7 @@ import { importRoutes } from './imports';
 import { moveRoutes } from './moves';
 import { photoRoutes } from './photos';
 import { projectRoutes } from './projects';
+import { reportRoutes } from './reports';
 import { scheduleRoutes } from './schedule';
 import { timelineRoutes } from './timeline';
 
@@ -22,6 +23,7 @@ export const ROUTES = [
   ...moveRoutes,
   ...photoRoutes,
   ...captureRoutes,
+  ...reportRoutes,
   ...importRoutes,
 ];
 

@@ -53,6 +53,7 @@ export const TextField = ({
   icon,
   hint,
   unit,
+  right,
   grow,
   style,
   onBlur,
@@ -85,6 +86,7 @@ export const TextField = ({
             {unit}
           </Text>
         ) : null}
+        {right}
       </Well>
     </FieldFrame>
   );

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useCompany, useToday } from '../../../data';
+import { PhotoTile } from '../../../pickers/photos/PhotoTile';
 import { makeStyles, radius, space } from '../../../theme';
 import {
   Banner,
@@ -13,7 +14,6 @@ import {
 } from '../../../widgets';
 import { dayRows } from '../dayRows';
 import { DayHeading } from '../rows/DayHeading';
-import { PhotoTile } from '../rows/PhotoTile';
 
 const FEWEST_COLUMNS = 3;
 const TILE_WIDTH = 160;

@@ -1,4 +1,8 @@
 import { useCan } from '../../../data';
+import {
+  ReportsNotSubmitted,
+  ReportsToReview,
+} from '../../Reports/sections/HomeReports';
 import { Assignments } from './Assignments';
 import { ChangesToAnswer } from './ChangesToAnswer';
 import { DispatchCounts } from './DispatchCounts';
@@ -7,8 +11,10 @@ import { OfflineProjects } from './OfflineProjects';
 export const DaySections = () => (
   <>
     {useCan()('dispatch.manage') && <DispatchCounts />}
+    <ReportsToReview />
     <ChangesToAnswer />
     <Assignments />
+    <ReportsNotSubmitted />
     <OfflineProjects />
   </>
 );

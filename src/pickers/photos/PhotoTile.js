@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PART_LABELS } from '#rules/schemas/photos.js';
 import { timeIn } from '#rules/time.js';
-import { retryPhoto } from '../../../data/photos/actions';
-import { makeStyles, radius, space, usePalette } from '../../../theme';
-import { Icon, Text, Touchable } from '../../../widgets';
-import { PhotoImage } from '../../../widgets/PhotoImage';
-import { UploadBadge } from '../../../widgets/UploadBadge';
+import { retryPhoto } from '../../data/photos/actions';
+import { makeStyles, radius, space, usePalette } from '../../theme';
+import { Icon, Text, Touchable } from '../../widgets';
+import { PhotoImage } from '../../widgets/PhotoImage';
+import { UploadBadge } from '../../widgets/UploadBadge';
 
 /** `selected` is undefined outside selection mode. Only a `roomy` tile fits both caption and time. */
 export const PhotoTile = memo(
@@ -23,7 +23,7 @@ export const PhotoTile = memo(
           aria-checked={selected}
           label={`Photo: ${name}, ${time}${inLedger ? ', in the ledger selection' : ''}`}
           onPress={() => (selecting ? onToggle([photo]) : onOpen(photo))}
-          onLongPress={() => onToggle([photo])}
+          onLongPress={onToggle && (() => onToggle([photo]))}
           style={styles.face}
         >
           <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />

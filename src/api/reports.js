@@ -1,0 +1,16 @@
+import { api, resource } from './client';
+
+const { list, read, remove } = resource('/reports');
+
+export const reportsApi = {
+  list,
+  read,
+  remove,
+  count: params => api.get('/reports/count', params),
+  mine: () => api.get('/reports/mine'),
+  dismiss: slot => api.post('/reports/dismissals', slot),
+  put: (id, draft, config) => api.put(`/reports/${id}`, draft, config),
+  submit: (id, config) => api.post(`/reports/${id}/submit`, {}, config),
+  approve: id => api.post(`/reports/${id}/approve`),
+  sendBack: (id, comment) => api.post(`/reports/${id}/return`, { comment }),
+};

@@ -1,0 +1,87 @@
+import { useEffect, useMemo, useState } from 'react';
+import { pick } from '#rules/collections.js';
+import { BLANK_CONTENT, isEditable, sameSlot } from '#rules/reports.js';
+import { date as dateSchema } from '#rules/schemas/common.js';
+import { useToday } from '../../data';
+import { useProject } from '../../data/projects';
+import { useOwnDays, useOwnReport } from '../../data/reports/queries';
+import { newId } from '../../device/ids';
+import { ErrorState, Loading, Screen, Text } from '../../widgets';
+import { slotParams } from './reportWords';
+import { ReportEditor } from './sections/ReportEditor';
+import { ReportReader } from './sections/ReportReader';
+import { SlotCard } from './sections/SlotCard';
+
+const FROM_BOOKING = ['work_text', 'hours', 'headcount'];
+
+const Waiting = ({ children = <Loading /> }) => (
+  <Screen scroll title="Daily report">
+    {children}
+  </Screen>
+);
+
+const OwnReport = ({ slot: { project_id, date }, booking, onOpenSlot }) => {
+  const { report, isLoading } = useOwnReport({ project_id, date });
+  const project = useProject(project_id);
+  const project_name = project.data?.name ?? booking?.project_name ?? 'Project';
+  const [id] = useState(newId);
+  const blank = useMemo(
+    () => ({
+      ...BLANK_CONTENT,
+      ...(booking && pick(booking, FROM_BOOKING)),
+      id,
+      project_id,
+      project_name,
+      date,
+      status: 'draft',
+      photos: [],
+      isNew: true,
+    }),
+    [booking, id, project_id, project_name, date],
+  );
+
+  if (isLoading && !report) return <Waiting />;
+  if (!report && project.error?.status === 404)
+    return (
+      <Waiting>
+        <ErrorState error={project.error} />
+      </Waiting>
+    );
+  return report && !isEditable(report) ? (
+    <ReportReader report={report} />
+  ) : (
+    <ReportEditor report={report ?? blank} onOpenSlot={onOpenSlot} />
+  );
+};
+
+/** The viewer's report for a project and date: the one that they have, or else a new one. */
+export const ReportEditScreen = ({ navigation, route: { params } }) => {
+  const today = useToday();
+  const { booked } = useOwnDays();
+  const date = dateSchema.safeParse(params?.date).data ?? today;
+  const project_id =
+    params?.projectId ?? booked.find(day => day.date === date)?.project_id;
+  const slot = { project_id, date };
+  const openSlot = next => navigation.setParams(slotParams(next));
+
+  // Once named in the address, neither midnight nor a changed booking can swap the report under its author.
+  useEffect(() => {
+    navigation.setParams(slotParams({ project_id, date }));
+  }, [navigation, project_id, date]);
+
+  return project_id ? (
+    <OwnReport
+      key={project_id + date}
+      slot={slot}
+      booking={booked.find(day => sameSlot(day, slot))}
+      onOpenSlot={openSlot}
+    />
+  ) : (
+    <Waiting>
+      <SlotCard slot={slot} onChange={openSlot} />
+      <Text tone="soft" center>
+        Choose the project that you worked on.
+      </Text>
+    </Waiting>
+  );
+};

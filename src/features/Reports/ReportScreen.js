@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { isEditable } from '#rules/reports.js';
+import { useViewer } from '../../data';
+import { useReport } from '../../data/reports/queries';
+import { Loaded, Loading, Screen, useGoBack } from '../../widgets';
+import { slotParams } from './reportWords';
+import { ReportReader } from './sections/ReportReader';
+
+export const ReportScreen = ({ navigation, route }) => {
+  const goBack = useGoBack();
+  const viewer = useViewer();
+  const query = useReport(route.params.reportId);
+  const report = query.data;
+  const isMineToEdit = report?.author_id === viewer.id && isEditable(report);
+
+  useEffect(() => {
+    if (isMineToEdit) navigation.replace('ReportEdit', slotParams(report));
+  }, [isMineToEdit, navigation, report]);
+
+  return report && !isMineToEdit ? (
+    <ReportReader report={report} onReviewed={goBack} />
+  ) : (
+    <Screen title="Daily report">
+      <Loaded query={query}>{() => <Loading />}</Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,33 @@
+import { IconButton, NumberField } from '../../../widgets';
+
+/** A number that is typed, or stepped with a thumb. An empty one steps to `usual`. */
+export const CountField = ({ min, max, step = 1, usual, ...props }) => {
+  const { label, value, onChange } = props;
+  const stepBy = by =>
+    onChange(
+      typeof value === 'number'
+        ? Math.min(max, Math.max(min, (Math.round(value / step) + by) * step))
+        : usual,
+    );
+  return (
+    <NumberField
+      grow
+      selectTextOnFocus
+      {...props}
+      right={
+        <>
+          <IconButton
+            icon="remove"
+            label={`${label}: less`}
+            onPress={() => stepBy(-1)}
+          />
+          <IconButton
+            icon="add"
+            label={`${label}: more`}
+            onPress={() => stepBy(1)}
+          />
+        </>
+      }
+    />
+  );
+};

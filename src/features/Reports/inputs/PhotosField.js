@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LIMITS } from '#rules/limits.js';
+import { useCompany } from '../../../data';
+import { useLivePhotos } from '../../../data/reports/queries';
+import { PhotoPickSheet } from '../../../pickers/photos/PhotoPickSheet';
+import { PhotoTile } from '../../../pickers/photos/PhotoTile';
+import { PhotoWrap } from '../../../pickers/photos/PhotoWrap';
+import { makeStyles, TARGET, usePalette } from '../../../theme';
+import { Button, FieldFrame, Icon, Row, Touchable } from '../../../widgets';
+
+const MOST = LIMITS.photosPerReport;
+
+const RemoveButton = ({ label, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.remove}>
+      <View style={styles.disc}>
+        <Icon name="close" size={16} color={usePalette().onStage} />
+      </View>
+    </Touchable>
+  );
+};
+
+export const PhotosField = ({ report, newPhotos, value, onChange, error }) => {
+  const navigation = useNavigation();
+  const zone = useCompany().time_zone;
+  const [choosing, setChoosing] = useState(false);
+  const photos = useLivePhotos(value, report.photos);
+  const projectId = report.project_id;
+  const isFull = value.length >= MOST;
+  const open = photo =>
+    navigation.navigate('PhotoPreview', { projectId, photoId: photo.id });
+
+  return (
+    <FieldFrame
+      label={value.length ? `Photos (${value.length} of ${MOST})` : 'Photos'}
+      icon="images-outline"
+      error={error}
+    >
+      {photos.length > 0 && (
+        <PhotoWrap
+          photos={photos}
+          renderTile={photo => (
+            <>
+              <PhotoTile photo={photo} zone={zone} onOpen={open} />
+              <RemoveButton
+                label={`Remove photo ${value.indexOf(photo.id) + 1}`}
+                onPress={() => onChange(value.filter(id => id !== photo.id))}
+              />
+            </>
+          )}
+        />
+      )}
+      <Row>
+        <Button
+          grow
+          compact
+          variant="outline"
+          icon="camera-outline"
+          title="Camera"
+          disabled={isFull}
+          onPress={newPhotos.take}
+        />
+        <Button
+          grow
+          compact
+          variant="outline"
+          icon="folder-open-outline"
+          title="Project"
+          label="Choose project photos"
+          onPress={() => setChoosing(true)}
+        />
+        <Button
+          grow
+          compact
+          variant="outline"
+          icon="image-outline"
+          title="Library"
+          busy={newPhotos.isPreparing}
+          disabled={isFull}
+          onPress={newPhotos.pickFromLibrary}
+        />
+      </Row>
+      {choosing && (
+        <PhotoPickSheet
+          projectId={projectId}
+          value={value}
+          max={MOST}
+          onPick={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  remove: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: TARGET,
+    height: TARGET,
+    padding: 8,
+    backgroundColor: 'transparent',
+  },
+  disc: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.overPhoto,
+  },
+}));

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { currentPosition } from '../../../device/location';
+import { SwitchField } from '../../../widgets';
+import { describePlace } from '../reportWords';
+
+const HINTS = {
+  idle: 'Optional. Records where you are now.',
+  locating: 'Finding where you are…',
+  refused: 'Location is off or was not found. The report saves without it.',
+};
+
+export const PlaceStamp = ({ form, onChange }) => {
+  const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
+  const [state, setState] = useState('idle');
+  const isStamped = lat !== null && lng !== null;
+
+  const stamp = async () => {
+    setState('locating');
+    const place = await currentPosition();
+    setState(place ? 'idle' : 'refused');
+    if (place) onChange(place);
+  };
+
+  return (
+    <SwitchField
+      label="Location stamp"
+      icon="location-outline"
+      hint={isStamped ? describePlace({ lat, lng }) : HINTS[state]}
+      value={isStamped || state === 'locating'}
+      disabled={state === 'locating'}
+      onChange={on => (on ? stamp() : onChange({ lat: null, lng: null }))}
+    />
+  );
+};

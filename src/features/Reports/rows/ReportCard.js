@@ -1,0 +1,44 @@
+import { formatDate } from '#rules/time.js';
+import {
+  Card,
+  Column,
+  DetailLine,
+  Row,
+  StatusWord,
+  Text,
+} from '../../../widgets';
+import { describeAuthor, describeFigures, statusWordOf } from '../reportWords';
+
+/** Inside a project its name goes without saying, and the date leads. */
+export const ReportCard = ({ report, inProject, selected, onPress }) => {
+  const date = formatDate(report.date);
+  const figures = describeFigures(report);
+  return (
+    <Card selected={selected} onPress={onPress}>
+      <Column gap={2}>
+        <Row between>
+          <Text variant="title" numberOfLines={2}>
+            {inProject ? date : report.project_name}
+          </Text>
+          <StatusWord {...statusWordOf(report)} />
+        </Row>
+        <Text variant="small" tone="soft" numberOfLines={1}>
+          {[!inProject && date, describeAuthor(report)]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </Column>
+      {report.work_text ? (
+        <Text variant="small" numberOfLines={2}>
+          {report.work_text.replace(/\s+/g, ' ')}
+        </Text>
+      ) : null}
+      {report.status === 'returned' && report.review_comment ? (
+        <DetailLine icon="arrow-undo-outline" tone="error" numberOfLines={2}>
+          {report.review_comment}
+        </DetailLine>
+      ) : null}
+      {figures ? <DetailLine icon="time-outline">{figures}</DetailLine> : null}
+    </Card>
+  );
+};

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { notYetSubmitted } from '#rules/reportDays.js';
+import { slotOf } from '#rules/reports.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { useCan, useToday } from '../../../data';
+import { useDismissDay } from '../../../data/reports/actions';
+import { useCountToReview, useOwnDays } from '../../../data/reports/queries';
+import {
+  attempt,
+  Card,
+  Divider,
+  IconButton,
+  ListRow,
+  Row,
+  StatusWord,
+} from '../../../widgets';
+import { slotParams, statusWordOf } from '../reportWords';
+
+const MOST_SHOWN = 3;
+
+const OpenDay = ({ day, today }) => {
+  const navigation = useNavigation();
+  const dismissal = useDismissDay();
+  const date = day.date === today ? 'Today' : formatDate(day.date);
+  const isDue = day.status === 'due';
+  return (
+    <Row gap={0}>
+      <ListRow
+        last
+        title={day.project_name}
+        subtitle={[date, day.review_comment].filter(Boolean).join(' · ')}
+        right={<StatusWord {...statusWordOf(day)} />}
+        chevron={!isDue}
+        onPress={() => navigation.navigate('ReportEdit', slotParams(day))}
+        style={[styles.day, isDue && styles.besideButton]}
+      />
+      {isDue && (
+        <IconButton
+          icon="close"
+          size={18}
+          tone="soft"
+          label={`No report needed for ${day.project_name}, ${date}`}
+          disabled={dismissal.busy}
+          onPress={() => attempt(() => dismissal.run(slotOf(day)))}
+        />
+      )}
+    </Row>
+  );
+};
+
+export const ReportsNotSubmitted = () => {
+  const today = useToday();
+  const days = notYetSubmitted(useOwnDays(), today);
+  const [showsAll, setShowsAll] = useState(false);
+  if (days.length === 0) return null;
+  const toggle = {
+    label: showsAll ? 'Show fewer' : `See all ${days.length}`,
+    onPress: () => setShowsAll(!showsAll),
+  };
+  return (
+    <Card
+      flush
+      title="Reports not yet submitted"
+      icon="clipboard-outline"
+      action={days.length > MOST_SHOWN ? toggle : undefined}
+    >
+      {(showsAll ? days : days.slice(0, MOST_SHOWN)).map((day, index) => (
+        <Fragment key={day.project_id + day.date}>
+          {index > 0 && <Divider />}
+          <OpenDay day={day} today={today} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+};
+
+export const ReportsToReview = () => {
+  const navigation = useNavigation();
+  const count = useCountToReview({ enabled: useCan()('report.review') });
+  return count ? (
+    <Card flush>
+      <ListRow
+        last
+        chevron
+        icon="clipboard-outline"
+        title={`${countOf(count, 'report')} to review`}
+        subtitle="Approve, or return with a comment"
+        onPress={() => navigation.navigate('Reports', { show: 'submitted' })}
+      />
+    </Card>
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  day: { flex: 1 },
+  besideButton: { paddingRight: 0 },
+});

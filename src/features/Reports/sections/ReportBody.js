@@ -1,0 +1,91 @@
+import { formatDate, formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { openMaps } from '../../../device/links';
+import { makeStyles, radius, space } from '../../../theme';
+import {
+  Badge,
+  Card,
+  Column,
+  DetailLine,
+  ListRow,
+  Row,
+  Text,
+} from '../../../widgets';
+import { describeAuthor, describePlace, statusWordOf } from '../reportWords';
+import { ReviewComment, SendingNote } from './ReportNotes';
+import { ReportPhotos } from './ReportPhotos';
+
+const Figure = ({ label, value }) => (
+  <Column grow gap={0} style={useStyles().figure}>
+    <Text variant="caption" tone="soft">
+      {label}
+    </Text>
+    <Text variant="heading">{value ?? '–'}</Text>
+  </Column>
+);
+
+export const ReportBody = ({ report }) => {
+  const styles = useStyles();
+  const zone = useCompany().time_zone;
+  const { work_text, submitted_at, lat, lng } = report;
+  return (
+    <>
+      <SendingNote report={report} />
+      <ReviewComment report={report} />
+      <Card>
+        <Row between>
+          <Text variant="label" tone="brand">
+            {formatDate(report.date, 'dddd D MMMM YYYY')}
+          </Text>
+          <Badge {...statusWordOf(report)} />
+        </Row>
+        <Text role="heading" aria-level={2} variant="heading">
+          {report.project_name}
+        </Text>
+        <Column gap={space.xs}>
+          <DetailLine icon="person-outline">
+            {describeAuthor(report)}
+          </DetailLine>
+          {submitted_at ? (
+            <DetailLine icon="paper-plane-outline">
+              Sent {formatInstant(submitted_at, zone)}
+            </DetailLine>
+          ) : null}
+        </Column>
+        <Row style={styles.figures}>
+          <Figure label="Hours" value={report.hours} />
+          <Figure label="Headcount" value={report.headcount} />
+          <Figure label="Weather" value={report.weather || null} />
+        </Row>
+      </Card>
+      <Card title="Work done" icon="hammer-outline">
+        <Text selectable tone={work_text ? undefined : 'soft'}>
+          {work_text || 'Nothing was written.'}
+        </Text>
+      </Card>
+      <ReportPhotos report={report} />
+      {lat !== null && (
+        <Card flush>
+          <ListRow
+            last
+            chevron
+            icon="location-outline"
+            title="Location stamp"
+            subtitle={describePlace(report)}
+            onPress={() => openMaps({ lat, lng })}
+          />
+        </Card>
+      )}
+    </>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  figures: { alignItems: 'stretch', marginTop: space.xs },
+  figure: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: palette.well,
+  },
+}));

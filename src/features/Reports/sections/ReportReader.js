@@ -1,0 +1,18 @@
+import { useViewer } from '../../../data';
+import { Screen } from '../../../widgets';
+import { ReportBody } from './ReportBody';
+import { mayReview, ReviewActions } from './ReviewActions';
+
+export const ReportReader = ({ report, onReviewed }) => (
+  <Screen
+    scroll
+    title="Daily report"
+    footer={
+      mayReview(useViewer(), report) && (
+        <ReviewActions report={report} onReviewed={onReviewed} />
+      )
+    }
+  >
+    <ReportBody report={report} />
+  </Screen>
+);

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { can } from '#rules/permissions.js';
+import { stateAllows } from '#rules/reports.js';
+import { reportReturn } from '#rules/schemas/reports.js';
+import { useForm } from '../../../data';
+import {
+  useApproveReport,
+  useReturnReport,
+} from '../../../data/reports/actions';
+import {
+  attempt,
+  Button,
+  Field,
+  FormSheet,
+  Row,
+  toast,
+} from '../../../widgets';
+
+export const mayReview = (viewer, report) =>
+  can(viewer, 'report.review') &&
+  stateAllows(report, 'approve') &&
+  !report.unsent;
+
+export const ReviewActions = ({ report, onReviewed }) => {
+  const [returning, setReturning] = useState(false);
+  const approval = useApproveReport();
+  const sendBack = useReturnReport(report.id);
+  const form = useForm({
+    schema: reportReturn,
+    defaults: { comment: '' },
+    onSubmit: async values => {
+      await sendBack.run(values);
+      setReturning(false);
+      toast.success(`Returned to ${report.author.name}`);
+      onReviewed?.();
+    },
+  });
+  const approve = async () => {
+    if (await attempt(() => approval.run(report.id), 'Report approved'))
+      onReviewed?.();
+  };
+  return (
+    <Row>
+      <Button
+        grow
+        variant="outline"
+        icon="arrow-undo-outline"
+        title="Return"
+        onPress={() => setReturning(true)}
+      />
+      <Button
+        grow
+        icon="checkmark"
+        title="Approve"
+        busy={approval.busy}
+        onPress={approve}
+      />
+      <FormSheet
+        form={form}
+        visible={returning}
+        onClose={() => setReturning(false)}
+        title={`Return to ${report.author.name}`}
+        submitLabel="Return report"
+      >
+        <Field
+          form={form}
+          name="comment"
+          label="Comment"
+          hint="Say what to change. Only the author and admins see this."
+          multiline
+          autoFocus
+        />
+      </FormSheet>
+    </Row>
+  );
+};

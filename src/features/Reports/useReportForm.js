@@ -1,0 +1,123 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { CONTENT_FIELDS, contentOf, differingFields } from '#rules/reports.js';
+import { reportContent } from '#rules/schemas/reports.js';
+import { useForm } from '../../data';
+import { queueReport } from '../../data/reports/actions';
+import { warnBeforeClosing } from '../../device/browserPage';
+import { newId } from '../../device/ids';
+import { toast } from '../../widgets';
+
+const SAVE_EVERY_MS = 1500;
+
+/** Keeps a form and the stored report in step for as long as the editor is open. */
+const createSitting = (form, report) => {
+  let stored = { edit_id: newId(), ...report };
+  let timer = null;
+  let isEdited = false;
+  let isOver = false;
+  let saving = 0;
+
+  // A value that its field refuses stays on screen with its error, and out of the draft.
+  const content = () =>
+    Object.fromEntries(
+      CONTENT_FIELDS.map(field => {
+        const typed = reportContent.shape[field].safeParse(
+          form.getValues(field),
+        );
+        return [field, typed.success ? typed.data : stored[field]];
+      }),
+    );
+
+  const show = values => {
+    for (const field of differingFields(content(), values))
+      form.setValue(field, values[field], { shouldValidate: true });
+  };
+
+  const pause = () => {
+    clearTimeout(timer);
+    timer = null;
+    isEdited = false;
+  };
+
+  const save = async (changes, options) => {
+    pause();
+    stored = { ...stored, ...content(), ...changes };
+    show(stored);
+    saving += 1;
+    try {
+      await queueReport(stored, options);
+    } catch (error) {
+      isEdited = true;
+      throw error;
+    } finally {
+      saving -= 1;
+    }
+  };
+
+  const flush = () => isEdited && save().catch(toast.error);
+
+  const edited = field => {
+    if (isOver) return;
+    isEdited = true;
+    timer ??= setTimeout(flush, SAVE_EVERY_MS);
+    form.trigger(field);
+  };
+
+  return {
+    content,
+    save,
+    flush,
+    edited,
+    abandonTyping: pause,
+    hasUnsavedTyping: () => isEdited || saving > 0,
+
+    set: values =>
+      Object.entries(values).forEach(([field, value]) => {
+        form.setValue(field, value);
+        edited(field);
+      }),
+
+    /** Takes up what is now stored, which another device may have written, unless there is newer typing. */
+    follow: latest => {
+      if (isEdited || saving > 0) return;
+      const isAsShown = differingFields(content(), latest).length === 0;
+      stored = { edit_id: isAsShown ? stored.edit_id : newId(), ...latest };
+      show(latest);
+    },
+
+    begin: () => {
+      isOver = false;
+    },
+
+    end: () => {
+      flush();
+      isOver = true;
+    },
+  };
+};
+
+/** The editor's `form`, and the `sitting` that saves it as it is typed. */
+export const useReportForm = (report, onSubmit) => {
+  const form = useForm({
+    schema: reportContent,
+    defaults: contentOf(report),
+    onSubmit,
+  });
+  const [sitting] = useState(() => createSitting(form, report));
+
+  useEffect(() => sitting.follow(report), [sitting, report]);
+
+  useEffect(() => {
+    sitting.begin();
+    const leaving = AppState.addEventListener('change', sitting.flush);
+    const stopWarning = warnBeforeClosing(sitting.hasUnsavedTyping);
+    return () => {
+      leaving.remove();
+      stopWarning();
+      sitting.end();
+    };
+  }, [sitting]);
+
+  return { form, sitting };
+};

@@ -1,0 +1,131 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addPhoto } from '../../src/data/photos/actions';
+import { uriOf } from '../../src/device/filePaths';
+import { keepFile } from '../../src/device/files';
+import { store } from '../../src/store';
+import { addPhoto as uploadPhoto, jpeg } from '../support/pictures.js';
+import { addProject } from '../support/projects.js';
+import { launchApp, press, setOnline, setUpApp, type } from './support/app';
+import { phone } from './support/phone';
+
+const { standIn, renderApp } = setUpApp();
+
+const DATE = '2027-03-02';
+
+let worker;
+let slot;
+let editor;
+
+beforeEach(async () => {
+  const company = await standIn.newCompany();
+  worker = await company.addUser({ name: 'Sam Ito', role: 'staff' });
+  slot = { project_id: (await addProject(company.admin)).id, date: DATE };
+  editor = `/reports/mine?projectId=${slot.project_id}&date=${DATE}`;
+});
+
+const openEditor = async () => {
+  await renderApp({ as: worker, at: editor });
+  await screen.findByLabelText('Work done');
+};
+
+const queued = () => store.getState().outbox;
+
+const typeUntilSaved = async text => {
+  await type('Work done', text);
+  await waitFor(() =>
+    expect(queued().map(item => item.payload.work_text)).toEqual([text]),
+  );
+};
+
+const expectStored = reports =>
+  waitFor(async () =>
+    expect((await worker.get('/reports')).items).toMatchObject(reports),
+  );
+
+const queuePhoto = async caption => {
+  const shot = { uri: uriOf(phone.writeToCache(await jpeg())) };
+  const file = await keepFile(shot, `${caption}.jpg`);
+  const { project_id } = slot;
+  return act(() =>
+    addPhoto({ project_id, file, caption, width: 400, height: 300 }),
+  );
+};
+
+test('O1: typing offline keeps one item over a restart, and lost replies make one report', async () => {
+  await openEditor();
+  await setOnline(false);
+  await typeUntilSaved('Tiled');
+  await typeUntilSaved('Tiled and grouted');
+  await launchApp({ at: editor });
+  await screen.findByDisplayValue('Tiled and grouted');
+  await press('Submit');
+  await screen.findByText('Queued');
+  expect(screen.queryByLabelText('Work done')).toBeNull();
+
+  for (const match of ['PUT /reports', 'POST /reports'])
+    await standIn.fault({ match, mode: 'drop', times: 1 });
+  await setOnline(true);
+  await screen.findByText('Submitted');
+  await expectStored([
+    { work_text: 'Tiled and grouted', status: 'submitted', version: 2 },
+  ]);
+});
+
+test.each([
+  ['Keep both', 'From the other phone\n\nFrom this phone'],
+  ['Keep this one', 'From this phone'],
+  ['Keep that one', 'From the other phone'],
+])(
+  'O6: two phones draft one report, and the author says "%s"',
+  async (answer, work_text) => {
+    await openEditor();
+    await setOnline(false);
+    await typeUntilSaved('From this phone');
+    const { id } = await worker.post('/reports', {
+      ...slot,
+      work_text: 'From the other phone',
+    });
+    await setOnline(true);
+    await screen.findByText('From the other phone');
+    expect(screen.getByDisplayValue('From this phone')).toBeTruthy();
+
+    await press(answer);
+    await waitFor(() => expect(queued()).toEqual([]));
+    await screen.findByDisplayValue(work_text);
+    await expectStored([{ id, work_text }]);
+    await press('Submit');
+    await expectStored([{ id, work_text, status: 'submitted' }]);
+  },
+);
+
+test('a report waits for its own failed photo, and not for another', async () => {
+  await openEditor();
+  await setOnline(false);
+  await queuePhoto('Other');
+  const own = await queuePhoto('Own');
+  await type('Work done', 'Tiled');
+  await press('Choose project photos');
+  await press(/^Photo: Own/, 'checkbox');
+  await press('Done');
+  await press('Submit');
+  await standIn.fault({ match: 'POST /media', mode: 422, times: 2 });
+  await setOnline(true);
+  await screen.findByText(/waits for one of its photos/);
+  await expectStored([]);
+
+  await press('Upload failed. Retry');
+  await expectStored([{ status: 'submitted', photo_ids: [own] }]);
+  await waitFor(() => expect(queued()).toMatchObject([{ state: 'failed' }]));
+});
+
+test('C3: an open draft follows a crop and a reset made on another phone', async () => {
+  const photo = await uploadPhoto(worker, slot.project_id);
+  await worker.post('/reports', { ...slot, photo_ids: [photo.id] });
+  await openEditor();
+  for (const crop of [{ x: 0, y: 0, w: 200, h: 100 }, null]) {
+    const { thumb_url } = await worker.patch(`/photos/${photo.id}`, { crop });
+    await waitFor(() =>
+      expect(screen.UNSAFE_getAllByProps({ uri: thumb_url })).not.toEqual([]),
+    );
+  }
+});
