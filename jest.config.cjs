@@ -18,6 +18,7 @@ const FAKES = {
   'react-native-keychain': 'keychain',
   'react-native-maps': 'maps',
   'react-native-pager-view': 'pagerView',
+  'react-native-pdf': 'pdf',
   'react-native-permissions': 'permissions',
   'react-native-share': 'share',
   'react-native-vision-camera': 'visionCamera',

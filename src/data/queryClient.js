@@ -1,4 +1,5 @@
 import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { dropKeptPdfs } from '../device/keptPdfs';
 import { dropCopy, dropProjectCopies, saveCopy } from './savedCopies';
 
 const keepCopy = (data, { queryKey, meta }) => {
@@ -13,6 +14,7 @@ const forgetRefused = (error, query) => {
   dropCopy(query.queryKey, projectId);
   if (!projectId || error.status !== 404) return;
   dropProjectCopies(projectId);
+  dropKeptPdfs(projectId);
   queryClient.removeQueries({
     type: 'inactive',
     predicate: other => other.meta?.projectId === projectId,

@@ -1,6 +1,7 @@
 import { ACCOUNT_DISABLED } from '#rules/errors.js';
 import { authApi } from '../api/accounts';
 import { connectTo } from '../api/client';
+import { clearKeptPdfs } from '../device/keptPdfs';
 import { setMediaAccess } from '../device/mediaAccess';
 import { clearImageCache } from '../device/RemoteImage';
 import { tellOtherTabs, watchOtherTabs } from '../device/senderLock';
@@ -48,7 +49,12 @@ const endSession = async notice => {
   await storage.set(SESSION, { server, notice });
   await vault.clear();
   tellOtherTabs(SESSION);
-  await Promise.all([dropAllCopies(), clearImageCache(), clearSharedFiles()]);
+  await Promise.all([
+    dropAllCopies(),
+    clearImageCache(),
+    clearSharedFiles(),
+    clearKeptPdfs(),
+  ]);
 };
 
 const onRejected = error =>

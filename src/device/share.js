@@ -1,8 +1,8 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { downloadTo } from './download';
 import { dropTemporaryFile } from './files';
 import { uriOf } from './filePaths';
-import { downloadFailure, mediaSource } from './mediaAccess';
 
 export const SHARE_VERB = 'Share';
 
@@ -12,15 +12,8 @@ export const clearSharedFiles = () =>
   dropTemporaryFile({ uri: uriOf(sharedFolder()) });
 
 export const shareDownload = async ({ url, filename, mime, title }) => {
-  const { uri, headers } = mediaSource(url);
   const path = `${sharedFolder()}/${filename.replace(/[/\\:*?"<>|#%]/g, '-')}`;
-  const response = await ReactNativeBlobUtil.config({ path })
-    .fetch('GET', uri, headers)
-    .catch(() => null);
-  const status = response?.info().status;
-  if (status !== 200) {
-    throw downloadFailure(status);
-  }
+  await downloadTo(path, url);
   await Share.open({
     url: uriOf(path),
     type: mime,

@@ -11,6 +11,10 @@ export const ledgerSlice = createSlice({
     removed: (state, { payload: { projectId, ids } }) => {
       state[projectId] = state[projectId]?.filter(id => !ids.includes(id));
     },
+    swapped: (state, { payload: { projectId, first, second } }) => {
+      const other = { [first]: second, [second]: first };
+      state[projectId] = state[projectId].map(id => other[id] ?? id);
+    },
     cleared: () => ({}),
   },
 });

@@ -4,7 +4,7 @@ import { store } from '../../store';
 import { ledgerSlice } from '../../store/ledgerSlice';
 import { onSignOut } from '../session';
 
-const { added, removed, cleared } = ledgerSlice.actions;
+const { added, removed, swapped, cleared } = ledgerSlice.actions;
 const NONE = [];
 
 onSignOut(() => store.dispatch(cleared()));
@@ -25,6 +25,8 @@ export const useLedgerSelection = projectId => {
       add,
       remove,
       toggle: id => (has(id) ? remove([id]) : add([id])),
+      swap: (first, second) =>
+        store.dispatch(swapped({ projectId, first, second })),
       clear: () => remove(chosen),
     };
   }, [chosen, projectId]);

@@ -7,16 +7,21 @@ import { canEditPhoto } from '../../data/photos/rights';
 import { HAS_POINTER, useKeyDown } from '../../device/browserEvents';
 import { TARGET, makeStyles, space } from '../../theme';
 import { Banner, useGoBack } from '../../widgets';
+import { PhotoImage } from '../../widgets/PhotoImage';
 import { PhotoPending } from '../../widgets/PhotoPending';
 import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
+import { ThumbnailStrip } from '../../widgets/ThumbnailStrip';
 import { UploadBadge } from '../../widgets/UploadBadge';
+import { LedgerButton } from './sections/LedgerButton';
 import { PhotoActions } from './sections/PhotoActions';
 import { PhotoFacts } from './sections/PhotoFacts';
 import { PhotoPager } from './sections/PhotoPager';
-import { ThumbnailStrip } from './sections/ThumbnailStrip';
 import { usePreviewedPhoto } from './usePreviewedPhoto';
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
+const stripLabel = ({ caption }, index) =>
+  `Photo ${index + 1}${caption ? `: ${caption}` : ''}`;
 
 export const PhotoPreviewScreen = ({ navigation, route }) => {
   const styles = useStyles();
@@ -53,16 +58,19 @@ export const PhotoPreviewScreen = ({ navigation, route }) => {
       subtitle={formatInstant(photo.taken_at, zone, 'ddd D MMM YYYY, HH:mm')}
       left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
       right={
-        mayCompare && (
-          <StageButton
-            icon="contrast-outline"
-            label="Before and after"
-            primary={Boolean(photo.before_photo_id)}
-            onPress={() =>
-              navigation.navigate('ComparePhotos', { photoId: photo.id })
-            }
-          />
-        )
+        <>
+          <LedgerButton projectId={photo.project_id} />
+          {mayCompare && (
+            <StageButton
+              icon="contrast-outline"
+              label="Before and after"
+              primary={Boolean(photo.before_photo_id)}
+              onPress={() =>
+                navigation.navigate('ComparePhotos', { photoId: photo.id })
+              }
+            />
+          )}
+        </>
       }
     >
       <PhotoPager
@@ -108,7 +116,9 @@ export const PhotoPreviewScreen = ({ navigation, route }) => {
       <StagePanel>
         <PhotoFacts photo={photo} />
         <ThumbnailStrip
-          photos={photos}
+          items={photos}
+          labelOf={stripLabel}
+          renderPicture={one => <PhotoImage photo={one} style={styles.thumb} />}
           index={index}
           onSelect={select}
           onEndReached={loadMore}
@@ -127,6 +137,7 @@ const useStyles = makeStyles(palette => ({
     borderRadius: TARGET / 2,
     backgroundColor: palette.overPhoto,
   },
+  thumb: { flex: 1 },
   previous: { left: space.lg },
   next: { right: space.lg },
   badge: { position: 'absolute', top: space.sm, right: space.lg },

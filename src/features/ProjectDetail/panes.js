@@ -1,4 +1,8 @@
+import { DocumentsPane } from '../Documents/sections/DocumentsPane';
 import { PhotosPane } from '../Gallery/sections/PhotosPane';
 
 /** The pages of the swipe area. Each `Body` is handed `{projectId}` and scrolls itself. */
-export const PANES = [{ key: 'photos', title: 'Photos', Body: PhotosPane }];
+export const PANES = [
+  { key: 'photos', title: 'Photos', Body: PhotosPane },
+  { key: 'documents', title: 'Documents', Body: DocumentsPane },
+];

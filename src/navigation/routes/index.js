@@ -2,6 +2,7 @@ import { roleMay } from '#rules/permissions.js';
 import { accountRoutes } from './accounts';
 import { captureRoutes } from './capture';
 import { dispatchRoutes } from './dispatch';
+import { documentRoutes } from './documents';
 import { importRoutes } from './imports';
 import { moveRoutes } from './moves';
 import { photoRoutes } from './photos';
@@ -25,6 +26,7 @@ export const ROUTES = [
   ...captureRoutes,
   ...reportRoutes,
   ...importRoutes,
+  ...documentRoutes,
 ];
 
 export const mayOpen = (viewer, { allow }) => !allow || roleMay(viewer, allow);

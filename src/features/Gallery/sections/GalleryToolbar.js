@@ -9,6 +9,7 @@ import { usePhotoCounts } from '../../../data/photos/queries';
 import { makeStyles, space } from '../../../theme';
 import {
   ActionSheet,
+  Button,
   Chip,
   IconButton,
   Row,
@@ -80,11 +81,19 @@ export const GalleryToolbar = ({
             />
           ))}
           {ledger.ids.length > 0 && (
-            <Chip
-              icon="bookmark"
-              label={`${ledger.ids.length} for the ledger`}
-              onRemove={ledger.clear}
-            />
+            <Row between wrap style={styles.ledger}>
+              <Chip
+                icon="bookmark"
+                label={`${ledger.ids.length} for the ledger`}
+                onRemove={ledger.clear}
+              />
+              <Button
+                title="Make ledger"
+                icon="document-text-outline"
+                compact
+                onPress={() => navigation.navigate('Ledger', { projectId })}
+              />
+            </Row>
           )}
         </Row>
       )}
@@ -126,4 +135,5 @@ export const GalleryToolbar = ({
 
 const useStyles = makeStyles(() => ({
   search: { flex: 1, marginRight: space.xs },
+  ledger: { flexGrow: 1 },
 }));

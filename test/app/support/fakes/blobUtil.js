@@ -14,6 +14,9 @@ const fs = {
     },
   },
   exists: async path => existsSync(path),
+  ls: path => disk.readdir(path),
+  stat: path => disk.stat(path),
+  mv: (from, to) => disk.rename(from, to),
   mkdir: path => disk.mkdir(path),
 
   // iOS refuses to copy over a file.

@@ -1,19 +1,26 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
-import { makeStyles, radius, space } from '../../../theme';
-import { Touchable } from '../../../widgets';
-import { PhotoImage } from '../../../widgets/PhotoImage';
+import { makeStyles, radius, space } from '../theme';
+import { Touchable } from './basics/Touchable';
 
 const THUMB = 55;
 const PITCH = THUMB + space.xs;
 
-const itemLayout = (_photos, index) => ({
+const itemLayout = (_items, index) => ({
   index,
   length: PITCH,
   offset: PITCH * index,
 });
 
-export const ThumbnailStrip = ({ photos, index, onSelect, onEndReached }) => {
+/** A row of small pictures on the stage, with the one at `index` framed and centred. */
+export const ThumbnailStrip = ({
+  items,
+  index,
+  labelOf,
+  renderPicture,
+  onSelect,
+  onEndReached,
+}) => {
   const styles = useStyles();
   const list = useRef(null);
   const centre = useCallback(
@@ -28,9 +35,9 @@ export const ThumbnailStrip = ({ photos, index, onSelect, onEndReached }) => {
     <FlatList
       ref={list}
       horizontal
-      data={photos}
+      data={items}
       extraData={index}
-      keyExtractor={photo => photo.id}
+      keyExtractor={item => item.id}
       getItemLayout={itemLayout}
       initialNumToRender={14}
       windowSize={3}
@@ -39,15 +46,15 @@ export const ThumbnailStrip = ({ photos, index, onSelect, onEndReached }) => {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.thumbs}
-      renderItem={({ item: photo, index: at }) => (
+      renderItem={({ item, index: at }) => (
         <Touchable
-          label={`Photo ${at + 1}${photo.caption ? `: ${photo.caption}` : ''}`}
+          label={labelOf(item, at)}
           aria-current={at === index}
           accessibilityState={{ selected: at === index }}
-          onPress={() => onSelect(photo)}
+          onPress={() => onSelect(item)}
           style={[styles.thumb, at === index && styles.current]}
         >
-          <PhotoImage photo={photo} style={styles.picture} />
+          {renderPicture(item)}
         </Touchable>
       )}
     />
@@ -67,5 +74,4 @@ const useStyles = makeStyles(palette => ({
     overflow: 'hidden',
   },
   current: { borderColor: palette.onStage },
-  picture: { flex: 1 },
 }));

@@ -1,0 +1,131 @@
+import { useEffect, useRef, useState } from 'react';
+import { sameValue } from '#rules/collections.js';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { filenameOf, nameOfFile } from '#rules/documents.js';
+import { isPdf } from '#rules/schemas/documents.js';
+import { documentsApi } from '../api/documents';
+import { onFrame } from '../api/socket';
+import { newId } from '../device/ids';
+import { dropKeptPdfs, keepPdf } from '../device/keptPdfs';
+import { shareDownload } from '../device/share';
+import { queryClient } from './queryClient';
+import { readEveryPage, useRead } from './reads';
+import { useWrite } from './writes';
+
+const follows = ['documents'];
+const changes = follows;
+const LISTS = ['documents', 'list'];
+const NONE = [];
+
+const readDocuments = async project_id => {
+  const documents = await readEveryPage(page =>
+    documentsApi.list({ project_id, ...page }),
+  );
+  await dropKeptPdfs(project_id, documents);
+  return documents;
+};
+
+export const useDocuments = projectId => {
+  const query = useRead({
+    key: [...LISTS, projectId],
+    fetch: () => readDocuments(projectId),
+    follows,
+    projectId,
+    offline: true,
+  });
+  return { ...query, items: query.data ?? NONE };
+};
+
+const listHolding = id =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: LISTS })
+    .find(({ state }) => state.data?.some(one => one.id === id))?.state;
+
+export const useDocument = id =>
+  useRead({
+    key: ['documents', 'one', id],
+    fetch: () => documentsApi.read(id),
+    follows,
+    offline: true,
+    initialData: () => listHolding(id)?.data.find(one => one.id === id),
+    initialDataUpdatedAt: () => listHolding(id)?.dataUpdatedAt,
+  });
+
+/** The address of the document's PDF on this phone, where it stays for reading offline. */
+export const useKeptPdf = document =>
+  useRead({
+    key: ['keptPdf', document.project_id, document.storage_key],
+    fetch: () => keepPdf(document),
+    gcTime: 0,
+  });
+
+/** Fetches a PDF ahead of its being read. With no signal it is left for next time. */
+export const keepDocument = document =>
+  isPdf(document) && keepPdf(document).catch(() => {});
+
+export const shareDocument = document =>
+  shareDownload({
+    url: document.file_url,
+    filename: filenameOf(document),
+    mime: document.mime,
+    title: document.name,
+  });
+
+const addFile = async ({ project_id, file, signal, onProgress }) => {
+  if (file.size > LIMITS.pdfBytes) {
+    throw new Error(`This file is over ${LIMITS.pdfBytes / MEGABYTE} MB.`);
+  }
+  const { storage_key } = await documentsApi.upload(file, {
+    signal,
+    onUploadProgress: ({ progress = 0 }) =>
+      onProgress(Math.floor(progress * 100)),
+  });
+  const name = nameOfFile(file.name);
+  return documentsApi.create({ project_id, name, storage_key });
+};
+
+export const useAddDocument = () => useWrite(addFile, { changes });
+
+export const useRenameDocument = id =>
+  useWrite(patch => documentsApi.change(id, patch), { changes });
+
+export const useRemoveDocument = () =>
+  useWrite(documentsApi.remove, { changes });
+
+/** Asked afresh, since somebody may have marked it a moment ago. */
+export const countMarkups = async ({ id, project_id }) => {
+  const drawings = await readEveryPage(page =>
+    documentsApi.drawings({ project_id, document_id: id, ...page }),
+  );
+  return drawings.reduce((sum, drawing) => sum + drawing.markup_count, 0);
+};
+
+/** A write that also has `photosDone`, as the server reports it. */
+export const useCreateLedger = () => {
+  const [photosDone, setPhotosDone] = useState(0);
+  const last = useRef(null);
+
+  useEffect(
+    () =>
+      onFrame('ledger.progress', ({ id, done }) => {
+        if (id === last.current?.id) setPhotosDone(done);
+      }),
+    [],
+  );
+
+  const create = async ledger => {
+    // Trying again under the same id makes no second ledger if only the answer was lost.
+    if (!sameValue(ledger, last.current?.ledger)) {
+      last.current = { id: newId(), ledger };
+    }
+    setPhotosDone(0);
+    const document = await documentsApi.createLedger({
+      id: last.current.id,
+      ...ledger,
+    });
+    last.current = null;
+    return document;
+  };
+  return { ...useWrite(create, { changes }), photosDone };
+};

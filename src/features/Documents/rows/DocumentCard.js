@@ -1,0 +1,74 @@
+import { describeFile } from '#rules/documents.js';
+import { formatInstant } from '#rules/time.js';
+import { useCompany } from '../../../data';
+import { RemoteImage } from '../../../device/RemoteImage';
+import { makeStyles, radius, space } from '../../../theme';
+import {
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../../widgets';
+
+export const DocumentCard = ({ document, onOpen, onMore }) => {
+  const styles = useStyles();
+  const zone = useCompany().time_zone;
+  const added = formatInstant(document.created_at, zone, 'D MMM YYYY');
+  return (
+    <Card flush>
+      <Row gap={0}>
+        <Touchable
+          label={`Read ${document.name}`}
+          onPress={onOpen}
+          style={styles.open}
+        >
+          <RemoteImage
+            uri={document.thumb_url}
+            recyclingKey={document.id}
+            contentFit="contain"
+            style={styles.thumb}
+          />
+          <Column gap={2} grow>
+            <Text variant="title" numberOfLines={2}>
+              {document.name}
+            </Text>
+            <Text variant="small" tone="soft">
+              {describeFile(document)}
+            </Text>
+            <Text variant="caption" tone="soft" numberOfLines={1}>
+              {document.uploader.name} · {added}
+            </Text>
+          </Column>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Actions for ${document.name}`}
+          onPress={onMore}
+          style={styles.more}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.xs,
+  },
+  thumb: {
+    width: 64,
+    height: 64,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.well,
+  },
+  more: { marginHorizontal: space.xs },
+}));

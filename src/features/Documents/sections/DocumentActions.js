@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { countOf } from '#rules/text.js';
+import { useCan, useViewer } from '../../../data';
+import {
+  countMarkups,
+  shareDocument,
+  useRemoveDocument,
+} from '../../../data/documents';
+import { SHARE_VERB } from '../../../device/share';
+import { ActionSheet, attempt, confirm, toast } from '../../../widgets';
+import { RenameSheet } from './RenameSheet';
+
+const confirmDelete = async document => {
+  const markups = await countMarkups(document);
+  return confirm({
+    title: `Delete ${document.name}?`,
+    message: markups
+      ? `Its drawings carry ${countOf(markups, 'markup')}, which will be deleted too, for everyone. This cannot be undone.`
+      : 'It will be deleted for everyone. This cannot be undone.',
+    confirmLabel: markups ? 'Delete with markups' : 'Delete',
+    tone: 'error',
+  });
+};
+
+/** The sheet of things to do with `document`; closed while that is null. */
+export const DocumentActions = ({ document, onClose }) => {
+  const navigation = useNavigation();
+  const can = useCan();
+  const viewer = useViewer();
+  const remove = useRemoveDocument();
+  const [renaming, setRenaming] = useState(null);
+  const own = document?.uploaded_by === viewer.id;
+
+  const askToDelete = async () => {
+    if (!(await confirmDelete(document))) return;
+    await remove.run(document.id);
+    toast.success('Document deleted');
+  };
+
+  const actions = [
+    {
+      icon: 'resize-outline',
+      label: 'Open as drawing',
+      detail: 'Measure and mark a page',
+      onPress: () =>
+        navigation.navigate('DrawingPages', {
+          projectId: document.project_id,
+          documentId: document.id,
+        }),
+    },
+    {
+      icon: 'share-outline',
+      label: SHARE_VERB,
+      onPress: () => attempt(() => shareDocument(document)),
+    },
+    can('document.rename', { own }) && {
+      icon: 'create-outline',
+      label: 'Rename',
+      onPress: () => setRenaming(document),
+    },
+    can('document.remove', { own }) && {
+      icon: 'trash-outline',
+      label: 'Delete',
+      tone: 'error',
+      onPress: () => attempt(askToDelete),
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet
+        visible={Boolean(document)}
+        title={document?.name}
+        onClose={onClose}
+        actions={actions}
+      />
+      {renaming && (
+        <RenameSheet document={renaming} onClose={() => setRenaming(null)} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { useDocuments } from '../../../data/documents';
+import { FileDropArea } from '../../../device/FileDropArea';
+import { DocumentUploads } from '../../../pickers/DocumentUploads';
+import { useDocumentUpload } from '../../../pickers/useDocumentUpload';
+import { makeStyles, space } from '../../../theme';
+import { FloatingButton, List } from '../../../widgets';
+import { DropHint } from '../../../widgets/DropHint';
+import { DocumentCard } from '../rows/DocumentCard';
+import { DocumentActions } from './DocumentActions';
+
+export const DocumentsPane = ({ projectId }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const query = useDocuments(projectId);
+  const { uploads, send, choose } = useDocumentUpload(projectId);
+  const [chosen, setChosen] = useState(null);
+  const [dragging, setDragging] = useState(false);
+
+  return (
+    <FileDropArea style={styles.pane} onFiles={send} onHover={setDragging}>
+      {uploads.length > 0 && (
+        <ScrollView style={styles.tray} contentContainerStyle={styles.uploads}>
+          <DocumentUploads uploads={uploads} />
+        </ScrollView>
+      )}
+      <List
+        query={query}
+        renderItem={document => (
+          <DocumentCard
+            document={document}
+            onOpen={() =>
+              navigation.navigate('Document', { documentId: document.id })
+            }
+            onMore={() => setChosen(document)}
+          />
+        )}
+        empty={{
+          icon: 'document-text-outline',
+          title: 'No documents yet',
+          message: `Add plans, quotes and manuals as PDFs or images, up to ${LIMITS.pdfBytes / MEGABYTE} MB and ${LIMITS.pdfPages} pages.`,
+          action: { label: 'Choose a file', onPress: () => choose() },
+        }}
+      />
+      <FloatingButton
+        icon="cloud-upload"
+        label="Upload a document"
+        onPress={() => choose()}
+      />
+      <DocumentActions document={chosen} onClose={() => setChosen(null)} />
+      {dragging && <DropHint message="Drop PDFs or images to add them" />}
+    </FileDropArea>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  pane: { flex: 1, backgroundColor: palette.canvas },
+  // Above the list, so that it shows however far that is scrolled.
+  tray: { flexGrow: 0, maxHeight: '50%' },
+  uploads: { gap: space.sm, padding: space.md, paddingBottom: 0 },
+}));

@@ -1,0 +1,31 @@
+import { documentName } from '#rules/schemas/documents.js';
+import { useForm } from '../../../data';
+import { useRenameDocument } from '../../../data/documents';
+import { Field, FormSheet, saveChanges } from '../../../widgets';
+
+export const RenameSheet = ({ document, onClose }) => {
+  const rename = useRenameDocument(document.id);
+  const form = useForm({
+    schema: documentName,
+    defaults: { name: document.name, version: document.version },
+    onSubmit: async (_values, edit) => {
+      const labels = { name: 'Name' };
+      const saved = await saveChanges(rename.run, edit, { labels });
+      if (saved) onClose();
+      return saved;
+    },
+  });
+  return (
+    <FormSheet form={form} visible onClose={onClose} title="Rename document">
+      <Field
+        form={form}
+        name="name"
+        label="Name"
+        icon="create-outline"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,160 @@
+import { useState } from 'react';
+import { ledgerDetails } from '#rules/schemas/documents.js';
+import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
+import { useForm, useToday } from '../../data';
+import { useCreateLedger } from '../../data/documents';
+import { space } from '../../theme';
+import {
+  Banner,
+  Card,
+  ChipsField,
+  Column,
+  confirm,
+  Field,
+  List,
+  Screen,
+  SectionTitle,
+  useGoBack,
+  useLeaveGuard,
+} from '../../widgets';
+import { ReadingColumn } from '../../widgets/projects/ReadingColumn';
+import { LedgerRow } from './rows/LedgerRow';
+import { ExportBar } from './sections/ExportBar';
+import { LedgerReady } from './sections/LedgerReady';
+import { useLedgerPhotos } from './useLedgerPhotos';
+
+const LAYOUTS = [2, 3].map(value => ({ value, label: `${value} per page` }));
+
+const Details = ({ form, unsent, waiting }) => (
+  <>
+    <Card>
+      <Field form={form} name="title" label="Title" icon="create-outline" />
+      <Field
+        form={form}
+        name="per_page"
+        as={ChipsField}
+        label="Layout"
+        icon="albums-outline"
+        options={LAYOUTS}
+        even
+      />
+    </Card>
+    {unsent > 0 && (
+      <Banner
+        tone="warning"
+        title={`${countOf(unsent, 'photo is', 'photos are')} still uploading`}
+        message={waiting}
+      />
+    )}
+  </>
+);
+
+export const LedgerScreen = ({ navigation, route }) => {
+  const { projectId } = route.params;
+  const goBack = useGoBack();
+  const today = useToday();
+  const { selection, query, photos, ready, waiting, isLoading } =
+    useLedgerPhotos(projectId);
+  const create = useCreateLedger();
+  const [document, setDocument] = useState(null);
+  const unsent = photos.length - ready.length;
+
+  const mayLeaveOut = () =>
+    confirm({
+      title: `Export without ${countOf(unsent, 'photo')}?`,
+      message: `Still uploading:\n${waiting}`,
+      confirmLabel: 'Leave out and export',
+      cancelLabel: 'Wait',
+    });
+
+  const form = useForm({
+    schema: ledgerDetails,
+    defaults: {
+      title: `Photo ledger, ${formatDate(today, 'D MMM YYYY')}`,
+      per_page: 3,
+    },
+    onSubmit: async details => {
+      if (unsent > 0 && !(await mayLeaveOut())) return false;
+      const photo_ids = ready.map(photo => photo.id);
+      return setDocument(
+        await create.run({ ...details, project_id: projectId, photo_ids }),
+      );
+    },
+  });
+  useLeaveGuard(form);
+  const perPage = form.watch('per_page');
+
+  if (document) {
+    const finish = () => {
+      selection.clear();
+      goBack();
+    };
+    return (
+      <LedgerReady
+        document={document}
+        onEdit={() => setDocument(null)}
+        onDone={finish}
+      />
+    );
+  }
+
+  const renderPhoto = (photo, index) => {
+    const swapWith = other =>
+      other && (() => selection.swap(photo.id, other.id));
+    return (
+      <Column gap={space.xs}>
+        {index % perPage === 0 && (
+          <SectionTitle title={`Page ${index / perPage + 1}`} />
+        )}
+        <LedgerRow
+          photo={photo}
+          number={index + 1}
+          onUp={swapWith(photos[index - 1])}
+          onDown={swapWith(photos[index + 1])}
+          onRemove={() => selection.remove([photo.id])}
+        />
+      </Column>
+    );
+  };
+
+  const hasPhotos = photos.length > 0;
+  return (
+    <Screen
+      title="Photo ledger"
+      footer={
+        hasPhotos && (
+          <ExportBar
+            form={form}
+            create={create}
+            count={photos.length}
+            disabled={isLoading || ready.length === 0}
+          />
+        )
+      }
+    >
+      <ReadingColumn>
+        <List
+          query={query}
+          items={photos}
+          renderItem={renderPhoto}
+          header={
+            hasPhotos && (
+              <Details form={form} unsent={unsent} waiting={waiting} />
+            )
+          }
+          empty={{
+            icon: 'bookmark-outline',
+            title: 'No photos chosen',
+            message:
+              'Select photos in the gallery and press Ledger. They appear here in the order that you choose them.',
+            action: {
+              label: 'Choose photos',
+              onPress: () => navigation.navigate('Gallery', { projectId }),
+            },
+          }}
+        />
+      </ReadingColumn>
+    </Screen>
+  );
+};

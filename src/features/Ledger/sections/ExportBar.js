@@ -1,0 +1,46 @@
+import { countOf } from '#rules/text.js';
+import { space } from '../../../theme';
+import { Button, Column, FormError, ProgressBar, Text } from '../../../widgets';
+
+// The last step, after the photos, is writing and storing the PDF.
+const PHOTOS_SHARE = 90;
+
+const Progress = ({ done, total }) => (
+  <Column gap={space.xs}>
+    <ProgressBar
+      value={Math.round((PHOTOS_SHARE * done) / total)}
+      label="Export"
+    />
+    <Text role="status" variant="small" tone="soft" center>
+      {done < total
+        ? `Preparing photos, ${done} of ${total}`
+        : 'Writing the PDF…'}
+    </Text>
+  </Column>
+);
+
+export const ExportBar = ({ form, create, count, disabled }) => {
+  const pages = Math.ceil(count / form.watch('per_page'));
+  return (
+    <Column>
+      <FormError form={form} />
+      {create.busy ? (
+        <Progress
+          done={create.photosDone}
+          total={create.variables.photo_ids.length}
+        />
+      ) : (
+        <Text variant="small" tone="soft" center>
+          {countOf(count, 'photo')} on {countOf(pages, 'A4 page')}
+        </Text>
+      )}
+      <Button
+        title="Export PDF"
+        icon="document-text-outline"
+        busy={create.busy}
+        disabled={disabled}
+        onPress={form.submit}
+      />
+    </Column>
+  );
+};

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { indexById } from '#rules/collections.js';
+import { useLedgerSelection } from '../../data/photos/ledgerSelection';
+import { usePhotosByIds } from '../../data/photos/queries';
+
+const MOST_NAMED = 8;
+const LONGEST_NAME = 40;
+
+const hasUploaded = photo => photo.upload_state === 'done';
+
+const nameOf = ({ caption }, index) =>
+  `${index + 1}. ${[...caption].slice(0, LONGEST_NAME).join('') || 'No caption'}`;
+
+/**
+ * The selection's photos in its order. `ready` are those that the server has with
+ * all their edits, and `waiting` names the others, a line each.
+ */
+export const useLedgerPhotos = projectId => {
+  const selection = useLedgerSelection(projectId);
+  // Sorted, so that reordering asks the server for nothing.
+  const query = usePhotosByIds(
+    useMemo(() => [...selection.ids].sort(), [selection.ids]),
+  );
+  const byId = indexById(query.photos);
+  const photos = selection.ids
+    .map(id => byId.get(id))
+    .filter(photo => photo?.project_id === projectId);
+
+  const names = photos.flatMap((photo, index) =>
+    hasUploaded(photo) ? [] : [nameOf(photo, index)],
+  );
+  const unnamed = names.length - MOST_NAMED;
+  return {
+    selection,
+    query,
+    photos,
+    ready: photos.filter(hasUploaded),
+    waiting: [
+      ...names.slice(0, MOST_NAMED),
+      unnamed > 0 && `and ${unnamed} more`,
+    ]
+      .filter(Boolean)
+      .join('\n'),
+    isLoading: query.isFetching && photos.length < selection.ids.length,
+  };
+};
