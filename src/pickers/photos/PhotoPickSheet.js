@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { indexById } from '#rules/collections.js';
 import { countOf } from '#rules/text.js';
 import { useCompany } from '../../data';
 import { usePhotos } from '../../data/photos/queries';
@@ -28,7 +29,7 @@ const NoPhotos = ({ query }) => {
   );
 };
 
-/** Ticks up to `max` of a project's photos, newest first. `onPick` gets their ids in the order ticked. */
+/** Ticks up to `max` of a project's photos, newest first. `onPick` gets the ids in the order ticked, then the photos. */
 export const PhotoPickSheet = ({ projectId, value, max, onPick, onClose }) => {
   const zone = useCompany().time_zone;
   const query = usePhotos({ project_id: projectId });
@@ -40,7 +41,11 @@ export const PhotoPickSheet = ({ projectId, value, max, onPick, onClose }) => {
     else toast.error(`Choose at most ${countOf(max, 'photo')}.`);
   };
   const finish = () => {
-    onPick(ids);
+    const loaded = indexById(query.photos);
+    onPick(
+      ids,
+      ids.flatMap(id => loaded.get(id) ?? []),
+    );
     onClose();
   };
 
