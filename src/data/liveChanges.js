@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { onFrame, openSocket } from '../api/socket';
+import { followChats } from './messages/cache';
 import { queryClient, refreshAfter } from './queryClient';
 
 // One write can raise several frames; gathering them makes it one refetch.
@@ -21,6 +22,7 @@ export const followLiveChanges = connection => {
   const socket = openSocket(connection);
   const stops = [
     onFrame('change', gather),
+    followChats(gather),
     // Whatever changed while the socket was down was never announced.
     onFrame('socket.open', () =>
       queryClient.invalidateQueries({}, { cancelRefetch: false }),

@@ -68,8 +68,14 @@ const asText = text =>
         .replace(/\n/g, '<br>')
     : text;
 
-/** One with the same id is replaced. */
-export const showNotification = async ({ id, title, text, link }) =>
+/** One with the same id is replaced, silently unless `alertsAgain`. */
+export const showNotification = async ({
+  id,
+  title,
+  text,
+  link,
+  alertsAgain,
+}) =>
   notifee.displayNotification({
     id,
     title: asText(title),
@@ -78,7 +84,7 @@ export const showNotification = async ({ id, title, text, link }) =>
     android: {
       ...OPENS_THE_APP,
       channelId: await notifee.createChannel(NOTICES),
-      onlyAlertOnce: true,
+      onlyAlertOnce: !alertsAgain,
     },
     ios: { sound: 'default' },
   });
@@ -92,7 +98,7 @@ export const stayConnected = async wanted => {
   if (!wanted) return notifee.stopForegroundService();
   await notifee.displayNotification({
     id: CONNECTION.id,
-    title: 'Listening for changes to your day',
+    title: 'Listening for messages and changes',
     android: {
       ...OPENS_THE_APP,
       channelId: await notifee.createChannel(CONNECTION),

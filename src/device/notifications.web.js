@@ -23,9 +23,14 @@ const withWorker = async work => {
   if (await mayNotify()) await work(await serviceWorker.ready);
 };
 
-export const showNotification = ({ id, title, text, link }) =>
+export const showNotification = ({ id, title, text, link, alertsAgain }) =>
   withWorker(worker =>
-    worker.showNotification(title, { tag: id, body: text, data: link }),
+    worker.showNotification(title, {
+      tag: id,
+      body: text,
+      data: link,
+      renotify: alertsAgain,
+    }),
   );
 
 const dropMatching = filter =>

@@ -12,6 +12,7 @@ import {
   Segments,
   Text,
 } from '../../widgets';
+import { PrivacySheet } from '../../widgets/PrivacySheet';
 import { PendingUploadsRow } from '../Uploads/sections/PendingUploads';
 import { NoticeSettings } from './sections/NoticeSettings';
 import { PasswordSheet } from './sections/PasswordSheet';
@@ -62,7 +63,12 @@ export const SettingsScreen = () => {
       <SectionTitle title="This device" />
       <Card flush>
         <PendingUploadsRow />
-
+        <ListRow
+          chevron
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => setOpen('privacy')}
+        />
         <ListRow
           last
           icon="log-out-outline"
@@ -76,6 +82,7 @@ export const SettingsScreen = () => {
       </Text>
       {open === 'profile' && <ProfileSheet onClose={close} />}
       {open === 'password' && <PasswordSheet onClose={close} />}
+      {open === 'privacy' && <PrivacySheet onClose={close} />}
     </Screen>
   );
 };

@@ -16,6 +16,7 @@ import {
   Segments,
   toast,
 } from '../../widgets';
+import { PrivacySheet } from '../../widgets/PrivacySheet';
 import { UnderlinedField } from './inputs/UnderlinedField';
 import { Doorway } from './sections/Doorway';
 import { useInvitation } from './useInvitation';
@@ -35,6 +36,7 @@ const codeRequest = SCHEMAS.code.omit({ code: true });
 export const SignInScreen = () => {
   const { server, notice } = useSession();
   const [way, setWay] = useState('password');
+  const [showsPrivacy, setShowsPrivacy] = useState(false);
   const form = useForm({
     schema: SCHEMAS[way],
     defaults: { server, email: '', password: '', code: '' },
@@ -133,6 +135,16 @@ export const SignInScreen = () => {
         Accounts are issued by your company. Ask your administrator for one, or
         for a code if you have forgotten your password.
       </DetailLine>
+      <Button
+        compact
+        variant="text"
+        title="Privacy"
+        onPress={() => setShowsPrivacy(true)}
+      />
+      <PrivacySheet
+        visible={showsPrivacy}
+        onClose={() => setShowsPrivacy(false)}
+      />
     </Doorway>
   );
 };

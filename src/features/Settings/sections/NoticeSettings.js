@@ -20,10 +20,28 @@ import {
 
 const TOPICS = [
   {
+    topic: 'chat',
+    icon: 'chatbubbles-outline',
+    label: 'Chat messages',
+    hint: 'When off, they still count as unread.',
+  },
+  {
+    topic: 'mail',
+    icon: 'mail-outline',
+    label: 'Mail',
+    hint: 'When off, you get no copy by email either.',
+  },
+  {
     topic: 'dispatch',
     icon: 'calendar-outline',
     label: 'Bookings and tasks',
     hint: 'When off, changes still wait behind the bell.',
+  },
+  {
+    topic: 'reviews',
+    icon: 'clipboard-outline',
+    label: 'Report reviews',
+    hint: 'When off, they still wait behind the bell.',
   },
 ];
 
@@ -65,7 +83,7 @@ export const NoticeSettings = () => {
           <SwitchField
             icon="radio-outline"
             label="Stay connected"
-            hint="Notices arrive while the app is in the background. Uses a little battery."
+            hint="Messages and notices arrive while the app is in the background. Uses a little battery."
             value={device.staysConnected}
             onChange={setStaysConnected}
           />

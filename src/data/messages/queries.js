@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+import { joinMessages } from '#rules/chat.js';
+import { indexById, unique } from '#rules/collections.js';
+import { chatsApi, messagesApi } from '../../api/messages';
+import { usePhotosByIds } from '../photos/queries';
+import { queryClient } from '../queryClient';
+import { readEveryPage, usePagedList, useRead } from '../reads';
+import { useWrite } from '../writes';
+import { chatKey, threadKey } from './cache';
+
+const ACCESS = ['projects', 'project_members'];
+const follows = ['chats', ...ACCESS];
+
+export const useChats = () =>
+  usePagedList({ key: ['chats', 'list'], fetch: chatsApi.list, follows });
+
+export const useUnreadChats = limit =>
+  useRead({
+    key: ['chats', 'unread', limit],
+    fetch: async () => {
+      const [counts, { items }] = await Promise.all([
+        chatsApi.counts(),
+        chatsApi.list({ unread: true, limit }),
+      ]);
+      return { ...counts, items };
+    },
+    follows,
+  }).data;
+
+// Frames make a copy look fresh, though a chat that was not open may have missed some.
+const ASKED_ON_OPENING = { staleTime: 0 };
+
+export const useChat = projectId =>
+  useRead({
+    key: chatKey(projectId),
+    fetch: () => chatsApi.read(projectId),
+    follows: ['receipts', ...ACCESS],
+    projectId,
+    ...ASKED_ON_OPENING,
+  });
+
+const heldThread = projectId =>
+  queryClient.getQueryData(threadKey(projectId)) ?? [];
+
+const messagesSince = (project_id, since) =>
+  readEveryPage(page => messagesApi.list({ project_id, since, ...page }));
+
+const catchUp = async project_id => {
+  const [newest] = heldThread(project_id);
+  const arrived = newest
+    ? await messagesSince(project_id, newest.seq)
+    : (await messagesApi.list({ project_id })).items;
+  return joinMessages(heldThread(project_id), arrived);
+};
+
+/** A chat's messages, newest first. Every refetch asks only for what came since. */
+export const useThread = projectId =>
+  useRead({
+    key: threadKey(projectId),
+    fetch: () => catchUp(projectId),
+    follows: ['messages', ...ACCESS],
+    projectId,
+    ...ASKED_ON_OPENING,
+  });
+
+const EARLIER_AT_A_TIME = 50;
+
+export const useLoadEarlier = project_id =>
+  useWrite(async oldest => {
+    const { items } = await messagesApi.list({
+      project_id,
+      since: Math.max(0, oldest.seq - 1 - EARLIER_AT_A_TIME),
+      limit: EARLIER_AT_A_TIME,
+    });
+    queryClient.setQueryData(
+      threadKey(project_id),
+      known => known && joinMessages(known, items),
+    );
+  });
+
+export const useMessage = id =>
+  useRead({
+    key: ['messages', 'one', id],
+    fetch: () => messagesApi.read(id),
+    follows: ['photos'],
+  });
+
+/** Answers `attachment => photo`. One that is a project photo follows that photo's crop. */
+export const useAttachedPhotos = attachments => {
+  const ids = useMemo(
+    () => unique(attachments.map(one => one.photo_id).filter(Boolean)),
+    [attachments],
+  );
+  const photos = indexById(usePhotosByIds(ids).photos);
+  return attachment =>
+    photos.get(attachment.photo_id) ?? {
+      ...attachment,
+      id: attachment.storage_key,
+    };
+};

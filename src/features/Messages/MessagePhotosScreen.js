@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useAttachedPhotos, useMessage } from '../../data/messages/queries';
+import { Row, useGoBack } from '../../widgets';
+import { PhotoPager } from '../../widgets/PhotoPager';
+import { PhotoPending } from '../../widgets/PhotoPending';
+import { Stage, StageButton } from '../../widgets/Stage';
+
+const NONE = [];
+
+export const MessagePhotosScreen = ({ route }) => {
+  const goBack = useGoBack();
+  const query = useMessage(route.params.messageId);
+  const attachments = query.data?.attachments ?? NONE;
+  const photos = attachments.map(useAttachedPhotos(attachments));
+  const [chosen, choose] = useState(Number(route.params.index));
+  if (photos.length === 0) return <PhotoPending title="Photo" query={query} />;
+
+  const index = photos[chosen] ? chosen : 0;
+  const stepButton = (by, icon, label) => (
+    <StageButton
+      icon={icon}
+      label={label}
+      disabled={!photos[index + by]}
+      onPress={() => choose(index + by)}
+    />
+  );
+  return (
+    <Stage
+      title={`${index + 1} of ${photos.length}`}
+      subtitle={query.data.sender.name}
+      left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
+      right={
+        photos.length > 1 && (
+          <Row gap={0}>
+            {stepButton(-1, 'arrow-back', 'Previous photo')}
+            {stepButton(1, 'arrow-forward', 'Next photo')}
+          </Row>
+        )
+      }
+    >
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onSelect={({ id }) => choose(photos.findIndex(one => one.id === id))}
+        onClose={goBack}
+      />
+    </Stage>
+  );
+};

@@ -1,0 +1,96 @@
+import { useChats } from '../../data/messages/queries';
+import { makeStyles, space, useLayout } from '../../theme';
+import {
+  Button,
+  Card,
+  List,
+  Row,
+  Screen,
+  SplitView,
+  Text,
+} from '../../widgets';
+import { ChatRow } from './rows/ChatRow';
+import { ChatPane } from './sections/ChatPane';
+
+const NO_CHATS = {
+  icon: 'chatbubbles-outline',
+  title: 'No chats yet',
+  message: 'Each project has a chat. Yours show here once you are a member.',
+};
+
+const PLACEHOLDER = {
+  icon: 'chatbubbles-outline',
+  title: 'Choose a chat',
+  message: 'A chat that you choose from the list opens here.',
+};
+
+export const MessagesScreen = ({ navigation, route }) => {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const chats = useChats();
+  const projectId = wide ? route.params?.projectId : undefined;
+
+  const open = chat =>
+    wide
+      ? navigation.setParams({ projectId: chat.project_id })
+      : navigation.navigate('Chat', { projectId: chat.project_id });
+
+  const renderHeading = ({ project_name }) => (
+    <Row between style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="heading" numberOfLines={1}>
+        {project_name}
+      </Text>
+      <Button
+        compact
+        variant="text"
+        icon="briefcase-outline"
+        title="Open project"
+        onPress={() => navigation.navigate('ProjectDetail', { projectId })}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen title="Messages">
+      <SplitView
+        listWidth={360}
+        list={
+          <List
+            query={chats}
+            keyOf={chat => chat.project_id}
+            empty={NO_CHATS}
+            renderItem={chat => (
+              <Card flush selected={chat.project_id === projectId}>
+                <ChatRow
+                  chat={chat}
+                  aria-current={chat.project_id === projectId}
+                  onPress={() => open(chat)}
+                />
+              </Card>
+            )}
+          />
+        }
+        detail={
+          projectId && (
+            <ChatPane
+              key={projectId}
+              projectId={projectId}
+              renderHeading={renderHeading}
+            />
+          )
+        }
+        placeholder={PLACEHOLDER}
+      />
+    </Screen>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  heading: {
+    paddingLeft: space.lg,
+    padding: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+}));

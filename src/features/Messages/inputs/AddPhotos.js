@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { PHOTOS_PER_MESSAGE } from '#rules/chat.js';
+import { isUnsent } from '../../../data/photos/actions';
+import { pickPhotos } from '../../../device/photoLibrary';
+import { PhotoPickSheet } from '../../../pickers/photos/PhotoPickSheet';
+import { ActionSheet, attempt, IconButton, toast } from '../../../widgets';
+
+const NONE = [];
+
+const TOO_MANY = `A message takes at most ${PHOTOS_PER_MESSAGE} photos.`;
+
+export const AddPhotos = ({ projectId, draft }) => {
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+
+  const fromDevice = async () => {
+    const pictures = await pickPhotos({ limit: draft.room });
+    if (pictures.length > draft.room) throw new Error(TOO_MANY);
+    if (pictures.length > 0) await draft.uploading.run(pictures);
+  };
+
+  const fromProject = (_ids, photos) => {
+    if (photos.some(isUnsent))
+      toast.error('Photos that are still uploading cannot be sent yet.');
+    draft.addPhotos(
+      photos
+        .filter(photo => !isUnsent(photo))
+        .map(({ id, storage_key, thumb_url }) => ({
+          photo_id: id,
+          storage_key,
+          thumb_url,
+        })),
+    );
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="image-outline"
+        label="Add photos"
+        disabled={draft.uploading.busy}
+        onPress={() =>
+          draft.room > 0 ? setOpen('source') : toast.info(TOO_MANY)
+        }
+      />
+      <ActionSheet
+        visible={open === 'source'}
+        title="Add photos"
+        onClose={close}
+        actions={[
+          {
+            icon: 'images-outline',
+            label: "From the project's photos",
+            onPress: () => setOpen('project'),
+          },
+          {
+            icon: 'phone-portrait-outline',
+            label: 'From this device',
+            onPress: () => attempt(fromDevice),
+          },
+        ]}
+      />
+      {open === 'project' && (
+        <PhotoPickSheet
+          projectId={projectId}
+          value={NONE}
+          max={draft.room}
+          onPick={fromProject}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};

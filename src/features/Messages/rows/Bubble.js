@@ -1,0 +1,132 @@
+import { View } from 'react-native';
+import { shownSize } from '#rules/crop.js';
+import { makeStyles, radius, space } from '../../../theme';
+import { Icon, Row, Text, Touchable } from '../../../widgets';
+import { PhotoImage } from '../../../widgets/PhotoImage';
+
+const PHOTO_WIDTH = 240;
+const TILE = (PHOTO_WIDTH - space.xs) / 2;
+
+// Alone, a photo is shown whole, in a frame between a strip and a tall card.
+const frameFor = photo => {
+  const { width, height } = shownSize(photo, photo.crop);
+  const shape = Math.min(4 / 3, Math.max(1 / 4, height / width));
+  return { width: PHOTO_WIDTH, height: PHOTO_WIDTH * shape };
+};
+
+const Photos = ({ photos, onOpen }) => {
+  const styles = useStyles();
+  const isAlone = photos.length === 1;
+  return (
+    <Row wrap gap={space.xs} style={styles.photos}>
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          label={`Open ${photo.caption || `photo ${index + 1}`}`}
+          style={styles.fitted}
+          onPress={() => onOpen(index)}
+        >
+          <PhotoImage
+            photo={photo}
+            size={isAlone ? 'full' : 'thumb'}
+            fit={isAlone ? 'contain' : 'cover'}
+            style={[
+              styles.photo,
+              styles.fitted,
+              isAlone ? frameFor(photo) : styles.tile,
+            ]}
+          />
+        </Touchable>
+      ))}
+    </Row>
+  );
+};
+
+const mailNote = ({ emailed }) => (emailed ? 'Mail' : 'Mail, not emailed');
+
+/** `readers` is given for the viewer's own messages; `namesReaders` spells them out below. */
+export const Bubble = ({
+  message,
+  photos,
+  time,
+  readers,
+  showName,
+  namesReaders,
+  onOpenPhoto,
+}) => {
+  const styles = useStyles();
+  const isOwn = Boolean(readers);
+  const [ink, quiet] = isOwn ? ['onBrand', 'onBrandSoft'] : [undefined, 'soft'];
+  const isMail = message.kind === 'mail';
+  const isRead = readers?.length > 0;
+  return (
+    <>
+      <View style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
+        {showName && (
+          <Text variant="label" tone="brand">
+            {message.sender.name}
+          </Text>
+        )}
+        {isMail && (
+          <Text selectable variant="title" tone={ink}>
+            {message.subject}
+          </Text>
+        )}
+        {photos.length > 0 && <Photos photos={photos} onOpen={onOpenPhoto} />}
+        {message.body ? (
+          <Text selectable tone={ink} style={photos.length > 0 && styles.under}>
+            {message.body}
+          </Text>
+        ) : null}
+        <Row gap={space.xs} style={styles.facts}>
+          {isMail && <Icon name="mail-outline" size={14} tone={quiet} />}
+          <Text variant="caption" tone={quiet}>
+            {[
+              isMail && mailNote(message),
+              time,
+              isOwn && (isRead ? `Read by ${readers.length}` : 'Sent'),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Row>
+      </View>
+      {namesReaders && isRead && (
+        <Row gap={space.xs} style={[styles.facts, styles.readers]}>
+          <Icon name="checkmark-done" size={14} tone="brand" />
+          <Text variant="caption" tone="soft">
+            Read by {readers.map(person => person.name).join(', ')}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  bubble: {
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: space.lg,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: space.xs,
+    backgroundColor: palette.brand,
+  },
+  theirs: {
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  photos: { maxWidth: PHOTO_WIDTH, marginVertical: space.xs },
+  photo: { borderRadius: radius.sm, backgroundColor: palette.neutralTint },
+  fitted: { maxWidth: '100%' },
+  tile: { width: TILE, height: TILE },
+  under: { maxWidth: PHOTO_WIDTH },
+  facts: { justifyContent: 'flex-end' },
+  readers: { marginTop: space.xs },
+}));

@@ -1,0 +1,67 @@
+import { messageSummary } from '#rules/chat.js';
+import { useViewer } from '../../../data';
+import { makeStyles, space } from '../../../theme';
+import {
+  Avatar,
+  Column,
+  CountBadge,
+  Row,
+  Text,
+  Touchable,
+} from '../../../widgets';
+import { useClock } from '../useClock';
+
+const lastLine = (message, viewer) =>
+  message
+    ? `${message.sender_id === viewer.id ? 'You' : message.sender.name}: ${messageSummary(message)}`
+    : 'No messages yet';
+
+export const ChatRow = ({ chat, ...pressProps }) => {
+  const styles = useStyles();
+  const clock = useClock();
+  const { project_name, last_message, unread } = chat;
+  const line = lastLine(last_message, useViewer());
+  return (
+    <Touchable
+      label={[project_name, unread > 0 && `${unread} unread`, line]
+        .filter(Boolean)
+        .join(', ')}
+      style={styles.row}
+      {...pressProps}
+    >
+      <Avatar name={project_name} size={40} />
+      <Column gap={2} grow>
+        <Row between>
+          <Text variant="title" numberOfLines={1}>
+            {project_name}
+          </Text>
+          {last_message && (
+            <Text variant="caption" tone="soft" style={styles.time}>
+              {clock.brief(last_message.sent_at)}
+            </Text>
+          )}
+        </Row>
+        <Row between>
+          <Text
+            variant="small"
+            tone={unread ? undefined : 'soft'}
+            numberOfLines={1}
+          >
+            {line}
+          </Text>
+          <CountBadge count={unread} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  time: { flexShrink: 0 },
+}));

@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useReading, useTypists } from '../../../data/messages/presence';
+import { useChat, useThread } from '../../../data/messages/queries';
+import { makeStyles, space } from '../../../theme';
+import { Column, EmptyState, ErrorState, Loaded, Text } from '../../../widgets';
+import { Composer } from '../inputs/Composer';
+import { Thread } from './Thread';
+
+const NO_RECEIPTS = [];
+
+const Typists = ({ projectId }) => {
+  const styles = useStyles();
+  const names = useTypists(projectId).map(person => person.name);
+  return (
+    <Text
+      role="status"
+      variant="caption"
+      tone="soft"
+      numberOfLines={1}
+      style={styles.typists}
+    >
+      {names.length > 0 &&
+        `${names.join(', ')} ${names.length > 1 ? 'are' : 'is'} typing…`}
+    </Text>
+  );
+};
+
+/** A project's chat, filling its parent. Give it the project's id as its key. */
+export const ChatPane = ({ projectId, renderHeading }) => {
+  const isOnScreen = useIsFocused();
+  const chat = useChat(projectId).data;
+  const thread = useThread(projectId);
+  useReading(projectId, thread.data?.[0]?.seq, isOnScreen);
+
+  if (thread.error?.status === 404) return <ErrorState error={thread.error} />;
+  if (thread.error?.status === 403)
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="neutral"
+        title="For members only"
+        message={thread.error.message}
+      />
+    );
+  return (
+    <Column gap={0} grow>
+      {chat && renderHeading?.(chat)}
+      <Column gap={0} grow>
+        <Loaded query={thread}>
+          {messages =>
+            messages.length > 0 ? (
+              <Thread
+                projectId={projectId}
+                messages={messages}
+                receipts={chat?.receipts ?? NO_RECEIPTS}
+              />
+            ) : (
+              <EmptyState
+                icon="chatbubbles-outline"
+                title="No messages yet"
+                message="Write the first. The project's members and the office will see it."
+              />
+            )
+          }
+        </Loaded>
+      </Column>
+      <Typists projectId={projectId} />
+      <Composer projectId={projectId} isOnScreen={isOnScreen} />
+    </Column>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  typists: { minHeight: 20, flexShrink: 0, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,5 @@
+import { ChatPane } from './ChatPane';
+
+export const MessagesTab = ({ project }) => (
+  <ChatPane key={project.id} projectId={project.id} />
+);

@@ -1,0 +1,21 @@
+import { addDays, dateIn, formatDate, timeIn } from '#rules/time.js';
+import { useCompany, useToday } from '../../data';
+
+/** How chats word a moment, in the company's zone. */
+export const useClock = () => {
+  const zone = useCompany().time_zone;
+  const today = useToday();
+  const time = instant => timeIn(instant, zone);
+  const day = instant => {
+    const date = dateIn(instant, zone);
+    if (date === today) return 'Today';
+    if (date === addDays(today, -1)) return 'Yesterday';
+    const isThisYear = date.startsWith(today.slice(0, 4));
+    return formatDate(date, isThisYear ? 'ddd D MMM' : 'D MMM YYYY');
+  };
+  return {
+    time,
+    dayAndTime: instant => `${day(instant)}, ${time(instant)}`,
+    brief: instant => (dateIn(instant, zone) === today ? time : day)(instant),
+  };
+};

@@ -1,0 +1,56 @@
+import { Card } from './basics/Card';
+import { ListRow } from './basics/ListRow';
+import { Text } from './basics/Text';
+import { Sheet } from './overlays/Sheet';
+
+const COLLECTED = [
+  {
+    icon: 'location-outline',
+    title: 'Location',
+    subtitle:
+      'Where a photo was taken, and where you are when you stamp a report or pin a site. You are never tracked, and the app works without it.',
+  },
+  {
+    icon: 'person-outline',
+    title: 'Contact details',
+    subtitle:
+      'Your name, email and phone, so that you can sign in and the people you work with can reach you.',
+  },
+  {
+    icon: 'images-outline',
+    title: 'What you add',
+    subtitle:
+      'Photos, reports, documents, markups and messages, with who added or changed them and when.',
+  },
+  {
+    icon: 'key-outline',
+    title: 'Identifiers',
+    subtitle:
+      'Your account’s id, a sign-in token for each device, the network address that you sign in from, and a notification token.',
+  },
+  {
+    icon: 'construct-outline',
+    title: 'Crash reports and maps',
+    subtitle:
+      'If your company turns them on, the phone app sends Google where in its code it failed, with the device model and a random installation id, and asks Google for the map round a site. Your name and what you wrote are not sent.',
+  },
+];
+
+export const PrivacySheet = props => (
+  <Sheet title="Privacy" {...props}>
+    <Text tone="soft">
+      Renosite keeps your data on your company’s own server. It shows no adverts
+      and sells nothing. Ask your administrator about seeing or correcting what
+      is held.
+    </Text>
+    <Card flush>
+      {COLLECTED.map((row, index) => (
+        <ListRow
+          key={row.title}
+          last={index === COLLECTED.length - 1}
+          {...row}
+        />
+      ))}
+    </Card>
+  </Sheet>
+);
