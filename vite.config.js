@@ -32,6 +32,11 @@ export default defineConfig(({ mode }) => ({
     ),
     // The icon set would bring Expo along to load a font that main.js already loads.
     replaceFile(/node_modules\/expo-font\//, ''),
+    // The chat library reaches into React Native for a class that browsers have.
+    replaceFile(
+      /react-native\/Libraries\/Blob\/Blob\.js$/,
+      'export default Blob;',
+    ),
     serviceWorker({ source: here('web/serviceWorker.js'), base: BASE }),
     mode !== 'draft' && precompress(),
   ],

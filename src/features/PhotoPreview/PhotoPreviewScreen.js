@@ -8,6 +8,7 @@ import { HAS_POINTER, useKeyDown } from '../../device/browserEvents';
 import { TARGET, makeStyles, space } from '../../theme';
 import { Banner, useGoBack } from '../../widgets';
 import { PhotoImage } from '../../widgets/PhotoImage';
+import { PhotoPager } from '../../widgets/PhotoPager';
 import { PhotoPending } from '../../widgets/PhotoPending';
 import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
 import { ThumbnailStrip } from '../../widgets/ThumbnailStrip';
@@ -15,7 +16,6 @@ import { UploadBadge } from '../../widgets/UploadBadge';
 import { LedgerButton } from './sections/LedgerButton';
 import { PhotoActions } from './sections/PhotoActions';
 import { PhotoFacts } from './sections/PhotoFacts';
-import { PhotoPager } from './sections/PhotoPager';
 import { usePreviewedPhoto } from './usePreviewedPhoto';
 
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };

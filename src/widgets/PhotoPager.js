@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { shownSize } from '#rules/crop.js';
-import { PhotoImage } from '../../../widgets/PhotoImage';
-import { useViewSize } from '../../../widgets/useViewSize';
+import { PhotoImage } from './PhotoImage';
+import { useViewSize } from './useViewSize';
 
 const Page = ({ item: photo, setImageDimensions }) => {
   const { width, height } = shownSize(photo, photo.crop);
