@@ -9,6 +9,15 @@ export const openInstallation = (config, options) =>
 
 export const buildApi = platform => buildHttpApp(platform, authenticate);
 
+const LONGEST_GOODBYE_MS = 30_000;
+
+// A kept-alive connection would otherwise hold the server open long after its last answer.
+const closeGently = async app => {
+  const timers = [setInterval(() => app.server.closeIdleConnections(), 50), setTimeout(() => app.server.closeAllConnections(), LONGEST_GOODBYE_MS)];
+  await app.close();
+  timers.forEach(clearTimeout);
+};
+
 /** Serves an open installation. `stop` finishes the requests under way, then closes it. */
 export const listen = async platform => {
   const { host, port } = platform.config;
@@ -19,7 +28,7 @@ export const listen = async platform => {
   return {
     url: `http://${shownHost}:${app.server.address().port}`,
     async stop() {
-      await app.close();
+      await closeGently(app);
       await platform.close();
     },
   };

@@ -75,6 +75,7 @@ export const readConfig = variables => {
     scratchDir: path.join(dataDir, 'scratch'),
     sqlitePath: path.join(dataDir, 'renosite.db'),
     databaseUrl: env.DATABASE_URL,
+    queryTimeoutMs: 60_000,
     s3: env.S3_URL && {
       url: withoutTrailingSlash(env.S3_URL),
       accessKeyId: env.S3_ACCESS_KEY_ID,

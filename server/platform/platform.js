@@ -15,8 +15,7 @@ import { createWorkers } from './workers/workers.js';
 // A driver is loaded only where it is used, to keep the process small.
 const openDatabase = async (config, log) =>
   config.databaseUrl
-    ? (await import('./database/postgres.js')).openPostgres(
-        config.databaseUrl,
+    ? (await import('./database/postgres.js')).openPostgres(config,
         log,
       )
     : (await import('./database/sqlite.js')).openSqlite(config.sqlitePath);

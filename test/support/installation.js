@@ -36,17 +36,16 @@ export const startServer = async ({ env, onDisk = false, ...options } = {}) => {
   };
 };
 
+/** A folder that is removed when the test ends. */
+export const emptyFolder = async context => {
+  const folder = await scratchFolder();
+  context.after(() => rm(folder, { recursive: true, maxRetries: 5 }));
+  return folder;
+};
+
 /** The settings of an installation that is removed when the test ends. */
 export const emptyInstallation = async context => {
-  const [DATA_DIR, database] = await Promise.all([
-    scratchFolder(),
-    testDatabase(),
-  ]);
-  context.after(() =>
-    Promise.all([
-      rm(DATA_DIR, { recursive: true, maxRetries: 5 }),
-      database.drop(),
-    ]),
-  );
-  return { DATA_DIR, DATABASE_URL: database.url ?? '' };
+  const database = await testDatabase();
+  context.after(database.drop);
+  return { DATA_DIR: await emptyFolder(context), DATABASE_URL: database.url ?? '' };
 };

@@ -29,10 +29,14 @@ class PreparingClient extends pg.Client {
     this.on('error', () => {});
   }
 
-  query(text, values) {
-    return values?.length
-      ? super.query({ name: statementName(text), text, values })
-      : super.query(text);
+  async query(text, values) {
+    try {
+      return await super.query(values?.length ? { name: statementName(text), text, values } : text);
+    } catch (error) {
+      // After a timeout its transaction is in an unknown state, so the pool must not hand it out again.
+      if (!(error instanceof pg.DatabaseError)) this.end().catch(() => {});
+      throw error;
+    }
   }
 }
 
@@ -49,18 +53,20 @@ class PortableDialect extends PostgresDialect {
   }
 }
 
-const connection = url => ({
-  connectionString: url,
-  connectionTimeoutMillis: 5000,
-  query_timeout: 60_000,
+const connection = ({ databaseUrl, queryTimeoutMs }) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: 10_000,
+  query_timeout: queryTimeoutMs,
+  // A frozen server must not keep its company's lock from the others.
+  idle_in_transaction_session_timeout: queryTimeoutMs,
   keepAlive: true,
 });
 
-export const newPostgresClient = url => new PreparingClient(connection(url));
+export const newPostgresClient = config => new PreparingClient(connection(config));
 
-export const openPostgres = (url, log) => {
+export const openPostgres = (config, log) => {
   const pool = new pg.Pool({
-    ...connection(url),
+    ...connection(config),
     Client: PreparingClient,
     max: 10,
   });

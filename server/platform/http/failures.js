@@ -7,7 +7,7 @@ const DATABASE_DOWN =
   /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|SQLITE_IOERR|08...$|53...$|57P)/;
 // The pg driver reports its own timeouts and lost connections without a code.
 const CONNECTION_LOST =
-  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|not queryable/;
+  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|timeout expired|not queryable/;
 
 /** Any thrown thing as the refusal that the caller is told. */
 export const asAppError = error => {

@@ -33,7 +33,7 @@ export const createPostgresRelay = (
   };
 
   const listen = async () => {
-    const attempt = newPostgresClient(config.databaseUrl);
+    const attempt = newPostgresClient(config);
     let lost = false;
     const lose = error => {
       if (lost || stopped) return;

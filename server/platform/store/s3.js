@@ -2,29 +2,29 @@ import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 import { unavailable } from '#rules/errors.js';
 
-const ANSWER_TIMEOUT_MS = 30_000;
+const ANSWER_MS = 10_000;
+const SLOWEST_BYTES_PER_MS = 500;
 
-const storeDown = cause =>
-  Object.assign(
-    unavailable('The file store is not answering. Try again in a moment.'),
-    { cause },
-  );
+const storeDown = cause => Object.assign(unavailable('The file store is not answering. Try again in a moment.'), { cause });
 
 export const createS3Store = ({ url, ...credentials }) => {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
 
-  // The time limit covers the answer's start only, since a slow phone may read a large body for minutes.
-  const request = async (method, key, body) => {
+  /** Time-limited until `take` is done with the response, with more time for more bytes. */
+  const request = async (method, key, take, body) => {
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), ANSWER_TIMEOUT_MS);
+    let timer;
+    const allowFor = bytes => {
+      clearTimeout(timer);
+      timer = setTimeout(() => abort.abort(), ANSWER_MS + bytes / SLOWEST_BYTES_PER_MS);
+    };
     try {
-      const response = await client.fetch(`${url}/${key}`, {
-        method,
-        body,
-        signal: abort.signal,
-      });
-      if (response.ok || (method === 'DELETE' && response.status === 404))
-        return response;
+      allowFor(body?.length ?? 0);
+      // Signed, then sent from here: the library's own fetch never hears the abort once its Request is collected.
+      const { headers } = await client.sign(`${url}/${key}`, { method });
+      const response = await fetch(`${url}/${key}`, { method, headers, body, signal: abort.signal });
+      allowFor(Number(response.headers.get('content-length')));
+      if (response.ok || (method === 'DELETE' && response.status === 404)) return await take(response);
       await response.body?.cancel();
       throw new Error(`${method} answered ${response.status}`);
     } catch (error) {
@@ -34,18 +34,13 @@ export const createS3Store = ({ url, ...credentials }) => {
     }
   };
 
-  const bytesOf = async response =>
-    Buffer.from(
-      await response
-        .arrayBuffer()
-        .catch(error => Promise.reject(storeDown(error))),
-    );
+  const wholeBody = async response => Buffer.from(await response.arrayBuffer());
 
   return {
-    put: async (key, bytes) =>
-      void (await bytesOf(await request('PUT', key, bytes))),
-    read: async key => bytesOf(await request('GET', key)),
-    stream: async key => Readable.fromWeb((await request('GET', key)).body),
-    remove: async key => void (await bytesOf(await request('DELETE', key))),
+    put: (key, bytes) => request('PUT', key, wholeBody, bytes),
+    read: key => request('GET', key, wholeBody),
+    // Not time-limited once it flows: a slow phone may read a large file for minutes.
+    stream: key => request('GET', key, response => Readable.fromWeb(response.body)),
+    remove: key => request('DELETE', key, wholeBody),
   };
 };
