@@ -1,4 +1,4 @@
-// `npm test` runs every stage; `npm test -- lint server` runs only those named.
+// `npm test -- lint server` runs the stages named. `npm test` runs all but `install`, which downloads and compiles packages anew.
 import { existsSync, readdirSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { chromiumPath } from '../playwright.config.js';
@@ -17,6 +17,7 @@ const nodeTests = folder => {
     [
       '--test',
       '--test-reporter=spec',
+      '--test-timeout=900000',
       ...files.map(file => `${folder}/${file}`),
     ],
     { env },
@@ -27,6 +28,12 @@ const haveChromium = () =>
   Boolean(chromiumPath) ||
   existsSync(chromium.executablePath()) ||
   node([PLAYWRIGHT, 'install', '--with-deps', 'chromium']);
+
+const inChromium = (...projects) =>
+  haveChromium() &&
+  node([PLAYWRIGHT, 'test', ...projects.map(name => `--project=${name}`)], {
+    env,
+  });
 
 const STAGES = {
   lint: () =>
@@ -47,13 +54,18 @@ const STAGES = {
     ]),
   rules: () => nodeTests('test/rules'),
   server: () => nodeTests('test/server'),
+  operations: () => nodeTests('test/operations'),
   app: () => node(['node_modules/jest/bin/jest.js'], { env }),
-  browser: () => haveChromium() && node([PLAYWRIGHT, 'test'], { env }),
+  browser: () => inChromium('phone', 'desktop'),
   phone: () => node(['scripts/checkPhone.js']),
+  install: () => inChromium('install'),
 };
 
 const named = process.argv.slice(2);
-const stages = named.length > 0 ? named : Object.keys(STAGES);
+const stages =
+  named.length > 0
+    ? named
+    : Object.keys(STAGES).filter(stage => stage !== 'install');
 if (!stages.every(stage => stage in STAGES))
   throw new Error(`The stages are: ${Object.keys(STAGES).join(', ')}.`);
 

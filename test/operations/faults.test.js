@@ -6,25 +6,28 @@ import { createServer, request } from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
 import pino from 'pino';
-import { SMTPServer } from 'smtp-server';
 import { addMilliseconds, HOUR_MS } from '#rules/time.js';
 import { serveProcess } from '../support/command.js';
 import { eventually } from '../support/eventually.js';
 import { startFirm } from '../support/firm.js';
 import { startGate } from '../support/gate.js';
 import { emptyInstallation, scratchFolder } from '../support/installation.js';
+import { startMailServer } from '../support/mailServer.js';
 import { initCompany, signInAt } from '../support/ownServer.js';
 import { addPhoto, jpeg } from '../support/pictures.js';
 
 const log = pino({ level: 'silent' });
 const job = { name: 'Job', start_date: '2027-03-01' };
 
-/** A firm whose outside service, listening as `server`, is behind a gate. */
-const firmBehindGate = async (context, server, envFor) => {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const gate = await startGate(server.address().port);
-  const firm = await startFirm({ log, now: '2027-03-01T09:00:00Z', env: envFor(gate.port) });
-  context.after(() => firm.stop().then(gate.stop).then(() => server.close()));
+/** A firm whose outside service, on that port, is behind a gate. */
+const firmBehindGate = async (context, port, envFor) => {
+  const gate = await startGate(port);
+  const firm = await startFirm({
+    log,
+    now: '2027-03-01T09:00:00Z',
+    env: envFor(gate.port),
+  });
+  context.after(() => firm.stop().then(gate.stop));
   const retryWhile = async (state, waitMs) => {
     gate.set(state);
     await firm.setNow(addMilliseconds(firm.platform.clock(), waitMs));
@@ -34,21 +37,34 @@ const firmBehindGate = async (context, server, envFor) => {
 };
 
 test('mail waits out a dead and then a hanging server, and is sent once', async context => {
-  const recipients = [];
-  const onData = (stream, session, done) => stream.resume().on('end', () => done(null, String(recipients.push(session.envelope.rcptTo[0].address))));
-  const smtp = new SMTPServer({ authOptional: true, disabledCommands: ['STARTTLS'], disableReverseLookup: true, onData }).on('error', () => {});
-  const { firm, retryWhile } = await firmBehindGate(context, smtp.server, port => ({ SMTP_URL: `smtp://127.0.0.1:${port}?greetingTimeout=3000` }));
+  const post = await startMailServer(context);
+  const { firm, retryWhile } = await firmBehindGate(
+    context,
+    post.port,
+    port => ({ SMTP_URL: `smtp://127.0.0.1:${port}?greetingTimeout=3000` }),
+  );
   await firm.nobody.post('/auth/code', { email: 'staff@example.com' });
   for (const state of ['dead', 'hanging']) await retryWhile(state, 60_000);
-  assert.deepEqual(recipients, []);
+  assert.deepEqual(post.recipients(), []);
   for (let times = 0; times < 2; times++) await retryWhile('open', 60_000);
-  assert.deepEqual(recipients, ['staff@example.com']);
+  assert.deepEqual(post.recipients(), ['staff@example.com']);
 });
 
 test('a project saves past a dead or hanging geocoder, and gets its pin later', async context => {
-  const geocoder = createServer((_request, response) => response.end('[{"lat":"51.5","lon":"-2.5"}]'));
-  const { firm, retryWhile } = await firmBehindGate(context, geocoder, port => ({ GEOCODER_URL: `http://127.0.0.1:${port}/search` }));
-  const { id } = await firm.admin.post('/projects', { ...job, address: '1 Nowhere Lane' });
+  const geocoder = createServer((_request, response) =>
+    response.end('[{"lat":"51.5","lon":"-2.5"}]'),
+  );
+  await once(geocoder.listen(0, '127.0.0.1'), 'listening');
+  context.after(() => geocoder.close());
+  const { firm, retryWhile } = await firmBehindGate(
+    context,
+    geocoder.address().port,
+    port => ({ GEOCODER_URL: `http://127.0.0.1:${port}/search` }),
+  );
+  const { id } = await firm.admin.post('/projects', {
+    ...job,
+    address: '1 Nowhere Lane',
+  });
   const pinned = async () => (await firm.admin.get(`/projects/${id}`)).lat;
   for (const state of ['dead', 'hanging']) await retryWhile(state, HOUR_MS);
   assert.equal(await pinned(), null);
@@ -59,14 +75,17 @@ test('a project saves past a dead or hanging geocoder, and gets its pin later', 
 
 test('a full disk is named, loses nothing, and service resumes once there is room', async context => {
   const DATA_DIR = await scratchFolder();
-  const mounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=12m', 'tmpfs', DATA_DIR]).status === 0;
+  const mounted =
+    spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=12m', 'tmpfs', DATA_DIR])
+      .status === 0;
   let server;
   context.after(async () => {
     await server?.stop();
     if (mounted) execFileSync('umount', [DATA_DIR]);
     await rm(DATA_DIR, { recursive: true });
   });
-  if (!mounted) return context.skip('Mounting a small disk needs root on Linux');
+  if (!mounted)
+    return context.skip('Mounting a small disk needs root on Linux');
 
   await initCompany({ DATA_DIR });
   server = await serveProcess({ DATA_DIR });
@@ -74,9 +93,14 @@ test('a full disk is named, loses nothing, and service resumes once there is roo
   const project = await admin.post('/projects', job);
   const photo = await addPhoto(admin, project.id);
   const ballast = path.join(DATA_DIR, 'ballast');
-  await assert.rejects(writeFile(ballast, Buffer.alloc(13 * 2 ** 20)), { code: 'ENOSPC' });
+  await assert.rejects(writeFile(ballast, Buffer.alloc(13 * 2 ** 20)), {
+    code: 'ENOSPC',
+  });
 
-  for (const { status, body } of [await admin.try.post('/projects', job), await admin.try.upload('/media', await jpeg())]) {
+  for (const { status, body } of [
+    await admin.try.post('/projects', job),
+    await admin.try.upload('/media', await jpeg()),
+  ]) {
     assert.deepEqual([status, body.code], [507, 'disk_full']);
   }
   assert.equal((await admin.try.get(photo.thumb_url)).status, 200);
@@ -91,7 +115,11 @@ test('shutdown finishes a request under way', async context => {
   const server = await serveProcess(settings);
   const admin = await signInAt(server);
   const socket = await admin.socket();
-  const headers = { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json', expect: '100-continue' };
+  const headers = {
+    authorization: `Bearer ${admin.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
   const slow = request(`${server.url}/projects`, { method: 'POST', headers });
   slow.flushHeaders();
   await once(slow, 'continue');
