@@ -73,8 +73,8 @@ test('O1: typing offline keeps one item over a restart, and lost replies make on
 
 test.each([
   ['Keep both', 'From the other phone\n\nFrom this phone'],
-  ['Keep this one', 'From this phone'],
-  ['Keep that one', 'From the other phone'],
+  ['This device: keep only this', 'From this phone'],
+  ['Other device: keep only this', 'From the other phone'],
 ])(
   'O6: two phones draft one report, and the author says "%s"',
   async (answer, work_text) => {
@@ -128,4 +128,29 @@ test('C3: an open draft follows a crop and a reset made on another phone', async
       expect(screen.UNSAFE_getAllByProps({ uri: thumb_url })).not.toEqual([]),
     );
   }
+});
+
+test('a draft that meets a submitted report changes nothing, and its text stays on the phone', async () => {
+  await openEditor();
+  await setOnline(false);
+  await typeUntilSaved('Late thought');
+  const { id } = await worker.post('/reports', { ...slot, work_text: 'Sent' });
+  await worker.post(`/reports/${id}/submit`);
+  await setOnline(true);
+  await screen.findByText(/already submitted/);
+  expect(screen.getByDisplayValue('Late thought')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Keep both' })).toBeNull();
+  await press('Other device: keep only this');
+  await screen.findByText('Submitted');
+  await expectStored([{ work_text: 'Sent' }]);
+});
+
+test('with location denied, the report is submitted without coordinates', async () => {
+  phone.permissions.location = 'blocked';
+  await openEditor();
+  await type('Work done', 'Tiled');
+  await press('Location stamp', 'switch');
+  await screen.findByText(/The report saves without it/);
+  await press('Submit');
+  await expectStored([{ status: 'submitted', lat: null, lng: null }]);
 });

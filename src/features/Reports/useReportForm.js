@@ -6,9 +6,9 @@ import { useForm } from '../../data';
 import { queueReport } from '../../data/reports/actions';
 import { warnBeforeClosing } from '../../device/browserPage';
 import { newId } from '../../device/ids';
-import { toast } from '../../widgets';
+import { toast, useLeaveGuard } from '../../widgets';
 
-const SAVE_EVERY_MS = 1500;
+const SAVE_EVERY_MS = 2000;
 
 /** Keeps a form and the stored report in step for as long as the editor is open. */
 const createSitting = (form, report) => {
@@ -17,6 +17,7 @@ const createSitting = (form, report) => {
   let isEdited = false;
   let isOver = false;
   let saving = 0;
+  let awaited = null;
 
   // A value that its field refuses stays on screen with its error, and out of the draft.
   const content = () =>
@@ -69,6 +70,14 @@ const createSitting = (form, report) => {
     save,
     flush,
     edited,
+    submitAfter: work => {
+      awaited = work;
+    },
+    submit: async () => {
+      await awaited;
+      await save({}, { submit: true });
+    },
+    isTextRefused: () => form.getFieldState('work_text').invalid,
     abandonTyping: pause,
     hasUnsavedTyping: () => isEdited || saving > 0,
 
@@ -106,6 +115,7 @@ export const useReportForm = (report, onSubmit) => {
   });
   const [sitting] = useState(() => createSitting(form, report));
 
+  useLeaveGuard({ wouldLoseTyping: sitting.isTextRefused });
   useEffect(() => sitting.follow(report), [sitting, report]);
 
   useEffect(() => {

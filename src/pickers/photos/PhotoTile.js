@@ -8,9 +8,9 @@ import { Icon, Text, Touchable } from '../../widgets';
 import { PhotoImage } from '../../widgets/PhotoImage';
 import { UploadBadge } from '../../widgets/UploadBadge';
 
-/** `selected` is undefined outside selection mode. Only a `roomy` tile fits both caption and time. */
+/** `selected` is undefined outside selection mode. Only a `roomy` tile fits both caption and time; a `quiet` one has no badge once uploaded. */
 export const PhotoTile = memo(
-  ({ photo, zone, roomy, selected, inLedger, onOpen, onToggle }) => {
+  ({ photo, zone, roomy, selected, inLedger, quiet, onOpen, onToggle }) => {
     const styles = useStyles();
     const { onStage } = usePalette();
     const selecting = selected !== undefined;
@@ -51,7 +51,7 @@ export const PhotoTile = memo(
             </View>
           )}
         </Touchable>
-        {!(selecting && photo.upload_state === 'done') && (
+        {!((selecting || quiet) && photo.upload_state === 'done') && (
           <UploadBadge
             state={photo.upload_state}
             onRetry={() => retryPhoto(photo)}

@@ -44,7 +44,7 @@ export const PhotosField = ({ report, newPhotos, value, onChange, error }) => {
           photos={photos}
           renderTile={photo => (
             <>
-              <PhotoTile photo={photo} zone={zone} onOpen={open} />
+              <PhotoTile quiet photo={photo} zone={zone} onOpen={open} />
               <RemoveButton
                 label={`Remove photo ${value.indexOf(photo.id) + 1}`}
                 onPress={() => onChange(value.filter(id => id !== photo.id))}

@@ -10,7 +10,7 @@ const HINTS = {
   refused: 'Location is off or was not found. The report saves without it.',
 };
 
-export const PlaceStamp = ({ form, onChange }) => {
+export const PlaceStamp = ({ form, sitting }) => {
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const [state, setState] = useState('idle');
   const isStamped = lat !== null && lng !== null;
@@ -19,7 +19,7 @@ export const PlaceStamp = ({ form, onChange }) => {
     setState('locating');
     const place = await currentPosition();
     setState(place ? 'idle' : 'refused');
-    if (place) onChange(place);
+    if (place) sitting.set(place);
   };
 
   return (
@@ -29,7 +29,11 @@ export const PlaceStamp = ({ form, onChange }) => {
       hint={isStamped ? describePlace({ lat, lng }) : HINTS[state]}
       value={isStamped || state === 'locating'}
       disabled={state === 'locating'}
-      onChange={on => (on ? stamp() : onChange({ lat: null, lng: null }))}
+      onChange={on =>
+        on
+          ? sitting.submitAfter(stamp())
+          : sitting.set({ lat: null, lng: null })
+      }
     />
   );
 };

@@ -1,13 +1,49 @@
 import { isEditable, joinContent } from '#rules/reports.js';
 import { discardUnsent } from '../../../data/reports/actions';
-import { attempt, Banner, Button, Card, Row, Text } from '../../../widgets';
+import { makeStyles, radius, space } from '../../../theme';
+import {
+  attempt,
+  Banner,
+  Button,
+  Card,
+  Column,
+  Row,
+  Text,
+} from '../../../widgets';
 import { describeFigures } from '../reportWords';
+
+const Version = ({ title, report, onKeep }) => {
+  const styles = useStyles();
+  return (
+    <Column gap={space.xs} style={styles.version}>
+      <Row between>
+        <Text variant="label">{title}</Text>
+        {onKeep && (
+          <Button
+            compact
+            variant="text"
+            title="Keep only this"
+            label={`${title}: keep only this`}
+            onPress={onKeep}
+            style={styles.keep}
+          />
+        )}
+      </Row>
+      <Text selectable>{report.work_text || 'No text'}</Text>
+      <Text variant="small" tone="soft">
+        {describeFigures(report)}
+      </Text>
+    </Column>
+  );
+};
 
 /** The same report was written on another device. Both stay on screen until the author chooses. */
 export const DraftClash = ({ report, theirs, sitting }) => {
-  const { id, version, status } = theirs;
+  const { id, version, status, submitted_at } = theirs;
   const keep = content =>
-    attempt(() => sitting.save({ ...content, id, version, status }));
+    attempt(() =>
+      sitting.save({ ...content, id, version, status, submitted_at }),
+    );
   const keepTheirs = () => {
     sitting.abandonTyping();
     attempt(() => discardUnsent(report));
@@ -17,35 +53,19 @@ export const DraftClash = ({ report, theirs, sitting }) => {
     <Card>
       <Banner
         tone="warning"
-        title="You also wrote this report on another device"
+        title="You wrote this report on two devices"
         message={
           mayChange
-            ? 'That version is shown here, and this device’s is below. Choose what stays.'
-            : `That version is already ${status}, so it cannot change. Copy what you need from below first.`
+            ? 'Nothing is lost. Choose what stays.'
+            : `The other one is already ${status}, so it cannot change. Copy what you need from this one first.`
         }
       />
-      <Text selectable>{theirs.work_text || 'No text'}</Text>
-      <Text variant="small" tone="soft">
-        {describeFigures(theirs)}
-      </Text>
-      <Row>
-        <Button
-          grow
-          compact
-          variant="outline"
-          title="Keep that one"
-          onPress={keepTheirs}
-        />
-        {mayChange && (
-          <Button
-            grow
-            compact
-            variant="outline"
-            title="Keep this one"
-            onPress={() => keep({})}
-          />
-        )}
-      </Row>
+      <Version title="Other device" report={theirs} onKeep={keepTheirs} />
+      <Version
+        title="This device"
+        report={report}
+        onKeep={mayChange && (() => keep({}))}
+      />
       {mayChange && (
         <Button
           title="Keep both"
@@ -55,3 +75,12 @@ export const DraftClash = ({ report, theirs, sitting }) => {
     </Card>
   );
 };
+
+const useStyles = makeStyles(palette => ({
+  version: {
+    padding: space.md,
+    borderRadius: radius.sm,
+    backgroundColor: palette.well,
+  },
+  keep: { marginVertical: -space.md, marginRight: -space.md },
+}));

@@ -45,7 +45,7 @@ export const ReportEditor = ({ report, onOpenSlot }) => {
   const deletion = useDeleteDraft();
   const { form, sitting } = useReportForm(report, async ({ work_text }) => {
     if (!work_text && !(await askToSubmitBlank())) return false;
-    await sitting.save({}, { submit: true });
+    await sitting.submit();
   });
   const newPhotos = useNewPhotos(report.project_id, sitting);
   const theirs = report.unsent?.failed?.error.current;

@@ -55,7 +55,7 @@ export const ReportFields = ({ report, form, sitting, newPhotos }) => {
           report={report}
           newPhotos={newPhotos}
         />
-        <PlaceStamp form={form} onChange={sitting.set} />
+        <PlaceStamp form={form} sitting={sitting} />
       </Card>
     </>
   );
