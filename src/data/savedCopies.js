@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { DAY_MS } from '#rules/time.js';
 import { storage } from '../device/storage';
+import { dropTileFiles } from '../device/tileFiles';
 
 // Answers kept on the device for a start with no signal, one storage key each.
 
@@ -26,9 +27,13 @@ export const dropCopy = (queryKey, projectId) =>
   storage.remove(keyFor(queryKey, projectId));
 
 export const dropProjectCopies = projectId =>
-  storage.removeAll(projectPrefix(projectId));
+  Promise.all([
+    storage.removeAll(projectPrefix(projectId)),
+    dropTileFiles(projectId),
+  ]);
 
-export const dropAllCopies = () => storage.removeAll(PREFIX);
+export const dropAllCopies = () =>
+  Promise.all([storage.removeAll(PREFIX), dropTileFiles()]);
 
 export const dropOldCopies = async () => {
   const newestFirst = (await storage.entries(PREFIX)).sort(

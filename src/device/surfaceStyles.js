@@ -3,4 +3,5 @@ export const surfaceStyles = {
   clipped: { overflow: 'hidden' },
   movable: {},
   resizable: {},
+  aimed: {},
 };

@@ -3,4 +3,5 @@ export const surfaceStyles = {
   clipped: { overflow: 'clip' },
   movable: { cursor: 'grab' },
   resizable: { cursor: 'ew-resize' },
+  aimed: { cursor: 'crosshair' },
 };

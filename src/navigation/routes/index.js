@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { captureRoutes } from './capture';
 import { dispatchRoutes } from './dispatch';
 import { documentRoutes } from './documents';
+import { drawingRoutes } from './drawings';
 import { importRoutes } from './imports';
 import { moveRoutes } from './moves';
 import { photoRoutes } from './photos';
@@ -27,6 +28,7 @@ export const ROUTES = [
   ...reportRoutes,
   ...importRoutes,
   ...documentRoutes,
+  ...drawingRoutes,
 ];
 
 export const mayOpen = (viewer, { allow }) => !allow || roleMay(viewer, allow);

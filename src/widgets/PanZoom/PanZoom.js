@@ -13,7 +13,7 @@ const TRACKPAD_ZOOM = 0.01;
  * Shows `children`, laid out in content units, under pinch, drag and wheel.
  * `overlay` lies above them in screen units. `grab` is a set of worklets that
  * may claim a one-finger drag: `begin(point)` answers whether it does, then
- * come `move(point)` and `end(finished)`, with points in content units.
+ * come `move(point)` and `end(finished, tapped)`, with points in content units.
  */
 export const PanZoom = ({
   view,

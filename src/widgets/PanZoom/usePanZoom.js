@@ -1,7 +1,8 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { sameValue } from '#rules/collections.js';
 import { fitScale, useViewSize } from '../useViewSize';
-import { confine, zoomed } from './camera';
+import { confine, panned, zoomed } from './camera';
 
 const boundsFor = (content, viewport, padding, maxZoom) => {
   const minScale = fitScale(content, {
@@ -13,7 +14,8 @@ const boundsFor = (content, viewport, padding, maxZoom) => {
 
 /**
  * The state of a PanZoom. `camera` is a shared value, so moving it renders
- * nothing; it returns to the whole content when either size changes.
+ * nothing. New content is shown whole; a resized view, as under a keyboard,
+ * keeps its zoom.
  */
 export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
   const { width, height } = content;
@@ -24,10 +26,18 @@ export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
     [width, height, viewport, padding, maxZoom],
   );
 
+  const lastBounds = useRef(null);
   useLayoutEffect(() => {
-    if (bounds) {
-      camera.value = confine({ scale: bounds.minScale, x: 0, y: 0 }, bounds);
-    }
+    if (!bounds) return;
+    const last = lastBounds.current;
+    lastBounds.current = bounds;
+    const keepsZoom =
+      sameValue(last?.content, bounds.content) &&
+      camera.value.scale > Math.max(last.minScale, bounds.minScale);
+    camera.value = confine(
+      keepsZoom ? camera.value : { scale: bounds.minScale, x: 0, y: 0 },
+      bounds,
+    );
   }, [bounds, camera]);
 
   return useMemo(() => {
@@ -37,6 +47,9 @@ export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
       const point = about ?? { x: room.width / 2, y: room.height / 2 };
       camera.value = zoomed(camera.value, bounds, factor, point, point);
     };
-    return { camera, bounds, onLayout, zoomBy };
+    const panBy = (dx, dy) => {
+      if (bounds) camera.value = panned(camera.value, bounds, dx, dy);
+    };
+    return { camera, bounds, onLayout, zoomBy, panBy };
   }, [bounds, camera, onLayout]);
 };

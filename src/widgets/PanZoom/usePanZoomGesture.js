@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { panned, toContent, zoomed } from './camera';
+
+// A press that lifts without moving never becomes a drag.
+const NEVER_MOVED = State.FAILED;
 
 // Read from the touches because, in the browser, the library's own pinch gives
 // its focal point in window coordinates and on phones in the view's.
@@ -62,9 +65,9 @@ export const usePanZoomGesture = ({ camera, bounds }, grab, testID) => {
             camera.value = panned(camera.value, bounds, x - from.x, y - from.y);
           }
         })
-        .onFinalize((_event, finished) => {
+        .onFinalize(({ state }, finished) => {
           'worklet';
-          if (mode.value === 'grab') grab.end(finished);
+          if (mode.value === 'grab') grab.end(finished, state === NEVER_MOVED);
           mode.value = 'idle';
         }),
     [bounds, camera, grab, lastPoint, lastSpan, mode, testID],

@@ -1,0 +1,100 @@
+import {
+  boxAround,
+  boxesMeet,
+  closed,
+  cornersBetween,
+  edgesOf,
+  gapBetweenEdges,
+} from './geometry.js';
+import { isMeasure, readingOf } from './measure.js';
+
+export const LAYER_LABELS = {
+  ceiling: 'Ceiling',
+  wall: 'Wall',
+  floor: 'Floor',
+  other: 'Other',
+};
+
+export const KIND_LABELS = {
+  pen: 'Pen',
+  line: 'Line',
+  rect: 'Rectangle',
+  text: 'Text',
+  distance: 'Distance',
+  area: 'Area',
+  perimeter: 'Perimeter',
+};
+
+/** Each reads on white paper, and carries white text. */
+export const INKS = {
+  Red: '#D32F2F',
+  Blue: '#085CA7',
+  Green: '#086E19',
+  Purple: '#7B3FA0',
+  Black: '#121820',
+};
+
+export const LABEL_WIDTH = 240;
+const LETTER_WIDTH = 7;
+
+const lineOf = ({ kind, points }, { left, top, right, bottom }) => {
+  if (kind === 'text') return [];
+  if (kind === 'rect')
+    return closed(cornersBetween([left, top], [right, bottom]));
+  if (kind === 'area' || kind === 'perimeter') return closed(points);
+  return points.length === 1 ? closed(points) : points;
+};
+
+const labelOf = ({ kind, points, text }, mmPerUnit) => {
+  if (isMeasure(kind)) return readingOf(kind, points, mmPerUnit);
+  return kind === 'text' ? text : null;
+};
+
+/** A `markup` as it is drawn: its `line` and `box`, and its `label` centred on `anchor`. */
+export const figureOf = (markup, mmPerUnit) => {
+  const box = boxAround(markup.points);
+  // A perimeter is labelled on an edge, so the same room's area can take the middle.
+  const { left, top, right, bottom } =
+    markup.kind === 'perimeter' ? boxAround(markup.points.slice(0, 2)) : box;
+  return {
+    ...markup,
+    markup,
+    box,
+    line: lineOf(markup, box),
+    label: labelOf(markup, mmPerUnit),
+    anchor: [(left + right) / 2, (top + bottom) / 2],
+  };
+};
+
+const labelEdges = ({ label, anchor: [x, y] }, scale) => {
+  if (!label) return [];
+  const half = Math.min(label.length * LETTER_WIDTH, LABEL_WIDTH) / 2 / scale;
+  return edgesOf([
+    [x - half, y],
+    [x + half, y],
+  ]);
+};
+
+const leastOf = (items, valueOf) =>
+  items.reduce((least, item) => Math.min(least, valueOf(item)), Infinity);
+
+/**
+ * The figures that an eraser's trail comes within `reach` of, nearest first and
+ * then topmost. `scale`, in screen points per unit, sizes the labels.
+ */
+export const figuresTouched = (figures, trail, { reach, scale }) => {
+  const swept = boxAround(trail);
+  const strokes = edgesOf([trail[0], ...trail]);
+  const gapTo = figure =>
+    leastOf(
+      [...edgesOf(figure.line), ...labelEdges(figure, scale)].filter(edge =>
+        boxesMeet(boxAround(edge), swept, reach),
+      ),
+      edge => leastOf(strokes, stroke => gapBetweenEdges(edge, stroke)),
+    );
+  return figures
+    .map((figure, order) => ({ figure, order, gap: gapTo(figure) }))
+    .filter(({ gap }) => gap <= reach)
+    .sort((a, b) => a.gap - b.gap || b.order - a.order)
+    .map(({ figure }) => figure);
+};

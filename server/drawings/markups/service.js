@@ -1,0 +1,54 @@
+import { LIMITS } from '#rules/limits.js';
+import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { authorise } from '../../platform/authorise.js';
+import { insertRecord, updateRecord } from '../../platform/records.js';
+import { loadDrawing } from '../queries.js';
+import { loadMarkup, markupsEvenErased } from './queries.js';
+
+export const addMarkup = async (call, fields) => {
+  const drawing = await loadDrawing(call, fields.drawing_id);
+  return insertRecord(call, 'markups', {
+    ...fields,
+    project_id: drawing.project_id,
+    author_id: call.viewer.id,
+  });
+};
+
+/** The row stays for a while, so that undo gives a markup back to its own author. */
+export const eraseMarkup = async (call, id) => {
+  const markup = await loadMarkup(call, id);
+  authorise(
+    call,
+    'markup.remove',
+    { own: markup.author_id === call.viewer.id },
+    'Only its author or an admin may erase a markup.',
+  );
+  await updateRecord(call, 'markups', markup, {
+    erased_at: call.now,
+    erased_by: call.viewer.id,
+  });
+};
+
+export const restoreMarkup = async (call, id) => {
+  const markup = await loadMarkup(call, id, markupsEvenErased);
+  authorise(
+    call,
+    'markup.remove',
+    { own: (markup.erased_by ?? markup.author_id) === call.viewer.id },
+    'Only whoever erased a markup, or an admin, may put it back.',
+  );
+  return updateRecord(call, 'markups', markup, {
+    erased_at: null,
+    erased_by: null,
+  });
+};
+
+export const forgetErasedMarkups = ({ db, clock }) =>
+  db
+    .deleteFrom('markups')
+    .where(
+      'erased_at',
+      '<',
+      addMilliseconds(clock(), -LIMITS.trashDays * DAY_MS),
+    )
+    .execute();

@@ -1,0 +1,41 @@
+import { pick } from '#rules/collections.js';
+import { peopleByIds, personView } from '../../projects/people.js';
+
+const FIELDS = [
+  'id',
+  'project_id',
+  'drawing_id',
+  'layer',
+  'kind',
+  'points',
+  'text',
+  'color',
+  'created_at',
+];
+
+const markupView = (viewer, markup, user) => {
+  // A sheet has thousands of marks, so each names its author and no more.
+  const { id, alias, name, hidden } = personView(
+    viewer,
+    markup.project_id,
+    user,
+  );
+  return {
+    ...pick(markup, FIELDS),
+    author_id: id ?? null,
+    author: { id, alias, name, hidden },
+  };
+};
+
+export const presentMarkups = async (call, markups) => {
+  const people = await peopleByIds(
+    call,
+    markups.map(markup => markup.author_id),
+  );
+  return markups.map(markup =>
+    markupView(call.viewer, markup, people.get(markup.author_id)),
+  );
+};
+
+export const presentMarkup = async (call, markup) =>
+  (await presentMarkups(call, [markup]))[0];

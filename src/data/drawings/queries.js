@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { drawingsApi, markupsApi } from '../../api/drawings';
+import { useOutboxItems, useWithPending } from '../outbox';
+import { isRefusal } from '../outbox/queue';
+import { useAll } from '../reads';
+import { useWrite } from '../writes';
+import {
+  drawingsKey,
+  markupsKey,
+  withDrawing,
+  withMarkup,
+  withoutMarkup,
+} from './cache';
+
+const PENDING_SCALES = {
+  // A scale that the server refused must not go on giving figures.
+  'drawing.scale': (drawings, { subject, payload, error }) =>
+    error && isRefusal(error)
+      ? drawings
+      : withDrawing(drawings, subject, { mm_per_unit: payload.mm_per_unit }),
+};
+
+const showMarkup = (markups, { payload }) =>
+  withMarkup(markups, payload.markup);
+
+const PENDING_MARKUPS = {
+  'markup.add': showMarkup,
+  'markup.restore': showMarkup,
+  'markup.erase': (markups, { subject }) => withoutMarkup(markups, subject),
+};
+
+export const useDrawings = projectId => {
+  const query = useAll({
+    key: drawingsKey(projectId),
+    fetch: page => drawingsApi.list({ project_id: projectId, ...page }),
+    follows: ['drawings', 'documents', 'markups'],
+    projectId,
+    offline: true,
+  });
+  return { ...query, items: useWithPending(query.items, PENDING_SCALES) };
+};
+
+/** A drawing's markups, oldest first, as they will be once the outbox is sent. */
+export const useMarkups = ({ id, project_id }) => {
+  const query = useAll({
+    key: markupsKey(id),
+    fetch: page => markupsApi.list({ drawing_id: id, ...page }),
+    follows: ['markups'],
+    projectId: project_id,
+    offline: true,
+  });
+  const laid = useWithPending(query.items, PENDING_MARKUPS);
+  const items = useMemo(
+    () => laid.filter(markup => markup.drawing_id === id),
+    [laid, id],
+  );
+  return { ...query, items };
+};
+
+/** How many changes to a drawing are still `waiting` in the outbox, and how many `failed`. */
+export const useUnsentChanges = drawingId => {
+  const states = useOutboxItems()
+    .filter(
+      ({ subject, payload }) =>
+        subject === drawingId || payload?.markup?.drawing_id === drawingId,
+    )
+    .map(item => item.state);
+  const count = wanted => states.filter(state => state === wanted).length;
+  return { waiting: count('queued'), failed: count('failed') };
+};
+
+/** Answers the drawing of a document's page, which the first to ask for it creates. */
+export const useOpenPage = () =>
+  useWrite(drawingsApi.open, { changes: ['drawings'] });

@@ -1,0 +1,28 @@
+import { drawingsApi } from '../../../api/drawings';
+import { amendList, drawingsKey, withDrawing } from '../../drawings/cache';
+import { refreshKinds } from '../../queryClient';
+
+export const drawingScale = {
+  name: 'drawing.scale',
+
+  send: async ({ subject, payload: { mm_per_unit, version } }, request) => {
+    const patch = { mm_per_unit, version };
+    const saved = await drawingsApi.change(subject, patch, request());
+    await amendList(drawingsKey(saved.project_id), saved.project_id, drawings =>
+      withDrawing(drawings, subject, saved),
+    );
+  },
+
+  refresh: () => refreshKinds(['drawings']),
+
+  describe: ({ payload: { drawing_name, mm } }) => ({
+    icon: 'contract-outline',
+    title: drawing_name,
+    detail: `Scale from a ${mm} mm line`,
+  }),
+
+  rebase: (payload, current) => ({ ...payload, version: current.version }),
+
+  describeTheirs: (current, { mm, mm_per_unit }) =>
+    `That line reads ${Math.round((mm * current.mm_per_unit) / mm_per_unit)} mm`,
+};

@@ -1,0 +1,59 @@
+import { KIND_LABELS, LAYER_LABELS } from '#rules/drawings/markups.js';
+import { markupsApi } from '../../../api/drawings';
+import {
+  amendList,
+  markupsKey,
+  withMarkup,
+  withoutMarkup,
+} from '../../drawings/cache';
+import { refreshKinds } from '../../queryClient';
+
+/** A kind whose payload is `{markup, drawing_name}`. `write` answers how the list changes. */
+const markupKind = ({ verb, write, ...kind }) => ({
+  ...kind,
+
+  send: async ({ payload: { markup } }, request) =>
+    amendList(
+      markupsKey(markup.drawing_id),
+      markup.project_id,
+      await write(markup, request()),
+    ),
+
+  refresh: () => refreshKinds(['markups']),
+
+  describe: ({ payload: { markup, drawing_name } }) => ({
+    icon: 'pencil-outline',
+    title: drawing_name,
+    detail: `${KIND_LABELS[markup.kind]} mark ${verb} · ${LAYER_LABELS[markup.layer]}`,
+  }),
+});
+
+const listing = saved => markups => withMarkup(markups, saved);
+
+export const markupAdd = markupKind({
+  name: 'markup.add',
+  verb: 'added',
+  creates: true,
+  write: ({ id, drawing_id, layer, kind, points, text, color }, config) =>
+    markupsApi
+      .create({ id, drawing_id, layer, kind, points, text, color }, config)
+      .then(listing),
+});
+
+export const markupErase = markupKind({
+  name: 'markup.erase',
+  verb: 'erased',
+  write: async ({ id }, config) => {
+    await markupsApi.erase(id, config).catch(error => {
+      // Someone else got there first, which is all that was asked for.
+      if (error.status !== 404) throw error;
+    });
+    return markups => withoutMarkup(markups, id);
+  },
+});
+
+export const markupRestore = markupKind({
+  name: 'markup.restore',
+  verb: 'put back',
+  write: ({ id }, config) => markupsApi.restore(id, config).then(listing),
+});

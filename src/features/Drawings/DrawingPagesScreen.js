@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { pageThumbUrl } from '#rules/schemas/documents.js';
+import { useDocument } from '../../data/documents';
+import { useDrawings, useOpenPage } from '../../data/drawings/queries';
+import { useLatest } from '../../device/useLatest';
+import { Loaded, Loading, Screen, attempt } from '../../widgets';
+import { SheetCard } from './rows/SheetCard';
+import { SheetGrid } from './sections/SheetGrid';
+
+const Pages = ({ document, navigation }) => {
+  const { id: document_id, project_id: projectId } = document;
+  const drawings = useDrawings(projectId);
+  const opening = useOpenPage();
+  const drawingOf = page =>
+    drawings.items.find(
+      one => one.document_id === document_id && one.page === page,
+    );
+
+  const open = page =>
+    attempt(async () => {
+      const { id } =
+        drawingOf(page) ?? (await opening.run({ document_id, page }));
+      navigation.replace('Drawing', { projectId, drawingId: id });
+    });
+
+  // Waits for the list, which finds a drawing made earlier even with no signal.
+  const skipsChoice = document.pages === 1 && !drawings.isPending;
+  const latestOpen = useLatest(open);
+  useEffect(() => {
+    if (skipsChoice) latestOpen.current(1);
+  }, [skipsChoice, latestOpen]);
+
+  if (document.pages === 1 && !opening.isError) return <Loading />;
+  return (
+    <SheetGrid
+      items={document.page_sizes.map((_, index) => index + 1)}
+      keyOf={String}
+      renderItem={page => (
+        <SheetCard
+          title={`Page ${page}`}
+          thumbUrl={pageThumbUrl(document_id, page)}
+          drawing={drawingOf(page)}
+          onPress={() => opening.busy || open(page)}
+        />
+      )}
+    />
+  );
+};
+
+/** "Open as drawing". A document of one page goes straight on to the viewer. */
+export const DrawingPagesScreen = ({ navigation, route }) => {
+  const query = useDocument(route.params.documentId);
+  return (
+    <Screen title="Choose a page" subtitle={query.data?.name}>
+      <Loaded query={query}>
+        {document => <Pages document={document} navigation={navigation} />}
+      </Loaded>
+    </Screen>
+  );
+};

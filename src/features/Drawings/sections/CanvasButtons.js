@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { LAYER_LABELS } from '#rules/drawings/markups.js';
+import { useOnline } from '../../../data';
+import { useUnsentChanges } from '../../../data/drawings/queries';
+import { TARGET, makeStyles, space } from '../../../theme';
+import { Icon, IconButton, Row, Text, Touchable } from '../../../widgets';
+
+const ZOOM_STEP = 2;
+
+export const ZoomButtons = ({ view }) => {
+  const styles = useStyles();
+  return (
+    <Row gap={0} style={[styles.pill, styles.zoom]}>
+      <IconButton
+        icon="remove"
+        label="Zoom out"
+        onPress={() => view.zoomBy(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon="add"
+        label="Zoom in"
+        onPress={() => view.zoomBy(ZOOM_STEP)}
+      />
+      <IconButton
+        icon="expand-outline"
+        label="Whole page"
+        size={20}
+        onPress={() => view.zoomBy(0)}
+      />
+    </Row>
+  );
+};
+
+export const LayerButton = ({ layers, onPress }) => {
+  const styles = useStyles();
+  const { active, hidden, color: backgroundColor } = layers;
+  return (
+    <Touchable
+      label="Layers"
+      onPress={onPress}
+      style={[styles.pill, styles.worded, styles.layers]}
+    >
+      <Icon name="layers-outline" tone="brand" />
+      <Text variant="label">{LAYER_LABELS[active]}</Text>
+      <View style={[styles.ink, { backgroundColor }]} />
+      {hidden.length > 0 && (
+        <Text variant="caption" tone="soft">
+          {hidden.length} hidden
+        </Text>
+      )}
+    </Touchable>
+  );
+};
+
+/** Says that changes are only on this device, once that is more than a moment's state. */
+export const UnsentButton = ({ drawing }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { waiting, failed } = useUnsentChanges(drawing.id);
+  if (!failed && (online || !waiting)) return null;
+  const tone = failed ? 'error' : 'warning';
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Uploads')}
+      style={[styles.pill, styles.worded, styles.unsent]}
+    >
+      <Icon name="cloud-upload-outline" tone={tone} />
+      <Text variant="label" tone={tone}>
+        {failed ? `${failed} failed` : `${waiting} queued`}
+      </Text>
+    </Touchable>
+  );
+};
+
+const useStyles = makeStyles(palette => ({
+  pill: {
+    position: 'absolute',
+    minHeight: TARGET,
+    borderRadius: TARGET / 2,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  worded: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  zoom: { top: space.sm, right: space.sm },
+  layers: { top: space.sm, left: space.sm },
+  unsent: { bottom: space.sm, left: space.sm },
+  ink: {
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 1,
+    borderColor: palette.switchOff,
+  },
+}));

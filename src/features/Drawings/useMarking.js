@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { figuresTouched } from '#rules/drawings/markups.js';
+import { isMeasure, shapeProblem } from '#rules/drawings/measure.js';
+import {
+  POINTS_NEEDED,
+  closesOutline,
+  tidyPoints,
+} from '#rules/drawings/sketch.js';
+import { useCan, useViewer } from '../../data';
+import { calibrate, newMarkup } from '../../data/drawings/actions';
+import { toast } from '../../widgets';
+import { REACH, useSketch } from './inputs/useSketch';
+import { TOOLS } from './tools';
+import { useMarkHistory } from './useMarkHistory';
+
+const SCALE_IS_SET =
+  'The scale is set. Only the company’s staff can change it.';
+
+/**
+ * What the tools do. `tool` is the one chosen, and `kind` the last that draws:
+ * choosing Move keeps a half-made outline. `asking` is 'length' or 'text' while
+ * a sheet asks for one.
+ */
+export const useMarking = ({ drawing, view, layers }) => {
+  const viewer = useViewer();
+  const can = useCan();
+  const history = useMarkHistory(drawing);
+  const [{ tool, kind }, setChoice] = useState({ tool: 'move', kind: 'move' });
+  const [asking, setAsking] = useState(null);
+  const { shape, finish: waits } = TOOLS[kind];
+
+  const hasScale = Boolean(drawing.mm_per_unit);
+  const isLocked = name =>
+    name === 'calibrate'
+      ? !can('drawing.calibrate', { uncalibrated: !hasScale })
+      : isMeasure(name) && !hasScale;
+
+  const save = async (points, text) => {
+    const { active: layer, color } = layers;
+    const fields = { kind, layer, color, text, points: tidyPoints(points) };
+    layers.show(layer);
+    // Only a stroke lingers until it is stored: other points could be saved twice or added to.
+    if (shape !== 'stroke') sketch.clear();
+    const isStored = await history.add(newMarkup(drawing, viewer, fields));
+    if (shape === 'stroke') sketch.clear();
+    else if (!isStored) sketch.place(points);
+    return isStored;
+  };
+
+  const erase = ({ points, reach }) => {
+    sketch.clear();
+    const touched = figuresTouched(layers.figures, points, {
+      reach,
+      scale: REACH / reach,
+    });
+    const erasable = touched.filter(figure =>
+      can('markup.remove', { own: figure.author_id === viewer.id }),
+    );
+    const doomed = points.length > 1 ? erasable : erasable.slice(0, 1);
+    if (doomed.length > 0) {
+      history.erase(doomed.map(figure => figure.markup));
+    } else if (touched.length > 0) {
+      toast.info(`Only ${touched[0].author.name} or an admin can erase this.`);
+    }
+  };
+
+  const finish = points => {
+    if (points.length < POINTS_NEEDED[shape]) return;
+    const problem = shapeProblem(kind, tidyPoints(points));
+    if (problem) toast.info(problem);
+    else if (kind === 'calibrate') setAsking('length');
+    else if (kind === 'text') setAsking('text');
+    else save(points);
+  };
+
+  const onLift = grip => {
+    if (kind === 'eraser') return erase(grip);
+    if (shape !== 'stroke') sketch.place(grip.points);
+    if (!waits || closesOutline(grip)) finish(grip.points);
+  };
+
+  const sketch = useSketch({
+    view,
+    shape: !isLocked(tool) && TOOLS[tool].shape,
+    onLift,
+  });
+  const { points } = sketch;
+
+  const choose = next => {
+    if (next === 'calibrate' && isLocked(next)) return toast.info(SCALE_IS_SET);
+    if (next !== 'move' && next !== kind) sketch.clear();
+    setChoice({ tool: next, kind: next === 'move' ? kind : next });
+  };
+
+  const setScale = async mm => {
+    await calibrate(drawing, points, mm);
+    sketch.clear();
+    setAsking(null);
+    setChoice({ tool: 'distance', kind: 'distance' });
+    toast.success('Scale set');
+  };
+
+  const stopAsking = () => {
+    if (asking === 'text') sketch.clear();
+    setAsking(null);
+  };
+
+  return {
+    tool,
+    kind,
+    sketch,
+    asking,
+    isLocked,
+    choose,
+    setScale,
+    stopAsking,
+    finish: () => finish(points),
+    addText: async text => (await save(points, text)) && setAsking(null),
+    canUndo: points.length > 0 || history.canUndo,
+    canRedo: history.canRedo,
+    undo: () =>
+      points.length > 0 ? sketch.place(points.slice(0, -1)) : history.undo(),
+    redo: history.redo,
+  };
+};

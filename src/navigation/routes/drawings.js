@@ -1,0 +1,22 @@
+export const drawingRoutes = [
+  {
+    name: 'Drawing',
+    path: 'projects/:projectId/drawings/:drawingId',
+    title: 'Drawing',
+    // Swiping back would take a stroke that starts near the left edge.
+    options: { gestureEnabled: false },
+    load: () =>
+      import('../../features/Drawings/DrawingScreen').then(
+        m => m.DrawingScreen,
+      ),
+  },
+  {
+    name: 'DrawingPages',
+    path: 'documents/:documentId/drawings',
+    title: 'Choose a page',
+    load: () =>
+      import('../../features/Drawings/DrawingPagesScreen').then(
+        m => m.DrawingPagesScreen,
+      ),
+  },
+];
