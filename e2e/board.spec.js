@@ -186,3 +186,20 @@ test('a long board draws what is on screen, and scrolls by swipe, wheel and a dr
     await expect(laneOf(page, names[0])).toBeInViewport({ timeout: 1000 });
   }).toPass();
 });
+
+test('a keyboard or screen reader turns the pages of a long board', async ({
+  company,
+  openAs,
+}) => {
+  const names = Array.from({ length: 40 }, (_, n) => `Worker ${n + 10}`);
+  await newDesk(company, names);
+  const page = await openAs(company.admin, `/board?date=${MONDAY}&span=day`);
+  const turnTo = (way, name) =>
+    expect(async () => {
+      await page.getByRole('button', { name: `Scroll ${way}` }).press('Enter');
+      await expect(laneOf(page, name)).toBeInViewport({ timeout: 500 });
+    }).toPass();
+
+  await turnTo('down', names.at(-1));
+  await turnTo('up', names[0]);
+});

@@ -27,3 +27,7 @@ export const pick = (record, fields) => {
 /** Equality of values that survive JSON, as every stored value does. */
 export const sameValue = (a, b) =>
   a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+/** The very same objects, in the same order. */
+export const sameItems = (a, b) =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { indexById, sameItems } from '#rules/collections.js';
 import { addDays, startOfWeek } from '#rules/time.js';
 import { eventsApi } from '../api/dispatch';
 import { useToday } from './company';
@@ -15,6 +17,22 @@ export const DISPATCH_KINDS = [
   'firms',
 ];
 
+// react-query compares by position, which one moved event upsets for all after it.
+const keepUnchanged = (records, earlier = []) => {
+  const known = indexById(earlier);
+  const kept = records.map(record =>
+    isEqual(record, known.get(record.id)) ? known.get(record.id) : record,
+  );
+  return sameItems(kept, earlier) ? earlier : kept;
+};
+
+const shareCalendar = (earlier, latest) => {
+  const events = keepUnchanged(latest.events, earlier?.events);
+  const absences = keepUnchanged(latest.absences, earlier?.absences);
+  const isSame = events === earlier?.events && absences === earlier.absences;
+  return isSame ? earlier : { events, absences };
+};
+
 /** `{events, absences}` for the days from `from` to `to`. */
 export const useCalendar = ({ from, to }) =>
   useRead({
@@ -22,6 +40,7 @@ export const useCalendar = ({ from, to }) =>
     fetch: () => eventsApi.calendar({ from, to }),
     follows: DISPATCH_KINDS,
     keepPrevious: true,
+    structuralSharing: shareCalendar,
   });
 
 /** The user's own bookings this week and next, kept on the device for when there is no signal. */

@@ -1,21 +1,19 @@
 import { movesApi } from '../api/moves';
 import { DISPATCH_KINDS } from './events';
 import { usePagedList, useRead } from './reads';
-import { useWrite } from './writes';
+import { refreshing, useWrite } from './writes';
 
 const PLANNED_FROM = [...DISPATCH_KINDS, 'tasks', 'companies'];
 
-const MOVED = {
-  changes: [
-    'events',
-    'tasks',
-    'projects',
-    'project_members',
-    'absences',
-    'answers',
-    'moves',
-  ],
-};
+const MOVED = [
+  'events',
+  'tasks',
+  'projects',
+  'project_members',
+  'absences',
+  'answers',
+  'moves',
+];
 
 /** What a move would do, kept current while it is on screen. */
 export const useMovePreview = (request, { enabled }) =>
@@ -28,11 +26,12 @@ export const useMovePreview = (request, { enabled }) =>
     gcTime: 0,
   });
 
-export const usePreviewOnce = () => useWrite(movesApi.preview);
+// Not hooks, so that a chart is not drawn again each time that its save starts and ends.
+export const previewMove = refreshing(movesApi.preview);
+export const applyMove = refreshing(movesApi.apply, MOVED);
+export const revertMove = refreshing(movesApi.undo, MOVED);
 
-export const useApplyMove = () => useWrite(movesApi.apply, MOVED);
-
-export const useUndoMove = () => useWrite(movesApi.undo, MOVED);
+export const useApplyMove = () => useWrite(movesApi.apply, { changes: MOVED });
 
 export const useMoveHistory = () =>
   usePagedList({ key: ['moves'], fetch: movesApi.list, follows: ['moves'] });

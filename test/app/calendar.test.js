@@ -88,6 +88,17 @@ test('an event deleted from its sheet comes back with Undo', async () => {
   expect(await findButton(/^Tiling.*Van 1$/)).toBeOnTheScreen();
 });
 
+test('a save from the editor is undone from its toast', async () => {
+  const { admin } = await setUp();
+  const [{ id }] = (await admin.get('/events')).items;
+  await renderApp({ as: admin, at: `/calendar/event?id=${id}` });
+  await type('Title', 'Grouting');
+  await press('Save');
+  await press('Undo');
+  await screen.findByText('Undone');
+  expect((await admin.get(`/events/${id}`)).title).toBe('Tiling');
+});
+
 test('with no signal, a cold start still shows the user’s own bookings', async () => {
   const tomorrow = addDays(dateIn(Date.now(), zone), 1);
   const { admin } = await setUp(tomorrow);

@@ -8,7 +8,7 @@ import {
   trayItems,
 } from '#rules/board/edits.js';
 import { gapsIn } from '#rules/board/freeTime.js';
-import { boardLanes, boardSections } from '#rules/board/lanes.js';
+import { boardLanes, boardBuilder } from '#rules/board/sections.js';
 import { boardPeriod } from '#rules/board/period.js';
 import { dailyTotals, describeDay } from '#rules/board/totals.js';
 import { retimed } from '#rules/board/retime.js';
@@ -43,17 +43,13 @@ const event = (span, fields) => ({
 
 const boardOf = (span, day, records) => {
   const period = boardPeriod(span, `2027-03-${day}`, company, calendar);
-  const sections = boardSections(
-    {
-      people: ['Ana', 'Ben', 'Cy', 'Zoë'].map(id => person(id)),
-      vehicles: [{ id: 'Van', name: 'Van', capacity: 3, active: true }],
-      firms: [{ id: 'Volt', name: 'Volt' }],
-      ...{ events: [], absences: [], projects: [] },
-      ...records,
-    },
-    period,
-    { editable: true },
-  );
+  const sections = boardBuilder(period, { editable: true })({
+    people: ['Ana', 'Ben', 'Cy', 'Zoë'].map(id => person(id)),
+    vehicles: [{ id: 'Van', name: 'Van', capacity: 3, active: true }],
+    firms: [{ id: 'Volt', name: 'Volt' }],
+    ...{ events: [], absences: [], projects: [] },
+    ...records,
+  });
   const lanes = boardLanes(sections, 'all', '');
   const lane = id => lanes.find(each => each.id === id);
   const drop = (from, to, mode, change) => {
@@ -266,4 +262,34 @@ test('the form makes night work of an early end, and day work of it again', () =
     retime(between('08', '08:00', '17:00', '10'), '09', '09:00', '12:00'),
     between('09', '09:00', '12:00', '11'),
   );
+});
+
+test('a change builds only its own lanes again, and gives what a fresh board would', () => {
+  const period = boardPeriod('week', '2027-03-10', company, calendar);
+  const booking = (id, span) => ({
+    id,
+    title: 'Tiling',
+    project_id: null,
+    user_ids: [id],
+    vehicle_ids: [],
+    conflicts: [],
+    ...span,
+  });
+  const [ana, ben] = ['Ana', 'Ben'].map(id =>
+    booking(id, between('09', '08:00', '12:00')),
+  );
+  const records = {
+    people: ['Ana', 'Ben'].map(id => person(id)),
+    events: [ana, ben],
+    ...{ absences: [], firms: [], vehicles: [], projects: [] },
+  };
+  const moved = {
+    ...records,
+    events: [ana, booking('Ben', between('11', '08:00', '17:00'))],
+  };
+  const newBuilder = () => boardBuilder(period, { editable: true });
+  const build = newBuilder();
+  const [before, after] = [records, moved].map(build);
+  assert.equal(after.people[0], before.people[0]);
+  assert.deepEqual(after, newBuilder()(moved));
 });

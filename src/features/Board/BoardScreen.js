@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
-import { BOARD_VIEWS, boardLanes } from '#rules/board/lanes.js';
+import { BOARD_VIEWS, boardLanes } from '#rules/board/sections.js';
 import { date as dateSchema } from '#rules/schemas/common.js';
-import { useToday } from '../../data';
+import { useCan, useToday } from '../../data';
 import { DispatchActions } from '../../pickers/moves/DispatchActions';
 import { useLayout } from '../../theme';
 import { Column, Loaded, PickSheet, Screen, SearchPill } from '../../widgets';
+import { ToastsAtFoot } from '../../widgets/overlays/toast';
 import { ChartToolbar, CornerButton } from '../../widgets/timeline/ChartTools';
 import { BoardChart } from './sections/BoardChart';
 import { PeriodBar } from './sections/PeriodBar';
@@ -26,54 +27,18 @@ const usePlace = (today, params = {}) => {
   };
 };
 
-export const BoardScreen = ({ navigation, route }) => {
-  const today = useToday();
-  const place = usePlace(today, route.params);
+// Apart from the screen, so that a change of bookings leaves its header and tools alone.
+const Period = ({ place, search, onChange }) => {
   const { date, view } = place;
   const board = useBoard(place);
-  const [search, setSearch] = useState(null);
   const [choosingView, setChoosingView] = useState(false);
   const lanes = useMemo(
-    () => boardLanes(board.sections, view, search ?? ''),
+    () => boardLanes(board.sections, view, search),
     [board.sections, search, view],
   );
-
   return (
-    <Screen
-      title="Board"
-      actions={[
-        date !== today && {
-          icon: 'today-outline',
-          label: 'Go to today',
-          onPress: () => navigation.setParams({ date: today }),
-        },
-        {
-          icon: search === null ? 'search' : 'close',
-          label: search === null ? 'Find a lane' : 'Stop finding',
-          onPress: () => setSearch(search === null ? '' : null),
-        },
-        board.editable && {
-          icon: 'add',
-          label: 'New booking',
-          onPress: () => navigation.navigate('EventEdit', { date }),
-        },
-      ]}
-    >
-      {search === null ? (
-        <DispatchActions date={date} />
-      ) : (
-        <ChartToolbar>
-          <Column grow>
-            <SearchPill
-              autoFocus
-              label="Name, trade or plate"
-              value={search}
-              onChange={setSearch}
-            />
-          </Column>
-        </ChartToolbar>
-      )}
-      <PeriodBar date={date} board={board} onChange={navigation.setParams} />
+    <>
+      <PeriodBar date={date} board={board} onChange={onChange} />
       <Loaded query={board.query}>
         {() => (
           <BoardChart
@@ -97,9 +62,61 @@ export const BoardScreen = ({ navigation, route }) => {
         title="Lanes"
         options={VIEW_OPTIONS}
         value={view}
-        onChange={chosen => navigation.setParams({ view: chosen })}
+        onChange={chosen => onChange({ view: chosen })}
         onClose={() => setChoosingView(false)}
       />
+    </>
+  );
+};
+
+export const BoardScreen = ({ navigation, route }) => {
+  const today = useToday();
+  const place = usePlace(today, route.params);
+  const { date } = place;
+  const manages = useCan()('dispatch.manage');
+  const [search, setSearch] = useState(null);
+
+  return (
+    <Screen
+      title="Board"
+      actions={[
+        date !== today && {
+          icon: 'today-outline',
+          label: 'Go to today',
+          onPress: () => navigation.setParams({ date: today }),
+        },
+        {
+          icon: search === null ? 'search' : 'close',
+          label: search === null ? 'Find a lane' : 'Stop finding',
+          onPress: () => setSearch(search === null ? '' : null),
+        },
+        manages && {
+          icon: 'add',
+          label: 'New booking',
+          onPress: () => navigation.navigate('EventEdit', { date }),
+        },
+      ]}
+    >
+      {search === null ? (
+        <DispatchActions date={date} />
+      ) : (
+        <ChartToolbar>
+          <Column grow>
+            <SearchPill
+              autoFocus
+              label="Name, trade or plate"
+              value={search}
+              onChange={setSearch}
+            />
+          </Column>
+        </ChartToolbar>
+      )}
+      <Period
+        place={place}
+        search={search ?? ''}
+        onChange={navigation.setParams}
+      />
+      <ToastsAtFoot />
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { trayItems } from '#rules/board/edits.js';
-import { boardSections } from '#rules/board/lanes.js';
+import { boardBuilder } from '#rules/board/sections.js';
 import { boardPeriod, nowMarkers } from '#rules/board/period.js';
 import { dailyTotals } from '#rules/board/totals.js';
 import { MINUTE_MS } from '#rules/time.js';
@@ -60,26 +60,28 @@ export const useBoard = ({ span, date, view }) => {
   // The last period's bookings would show everyone as free in this one.
   const arrived = bookings.isPlaceholderData ? undefined : bookings.data;
   const current = useUnhurried(arrived, `${from} ${to}`);
+  const known = Boolean(current);
+  const { events = NONE, absences = NONE } = current ?? {};
+  const build = useMemo(
+    () => boardBuilder(period, { editable, known }),
+    [editable, known, period],
+  );
   const sections = useMemo(
     () =>
-      boardSections(
-        {
-          events: current?.events ?? NONE,
-          absences: current?.absences ?? NONE,
-          people: people.items,
-          firms: firms.items,
-          vehicles: vehicles.items,
-          projects: projects.data ?? NONE,
-        },
-        period,
-        { editable, known: Boolean(current) },
-      ),
+      build({
+        events,
+        absences,
+        people: people.items,
+        firms: firms.items,
+        vehicles: vehicles.items,
+        projects: projects.data ?? NONE,
+      }),
     [
-      current,
-      editable,
+      absences,
+      build,
+      events,
       firms.items,
       people.items,
-      period,
       projects.data,
       vehicles.items,
     ],
@@ -90,8 +92,8 @@ export const useBoard = ({ span, date, view }) => {
     period,
     sections,
     editable,
-    known: Boolean(current),
-    events: current?.events ?? NONE,
+    known,
+    events,
     totals: useMemo(() => dailyTotals(sections, period), [period, sections]),
     tray: useMemo(() => trayItems(tasks, period), [period, tasks]),
     query: [people, firms, vehicles].find(read => !read.data) ?? bookings,

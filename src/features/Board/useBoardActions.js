@@ -7,16 +7,15 @@ import {
   reassignment,
 } from '#rules/board/edits.js';
 import { countOf } from '#rules/text.js';
-import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { editBookings } from '../../pickers/moves/moveActions';
 import { toast } from '../../widgets';
 
 /** The board's changes, the same whether dragged or chosen from a menu. Each offers Undo. */
 export const useBoardActions = period => {
   const navigation = useNavigation();
-  const { edit } = useMoveActions();
 
   const update = ({ id, version }, patch, message) =>
-    edit({ update: [{ id, version, ...patch }] }, message);
+    editBookings({ update: [{ id, version, ...patch }] }, message);
 
   const handOver = (event, lane, patch) => {
     if (isBookedIn(event, lane)) {
@@ -45,7 +44,7 @@ export const useBoardActions = period => {
     },
     draw: span => navigation.navigate('EventEdit', draftOf(span, period)),
     book: ({ item, lane }) =>
-      edit(
+      editBookings(
         { create: [bookingFor(item, lane, period)] },
         `${lane.title} booked for ${countOf(item.task.to_book.days, 'day')}`,
       ),

@@ -6,6 +6,7 @@ import { useClashCount } from '../../data/clashes';
 import { EventSheet } from '../../pickers/events/EventSheet';
 import { makeStyles, space } from '../../theme';
 import { Banner, FloatingButton, Loaded, Screen } from '../../widgets';
+import { ToastsAtFoot } from '../../widgets/overlays/toast';
 import { CalendarToolbar } from './sections/CalendarToolbar';
 import { DayPage } from './sections/DayPage';
 import { MonthPage } from './sections/MonthPage';
@@ -110,6 +111,7 @@ export const CalendarScreen = ({ navigation, route }) => {
         event={query.data?.events.find(event => event.id === openId)}
         onClose={() => setOpenId(null)}
       />
+      <ToastsAtFoot />
     </Screen>
   );
 };

@@ -11,10 +11,10 @@ import {
   useVehicles,
 } from '../../data';
 import { useAvailability } from '../../data/events';
-import { useApplyMove } from '../../data/moves';
 import { newId } from '../../device/ids';
-import { askForScope, saveWithConsent } from '../../pickers/events/consent';
-import { useUndo } from '../../pickers/moves/useUndo';
+import { askForScope } from '../../pickers/events/consent';
+import { saveBookings } from '../../pickers/moves/moveActions';
+import { offerUndo } from '../../pickers/moves/undo';
 import { saveOverStale, useGoBack } from '../../widgets';
 import {
   bookingOf,
@@ -62,21 +62,13 @@ export const useEventForm = (latest, params) => {
   const zone = company.time_zone;
   const today = useToday();
   const goBack = useGoBack();
-  const applying = useApplyMove();
-  const { offerUndo } = useUndo();
   const format = useValueWords(zone);
   // Live updates must not move the version that this edit began from.
   const [event] = useState(latest);
   // One id for the screen, so that trying again after a lost reply cannot book twice.
   const [moveId] = useState(newId);
 
-  const send = (edit, add_members) =>
-    saveWithConsent(
-      consents => applying.run({ kind: 'edit', ...edit, ...consents }),
-      {
-        add_members,
-      },
-    );
+  const send = (edit, add_members) => saveBookings(edit, { add_members });
 
   const change = async (mine, joining) => {
     const scope = event.series_id ? await askForScope('Change which?') : 'one';

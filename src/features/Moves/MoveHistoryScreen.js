@@ -1,7 +1,8 @@
+import { useTransition } from 'react';
 import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../data';
 import { useMoveHistory } from '../../data/moves';
-import { useUndo } from '../../pickers/moves/useUndo';
+import { undoMove } from '../../pickers/moves/undo';
 import { Badge, Button, Card, ListRow, Screen } from '../../widgets';
 import { CardList } from '../../widgets/CardList';
 
@@ -16,7 +17,7 @@ const ICONS = {
 
 const MoveCard = ({ move }) => {
   const zone = useCompany().time_zone;
-  const { undo, busy } = useUndo();
+  const [busy, start] = useTransition();
   return (
     <Card flush>
       <ListRow
@@ -41,7 +42,7 @@ const MoveCard = ({ move }) => {
               title="Undo"
               label={`Undo: ${move.title}`}
               busy={busy}
-              onPress={() => undo(move)}
+              onPress={() => start(() => undoMove(move))}
             />
           )
         }

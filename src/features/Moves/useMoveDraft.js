@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useApplyMove, useMovePreview } from '../../data/moves';
 import { newId } from '../../device/ids';
 import { ConflictList } from '../../pickers/events/ConflictList';
-import { useUndo } from '../../pickers/moves/useUndo';
+import { offerUndo } from '../../pickers/moves/undo';
 import { confirm, toast, useGoBack } from '../../widgets';
 
 const confirmConflicts = conflicts =>
@@ -18,7 +18,6 @@ export const useMoveDraft = request => {
   // One id for the screen, so that trying again after a lost reply cannot move everything twice.
   const [id] = useState(newId);
   const applying = useApplyMove();
-  const { offerUndo } = useUndo();
   const goBack = useGoBack();
   const preview = useMovePreview(request, {
     enabled: !applying.busy && !applying.isSuccess,

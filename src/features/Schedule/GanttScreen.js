@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSchedule } from '../../data/schedule';
 import { EmptyState, Loaded, Screen } from '../../widgets';
+import { ToastsAtFoot } from '../../widgets/overlays/toast';
 import { GanttChart } from './gantt/GanttChart';
 import { ALL_SHOWN, GanttKey } from './gantt/GanttKey';
 
@@ -56,6 +57,7 @@ export const GanttScreen = ({ navigation, route }) => {
         onChange={setShows}
         onClose={() => setKeyOpen(false)}
       />
+      <ToastsAtFoot />
     </Screen>
   );
 };

@@ -4,7 +4,7 @@ import { useCompany, useForm } from '../../data';
 import { useChangeProject, useProject } from '../../data/projects';
 import { useSchedule } from '../../data/schedule';
 import { HolidaysField } from '../../pickers/HolidaysField';
-import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { offerBookings } from '../../pickers/moves/moveActions';
 import { WorkingDaysField } from '../../pickers/WorkingDaysField';
 import {
   Button,
@@ -63,7 +63,6 @@ const CalendarForm = ({ project }) => {
   const company = useCompany();
   const change = useChangeProject(project.id);
   const schedule = useSchedule(project.id).data;
-  const { offerBookings } = useMoveActions();
   const [seen] = useState(project);
   const form = useForm({
     schema: ownCalendar,

@@ -3,13 +3,12 @@ import { replanFromToday } from '#rules/assessment.js';
 import { previewPatches } from '#rules/taskEdits.js';
 import { countOf } from '#rules/text.js';
 import { createCalendar } from '#rules/workingDays.js';
-import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { replanProject } from '../../pickers/moves/moveActions';
 import { confirm } from '../../widgets';
 import { describeNewFinish } from './taskWords';
 
 /** Replans from today, after saying what that will do. Null when the plan is up to date or not the viewer's to change. */
 export const useReplanAction = schedule => {
-  const { replan } = useMoveActions();
   const patches = useMemo(() => {
     const { can_edit, standing, tasks, calendar, today } = schedule;
     if (!can_edit || standing === 'finished') return [];
@@ -27,6 +26,6 @@ export const useReplanAction = schedule => {
       message: `This gives ${countOf(preview.moved.length, 'task')} new dates and tells their assignees. ${describeNewFinish(schedule, preview)} Pinned tasks stay.`,
       confirmLabel: 'Replan',
     });
-    if (agreed) await replan(schedule.project_id);
+    if (agreed) await replanProject(schedule.project_id);
   };
 };

@@ -6,7 +6,7 @@ import { describeLink } from '#rules/taskLinks.js';
 import { useFirms, useForm, usePeople } from '../../data';
 import { useSaveTask } from '../../data/schedule';
 import { newId } from '../../device/ids';
-import { useMoveActions } from '../../pickers/moves/useMoveActions';
+import { offerBookings } from '../../pickers/moves/moveActions';
 import { ask, saveOverStale, Text } from '../../widgets';
 import { linkTo } from './inputs/LinksField';
 import { TASK_LABELS } from './sections/TaskFields';
@@ -55,7 +55,6 @@ const askToAdd = people => {
 
 export const useTaskForm = ({ schedule, task, memberIds, onSaved }) => {
   const saveTask = useSaveTask();
-  const { offerBookings } = useMoveActions();
   const people = usePeople().items;
   const firms = useFirms().items;
   const [start] = useState(() => ({ seen: task, id: newId() }));

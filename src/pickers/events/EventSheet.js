@@ -12,7 +12,7 @@ import {
 } from '../../widgets';
 import { vehicleCaption } from '../captions';
 import { EventAnswers } from '../moves/EventAnswers';
-import { useMoveActions } from '../moves/useMoveActions';
+import { editBookings } from '../moves/moveActions';
 import { ConflictList } from './ConflictList';
 import { askForScope } from './consent';
 import { crewLine, seatsNotice } from './eventWords';
@@ -67,7 +67,6 @@ const Details = ({ event }) => {
 export const EventSheet = ({ event, onClose, actions = [] }) => {
   const navigation = useNavigation();
   const manages = useCan()('dispatch.manage');
-  const moves = useMoveActions();
   if (!event) return null;
 
   const edit = () => {
@@ -80,7 +79,7 @@ export const EventSheet = ({ event, onClose, actions = [] }) => {
       : 'one';
     if (!scope) return;
     onClose();
-    await moves.edit(
+    await editBookings(
       { remove: [event.id], remove_scope: scope },
       scope === 'one' ? 'Event deleted' : 'Events deleted',
     );

@@ -11,12 +11,9 @@ export const ANSWER_STATES = {
   cant_make_it: { icon: 'close-circle', tone: 'error', label: "Can't make it" },
 };
 
-export const AnswerMark = ({ state }) => {
-  if (!state) return null;
-  const { icon, tone, label } = ANSWER_STATES[state];
-  return (
-    <View role="img" aria-label={label}>
-      <Icon name={icon} size={15} tone={tone} />
-    </View>
-  );
-};
+/** Draws one of `ANSWER_STATES`. */
+export const AnswerMark = ({ icon, tone, label }) => (
+  <View role="img" aria-label={label}>
+    <Icon name={icon} size={15} tone={tone} />
+  </View>
+);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -11,6 +12,7 @@ import {
 } from '../../theme';
 import { TONE_ICONS } from '../basics/Banner';
 import { Button, IconButton } from '../basics/Button';
+import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
@@ -92,23 +94,39 @@ const CARDS = {
   card: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
 };
 
-const ShownToast = () => {
+const ShownToast = ({ position = 'top' }) => {
   const shown = current.useValue();
   const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const bottomOffset = insets.bottom + FLOATING_CLEARANCE;
   // A wide header has room to spare; a phone's holds the way back.
-  const topOffset = useSafeAreaInsets().top + (wide ? space.sm : BELOW_HEADER);
+  const topOffset = insets.top + (wide ? space.sm : BELOW_HEADER);
   useEffect(() => {
     const visibilityTime = shown ? shown.until - Date.now() : 0;
     if (visibilityTime > 0) {
-      Toast.show({ type: 'card', props: shown, visibilityTime, topOffset });
+      Toast.show({
+        type: 'card',
+        props: shown,
+        visibilityTime,
+        position,
+        topOffset,
+        bottomOffset,
+      });
     } else {
       Toast.hide();
     }
-  }, [shown, topOffset]);
+  }, [bottomOffset, position, shown, topOffset]);
   return <Toast config={CARDS} type="card" />;
 };
 
-export const ToastLayer = () => (useIsTopLayer() ? <ShownToast /> : null);
+export const ToastLayer = props =>
+  useIsTopLayer() ? <ShownToast {...props} /> : null;
+
+/** Goes last in a screen whose tools sit under the header, where a phone's toast would cover them. */
+export const ToastsAtFoot = () => {
+  const { wide } = useLayout();
+  return useIsFocused() && !wide ? <ToastLayer position="bottom" /> : null;
+};
 
 const useStyles = makeStyles(palette => ({
   card: {

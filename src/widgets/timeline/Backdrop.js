@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { useChart } from './chartContext';
+import { memoByValue } from './memoByValue';
 
 /** Shaded time off and the lines between columns, as tall as the screen. */
-export const Backdrop = memo(({ columns, shades }) => {
+export const Backdrop = memoByValue(({ columns, shades }) => {
   const styles = useStyles();
   const { unitWidth } = useChart();
   return (
@@ -27,7 +27,7 @@ export const Backdrop = memo(({ columns, shades }) => {
 });
 
 /** Upright lines at `{id, unit}`: today in orange, a deadline in red. */
-export const Markers = memo(({ markers }) => {
+export const Markers = memoByValue(({ markers }) => {
   const styles = useStyles();
   const { unitWidth } = useChart();
   return markers.map(({ id, unit }) => (

@@ -11,6 +11,7 @@ import { Ghost } from './Ghost';
 import { Lane } from './Lane';
 import { LaneLabel } from './LaneLabel';
 import { Links } from './Links';
+import { PageButtons } from './PageButtons';
 import { Pane } from './Pane';
 import { Ruler } from './Ruler';
 import { Scrollbars } from './Scrollbars';
@@ -46,11 +47,11 @@ const useOnScreen = (geometry, area, { links, rulerOf }) => {
   };
 };
 
-export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
+export const Chart = ({ ref, BarFace, markOf, markersOnTop, ...props }) => {
   const styles = useStyles();
   const hold = useHold(props.geometry, props);
   const { geometry, held } = hold;
-  const { body, content, layout } = geometry;
+  const { axis, body, content, layout, scale } = geometry;
   const frameRef = useAnimatedRef();
   const [initial] = useState(() => offsetOf(props.startAt, geometry));
   const scroll = useScroll(body, content, initial);
@@ -74,30 +75,33 @@ export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
   });
   useChartWheel(frameRef, scroll, props.onZoom);
 
-  const pressBar = useGuardedPress(pressGuard, props.onPressBar);
+  const pressBar = useGuardedPress(pressGuard, (bar, laneIndex) =>
+    props.onPressBar(bar, layout.lanes[laneIndex]),
+  );
   const pressLane = useGuardedPress(pressGuard, props.onPressLane);
   const pressColumn = useGuardedPress(pressGuard, props.onPressColumn);
   const pressItem = useGuardedPress(pressGuard, props.onPressItem);
   const chart = useMemo(
     () => ({
-      ...geometry,
-      ...{ BarFace, noteOf, scroll, uncover, pressGuard },
+      ...scale,
+      ...{ BarFace, scroll, uncover, pressGuard },
       ...{ pressBar, pressLane, pressColumn, pressItem },
     }),
     [
       BarFace,
-      geometry,
-      noteOf,
       pressBar,
       pressColumn,
       pressGuard,
       pressItem,
       pressLane,
+      scale,
       scroll,
       uncover,
     ],
   );
 
+  const marksIn = lane =>
+    Object.fromEntries(lane.bars.map(bar => [bar.id, markOf?.(bar)]));
   const markers = <Markers markers={props.markers} />;
   const upright = {
     box: body,
@@ -145,7 +149,12 @@ export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
             y={scroll.y}
             overlay={
               <>
-                <Ghost held={held} grid={grid} drag={drag} />
+                <Ghost
+                  held={held}
+                  grid={grid}
+                  originDay={axis.originDay}
+                  drag={drag}
+                />
                 <Scrollbars scroll={scroll} body={body} content={content} />
               </>
             }
@@ -155,6 +164,7 @@ export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
               <Lane
                 key={lane.id}
                 lane={lane}
+                marks={marksIn(lane)}
                 start={start}
                 end={end}
                 liftedId={held?.lane?.id === lane.id ? held.bar?.id : undefined}
@@ -166,6 +176,7 @@ export const Chart = ({ ref, BarFace, noteOf, markersOnTop, ...props }) => {
           </Pane>
         </Animated.View>
       </GestureDetector>
+      <PageButtons content={content} />
       {layout.lanes.length === 0 && (
         <View style={[styles.empty, { top: body.top, height: body.height }]}>
           {props.empty}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -21,89 +22,90 @@ const HINT_LIFT = 44;
  * Where the held bar would land, with its lane lit and its times written above
  * it. It waits hidden between drags, so that picking a bar up costs little.
  */
-export const Ghost = ({ held, grid, drag: { grab, landing, pointer } }) => {
-  const styles = useStyles();
-  const { axis, body, layout, minBarWidth, scroll, unitWidth } = useChart();
+export const Ghost = memo(
+  ({ held, grid, originDay, drag: { grab, landing, pointer } }) => {
+    const styles = useStyles();
+    const { body, minBarWidth, padding, rowHeight, scroll, unitWidth } =
+      useChart();
 
-  const { x, y } = scroll;
-  const { originDay } = axis;
-  const { padding, rowHeight } = layout;
-  const hintWidth = HINT_WIDTHS[originDay === undefined ? 'minutes' : 'days'];
+    const { x, y } = scroll;
+    const hintWidth = HINT_WIDTHS[originDay === undefined ? 'minutes' : 'days'];
 
-  const topOf = place => {
-    'worklet';
-    const { lane, top } = grab.get();
-    return place.lane === lane && top !== undefined
-      ? top
-      : (grid.get().tops[place.lane] ?? 0) + padding;
-  };
-
-  const laneLight = useAnimatedStyle(() => {
-    const place = landing.get();
-    const { tops } = grid.get();
-    // The lane of the last drag may be gone.
-    if (!place || place.lane >= tops.length - 1) return { opacity: 0 };
-    return {
-      opacity: 1,
-      top: tops[place.lane] - y.get(),
-      height: tops[place.lane + 1] - tops[place.lane],
+    const topOf = place => {
+      'worklet';
+      const { lane, top } = grab.get();
+      return place.lane === lane && top !== undefined
+        ? top
+        : (grid.get().tops[place.lane] ?? 0) + padding;
     };
-  });
 
-  const outline = useAnimatedStyle(() => {
-    const place = landing.get();
-    if (!place) return { opacity: 0 };
-    return {
-      opacity: 1,
-      left: place.start * unitWidth - x.get(),
-      top: topOf(place) - y.get() + 2,
-      width: Math.max(minBarWidth, (place.end - place.start) * unitWidth),
-    };
-  });
+    const laneLight = useAnimatedStyle(() => {
+      const place = landing.get();
+      const { tops } = grid.get();
+      // The lane of the last drag may be gone.
+      if (!place || place.lane >= tops.length - 1) return { opacity: 0 };
+      return {
+        opacity: 1,
+        top: tops[place.lane] - y.get(),
+        height: tops[place.lane + 1] - tops[place.lane],
+      };
+    });
 
-  const hintPlace = useAnimatedStyle(() => {
-    const place = landing.get();
-    const point = pointer.get();
-    if (!place || !point) return { opacity: 0 };
-    const top = topOf(place) - y.get();
-    return {
-      opacity: 1,
-      left: clamp(point.x - hintWidth / 2, 4, body.width - hintWidth - 4),
-      top: top > HINT_LIFT ? top - HINT_LIFT : top + rowHeight + space.lg,
-    };
-  });
+    const outline = useAnimatedStyle(() => {
+      const place = landing.get();
+      if (!place) return { opacity: 0 };
+      return {
+        opacity: 1,
+        left: place.start * unitWidth - x.get(),
+        top: topOf(place) - y.get() + 2,
+        width: Math.max(minBarWidth, (place.end - place.start) * unitWidth),
+      };
+    });
 
-  const hintText = useAnimatedProps(() => {
-    const place = landing.get();
-    const text = place
-      ? (grab.get().hint ?? spanLabel({ originDay }, place))
-      : '';
-    return { text };
-  });
+    const hintPlace = useAnimatedStyle(() => {
+      const place = landing.get();
+      const point = pointer.get();
+      if (!place || !point) return { opacity: 0 };
+      const top = topOf(place) - y.get();
+      return {
+        opacity: 1,
+        left: clamp(point.x - hintWidth / 2, 4, body.width - hintWidth - 4),
+        top: top > HINT_LIFT ? top - HINT_LIFT : top + rowHeight + space.lg,
+      };
+    });
 
-  return (
-    <View aria-hidden style={[styles.layer, !held && styles.hidden]}>
-      <Animated.View style={[styles.laneLight, laneLight]} />
-      <Animated.View
-        testID={held ? 'timeline-ghost' : undefined}
-        style={[styles.outline, { height: rowHeight - 4 }, outline]}
-      >
-        <Text variant="caption" bold tone="onBrand" numberOfLines={1}>
-          {(held?.bar ?? held?.item)?.title}
-        </Text>
-      </Animated.View>
-      <Animated.View style={[styles.hint, { width: hintWidth }, hintPlace]}>
-        <LiveText
-          testID="timeline-hint"
-          tabIndex={-1}
-          readOnly
-          animatedProps={hintText}
-          style={styles.hintText}
-        />
-      </Animated.View>
-    </View>
-  );
-};
+    const hintText = useAnimatedProps(() => {
+      const place = landing.get();
+      const text = place
+        ? (grab.get().hint ?? spanLabel({ originDay }, place))
+        : '';
+      return { text };
+    });
+
+    return (
+      <View aria-hidden style={[styles.layer, !held && styles.hidden]}>
+        <Animated.View style={[styles.laneLight, laneLight]} />
+        <Animated.View
+          testID={held ? 'timeline-ghost' : undefined}
+          style={[styles.outline, { height: rowHeight - 4 }, outline]}
+        >
+          <Text variant="caption" bold tone="onBrand" numberOfLines={1}>
+            {(held?.bar ?? held?.item)?.title}
+          </Text>
+        </Animated.View>
+        <Animated.View style={[styles.hint, { width: hintWidth }, hintPlace]}>
+          <LiveText
+            testID="timeline-hint"
+            tabIndex={-1}
+            readOnly
+            animatedProps={hintText}
+            style={styles.hintText}
+          />
+        </Animated.View>
+      </View>
+    );
+  },
+);
 
 const floating = { position: 'absolute', pointerEvents: 'none' };
 

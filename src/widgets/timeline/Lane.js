@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { reachOf, spansOverlap } from '#rules/timeline/lanes.js';
 import { joined } from '#rules/timeline/words.js';
@@ -6,22 +5,23 @@ import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles } from '../../theme';
 import { Touchable } from '../basics/Touchable';
 import { useChart } from './chartContext';
+import { memoByValue } from './memoByValue';
 import { barBox } from './useGrid';
 import { Zone } from './Zone';
 
 export const CAPTION_WIDTH = 260;
 
-const Bar = memo(({ lane, bar, lifted }) => {
+const Bar = memoByValue(({ laneIndex, top, bar, mark, lifted }) => {
   const styles = useStyles();
   const chart = useChart();
-  const { BarFace, noteOf, pressBar, uncover } = chart;
-  const box = barBox(lane, bar, chart);
+  const { BarFace, pressBar, uncover } = chart;
+  const box = barBox({ top }, bar, chart);
   const width = box.right - box.left;
   return (
     <Touchable
-      label={joined([bar.label, noteOf?.(bar)], ', ')}
+      label={joined([bar.label, mark?.label], ', ')}
       testID="timeline-bar"
-      onPress={() => pressBar(bar, lane)}
+      onPress={() => pressBar(bar, laneIndex)}
       onFocus={() => uncover(box)}
       style={[
         styles.bar,
@@ -29,7 +29,7 @@ const Bar = memo(({ lane, bar, lifted }) => {
         lifted && styles.lifted,
         {
           left: box.left,
-          top: box.top - lane.top,
+          top: box.top - top,
           width,
           paddingHorizontal: box.margin,
           height: box.bottom - box.top,
@@ -38,6 +38,7 @@ const Bar = memo(({ lane, bar, lifted }) => {
     >
       <BarFace
         bar={bar}
+        mark={mark}
         left={box.left + box.margin}
         width={width - 2 * box.margin}
       />
@@ -47,8 +48,8 @@ const Bar = memo(({ lane, bar, lifted }) => {
   );
 });
 
-/** One lane's share of the chart, from unit `start` to `end`. */
-export const Lane = memo(({ lane, start, end, liftedId }) => {
+/** One lane's share of the chart, from unit `start` to `end`. `marks` are by bar id. */
+export const Lane = memoByValue(({ lane, marks, start, end, liftedId }) => {
   const styles = useStyles();
   const { unitWidth } = useChart();
   const inView = span => spansOverlap(span, { start, end });
@@ -68,8 +69,10 @@ export const Lane = memo(({ lane, start, end, liftedId }) => {
         .map(bar => (
           <Bar
             key={bar.id}
-            lane={lane}
+            laneIndex={lane.index}
+            top={lane.top}
             bar={bar}
+            mark={marks[bar.id]}
             lifted={bar.id === liftedId}
           />
         ))}

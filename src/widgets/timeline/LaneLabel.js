@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 import { Avatar } from '../basics/Avatar';
@@ -6,6 +5,7 @@ import { Icon, IconDisc } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 import { useChart } from './chartContext';
+import { memoByValue } from './memoByValue';
 
 // Narrower labels give all their room to the name.
 const ROOMY_WIDTH = 180;
@@ -25,7 +25,7 @@ const Emblem = ({ lane, roomy }) => {
   return lane.avatar ? <Avatar name={lane.title} size={32} /> : null;
 };
 
-export const LaneLabel = memo(({ lane }) => {
+export const LaneLabel = memoByValue(({ lane }) => {
   const styles = useStyles();
   const { body, pressLane, uncover } = useChart();
   const box = { top: lane.top, height: lane.height };

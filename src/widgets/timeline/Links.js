@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, usePalette } from '../../theme';
+import { memoByValue } from './memoByValue';
 
 const STROKE = 1.5;
 const HEAD = 5;
@@ -11,7 +11,7 @@ const HEAD_SIDES = {
   up: 'borderBottomColor',
 };
 
-const Link = memo(({ route }) => {
+const Link = memoByValue(({ route }) => {
   const styles = useStyles();
   const palette = usePalette();
   const color = {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../../theme';
 
@@ -27,7 +28,7 @@ const Thumb = ({ offset, view, total, upright }) => {
   );
 };
 
-export const Scrollbars = ({ scroll, body, content }) => (
+export const Scrollbars = memo(({ scroll, body, content }) => (
   <>
     {content.height > body.height && (
       <Thumb
@@ -41,7 +42,7 @@ export const Scrollbars = ({ scroll, body, content }) => (
       <Thumb offset={scroll.x} view={body.width} total={content.width} />
     )}
   </>
-);
+));
 
 const useStyles = makeStyles(palette => ({
   thumb: {

@@ -11,13 +11,7 @@ import { TRAY_HEIGHT } from './Tray';
 const NONE = [];
 
 const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
-  const {
-    labelWidth,
-    rowHeight,
-    padding = 0,
-    minBarWidth = 0,
-    minTarget = 0,
-  } = sizes;
+  const { labelWidth, padding = 0, minBarWidth = 0, minTarget = 0 } = sizes;
   const { fontScale } = useWindowDimensions();
   const top = COLUMN_HEIGHT + (axis.zoom ? GROUP_HEIGHT : 0);
   const bottom = trayItems.length > 0 ? TRAY_HEIGHT : 0;
@@ -33,27 +27,37 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
   );
   const unitWidth = Math.max(axis.minUnitWidth, body.width / axis.fitUnits);
 
+  const rowHeight = Math.round(sizes.rowHeight * Math.max(1, fontScale));
+  // All that a bar needs to draw itself. It outlives any change to the lanes.
+  const scale = useMemo(
+    () => ({ body, unitWidth, rowHeight, padding, minBarWidth, minTarget }),
+    [body, minBarWidth, minTarget, padding, rowHeight, unitWidth],
+  );
+
   const layout = useMemo(
     () =>
       layOutLanes(lanes, {
-        rowHeight: Math.round(rowHeight * Math.max(1, fontScale)),
+        rowHeight,
         padding,
         minUnits: minBarWidth / unitWidth,
       }),
-    [fontScale, lanes, minBarWidth, padding, rowHeight, unitWidth],
+    [lanes, minBarWidth, padding, rowHeight, unitWidth],
   );
+
+  const width = axis.length * unitWidth;
+  const { height } = layout;
+  const content = useMemo(() => ({ width, height }), [height, width]);
 
   const geometry = useMemo(
     () => ({
       axis,
       body,
       layout,
+      scale,
       unitWidth,
-      minBarWidth,
-      minTarget,
-      content: { width: axis.length * unitWidth, height: layout.height },
+      content,
     }),
-    [axis, body, layout, minBarWidth, minTarget, unitWidth],
+    [axis, body, content, layout, scale, unitWidth],
   );
 
   return <Chart geometry={geometry} trayItems={trayItems} {...props} />;
@@ -65,7 +69,7 @@ const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
  * rules/board build its `axis`, `lanes` and `links`.
  *
  * - `rulerOf(range)` gives the headings and shading of a stretch of the axis.
- * - `BarFace` draws a bar, and `noteOf(bar)` adds to its spoken label.
+ * - `BarFace` draws a bar, with any `markOf(bar)`, whose `label` is also spoken.
  * - `corner` sits above the lane labels, and `empty` stands in for no lanes.
  * - `startAt`, like `ref.show()`, takes `{unit, share?, laneId?}`.
  * - `onChange` gets a moved or resized bar, `onDraw` a stretch of empty time and

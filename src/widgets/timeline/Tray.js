@@ -117,7 +117,7 @@ const CarriedCard = ({ item, drag: { pointer, landing } }) => {
 };
 
 /** Cards under the chart that are pulled up onto a lane. */
-export const Tray = ({ title, items, drag, held, frameRef }) => {
+export const Tray = memo(({ title, items, drag, held, frameRef }) => {
   const styles = useStyles();
   return (
     <>
@@ -152,7 +152,7 @@ export const Tray = ({ title, items, drag, held, frameRef }) => {
       {held?.item && <CarriedCard item={held.item} drag={drag} />}
     </>
   );
-};
+});
 
 const useStyles = makeStyles(palette => ({
   tray: {

@@ -1,46 +1,48 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { FOOT_HEIGHT } from '#rules/timeline/lanes.js';
 import { makeStyles, radius, space } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { useChart } from './chartContext';
+import { memoByValue } from './memoByValue';
 import { Pinned } from './Pinned';
 
 const NARROWEST_LABEL = 44;
 
 /** A stretch of a lane that is `free` or `off`: behind the bars, or as a line at their `foot`. */
-export const Zone = memo(({ zone: { kind, start, end, label, foot } }) => {
-  const styles = useStyles();
-  const { unitWidth } = useChart();
-  const left = start * unitWidth;
-  const width = (end - start) * unitWidth;
-  return (
-    <View
-      style={[
-        styles.zone,
-        foot ? styles.foot : [styles.block, styles[kind]],
-        { left: left + 2, width: width - 3 },
-      ]}
-    >
-      {width >= NARROWEST_LABEL && (
-        <Pinned left={left} width={width} style={styles.label}>
-          {kind === 'off' && (
-            <Icon name="remove-circle" size={14} tone="soft" />
-          )}
-          <Text
-            variant="caption"
-            tone={kind === 'free' ? 'success' : 'soft'}
-            bold={kind === 'off'}
-            numberOfLines={1}
-          >
-            {label}
-          </Text>
-        </Pinned>
-      )}
-    </View>
-  );
-});
+export const Zone = memoByValue(
+  ({ zone: { kind, start, end, label, foot } }) => {
+    const styles = useStyles();
+    const { unitWidth } = useChart();
+    const left = start * unitWidth;
+    const width = (end - start) * unitWidth;
+    return (
+      <View
+        style={[
+          styles.zone,
+          foot ? styles.foot : [styles.block, styles[kind]],
+          { left: left + 2, width: width - 3 },
+        ]}
+      >
+        {width >= NARROWEST_LABEL && (
+          <Pinned left={left} width={width} style={styles.label}>
+            {kind === 'off' && (
+              <Icon name="remove-circle" size={14} tone="soft" />
+            )}
+            <Text
+              variant="caption"
+              tone={kind === 'free' ? 'success' : 'soft'}
+              bold={kind === 'off'}
+              numberOfLines={1}
+            >
+              {label}
+            </Text>
+          </Pinned>
+        )}
+      </View>
+    );
+  },
+);
 
 const useStyles = makeStyles(palette => ({
   zone: { position: 'absolute', justifyContent: 'center', overflow: 'hidden' },

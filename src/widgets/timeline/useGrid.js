@@ -2,18 +2,18 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 /** What can be pressed of a bar: a short one gets a `margin` on both sides, up to `minTarget`. */
-export const barBox = (lane, bar, geometry) => {
-  const { layout, unitWidth, minBarWidth, minTarget } = geometry;
+export const barBox = (lane, bar, scale) => {
+  const { rowHeight, padding, unitWidth, minBarWidth, minTarget } = scale;
   const width = Math.max((bar.end - bar.start) * unitWidth, minBarWidth);
   const margin = Math.max(0, (minTarget - width) / 2);
   const left = bar.start * unitWidth - margin;
-  const top = lane.top + layout.padding + bar.row * layout.rowHeight;
+  const top = lane.top + padding + bar.row * rowHeight;
   return {
     left,
     right: left + width + 2 * margin,
     margin,
     top,
-    bottom: top + layout.rowHeight,
+    bottom: top + rowHeight,
   };
 };
 
@@ -25,7 +25,7 @@ const useShared = value => {
 
 /** What gestures need to know of the chart, copied to where they run. */
 export const useGrid = (geometry, visibleLanes) => {
-  const { axis, layout, unitWidth } = geometry;
+  const { axis, layout, scale, unitWidth } = geometry;
 
   const grid = useMemo(
     () => ({
@@ -43,7 +43,7 @@ export const useGrid = (geometry, visibleLanes) => {
     () =>
       visibleLanes.flatMap(lane =>
         lane.bars.map(bar => ({
-          ...barBox(lane, bar, geometry),
+          ...barBox(lane, bar, scale),
           lane: lane.index,
           bar: bar.id,
           start: bar.start,
@@ -53,7 +53,7 @@ export const useGrid = (geometry, visibleLanes) => {
           canResizeEnd: bar.canResizeEnd,
         })),
       ),
-    [geometry, visibleLanes],
+    [scale, visibleLanes],
   );
 
   return { grid: useShared(grid), targets: useShared(targets) };

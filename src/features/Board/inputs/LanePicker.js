@@ -1,4 +1,4 @@
-import { standingIn } from '#rules/board/lanes.js';
+import { standingIn } from '#rules/board/lane.js';
 import { PickSheet } from '../../../widgets';
 
 const NOTES = {

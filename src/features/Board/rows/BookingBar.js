@@ -1,4 +1,3 @@
-import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { joined } from '#rules/timeline/words.js';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
@@ -6,9 +5,6 @@ import { AnswerMark } from '../../../pickers/moves/AnswerMark';
 import { makeStyles, radius, space } from '../../../theme';
 import { Icon, Text } from '../../../widgets';
 import { Pinned } from '../../../widgets/timeline/Pinned';
-
-/** Gives, for a bar, how its person or crew answered the last change. */
-export const AnswersContext = createContext(null);
 
 const ROOM_FOR_WORDS = 44;
 const ROOM_FOR_DETAIL = 170;
@@ -23,11 +19,10 @@ const detailOf = ({ event, title }, inProjectLane) =>
       )
     : event.title !== title && event.title;
 
-export const BookingBar = ({ bar, left, width }) => {
+export const BookingBar = ({ bar, mark, left, width }) => {
   const styles = useStyles();
   const { event, clash, laneKind } = bar;
   const { fill, tint } = useProjectColor()(event);
-  const answer = useContext(AnswersContext)(bar);
   const headcount =
     laneKind === 'firm' && event.headcount && `×${event.headcount}`;
   const detail =
@@ -40,7 +35,7 @@ export const BookingBar = ({ bar, left, width }) => {
       <Pinned left={left} width={width} labelWidth={200} style={styles.words}>
         <View style={styles.line}>
           {clash && <Icon name="warning" size={14} tone="warning" />}
-          <AnswerMark state={answer} />
+          {mark && <AnswerMark {...mark} />}
           {width >= ROOM_FOR_WORDS && (
             <Text variant="caption" bold numberOfLines={1}>
               {bar.title}

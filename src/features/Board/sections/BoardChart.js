@@ -17,7 +17,7 @@ import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
 import { useLayout } from '../../../theme';
 import { Timeline } from '../../../widgets/timeline/Timeline';
 import { LanePicker } from '../inputs/LanePicker';
-import { AnswersContext, BookingBar } from '../rows/BookingBar';
+import { BookingBar } from '../rows/BookingBar';
 import { useNowMarkers } from '../useBoard';
 import { useBoardActions } from '../useBoardActions';
 import { BookingMenu } from './BookingMenu';
@@ -44,15 +44,8 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   const [open, setOpen] = useState({});
   const close = () => setOpen({});
 
-  const answerTo = useCallback(
-    ({ event, userId, laneKind }) =>
-      laneKind === 'vehicle' ? null : stateOf(event.id, userId),
-    [stateOf],
-  );
-  const noteOf = useCallback(
-    bar => ANSWER_STATES[answerTo(bar)]?.label,
-    [answerTo],
-  );
+  const answerTo = ({ event, userId, laneKind }) =>
+    laneKind === 'vehicle' ? null : ANSWER_STATES[stateOf(event.id, userId)];
 
   useEffect(() => {
     if (span === 'week') timeline.current?.show({ unit: weekdayOf(date) - 1 });
@@ -73,7 +66,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
   );
 
   return (
-    <AnswersContext value={answerTo}>
+    <>
       <Timeline
         key={`${span} ${view}`}
         ref={timeline}
@@ -88,7 +81,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         startAt={boardOpening(period, date)}
         rulerOf={useCallback(() => ruler, [ruler])}
         BarFace={BookingBar}
-        noteOf={noteOf}
+        markOf={answerTo}
         empty={
           <NoLanes
             view={view}
@@ -129,6 +122,6 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
           onClose={close}
         />
       )}
-    </AnswersContext>
+    </>
   );
 };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { placeOf } from '#rules/conflicts.js';
 import { describeSpan } from '#rules/eventTimes.js';
 import { useCan, useCompany } from '../../../data';
-import { useMoveActions } from '../../../pickers/moves/useMoveActions';
+import { editBookings } from '../../../pickers/moves/moveActions';
 import { makeStyles, space } from '../../../theme';
 import {
   Button,
@@ -29,11 +29,13 @@ const Claim = ({ title, span, isMended }) => {
 
 const Fix = ({ event, fix }) => {
   const navigation = useNavigation();
-  const { edit } = useMoveActions();
   const [busy, setBusy] = useState(false);
   const apply = async () => {
     setBusy(true);
-    await edit({ update: [{ id: event.id, ...fix.patch }] }, 'Clash mended');
+    await editBookings(
+      { update: [{ id: event.id, ...fix.patch }] },
+      'Clash mended',
+    );
     setBusy(false);
   };
   return (

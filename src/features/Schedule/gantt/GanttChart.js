@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { describeStanding } from '#rules/progress.js';
 import { axisAround, unitOfDate } from '#rules/timeline/axis.js';
 import {
@@ -11,7 +11,7 @@ import {
 } from '#rules/timeline/gantt.js';
 import { shortDates, joined } from '#rules/timeline/words.js';
 import { createCalendar } from '#rules/workingDays.js';
-import { useMoveActions } from '../../../pickers/moves/useMoveActions';
+import { slipTask } from '../../../pickers/moves/moveActions';
 import { useLayout } from '../../../theme';
 import { Column, Text, toast } from '../../../widgets';
 import { toggled } from '../../../widgets/overlays/PickSheet';
@@ -49,14 +49,13 @@ const Standing = ({ schedule }) => {
   );
 };
 
-export const GanttChart = ({ schedule: latest, shows }) => {
+export const GanttChart = memo(({ schedule: latest, shows }) => {
   // A changed plan is redrawn in slices, between gestures.
   const schedule = useDeferredValue(latest);
   const { tasks, can_edit: editable } = schedule;
   const [zoom, setZoom] = useState(useLayout().wide ? 'day' : 'week');
   const [collapsed, setCollapsed] = useState([]);
   const [taskId, setTaskId] = useState(null);
-  const { slip } = useMoveActions();
 
   const calendar = useMemo(
     () => createCalendar(schedule.calendar),
@@ -84,7 +83,7 @@ export const GanttChart = ({ schedule: latest, shows }) => {
       return false;
     }
     const { id, version } = task;
-    return slip({
+    return slipTask({
       projectId: schedule.project_id,
       task: { id, version, ...patch },
     });
@@ -116,4 +115,4 @@ export const GanttChart = ({ schedule: latest, shows }) => {
       />
     </>
   );
-};
+});

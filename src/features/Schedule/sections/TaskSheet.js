@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFinished } from '#rules/scheduling.js';
-import { useMoveActions } from '../../../pickers/moves/useMoveActions';
+import { slipTask } from '../../../pickers/moves/moveActions';
 import { Button, Divider, Row } from '../../../widgets';
 import { useNudge } from '../useNudge';
 import { ProgressSheet } from './ProgressSheet';
@@ -17,11 +17,10 @@ const bookingFor = task => ({
 
 const PlannerSheet = ({ schedule, task, onClose }) => {
   const navigation = useNavigation();
-  const { slip } = useMoveActions();
   const nudge = useNudge(schedule, task);
   const projectId = task.project_id;
   const saveDates = () =>
-    slip({ projectId, task: { ...nudge.patch, version: task.version } });
+    slipTask({ projectId, task: { ...nudge.patch, version: task.version } });
   const book = () => navigation.navigate('EventEdit', bookingFor(task));
   const edit = () =>
     navigation.navigate('TaskEdit', { projectId, taskId: task.id });

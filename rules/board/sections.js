@@ -1,0 +1,147 @@
+import { indexById, sameItems, sameValue } from '../collections.js';
+import { resourcesOf } from '../crew.js';
+import { fold } from '../text.js';
+import { bookingOf, laneOf } from './lane.js';
+import { placeInPeriod } from './period.js';
+import {
+  NOBODY_LANE,
+  NO_PROJECT,
+  firmLane,
+  personLane,
+  projectLane,
+  vehicleLane,
+} from './subjects.js';
+
+export const BOARD_VIEWS = {
+  all: 'Everyone',
+  people: 'People',
+  partners: 'Partners',
+  vehicles: 'Vehicles',
+  projects: 'Projects',
+};
+
+const fileUnder = (items, keysOf) => {
+  const files = new Map();
+  for (const item of items) {
+    for (const key of keysOf(item.record)) {
+      if (files.has(key)) files.get(key).push(item);
+      else files.set(key, [item]);
+    }
+  }
+  return key => files.get(key) ?? [];
+};
+
+const laneIdsOf = event => [
+  ...resourcesOf(event),
+  event.firm_id ?? (event.user_ids.length === 0 ? NOBODY_LANE.id : null),
+  event.project_id ?? NO_PROJECT,
+];
+
+const projectsOn = (events, projects) => {
+  const booked = events.map(event => ({
+    id: event.project_id,
+    name: event.project_name,
+  }));
+  return [...indexById([...booked, ...projects]).values()].sort(
+    (a, b) => Number(!a.id) - Number(!b.id) || a.name.localeCompare(b.name),
+  );
+};
+
+/** Places records in the period, each only once: `extend` adds to what is kept of it. */
+const placer = (period, extend) => {
+  const placed = new WeakMap();
+  return records => {
+    const fresh = records.filter(record => !placed.has(record));
+    for (const item of placeInPeriod(fresh, period))
+      placed.set(item.record, extend(item));
+    return records.map(record => placed.get(record)).filter(Boolean);
+  };
+};
+
+/** Builds a lane again only when its resource, bookings or absences are others than last time. */
+const laneBuilder = board => {
+  const built = new Map();
+  return parts => {
+    const last = built.get(parts.resource.id);
+    const isCurrent =
+      last &&
+      sameItems(last.bookings, parts.bookings) &&
+      sameItems(last.absences, parts.absences) &&
+      sameValue(last.resource, parts.resource);
+    if (isCurrent) return last.lane;
+    const lane = laneOf(parts, board);
+    built.set(parts.resource.id, { ...parts, lane });
+    return lane;
+  };
+};
+
+// Somebody who is off the board or no longer active still has a lane while they hold a booking in the period.
+const sectionsOf = (records, { placeEvents, placeAbsences, buildLane }) => {
+  const { events, absences, people, firms, vehicles, projects } = records;
+  const bookingsOf = fileUnder(placeEvents(events), laneIdsOf);
+  const absencesOf = fileUnder(placeAbsences(absences), absence => [
+    absence.user_id ?? absence.vehicle_id,
+  ]);
+  const lanes = resources =>
+    resources.map(resource =>
+      buildLane({
+        resource,
+        bookings: bookingsOf(resource.id),
+        absences: absencesOf(resource.id),
+      }),
+    );
+  const isBooked = ({ id }) => bookingsOf(id).length > 0;
+  const firmsById = indexById(firms);
+  const shownPeople = people
+    .filter(person => (person.active && person.on_board) || isBooked(person))
+    .map(person => personLane(person, firmsById.get(person.firm_id)));
+
+  return {
+    people: lanes([
+      ...[NOBODY_LANE].filter(isBooked),
+      ...shownPeople.filter(person => !person.partner),
+    ]),
+    partners: lanes([
+      ...firms.map(firmLane),
+      ...shownPeople.filter(person => person.partner),
+    ]),
+    vehicles: lanes(
+      vehicles.filter(each => each.active || isBooked(each)).map(vehicleLane),
+    ),
+    projects: lanes(projectsOn(events, projects).map(projectLane)),
+  };
+};
+
+/**
+ * Gives a function from the period's records to every lane that the board can
+ * show, by section. It remembers its work, so one change costs only the lanes
+ * that it touches. Until the bookings are `known`, nobody is shown as free.
+ */
+export const boardBuilder = (period, { editable, known = true }) => {
+  const tools = {
+    placeEvents: placer(period, item => ({
+      ...item,
+      booking: bookingOf(item, period, editable),
+    })),
+    placeAbsences: placer(period, item => item),
+    buildLane: laneBuilder({ period, editable, known }),
+  };
+  return records => sectionsOf(records, tools);
+};
+
+/** The lanes of one view under their headings, narrowed to those that match `search`. */
+export const boardLanes = (sections, view, search) => {
+  const wanted = fold(search.trim());
+  const matches = lane =>
+    fold(`${lane.title} ${lane.note ?? ''}`).includes(wanted);
+  const found = lanes => (wanted ? lanes.filter(matches) : lanes);
+  if (view !== 'all') return found(sections[view]);
+  return ['people', 'vehicles', 'partners'].flatMap(section => {
+    const lanes = found(sections[section]);
+    // The first section needs no heading: the rows under the corner are people.
+    const heading = { id: section, heading: true, title: BOARD_VIEWS[section] };
+    return lanes.length > 0 && section !== 'people'
+      ? [heading, ...lanes]
+      : lanes;
+  });
+};

@@ -1,0 +1,2 @@
+// A browser does not tell. Its screen readers reach controls that only show on focus.
+export const useScreenReader = () => false;

@@ -1,0 +1,88 @@
+// Moves made from a drag or a menu. Each asks what it must, offers Undo, and resolves to whether it was applied.
+import { changesOfKind } from '#rules/moves/changes.js';
+import { countOf } from '#rules/text.js';
+import { applyMove, previewMove } from '../../data/moves';
+import { ask, Column, toast } from '../../widgets';
+import { ConflictList } from '../events/ConflictList';
+import { saveWithConsent } from '../events/consent';
+import { ChangeList } from './ChangeList';
+import { offerUndo } from './undo';
+
+const askToTakeBookings = (bookings, conflicts) =>
+  ask({
+    title: `Take ${countOf(bookings.length, 'booking')} along?`,
+    body: (
+      <Column>
+        <ConflictList title="Moving them would clash" conflicts={conflicts} />
+        <ChangeList changes={bookings} />
+      </Column>
+    ),
+    answers: [
+      { value: 'leave', title: 'Leave them', variant: 'outline' },
+      { value: 'take', title: 'Move them' },
+    ],
+  });
+
+const report = async (work, message) => {
+  try {
+    const move = await work;
+    if (move) offerUndo(move, message);
+    return Boolean(move);
+  } catch (error) {
+    toast.error(error);
+    return false;
+  }
+};
+
+const rescheduleAsShown = async (request, preview) => {
+  const bookings = changesOfKind(preview.changes, 'event');
+  const choice =
+    bookings.length > 0
+      ? await askToTakeBookings(bookings, preview.conflicts)
+      : 'leave';
+  if (!choice) return null;
+  if (choice === 'leave') {
+    // With `old_starts` the tasks are saved already, so nothing is left to do.
+    if (request.old_starts) return null;
+    return applyMove({ ...request, take_bookings: false });
+  }
+  try {
+    return await applyMove({
+      ...request,
+      fingerprint: preview.fingerprint,
+      confirm_conflicts: true,
+    });
+  } catch (error) {
+    if (error.code !== 'move_changed') throw error;
+    return rescheduleAsShown(request, error.body.preview);
+  }
+};
+
+const reschedule = async request =>
+  rescheduleAsShown(request, await previewMove(request));
+
+/** Applies `{create, update, remove}` once any clash or new partner is agreed to. Rejects when refused. */
+export const saveBookings = (edit, given) =>
+  saveWithConsent(
+    consents => applyMove({ kind: 'edit', ...edit, ...consents }),
+    given,
+  );
+
+export const editBookings = (edit, message) =>
+  report(saveBookings(edit), message);
+
+export const slipTask = ({ projectId, task }) =>
+  report(reschedule({ kind: 'slip', project_id: projectId, task }));
+
+export const replanProject = projectId =>
+  report(
+    reschedule({ kind: 'replan', project_id: projectId }),
+    'Replanned from today',
+  );
+
+/** After a save that gave tasks new dates. Silent when no booking would move. */
+export const offerBookings = ({ projectId, oldStarts }) =>
+  report(
+    reschedule({ kind: 'slip', project_id: projectId, old_starts: oldStarts }),
+    'Bookings moved',
+  );

@@ -1,0 +1,14 @@
+import { revertMove } from '../../data/moves';
+import { attempt, toast } from '../../widgets';
+import { saveWithConsent } from '../events/consent';
+
+export const undoMove = ({ id }) =>
+  attempt(async () => {
+    if (await saveWithConsent(consents => revertMove({ id, ...consents })))
+      toast.success('Undone');
+  });
+
+export const offerUndo = (move, message = move.title) =>
+  toast.success(message, {
+    action: { label: 'Undo', onPress: () => undoMove(move) },
+  });
