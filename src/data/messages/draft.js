@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { PHOTOS_PER_MESSAGE } from '#rules/chat.js';
-import { invalid } from '#rules/errors.js';
 import { fieldErrors } from '#rules/schemas/common.js';
 import { newMessage } from '#rules/schemas/messages.js';
 import { messagesApi } from '../../api/messages';
@@ -88,7 +87,7 @@ export const useDraft = (project_id, isOnScreen) => {
       subject: sent.kind === 'mail' ? sent.subject : null,
       attachment_keys: sent.photos.map(photo => photo.storage_key),
     });
-    if (error) throw invalid(fieldErrors(error));
+    if (error) throw Object.assign(error, { fields: fieldErrors(error) });
     receiveMessage(await messagesApi.send(data));
     update(old => without(old, sent));
   });

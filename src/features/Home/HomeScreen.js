@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space, useLayout } from '../../theme';
 import { Column, FLOATING_CLEARANCE, Screen } from '../../widgets';
+import { UnreadChats } from '../Messages/sections/UnreadChats';
 import { PendingUploads } from '../Uploads/sections/PendingUploads';
 import { DaySections } from './sections/DaySections';
 import { FirstSteps } from './sections/FirstSteps';
@@ -24,6 +25,7 @@ export const HomeScreen = () => {
             <FirstSteps />
             <PendingUploads />
             <DaySections />
+            <UnreadChats />
             <MyTasks />
           </Column>
           <View style={twoColumns && styles.aside}>

@@ -1,3 +1,4 @@
+import { MessagesTab } from '../Messages/sections/MessagesTab';
 import { ReportsTab } from '../Reports/sections/ReportsTab';
 import { ScheduleTab } from '../Schedule/sections/ScheduleTab';
 import { PANES } from './panes';
@@ -11,6 +12,7 @@ export const TABS = [
   { key: 'schedule', title: 'Schedule', Body: ScheduleTab },
   { key: 'reports', title: 'Reports', Body: ReportsTab },
   { key: 'members', title: 'Members', Body: MembersTab },
+  { key: 'messages', title: 'Messages', Body: MessagesTab },
   {
     key: 'files',
     title: PANES.length > 1 ? 'Files' : PANES[0].title,

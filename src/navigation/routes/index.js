@@ -5,6 +5,7 @@ import { dispatchRoutes } from './dispatch';
 import { documentRoutes } from './documents';
 import { drawingRoutes } from './drawings';
 import { importRoutes } from './imports';
+import { messageRoutes } from './messages';
 import { moveRoutes } from './moves';
 import { photoRoutes } from './photos';
 import { projectRoutes } from './projects';
@@ -27,6 +28,7 @@ export const ROUTES = [
   ...captureRoutes,
   ...reportRoutes,
   ...importRoutes,
+  ...messageRoutes,
   ...documentRoutes,
   ...drawingRoutes,
 ];
