@@ -17,9 +17,9 @@ const setAppState = state =>
     phone.setAppState(state);
   });
 
-const nextFrame = type =>
+const nextFrame = name =>
   new Promise(resolve => {
-    const stop = onFrame(type, data => resolve(data, stop()));
+    const stop = onFrame(name, data => resolve(data, stop()));
   });
 
 const signInAs = async (client, at) => {

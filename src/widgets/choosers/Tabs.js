@@ -74,7 +74,8 @@ const useStyles = makeStyles(palette => ({
   tabs: { flexGrow: 1 },
   tab: {
     minHeight: TARGET,
-    paddingHorizontal: 10,
+    minWidth: TARGET,
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
     flexDirection: 'row',

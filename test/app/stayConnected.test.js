@@ -1,0 +1,28 @@
+import notifee from '@notifee/react-native';
+import { waitFor } from '@testing-library/react-native';
+import { press, setUpApp } from './support/app';
+import { phone } from './support/phone';
+
+// The suite runs as iOS, so this one file is loaded as Android.
+jest.mock('../../src/device/notifications', () => {
+  const { Platform } = require('react-native');
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  const loaded = jest.requireActual('../../src/device/notifications');
+  android.restore();
+  return loaded;
+});
+
+const { standIn, renderApp } = setUpApp();
+
+test('on Android a foreground service keeps the socket open until its switch is turned off', async () => {
+  const stopped = jest.spyOn(notifee, 'stopForegroundService');
+  await renderApp({ as: (await standIn.newCompany()).admin, at: '/settings' });
+  await waitFor(() =>
+    expect(phone.notifications).toMatchObject([
+      { android: { asForegroundService: true } },
+    ]),
+  );
+  expect(stopped).not.toHaveBeenCalled();
+  await press('Stay connected', 'switch');
+  await waitFor(() => expect(stopped).toHaveBeenCalledTimes(1));
+});
