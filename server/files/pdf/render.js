@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { createBoundedQueue } from '../../platform/boundedQueue.js';
 import { createWorkers } from '../../platform/workers/workers.js';
 import { loadSharp } from '../pictures/engine.js';
@@ -5,6 +6,7 @@ import { loadSharp } from '../pictures/engine.js';
 const WORKER = new URL('./renderWorker.js', import.meta.url);
 const TIME_LIMIT = { timeLimitMs: 30_000 };
 const KEPT_OPEN_MS = 120_000;
+const LEFT_ALONE_MS = 60_000;
 
 const renderers = new WeakMap();
 
@@ -14,6 +16,8 @@ const rendererOf = platform => {
       thread: createWorkers({ threads: 1, idleMs: KEPT_OPEN_MS }),
       // One at a time, so that a screenful of tiles reads their file once.
       inTurn: createBoundedQueue({ atOnce: 1, mostWaiting: 500 }),
+      // So that a page which runs out of time holds the thread once, not once a tile.
+      tooSlow: new LRUCache({ max: 100, ttl: LEFT_ALONE_MS }),
     });
   return renderers.get(platform);
 };
@@ -31,12 +35,19 @@ export const asPicture = async ({ pixels, width, height }) =>
  * pixels a point: all of it, or the pixels `left`, `top`, `width` and `height`.
  */
 export const renderPdfRegion = async (platform, key, { page, ...region }) => {
-  const { thread, inTurn } = rendererOf(platform);
-  const draw = bytes =>
-    thread.run(WORKER, { key, bytes, page, region }, TIME_LIMIT);
-  return asPicture(
-    await inTurn(
-      async () => (await draw()) ?? draw(await platform.store.read(key)),
-    ),
-  );
+  const { thread, inTurn, tooSlow } = rendererOf(platform);
+  const name = `${key} ${page}`;
+  const ask = bytes =>
+    thread
+      .run(WORKER, { key, bytes, page, region }, TIME_LIMIT)
+      .catch(error => {
+        if (error.code === 'too_slow') tooSlow.set(name, error);
+        throw error;
+      });
+  const draw = async () => {
+    const refusal = tooSlow.get(name);
+    if (refusal) throw refusal;
+    return (await ask()) ?? ask(await platform.store.read(key));
+  };
+  return asPicture(await inTurn(draw));
 };

@@ -8,7 +8,6 @@ import { space } from '../../theme';
 import {
   Banner,
   Card,
-  ChipsField,
   Column,
   confirm,
   Field,
@@ -19,12 +18,11 @@ import {
   useLeaveGuard,
 } from '../../widgets';
 import { ReadingColumn } from '../../widgets/projects/ReadingColumn';
+import { LayoutField } from './inputs/LayoutField';
 import { LedgerRow } from './rows/LedgerRow';
 import { ExportBar } from './sections/ExportBar';
 import { LedgerReady } from './sections/LedgerReady';
 import { useLedgerPhotos } from './useLedgerPhotos';
-
-const LAYOUTS = [2, 3].map(value => ({ value, label: `${value} per page` }));
 
 const Details = ({ form, unsent, waiting }) => (
   <>
@@ -33,11 +31,9 @@ const Details = ({ form, unsent, waiting }) => (
       <Field
         form={form}
         name="per_page"
-        as={ChipsField}
+        as={LayoutField}
         label="Layout"
         icon="albums-outline"
-        options={LAYOUTS}
-        even
       />
     </Card>
     {unsent > 0 && (

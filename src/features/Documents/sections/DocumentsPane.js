@@ -7,7 +7,8 @@ import { FileDropArea } from '../../../device/FileDropArea';
 import { DocumentUploads } from '../../../pickers/DocumentUploads';
 import { useDocumentUpload } from '../../../pickers/useDocumentUpload';
 import { makeStyles, space } from '../../../theme';
-import { FloatingButton, List } from '../../../widgets';
+import { FloatingButton } from '../../../widgets';
+import { CardList } from '../../../widgets/CardList';
 import { DropHint } from '../../../widgets/DropHint';
 import { DocumentCard } from '../rows/DocumentCard';
 import { DocumentActions } from './DocumentActions';
@@ -27,7 +28,7 @@ export const DocumentsPane = ({ projectId }) => {
           <DocumentUploads uploads={uploads} />
         </ScrollView>
       )}
-      <List
+      <CardList
         query={query}
         renderItem={document => (
           <DocumentCard

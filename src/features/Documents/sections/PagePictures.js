@@ -84,7 +84,7 @@ export const PagePictures = ({ document, page, onPage }) => {
           renderPicture={({ id }) => (
             <RemoteImage
               uri={pageThumbUrl(document.id, id)}
-              style={styles.paper}
+              style={[styles.paper, Number(id) !== page && styles.otherPage]}
             />
           )}
         />
@@ -96,5 +96,7 @@ export const PagePictures = ({ document, page, onPage }) => {
 const useStyles = makeStyles(palette => ({
   fill: { flex: 1 },
   paper: { flex: 1, backgroundColor: palette.onStage },
+  // The strip's white frame does not show round white paper.
+  otherPage: { opacity: 0.45 },
   failure: { position: 'absolute', top: 0, left: space.sm, right: space.sm },
 }));
