@@ -11,7 +11,6 @@ export const documentsApi = {
       timeout: 60 * MINUTE_MS,
       ...config,
     }),
-  drawings: params => api.get('/drawings', params),
   createLedger: ledger =>
     api.post('/ledgers', ledger, { timeout: 5 * MINUTE_MS }),
 };

@@ -4,6 +4,7 @@ import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { filenameOf, nameOfFile } from '#rules/documents.js';
 import { isPdf } from '#rules/schemas/documents.js';
 import { documentsApi } from '../api/documents';
+import { drawingsApi } from '../api/drawings';
 import { onFrame } from '../api/socket';
 import { newId } from '../device/ids';
 import { dropKeptPdfs, keepPdf } from '../device/keptPdfs';
@@ -96,7 +97,7 @@ export const useRemoveDocument = () =>
 /** Asked afresh, since somebody may have marked it a moment ago. */
 export const countMarkups = async ({ id, project_id }) => {
   const drawings = await readEveryPage(page =>
-    documentsApi.drawings({ project_id, document_id: id, ...page }),
+    drawingsApi.list({ project_id, document_id: id, ...page }),
   );
   return drawings.reduce((sum, drawing) => sum + drawing.markup_count, 0);
 };

@@ -11,7 +11,8 @@ import {
 // Straightening is slow, so a thumbnail is cut from a copy only this much finer than itself.
 const THUMB_OVERSAMPLING = 1.5;
 
-const pixelsOf = async (sharp, picture) => {
+/** Carries out a picture's steps so far, and answers its `size` and a `picture` of the result. */
+export const pixelsOf = async (sharp, picture) => {
   const { data, info } = await picture
     .raw()
     .toBuffer({ resolveWithObject: true });

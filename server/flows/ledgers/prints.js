@@ -1,6 +1,7 @@
 import { LEDGER_FRAMES, MM_PER_INCH } from '#rules/ledgerLayout.js';
 import { MEGABYTE } from '#rules/limits.js';
 import { inPictureQueue, loadSharp } from '../../files/pictures/engine.js';
+import { pixelsOf } from '../../files/pictures/renderCrop.js';
 import { croppedBytes } from '../../files/serving.js';
 
 // A ledger stays small enough to email up to 100 photos, and inside the PDF limit at 400.
@@ -9,36 +10,41 @@ const LEAST_BYTES_EACH = SHARED_BYTES / 100;
 
 // Tried in turn until the picture fits its share. The last fits even pure noise.
 const GRADES = [
-  { dpi: 240, quality: 82, worthTryingAbove: 2.5 * LEAST_BYTES_EACH },
+  { dpi: 240, quality: 82, leastShare: 2.5 * LEAST_BYTES_EACH },
   { dpi: 160, quality: 76 },
-  { dpi: 150, quality: 60 },
+  { dpi: 160, quality: 52 },
   { dpi: 120, quality: 50 },
   { dpi: 72, quality: 40 },
 ];
 
-const encode = (sharp, bytes, frame, { dpi, quality }) =>
-  sharp(bytes)
-    .resize({
-      width: Math.round((frame.width / MM_PER_INCH) * dpi),
-      height: Math.round((frame.height / MM_PER_INCH) * dpi),
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg({ quality })
-    .toBuffer();
+const fitted = (picture, frame, { dpi }) =>
+  picture.resize({
+    width: Math.round((frame.width / MM_PER_INCH) * dpi),
+    height: Math.round((frame.height / MM_PER_INCH) * dpi),
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
 
 /** A photo with its crop as a JPEG for a ledger of `count` photos, with no metadata. */
 export const printOf = async (platform, photo, { per_page, count }) => {
+  const frame = LEDGER_FRAMES[per_page];
   const share = Math.max(LEAST_BYTES_EACH, SHARED_BYTES / count);
+  const grades = GRADES.filter(({ leastShare = 0 }) => share >= leastShare);
   const [sharp, bytes] = await Promise.all([
     loadSharp(),
     croppedBytes(platform, photo.storage_key, photo, photo.crop),
   ]);
   return inPictureQueue(async () => {
+    // Decoding costs three times what a grade does, so it is done once.
+    const { picture } = await pixelsOf(
+      sharp,
+      fitted(sharp(bytes), frame, grades[0]),
+    );
     let print;
-    for (const { worthTryingAbove = 0, ...grade } of GRADES) {
-      if (share < worthTryingAbove) continue;
-      print = await encode(sharp, bytes, LEDGER_FRAMES[per_page], grade);
+    for (const grade of grades) {
+      print = await fitted(picture, frame, grade)
+        .jpeg({ quality: grade.quality })
+        .toBuffer();
       if (print.length <= share) break;
     }
     return print;
