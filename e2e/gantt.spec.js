@@ -43,7 +43,7 @@ test('a task is stretched, its follower and booking move, the job turns late, an
     { ...end, x: end.x + bar.width },
     'Mon 2 Mar – Thu 5 Mar',
   );
-  await page.getByRole('button', { name: 'Move them' }).click();
+  await page.getByRole('button', { name: 'Move it' }).click();
 
   await expect(barNamed(page, /^Tiling, 6 Mar – 10 Mar/)).toBeAttached();
   await expect(page.getByText('2 working days late')).toBeVisible();

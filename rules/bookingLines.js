@@ -19,7 +19,7 @@ const describeFor = (user, event, when, { projects, vehicles }) =>
       countOf(event.headcount, 'person', 'people'),
     ...(isInHouse(user) ? event.vehicle_ids : []).map(
       id =>
-        `${vehicles.get(id).name}${event.drivers[id] === user.id ? ' (you drive)' : ''}`,
+        `${vehicles.get(id).name}${event.drivers[id] === user.id ? ' (driving)' : ''}`,
     ),
   ]
     .filter(Boolean)

@@ -36,3 +36,9 @@ export const seatsShort = (heads, vehicles) =>
         0,
         heads - vehicles.reduce((seats, { capacity }) => seats + capacity, 0),
       );
+
+/** Who does a task: its people, or failing them its firm. */
+export const crewOfTask = ({ assignees, firm }) =>
+  assignees.length
+    ? assignees.map(person => person.name).join(', ')
+    : firm?.name;

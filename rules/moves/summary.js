@@ -1,6 +1,7 @@
 import { describeSpan, firstDay } from '../eventTimes.js';
 import { countOf } from '../text.js';
 import { formatDate } from '../time.js';
+import { shortDates } from '../timeline/words.js';
 import { changesOfKind } from './changes.js';
 
 const NOUNS = { task: 'task', event: 'booking' };
@@ -13,10 +14,7 @@ export const describeReach = changes =>
     .map(([count, noun]) => countOf(count, noun))
     .join(' and ') || null;
 
-const describeDays = ({ start_date, end_date }) =>
-  start_date === end_date
-    ? formatDate(start_date)
-    : `${formatDate(start_date, 'D MMM')} – ${formatDate(end_date, 'D MMM')}`;
+const describeDays = task => shortDates(task.start_date, task.end_date);
 
 /** A task or booking that changes days, or is new, in words. */
 export const describeChange = ({ kind, before, after }, zone) =>

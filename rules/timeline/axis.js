@@ -100,7 +100,7 @@ export const mergeSpans = spans => {
   return merged;
 };
 
-export const daysOffIn = (axis, range, calendar) =>
+const daysOffIn = (axis, range, calendar) =>
   mergeSpans(
     periodsIn(axis, range, 'day').filter(day => !calendar.isWorking(day.date)),
   );

@@ -24,7 +24,7 @@ const partAt = (target, x) => {
   return target.canMove ? 'move' : null;
 };
 
-export const targetAt = (targets, { x, y }) => {
+const targetAt = (targets, { x, y }) => {
   'worklet';
   const inRow = targets.filter(target => target.top <= y && y < target.bottom);
   return (

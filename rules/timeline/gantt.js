@@ -1,4 +1,5 @@
 import { indexById } from '../collections.js';
+import { crewOfTask } from '../crew.js';
 import { countWorkingDays, describeSlip, groupByPhase } from '../progress.js';
 import { isFinished, isMilestone, planTasks } from '../scheduling.js';
 import {
@@ -26,9 +27,6 @@ export const ganttDates = schedule => [
     task.baseline_end,
   ]),
 ];
-
-const crewOf = task =>
-  joined([...task.assignees.map(({ name }) => name), task.firm?.name], ', ');
 
 // A milestone that closes other work sits at the end of its day.
 const milestonePoint = (task, span) =>
@@ -67,7 +65,7 @@ const taskBar = (task, axis, { editable, shows }) => {
         ? spanOfDays(axis, task.forecast_start, task.forecast_end)
         : null,
     slip: shows.baseline ? task.slip_days : null,
-    caption: crewOf(task) || task.trade || (milestone ? task.name : ''),
+    caption: crewOfTask(task) || task.trade || (milestone ? task.name : ''),
     canMove: editable && canMoveTask(task),
     canResizeEnd: editable && canResizeTask(task),
     label: joined(

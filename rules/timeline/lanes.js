@@ -1,4 +1,4 @@
-export const HEADING_HEIGHT = 32;
+const HEADING_HEIGHT = 32;
 export const FOOT_HEIGHT = 18;
 
 export const spansOverlap = (a, b) => a.start < b.end && b.start < a.end;

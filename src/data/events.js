@@ -37,7 +37,12 @@ const shareCalendar = (earlier, latest) => {
 export const useCalendar = ({ from, to }) =>
   useRead({
     key: ['calendar', from, to],
-    fetch: () => eventsApi.calendar({ from, to }),
+    fetch: async () => {
+      const calendar = await eventsApi.calendar({ from, to });
+      // Parsing thousands of events and comparing them in one go would hold up a gesture.
+      await new Promise(resolve => setTimeout(resolve));
+      return calendar;
+    },
     follows: DISPATCH_KINDS,
     keepPrevious: true,
     structuralSharing: shareCalendar,

@@ -12,7 +12,7 @@ import { useWrite } from './writes';
 const DATE_SOURCES = ['tasks', 'projects', 'companies'];
 const CHANGES_PLAN = { changes: ['tasks', 'projects'] };
 
-export const scheduleRead = projectId => ({
+const scheduleRead = projectId => ({
   key: ['schedule', projectId],
   fetch: () => scheduleApi.read(projectId),
   follows: [...DATE_SOURCES, 'users', 'firms'],

@@ -75,3 +75,22 @@ test('days that hold too many events are refused, and fewer days are not', async
   const { events } = await admin.get('/calendar?from=2027-06-02&to=2027-06-02');
   assert.equal(events.length, 1);
 });
+
+test('a completed job’s tasks stay on the calendar, and leave the tray', async () => {
+  const project = await admin.post('/projects', {
+    name: 'Done',
+    start_date: '2027-05-03',
+  });
+  await admin.post('/tasks', {
+    project_id: project.id,
+    name: 'Paint',
+    duration_days: 2,
+  });
+  await admin.patch(`/projects/${project.id}`, { status: 'completed' });
+  const names = async query =>
+    (
+      await admin.get(`/calendar/tasks?from=2027-05-04&to=2027-05-09${query}`)
+    ).items.map(task => task.name);
+  assert.deepEqual(await names(''), ['Paint']);
+  assert.deepEqual(await names('&unbooked=true'), []);
+});

@@ -43,6 +43,7 @@ test('a series is booked, changed and deleted from one day on, and each is undon
     '03-05 Grout',
     '03-08 Grout',
   ]);
+  assert.equal(changed.title, 'Grout from Fri 5 Mar changed');
   await undo(changed);
   assert.deepEqual(await diaryOf(project), series);
 

@@ -55,12 +55,16 @@ const bookedAmong = async (call, tasks) => {
 const TASK_FIELDS = ['id', 'project_id', 'name', 'duration_days', 'progress'];
 
 const needsCrew = task =>
-  !task.booked && !isMilestone(task) && !isFinished(task);
+  task.project_status !== 'completed' &&
+  !task.booked &&
+  !isMilestone(task) &&
+  !isFinished(task);
 
 const taskView = (call, dates, { project, calendar }, task) => ({
   ...pick(task, [...TASK_FIELDS, 'assignee_ids', 'firm_id']),
   project_name: project.name,
   project_color: project.color,
+  project_status: project.status,
   start_date: task.shown_start,
   end_date: task.shown_end,
   work_dates: dates.filter(date => isWorkedOn(task, date, calendar)),
@@ -74,10 +78,18 @@ export const readCalendarTasks = async call => {
     .selectAll('projects')
     .where('projects.task_count', '>', 0)
     .where('projects.start_date', '<=', to)
-    .where(
-      'projects.status',
-      'in',
-      unbooked ? ['planned', 'active'] : ['planned', 'active', 'completed'],
+    .where(({ eb, and, or }) =>
+      or([
+        eb('projects.status', 'in', ['planned', 'active']),
+        // Completed jobs pile up for ever, so only those that reach these days are laid out.
+        and([
+          eb('projects.status', '=', 'completed'),
+          or([
+            eb('projects.finish_date', '>=', from),
+            eb('projects.forecast_finish', '>=', from),
+          ]),
+        ]),
+      ]),
     )
     .execute();
   const plans = await loadPlans(call, projects);

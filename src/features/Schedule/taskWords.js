@@ -13,12 +13,6 @@ export const shownDates = task =>
 export const lengthOf = task =>
   isMilestone(task) ? 'Milestone' : countOf(task.duration_days, 'day');
 
-/** The people, or failing them the firm. */
-export const crewOf = ({ assignees, firm }) =>
-  assignees.length
-    ? assignees.map(person => person.name).join(', ')
-    : firm?.name;
-
 const UNSENT = {
   queued: { label: 'Waiting to send', tone: 'neutral' },
   failed: { label: 'Not sent', tone: 'error' },

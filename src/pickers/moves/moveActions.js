@@ -2,26 +2,34 @@
 import { changesOfKind } from '#rules/moves/changes.js';
 import { countOf } from '#rules/text.js';
 import { applyMove, previewMove } from '../../data/moves';
-import { ask, Column, toast } from '../../widgets';
+import { ask, Column, Text, toast } from '../../widgets';
 import { ConflictList } from '../events/ConflictList';
 import { saveWithConsent } from '../events/consent';
 import { ChangeList } from './ChangeList';
 import { offerUndo } from './undo';
 
-const askToTakeBookings = (bookings, conflicts) =>
-  ask({
+const askToTakeBookings = (bookings, conflicts) => {
+  const them = bookings.length === 1 ? 'it' : 'them';
+  return ask({
     title: `Take ${countOf(bookings.length, 'booking')} along?`,
     body: (
       <Column>
-        <ConflictList title="Moving them would clash" conflicts={conflicts} />
+        <Text tone="soft">
+          The tasks get their new dates either way. Whoever is moved is told.
+        </Text>
+        <ConflictList
+          title={`Moving ${them} would clash`}
+          conflicts={conflicts}
+        />
         <ChangeList changes={bookings} />
       </Column>
     ),
     answers: [
-      { value: 'leave', title: 'Leave them', variant: 'outline' },
-      { value: 'take', title: 'Move them' },
+      { value: 'leave', title: `Leave ${them}`, variant: 'outline' },
+      { value: 'take', title: `Move ${them}` },
     ],
   });
+};
 
 const report = async (work, message) => {
   try {

@@ -1,7 +1,9 @@
-import { indexById } from '#rules/collections.js';
+import { indexById, unique } from '#rules/collections.js';
 import { invalid, notFound } from '#rules/errors.js';
+import { firstDay } from '#rules/eventTimes.js';
 import { changeOf } from '#rules/moves/changes.js';
 import { countOf } from '#rules/text.js';
+import { formatDate } from '#rules/time.js';
 import { loadEvents } from '../../../dispatch/events/queries.js';
 import {
   plannedCreation,
@@ -10,13 +12,14 @@ import {
 } from '../../../dispatch/events/service.js';
 import { refuseOversize } from '../size.js';
 
-const titleOf = changes => {
+const titleOf = (changes, zone) => {
   const [{ before, after } = {}] = changes;
-  const names = new Set(
-    changes.map(change => (change.after ?? change.before).title),
-  );
+  const events = changes.map(change => change.after ?? change.before);
+  const names = unique(events.map(event => event.title));
   const what =
-    names.size === 1 ? [...names][0] : countOf(changes.length, 'booking');
+    names.length === 1
+      ? `${names[0]} ${events.length > 1 ? 'from' : 'on'} ${formatDate(firstDay(events[0], zone))}`
+      : countOf(changes.length, 'booking');
   if (!before) return `${what} booked`;
   return `${what} ${after ? 'changed' : 'removed'}`;
 };
@@ -41,5 +44,5 @@ export const edit = async (call, request) => {
   }));
   if (indexById(changes).size < changes.length)
     throw invalid({ update: 'Name each booking once.' });
-  return { title: titleOf(changes), changes };
+  return { title: titleOf(changes, call.company.time_zone), changes };
 };

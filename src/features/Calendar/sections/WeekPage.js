@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { stackTasks } from '#rules/calendarPages.js';
+import { countOf } from '#rules/text.js';
 import { daysBetween } from '#rules/time.js';
-import { useWorkCalendar } from '../../../data';
+import { useToday, useWorkCalendar } from '../../../data';
 import { makeStyles, space, useLayout } from '../../../theme';
 import {
   Button,
@@ -106,6 +107,33 @@ const DayColumn = ({ day: { date, events, absences }, on, openDay }) => {
   );
 };
 
+/** This week opens on today, since nobody scrolls through Monday on a Thursday morning. */
+const WeekAgenda = ({ week, date, children, ...agenda }) => {
+  const [showsPast, setShowsPast] = useState(false);
+  const isThisWeek = date === useToday();
+  const past = isThisWeek && !showsPast ? daysBetween(week[0].date, date) : 0;
+  return (
+    <Agenda
+      {...agenda}
+      days={week.slice(past).map(day => ({ ...day, tasks: [] }))}
+      header={
+        <>
+          <Card flush>{children}</Card>
+          {past > 0 && (
+            <Button
+              variant="text"
+              compact
+              icon="chevron-up"
+              title={`Show ${countOf(past, 'earlier day')}`}
+              onPress={() => setShowsPast(true)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+};
+
 export const WeekPage = ({ days, tasks, date, pending, on }) => {
   const styles = useStyles();
   const week = [...days.values()];
@@ -122,17 +150,10 @@ export const WeekPage = ({ days, tasks, date, pending, on }) => {
 
   if (!useLayout().wide) {
     return (
-      <Agenda
-        days={week.map(day => ({ ...day, tasks: [] }))}
-        header={
-          <Card flush>
-            {strip}
-            {schedules}
-          </Card>
-        }
-        pending={pending}
-        on={on}
-      />
+      <WeekAgenda week={week} date={date} pending={pending} on={on}>
+        {strip}
+        {schedules}
+      </WeekAgenda>
     );
   }
   return (

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { crewOfTask } from '#rules/crew.js';
 import { describeSlip } from '#rules/progress.js';
 import { isFinished } from '#rules/scheduling.js';
 import { countOf } from '#rules/text.js';
@@ -11,11 +12,11 @@ import {
   Text,
   Touchable,
 } from '../../../widgets';
-import { crewOf, lengthOf, shownDates, statusOf } from '../taskWords';
+import { lengthOf, shownDates, statusOf } from '../taskWords';
 import { ProgressRing } from './ProgressRing';
 
 const Remarks = ({ task, bookings }) => {
-  const crew = crewOf(task);
+  const crew = crewOfTask(task);
   const isOpen = !isFinished(task);
   const remarks = [
     crew && {
