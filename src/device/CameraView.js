@@ -11,7 +11,10 @@ export const CameraView = ({ ref, active, style, onReady, onError }) => {
   const device = useCameraDevice('back');
   const output = usePhotoOutput({
     containerFormat: 'jpeg',
-    qualityPrioritization: 'speed',
+    // Asking for speed is an error on the many Android cameras that lack it.
+    qualityPrioritization: device?.supportsSpeedQualityPrioritization
+      ? 'speed'
+      : 'balanced',
   });
 
   useImperativeHandle(

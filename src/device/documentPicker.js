@@ -1,4 +1,5 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
+import { afterModalCloses } from './modalTurns';
 
 const TYPES = {
   pdf: [types.pdf],
@@ -7,6 +8,7 @@ const TYPES = {
 };
 
 export const pickDocuments = async ({ kinds, multiple = false }) => {
+  await afterModalCloses();
   try {
     const picked = await pick({
       type: kinds.flatMap(kind => TYPES[kind]).flat(),

@@ -1,8 +1,10 @@
 import { launchImageLibrary } from 'react-native-image-picker';
+import { afterModalCloses } from './modalTurns';
 
 const NO_LIMIT = 0;
 
 export const pickPhotos = async ({ limit = NO_LIMIT } = {}) => {
+  await afterModalCloses();
   // At full quality the picker hands over the file untouched, with its time and place.
   const result = await launchImageLibrary({
     mediaType: 'photo',

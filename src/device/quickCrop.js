@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { cleanSingle, openCropper } from 'react-native-image-crop-picker';
 import { pathOf } from './filePaths';
 
@@ -9,6 +10,8 @@ export const quickCrop = async file => {
     const { cropRect, path } = await openCropper({
       path: file.uri,
       mediaType: 'photo',
+      // With no shape to start from, iOS frames a square.
+      ...Platform.select({ ios: { width: file.width, height: file.height } }),
       freeStyleCropEnabled: true,
       cropperToolbarTitle: 'Crop',
       // The library reports no angle, so turning is left to the Crop screen.

@@ -3,6 +3,7 @@ import Share from 'react-native-share';
 import { downloadTo } from './download';
 import { dropTemporaryFile } from './files';
 import { uriOf } from './filePaths';
+import { afterModalCloses } from './modalTurns';
 
 export const SHARE_VERB = 'Share';
 
@@ -11,18 +12,18 @@ const sharedFolder = () => `${ReactNativeBlobUtil.fs.dirs.CacheDir}/shared`;
 export const clearSharedFiles = () =>
   dropTemporaryFile({ uri: uriOf(sharedFolder()) });
 
+const share = async content => {
+  await afterModalCloses();
+  await Share.open({ ...content, failOnCancel: false });
+};
+
 export const shareDownload = async ({ url, filename, mime, title }) => {
   const path = `${sharedFolder()}/${filename.replace(/[/\\:*?"<>|#%]/g, '-')}`;
   await downloadTo(path, url);
-  await Share.open({
-    url: uriOf(path),
-    type: mime,
-    title,
-    failOnCancel: false,
-  });
+  await share({ url: uriOf(path), type: mime, title });
 };
 
 export const shareText = async ({ message, title }) => {
-  await Share.open({ message, title, failOnCancel: false });
+  await share({ message, title });
   return 'shared';
 };

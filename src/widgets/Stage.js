@@ -62,7 +62,6 @@ export const StageButton = ({
     <Touchable
       label={label}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       {...pressProps}
       disabled={pressProps.disabled || busy}
       style={[

@@ -50,7 +50,6 @@ export const ThumbnailStrip = ({
         <Touchable
           label={labelOf(item, at)}
           aria-current={at === index}
-          accessibilityState={{ selected: at === index }}
           onPress={() => onSelect(item)}
           style={[styles.thumb, at === index && styles.current]}
         >

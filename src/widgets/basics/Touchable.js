@@ -9,10 +9,13 @@ export const Touchable = ({
   ...props
 }) => {
   const styles = useStyles();
+  // Phones know neither aria-pressed nor aria-current.
+  const selected = Boolean(props['aria-pressed'] ?? props['aria-current']);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityState={{ selected }}
       disabled={disabled}
       style={({ pressed, hovered }) => [
         (hovered || pressed) && styles.hovered,

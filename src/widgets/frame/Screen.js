@@ -54,12 +54,14 @@ export const Screen = ({
   ...headerProps
 }) => {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const { bottom: paddingBottom, left, right } = useSafeAreaInsets();
+  // A phone on its side has the notch or the system's buttons at one edge.
+  const sides = { marginLeft: left, marginRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       {header ?? <Header {...headerProps} />}
       <OfflineStrip />
-      <View style={styles.body}>
+      <View style={[styles.body, sides]}>
         <ErrorBoundary>
           {scroll ? (
             <ScrollColumn maxWidth={maxWidth}>{children}</ScrollColumn>
@@ -70,7 +72,7 @@ export const Screen = ({
         </ErrorBoundary>
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom }]}>
+        <View style={[styles.footer, sides, { paddingBottom }]}>
           <View style={[styles.column, { maxWidth }]}>{footer}</View>
         </View>
       ) : null}

@@ -1,7 +1,16 @@
-import { useEffect, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import BottomSheet from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nameEnclosingDialog } from '../../device/browserPage';
+import { useModalTurn } from '../../device/modalTurns';
+import { SheetScrollView } from '../../device/SheetScrollView';
 import { makeStyles, radius, space, useLayout } from '../../theme';
 import { IconButton } from '../basics/Button';
 import { Column, Row } from '../basics/Stacks';
@@ -9,11 +18,21 @@ import { Text } from '../basics/Text';
 import { ErrorBoundary } from '../states/States';
 import { ToastLayer } from './toast';
 
-const Centred = ({ onClose, roomy, overlay, children }) => {
+const DepthContext = createContext(0);
+
+// Left to itself, a modal turns an iPhone upright.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+const Centred = ({ depth, onClose, roomy, overlay, children }) => {
   const styles = useStyles();
   return (
-    <Modal transparent onRequestClose={onClose}>
-      <View style={styles.stage}>
+    <Modal
+      transparent
+      visible={useModalTurn(depth)}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.dialog, roomy && styles.roomy]}>{children}</View>
         <Pressable
           aria-hidden
@@ -21,16 +40,20 @@ const Centred = ({ onClose, roomy, overlay, children }) => {
           style={styles.scrim}
           onPress={onClose}
         />
-      </View>
+      </KeyboardAvoidingView>
       {overlay}
     </Modal>
   );
 };
 
-const Rising = ({ onClose, draggable, overlay, children }) => {
+const Rising = ({ depth, onClose, draggable, overlay, children }) => {
   const styles = useStyles();
   const sheet = useRef(null);
-  useEffect(() => sheet.current.show(), []);
+  const { left, right } = useSafeAreaInsets();
+  const hasTurn = useModalTurn(depth);
+  useEffect(() => {
+    if (hasTurn) sheet.current.show();
+  }, [hasTurn]);
   // The owner decides whether it closes, since it may hold unsaved typing.
   const askOwner = () => {
     onClose();
@@ -44,7 +67,10 @@ const Rising = ({ onClose, draggable, overlay, children }) => {
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.5}
       onRequestClose={askOwner}
-      containerStyle={styles.sheet}
+      containerStyle={[
+        styles.sheet,
+        { paddingLeft: left, paddingRight: right },
+      ]}
       indicatorStyle={styles.handle}
       backdropProps={BACKDROP}
       ExtraOverlayComponent={overlay}
@@ -71,57 +97,61 @@ export const SheetFrame = ({
 }) => {
   const styles = useStyles();
   const { wide, height } = useLayout();
+  const depth = useContext(DepthContext);
   const Frame = wide ? Centred : Rising;
   return (
-    <Frame
-      onClose={onClose}
-      roomy={roomy}
-      draggable={draggable}
-      overlay={
-        <>
-          {overlay}
-          <ToastLayer />
-        </>
-      }
-    >
-      <View
-        ref={view => nameEnclosingDialog(view, title)}
-        style={[styles.content, { maxHeight: height * 0.88 }]}
+    <DepthContext value={depth + 1}>
+      <Frame
+        depth={depth}
+        onClose={onClose}
+        roomy={roomy}
+        draggable={draggable}
+        overlay={
+          <>
+            {overlay}
+            <ToastLayer />
+          </>
+        }
       >
-        <Row style={[styles.heading, wide && styles.dialogHeading]}>
-          <Column gap={0} grow>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" tone="soft">
-                {subtitle}
+        <View
+          ref={view => nameEnclosingDialog(view, title)}
+          style={[styles.content, { maxHeight: height * 0.88 }]}
+        >
+          <Row style={[styles.heading, wide && styles.dialogHeading]}>
+            <Column gap={0} grow>
+              <Text role="heading" aria-level={2} variant="heading">
+                {title}
               </Text>
-            ) : null}
-          </Column>
-          <IconButton
-            icon="close"
-            label="Close"
-            tone="soft"
-            onPress={onClose}
-          />
-        </Row>
-        {top ? <View style={styles.top}>{top}</View> : null}
-        <ErrorBoundary>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.content]}>{children}</View>
-          )}
-        </ErrorBoundary>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
-    </Frame>
+              {subtitle ? (
+                <Text variant="small" tone="soft">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton
+              icon="close"
+              label="Close"
+              tone="soft"
+              onPress={onClose}
+            />
+          </Row>
+          {top ? <View style={styles.top}>{top}</View> : null}
+          <ErrorBoundary>
+            {scroll ? (
+              <SheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </SheetScrollView>
+            ) : (
+              <View style={[styles.body, styles.content]}>{children}</View>
+            )}
+          </ErrorBoundary>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </Frame>
+    </DepthContext>
   );
 };
 
@@ -130,6 +160,7 @@ const useStyles = makeStyles(palette => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   dialog: {
     zIndex: 1,
+    flexShrink: 1,
     width: 480,
     borderRadius: radius.pill,
     borderWidth: 1,

@@ -1,3 +1,4 @@
+import { afterModalCloses } from '../../device/modalTurns';
 import { Button } from '../basics/Button';
 import { Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
@@ -13,7 +14,8 @@ export const ask = ({ title, body, answers }) =>
     current.get()?.settle(null);
     const settle = value => {
       current.set(null);
-      resolve(value);
+      // The answer often closes the sheet beneath.
+      afterModalCloses().then(() => resolve(value));
     };
     current.set({ title, body, answers, settle });
   });

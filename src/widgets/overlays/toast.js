@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {
@@ -59,6 +60,10 @@ export const attempt = async (work, successMessage, options) => {
 const ToastCard = ({ tone, message, action }) => {
   const styles = useStyles();
   const { ink } = toneColors(usePalette(), tone);
+  // Only a browser reads out an alert by its role.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   const act = () => {
     toast.hide();
     action.onPress();

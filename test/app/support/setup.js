@@ -16,6 +16,10 @@ jest.mock('react-native/Libraries/Settings/Settings', () => ({
   __esModule: true,
   default: { get: () => undefined },
 }));
+// Its pauses have a test of their own, and would only slow the others.
+jest.mock('../../../src/device/modalTurns', () =>
+  require('../../../src/device/modalTurns.web'),
+);
 
 // Only a failing test waits this long; a busy machine must not fail a good one.
 configure({ asyncUtilTimeout: 30_000 });

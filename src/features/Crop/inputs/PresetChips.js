@@ -10,7 +10,6 @@ const PresetChip = ({ label, selected, onPress }) => {
     <Touchable
       label={label}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       onPress={onPress}
       style={styles.target}
     >

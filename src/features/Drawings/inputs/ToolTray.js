@@ -14,7 +14,6 @@ const Tool = ({ name, selected, locked, onPress }) => {
     <Touchable
       label={toolLabel(name)}
       aria-pressed={selected}
-      accessibilityState={{ selected }}
       accessibilityHint={locked && name !== 'calibrate' ? NO_SCALE : undefined}
       onPress={onPress}
       style={[styles.tool, selected && (isLit ? styles.lit : styles.held)]}

@@ -3,7 +3,11 @@ import { View } from 'react-native';
 import { jpeg } from '../../../support/pictures.js';
 import { phone } from '../phone';
 
-const device = { id: 'back', hasFlash: true };
+const device = {
+  id: 'back',
+  hasFlash: true,
+  supportsSpeedQualityPrioritization: false,
+};
 
 let scene;
 
@@ -17,7 +21,12 @@ const output = {
 
 export const useCameraDevice = () => device;
 
-export const usePhotoOutput = () => output;
+export const usePhotoOutput = ({ qualityPrioritization }) => {
+  if (qualityPrioritization === 'speed') {
+    throw new Error('This camera does not support speed.');
+  }
+  return output;
+};
 
 export const Camera = ({ isActive, onStarted, style }) => {
   const start = useEffectEvent(onStarted);

@@ -1,0 +1,4 @@
+// A browser stacks dialogs in any order.
+export const afterModalCloses = () => Promise.resolve();
+
+export const useModalTurn = () => true;
