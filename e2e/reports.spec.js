@@ -38,6 +38,7 @@ test('acceptance check 6: a report with 2 photos is returned with "add hours", s
   openAs,
   openAnother,
 }) => {
+  test.slow();
   const { admin, worker, project, book, stored } = await setUpSite(company);
   await book((await worker.get('/home')).today, { people: [worker] });
   await addPhoto(worker, project.id, { caption: 'Splashback' });

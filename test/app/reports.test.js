@@ -10,7 +10,8 @@ import { phone } from './support/phone';
 
 const { standIn, renderApp } = setUpApp();
 
-const DATE = '2027-03-02';
+// Long past, so that the editor always has to ask the server for that day.
+const DATE = '2020-03-03';
 
 let worker;
 let slot;
