@@ -110,6 +110,7 @@ module.exports = {
     {
       files: ['rules/**'],
       env: { node: false },
+      globals: { Intl: 'readonly' },
       rules: {
         'no-restricted-imports': [
           'error',

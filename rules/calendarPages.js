@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { resourcesOf } from './crew.js';
 import { firstDay, lastDay } from './eventTimes.js';
+import { compareText } from './text.js';
 import { addDays, formatDate, startOfWeek, timeIn } from './time.js';
 
 export const CALENDAR_VIEWS = ['month', 'week', 'day'];
@@ -63,8 +64,8 @@ export const stackTasks = tasks => {
   const rows = [];
   const inOrder = [...tasks].sort(
     (a, b) =>
-      a.project_name.localeCompare(b.project_name) ||
-      a.start_date.localeCompare(b.start_date),
+      compareText(a.project_name, b.project_name) ||
+      compareText(a.start_date, b.start_date),
   );
   for (const task of inOrder) {
     const row = rows.find(each => each.at(-1).end_date < task.start_date);

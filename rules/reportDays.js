@@ -2,6 +2,7 @@ import { groupBy, unique } from './collections.js';
 import { firstDay, isLong, isWholeDays, spansByDay } from './eventTimes.js';
 import { isEditable, sameSlot } from './reports.js';
 import { MOST_HEADCOUNT, MOST_HOURS } from './schemas/reports.js';
+import { compareText } from './text.js';
 import { addDays, HOUR_MS, instantAt } from './time.js';
 import { createCalendar } from './workingDays.js';
 
@@ -66,7 +67,7 @@ export const bookedDays = (events, dates, { company, viewer }) => {
 };
 
 export const latestFirst = (first, second) =>
-  second.date.localeCompare(first.date);
+  compareText(second.date, first.date);
 
 /** Returned reports, then drafts, then the booked days with no report, whose status is 'due'. */
 export const notYetSubmitted = ({ reports, booked }, today) => {

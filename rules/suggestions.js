@@ -1,4 +1,4 @@
-import { countOf, fold } from './text.js';
+import { compareText, countOf, fold } from './text.js';
 
 // People and vehicles come with a `state` for the time asked about: free, busy or off.
 
@@ -19,7 +19,7 @@ const mayBeProposed = (person, trades, firmId) =>
 const rank = (people, tests) =>
   [...people].sort((a, b) => {
     const deciding = tests.find(test => Boolean(test(a)) !== Boolean(test(b)));
-    if (!deciding) return a.name.localeCompare(b.name);
+    if (!deciding) return compareText(a.name, b.name);
     return deciding(a) ? -1 : 1;
   });
 
@@ -41,7 +41,7 @@ const proposePerson = (person, trades, drives) =>
 export const rankVehicles = (vehicles, heads) =>
   vehicles
     .filter(vehicle => isFree(vehicle) && vehicle.capacity >= heads)
-    .sort((a, b) => a.capacity - b.capacity || a.name.localeCompare(b.name))
+    .sort((a, b) => a.capacity - b.capacity || compareText(a.name, b.name))
     .map((vehicle, index) =>
       proposal(vehicle, [
         'Free',

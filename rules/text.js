@@ -31,3 +31,10 @@ export const fold = text =>
 /** `countOf(2, 'day')` is "2 days". */
 export const countOf = (count, one, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
+
+/**
+ * Orders names as people do ("Van 2" before "Van 10"), and ISO dates by time.
+ * On Android `localeCompare` builds a collator for every comparison.
+ */
+export const compareText = new Intl.Collator(undefined, { numeric: true })
+  .compare;

@@ -1,5 +1,6 @@
 import { groupBy } from './collections.js';
 import { describeHoursOn, spansByDay } from './eventTimes.js';
+import { compareText } from './text.js';
 
 const NOBODY = { id: 'nobody', name: 'Nobody yet', last: true };
 const NO_PROJECT = { id: 'none', name: 'No project', last: true };
@@ -45,7 +46,7 @@ const LAYOUTS = {
 
 const byName = (a, b) =>
   Number(Boolean(a.last)) - Number(Boolean(b.last)) ||
-  a.name.localeCompare(b.name);
+  compareText(a.name, b.name);
 
 /** A lane for each person, vehicle or project that has something on, with a list of entries for each date. */
 export const weekLanes = ({ events, absences }, { from, to, by, zone }) => {

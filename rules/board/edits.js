@@ -1,6 +1,7 @@
 import { replaceResource } from '../crew.js';
 import { firstDay } from '../eventTimes.js';
 import { eventOnDate } from '../series.js';
+import { compareText } from '../text.js';
 import { addDays, daysBetween } from '../time.js';
 import { shortDates } from '../timeline/words.js';
 import { DAY_MINUTES, instantOfMinute, minuteOf } from './period.js';
@@ -103,7 +104,7 @@ export const draftOf = ({ lane, start, end }, period) => {
 /** The tray's cards: tasks that nobody is booked for, each with the stretch of the axis that it would take. */
 export const trayItems = (tasks, period) =>
   [...tasks]
-    .sort((a, b) => a.start_date.localeCompare(b.start_date))
+    .sort((a, b) => compareText(a.start_date, b.start_date))
     .map(task => {
       const { from, to } = task.to_book;
       const hint = shortDates(from, to);

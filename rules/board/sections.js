@@ -1,6 +1,6 @@
 import { indexById, sameItems, sameValue } from '../collections.js';
 import { resourcesOf } from '../crew.js';
-import { fold } from '../text.js';
+import { compareText, fold } from '../text.js';
 import { bookingOf, laneOf } from './lane.js';
 import { placeInPeriod } from './period.js';
 import {
@@ -43,7 +43,7 @@ const projectsOn = (events, projects) => {
     name: event.project_name,
   }));
   return [...indexById([...booked, ...projects]).values()].sort(
-    (a, b) => Number(!a.id) - Number(!b.id) || a.name.localeCompare(b.name),
+    (a, b) => Number(!a.id) - Number(!b.id) || compareText(a.name, b.name),
   );
 };
 

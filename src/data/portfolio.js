@@ -1,4 +1,5 @@
 import { STATUS_LABELS } from '#rules/projects.js';
+import { compareText } from '#rules/text.js';
 import { projectsApi } from '../api/projects';
 import { readEveryPage, useRead } from './reads';
 
@@ -24,7 +25,7 @@ const readProjects = async filter => {
       readEveryPage(page => projectsApi.list({ ...query, ...page })),
     ),
   );
-  return lists.flat().sort((a, b) => a.start_date.localeCompare(b.start_date));
+  return lists.flat().sort((a, b) => compareText(a.start_date, b.start_date));
 };
 
 /** Every project that passes one of the filters, earliest start first. */

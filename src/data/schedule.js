@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { compareText } from '#rules/text.js';
 import { eventsApi } from '../api/dispatch';
 import { scheduleApi, tasksApi, templatesApi } from '../api/schedule';
 import { shareDownload } from '../device/share';
@@ -52,7 +53,7 @@ export const useMyTasks = () => {
   });
   const tasks = useWithPending(query.items, PENDING_IN_TASKS);
   const items = useMemo(
-    () => [...tasks].sort((a, b) => a.shown_start.localeCompare(b.shown_start)),
+    () => [...tasks].sort((a, b) => compareText(a.shown_start, b.shown_start)),
     [tasks],
   );
   return { ...query, items };

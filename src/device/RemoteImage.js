@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
 import { mediaSource } from './mediaAccess';
 
+/** A picture is decoded at the size of its view, unless it is `zoomable`. */
 export const RemoteImage = ({
   uri,
   label,
   onLoad,
+  zoomable,
   contentFit = 'cover',
   ...rest
 }) => (
@@ -12,6 +14,7 @@ export const RemoteImage = ({
     {...rest}
     source={uri ? mediaSource(uri) : null}
     contentFit={contentFit}
+    allowDownscaling={!zoomable}
     cachePolicy="memory-disk"
     accessible={Boolean(label)}
     accessibilityLabel={label}

@@ -1,5 +1,5 @@
 import { geolocation } from './geolocation';
-import { askPermission } from './permissions';
+import { askPermission, checkPermission } from './permissions';
 
 const FIX = { enableHighAccuracy: true, timeout: 10_000, maximumAge: 60_000 };
 const ROUGH_FIX = { ...FIX, enableHighAccuracy: false };
@@ -9,7 +9,8 @@ const placeOf = ({ coords }) => ({
   lng: coords.longitude,
 });
 
-const mayLocate = async () => (await askPermission('location')) === 'granted';
+const mayLocate = async (find = askPermission) =>
+  (await find('location')) === 'granted';
 
 /** `{lat, lng}`, or null when location is denied or no fix comes in time. */
 export const currentPosition = async () =>
@@ -42,9 +43,15 @@ const follow = onPlace => {
   );
 };
 
+// On Android even a refused prompt sends the app to the background and back, which
+// restarts the watch. Asking each time would flicker the camera for ever.
+let watchHasAsked = false;
+
 /** Reports each new place until stopped. With location denied it reports nothing. */
 export const watchPosition = onPlace => {
-  const watching = mayLocate().then(allowed =>
+  const find = watchHasAsked ? checkPermission : askPermission;
+  watchHasAsked = true;
+  const watching = mayLocate(find).then(allowed =>
     allowed ? follow(onPlace) : null,
   );
   return () =>

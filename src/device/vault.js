@@ -8,7 +8,12 @@ import {
 const service = 'app.renosite.session';
 
 export const vault = {
-  read: async () => (await getGenericPassword({ service })).password ?? null,
+  // Android can lose the key to what is stored. Signing in again replaces both.
+  read: () =>
+    getGenericPassword({ service }).then(
+      found => found.password ?? null,
+      () => null,
+    ),
   write: token =>
     setGenericPassword('session', token, {
       service,

@@ -22,7 +22,7 @@ const layOut = (photo, box, fit) => {
   };
 };
 
-const CroppedHere = ({ photo, fit, label }) => {
+const CroppedHere = ({ photo, fit, ...image }) => {
   const [box, onLayout] = useViewSize();
   const layout = box && layOut(photo, box, fit);
   return (
@@ -32,22 +32,22 @@ const CroppedHere = ({ photo, fit, label }) => {
     >
       {layout && (
         <View style={[styles.clip, layout.window]}>
-          <PhotoOriginal photo={photo} style={layout.picture} label={label} />
+          <PhotoOriginal photo={photo} style={layout.picture} {...image} />
         </View>
       )}
     </View>
   );
 };
 
-const DrawnHere = ({ photo, fit, label }) =>
+const DrawnHere = ({ photo, fit, ...image }) =>
   photo.crop ? (
-    <CroppedHere photo={photo} fit={fit} label={label} />
+    <CroppedHere photo={photo} fit={fit} {...image} />
   ) : (
     <PhotoOriginal
       photo={photo}
       contentFit={fit}
-      label={label}
       style={StyleSheet.absoluteFill}
+      {...image}
     />
   );
 
@@ -66,6 +66,7 @@ export const PhotoImage = ({
   style,
 }) => {
   const isAhead = Boolean(photo.file || photo.crop_pending);
+  const zoomable = size !== 'thumb';
   const [drawn, setDrawn] = useState(null);
   if (isAhead && !samePicture(drawn, photo)) setDrawn(photo);
   const isHandingOver = !isAhead && samePicture(drawn, photo);
@@ -76,6 +77,7 @@ export const PhotoImage = ({
         <DrawnHere
           photo={isAhead ? photo : drawn}
           fit={fit}
+          zoomable={zoomable}
           label={isAhead ? label : undefined}
         />
       ) : null}
@@ -84,6 +86,7 @@ export const PhotoImage = ({
           uri={size === 'thumb' ? photo.thumb_url : photo.image_url}
           contentFit={fit}
           recyclingKey={photo.id}
+          zoomable={zoomable}
           label={label}
           onLoad={() => setDrawn(null)}
           style={StyleSheet.absoluteFill}

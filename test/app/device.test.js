@@ -2,15 +2,17 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Linking } from 'react-native';
+import { requestMultiple } from 'react-native-permissions';
 import { pickDocuments } from '../../src/device/documentPicker';
 import { dropFile, keepFile, keptFile } from '../../src/device/files';
 import { callPhone, openMaps, writeMail } from '../../src/device/links';
-import { currentPosition } from '../../src/device/location';
+import { currentPosition, watchPosition } from '../../src/device/location';
 import { mediaSource, setMediaAccess } from '../../src/device/mediaAccess';
 import { pickPhotos } from '../../src/device/photoLibrary';
 import { quickCrop } from '../../src/device/quickCrop';
 import { shrinkPhoto } from '../../src/device/shrinkPhoto';
 import { storage } from '../../src/device/storage';
+import { vault } from '../../src/device/vault';
 import { jpeg, quarters } from '../support/pictures.js';
 import { phone } from './support/phone';
 
@@ -110,6 +112,25 @@ test('there is no position when location is denied or has no fix', async () => {
   phone.permissions.location = 'granted';
   phone.position = null;
   expect(await currentPosition()).toBeNull();
+});
+
+test('a watch that restarts does not prompt for a refused location again', async () => {
+  phone.permissions.location = 'blocked';
+  requestMultiple.mockClear();
+  const onPlace = jest.fn();
+  await watchPosition(onPlace)();
+  await watchPosition(onPlace)();
+  expect(requestMultiple).toHaveBeenCalledTimes(1);
+  expect(onPlace).not.toHaveBeenCalled();
+});
+
+test('a token that can no longer be decrypted counts as none', async () => {
+  await vault.write('secret');
+  expect(await vault.read()).toBe('secret');
+  phone.keychain.get = () => {
+    throw Object.assign(new Error('No key'), { code: 'E_CRYPTO_FAILED' });
+  };
+  expect(await vault.read()).toBeNull();
 });
 
 test('storage lists and removes by prefix, in key order', async () => {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { daysOfPage, filterCalendar } from '#rules/calendarPages.js';
 import { spansByDay } from '#rules/eventTimes.js';
+import { compareText } from '#rules/text.js';
 import { datesBetween } from '#rules/time.js';
 import { useCompany, usePeople, useViewer } from '../../data';
 import {
@@ -13,8 +14,8 @@ const NO_TASKS = [];
 
 // The same project keeps the same place from day to day.
 const inReadingOrder = (a, b) =>
-  a.starts_at.localeCompare(b.starts_at) ||
-  (a.project_name ?? '').localeCompare(b.project_name ?? '');
+  compareText(a.starts_at, b.starts_at) ||
+  compareText(a.project_name ?? '', b.project_name ?? '');
 
 /** What the page's days hold once filtered: `days` is date -> `{date, events, absences, tasks}`. */
 export const useCalendarPage = ({ view, date, filters, showsTasks }) => {

@@ -1,9 +1,10 @@
 import { countries } from 'countries-list';
+import { compareText } from '#rules/text.js';
 import { ChoiceField } from '../../../widgets';
 
 const OPTIONS = Object.entries(countries)
   .map(([value, { name }]) => ({ value, label: name }))
-  .sort((a, b) => a.label.localeCompare(b.label));
+  .sort((a, b) => compareText(a.label, b.label));
 
 export const CountryField = props => (
   <ChoiceField

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { compareText } from '#rules/text.js';
 import { useDocuments } from '../../../data/documents';
 import { useDrawings } from '../../../data/drawings/queries';
 import { DocumentUploads } from '../../../pickers/DocumentUploads';
@@ -11,8 +12,7 @@ import { pageLabel } from '../drawingWords';
 import { SheetCard } from '../rows/SheetCard';
 import { SheetGrid } from './SheetGrid';
 
-const inSheetOrder = (a, b) =>
-  a.name.localeCompare(b.name, undefined, { numeric: true }) || a.page - b.page;
+const inSheetOrder = (a, b) => compareText(a.name, b.name) || a.page - b.page;
 
 const DocumentSheet = ({ projectId, ...sheet }) => (
   <PickSheet

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { daysTouched } from '#rules/eventTimes.js';
-import { countOf } from '#rules/text.js';
+import { compareText, countOf } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { useCan, useCompany, useToday } from '../../../data';
 import { EventCard } from '../../../pickers/events/EventCard';
@@ -29,7 +29,7 @@ export const BookingList = ({ projectId, query, header }) => {
   const [withPast, setWithPast] = useState(false);
   const [eventId, setEventId] = useState(null);
   const all = toRows(query.items, zone, today).sort((a, b) =>
-    a.date.localeCompare(b.date),
+    compareText(a.date, b.date),
   );
   const rows = all.filter(row => withPast || !row.isPast);
   const hidden = all.length - rows.length;

@@ -14,7 +14,7 @@ export const RESULTS = {
 export const checkMultiple = async names =>
   Object.fromEntries(names.map(name => [name, phone.permissions[name]]));
 
-export const requestMultiple = checkMultiple;
+export const requestMultiple = jest.fn(checkMultiple);
 
 export const openSettings = async () => {
   phone.settingsOpened += 1;
