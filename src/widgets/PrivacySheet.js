@@ -8,7 +8,7 @@ const COLLECTED = [
     icon: 'location-outline',
     title: 'Location',
     subtitle:
-      'Where a photo was taken, and where you are when you stamp a report or pin a site. You are never tracked, and the app works without it.',
+      'Where a photo was taken, and where you are when you stamp a report or pin a site. It is never read in the background, and the app works without it.',
   },
   {
     icon: 'person-outline',

@@ -71,7 +71,9 @@ test('acceptance check 12: a message shows in the open chat, and raises a notifi
   await waitFor(async () =>
     expect(await wanda.get('/chats/counts')).toEqual({ unread: 0, chats: 0 }),
   );
-  expect((await wanda.get('/me')).push_token).toBe('socket');
+  await waitFor(async () =>
+    expect((await wanda.get('/me')).push_token).toBe('socket'),
+  );
 
   await press('Back');
   await setAppState('background');

@@ -29,19 +29,19 @@ const TOPICS = [
     topic: 'mail',
     icon: 'mail-outline',
     label: 'Mail',
-    hint: 'When off, you get no copy by email either.',
+    hint: 'When off, no copy is emailed either.',
   },
   {
     topic: 'dispatch',
     icon: 'calendar-outline',
     label: 'Bookings and tasks',
-    hint: 'When off, changes still wait behind the bell.',
+    hint: 'When off, they wait behind the bell.',
   },
   {
     topic: 'reviews',
     icon: 'clipboard-outline',
     label: 'Report reviews',
-    hint: 'When off, they still wait behind the bell.',
+    hint: 'When off, they wait behind the bell.',
   },
 ];
 
