@@ -29,6 +29,13 @@ body {
   scrollbar-color: #8b8d9280 transparent;
 }
 
+/* Otherwise the browser takes a sideways swipe for itself, and turns it into Back.
+   Each scrolling box starts afresh, so it is set on all of them. */
+[data-swipe-page],
+[data-swipe-page] :not([data-scrolls-across], [data-scrolls-across] *) {
+  touch-action: pan-y pinch-zoom;
+}
+
 :focus-visible {
   outline: 2px solid #ff8f00;
   outline-offset: -2px;

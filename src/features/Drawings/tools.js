@@ -1,4 +1,5 @@
 import { KIND_LABELS } from '#rules/drawings/markups.js';
+import { HAS_POINTER } from '../../device/browserEvents';
 
 const OUTLINE_HINT = 'Tap each corner, or drag across a rectangular room.';
 const LINE_HINT = 'Drag from one end to the other, or tap each end.';
@@ -11,7 +12,7 @@ export const TOOLS = {
   move: {
     label: 'Move',
     icon: 'hand-left-outline',
-    hint: 'Drag to move. Pinch or scroll to zoom.',
+    hint: `Drag to move. ${HAS_POINTER ? 'Scroll' : 'Pinch'} to zoom.`,
   },
   calibrate: {
     label: 'Calibrate',

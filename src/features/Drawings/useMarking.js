@@ -81,7 +81,7 @@ export const useMarking = ({ drawing, view, layers }) => {
 
   const sketch = useSketch({
     view,
-    shape: !isLocked(tool) && TOOLS[tool].shape,
+    shape: isLocked(tool) ? undefined : TOOLS[tool].shape,
     onLift,
   });
   const { points } = sketch;

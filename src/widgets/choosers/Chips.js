@@ -60,11 +60,14 @@ export const Chip = ({
   );
 };
 
+const SCROLLS_ACROSS = { scrollsAcross: '' };
+
 export const Chips = ({ options, value, onChange, style }) => {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
+      dataSet={SCROLLS_ACROSS}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

@@ -44,6 +44,15 @@ export const TabStrip = ({ tabs, value, onChange }) => {
   );
 };
 
+const SWIPE_PAGE = { swipePage: '' };
+
+/** A page of a pager. The browser's style sheet keeps sideways swipes on it from going back in history. */
+export const SwipePage = ({ children }) => (
+  <View dataSet={SWIPE_PAGE} style={useStyles().page}>
+    {children}
+  </View>
+);
+
 export const Tabs = ({ tabs, value, onChange, swipe = true }) => {
   const shown = tabs.filter(Boolean);
   const index = Math.max(
@@ -59,13 +68,14 @@ export const Tabs = ({ tabs, value, onChange, swipe = true }) => {
       swipeEnabled={swipe}
       navigationState={{ index, routes: shown }}
       onIndexChange={next => onChange(shown[next].key)}
-      renderScene={({ route }) => route.render()}
+      renderScene={({ route }) => <SwipePage>{route.render()}</SwipePage>}
       renderTabBar={strip}
     />
   );
 };
 
 const useStyles = makeStyles(palette => ({
+  page: { flex: 1 },
   strip: {
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { RemoteImage } from '../../../device/RemoteImage';
 import { makeStyles, space } from '../../../theme';
-import { Card, Column, Row, StatusWord, Text } from '../../../widgets';
+import { Card, Column, StatusWord, Text } from '../../../widgets';
 import { marksLabel, scaleLabel } from '../drawingWords';
 
 /** A page's picture over its title and, once it is a drawing, its scale and marks. */
@@ -29,15 +29,17 @@ export const SheetCard = ({ title, detail, thumbUrl, drawing, onPress }) => {
           {title}
         </Text>
         {drawing && (
-          <Row between wrap rowGap={0}>
+          <>
+            {details.length > 0 && (
+              <Text variant="caption" tone="soft">
+                {details.join(' · ')}
+              </Text>
+            )}
             <StatusWord
               label={scale}
               tone={drawing.mm_per_unit ? 'success' : 'warning'}
             />
-            <Text variant="caption" tone="soft">
-              {details.join(' · ')}
-            </Text>
-          </Row>
+          </>
         )}
       </Column>
     </Card>

@@ -1,10 +1,24 @@
-import { NO_SCALE, readingOf, shapeProblem } from '#rules/drawings/measure.js';
+import { View } from 'react-native';
+import {
+  NO_SCALE,
+  isMeasure,
+  readingOf,
+  shapeProblem,
+} from '#rules/drawings/measure.js';
 import { POINTS_NEEDED, tidyPoints } from '#rules/drawings/sketch.js';
 import { makeStyles, space } from '../../../theme';
-import { Button, Column, Icon, IconButton, Row, Text } from '../../../widgets';
+import {
+  Badge,
+  Button,
+  Column,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+} from '../../../widgets';
 import { TOOLS } from '../tools';
 
-const ADJUST = 'Drag an end to adjust it.';
+const ADJUST = 'Drag a point to adjust it.';
 const COMPANIONS = {
   area: { kind: 'perimeter', label: 'Perimeter' },
   perimeter: { kind: 'area', label: 'Area' },
@@ -45,10 +59,10 @@ const Reading = ({ kind, points, mmPerUnit }) => {
   );
 };
 
-const Guidance = ({ marking, mmPerUnit }) => {
+const Guidance = ({ marking, mmPerUnit, isKept }) => {
   const styles = useStyles();
   const { tool, kind, sketch } = marking;
-  const { shape, finish } = TOOLS[kind];
+  const { shape, finish = 'Save' } = TOOLS[kind];
   if (tool !== 'calibrate' && marking.isLocked(tool)) {
     return (
       <>
@@ -62,7 +76,18 @@ const Guidance = ({ marking, mmPerUnit }) => {
     );
   }
   const points = tidyPoints(sketch.points);
-  if (points.length === 0) return <Hint>{TOOLS[tool].hint}</Hint>;
+  if (points.length === 0) {
+    return (
+      <>
+        <Hint>{TOOLS[tool].hint}</Hint>
+        {tool === 'move' && isKept && (
+          <View>
+            <Badge tone="success" icon="checkmark" label="Offline ready" />
+          </View>
+        )}
+      </>
+    );
+  }
 
   const cancel = (
     <IconButton
@@ -72,15 +97,11 @@ const Guidance = ({ marking, mmPerUnit }) => {
       onPress={sketch.clear}
     />
   );
-  if (points.length < POINTS_NEEDED[shape] || !finish) {
+  if (points.length < POINTS_NEEDED[shape]) {
     const next = shape === 'segment' ? 'other end' : 'next corner';
     return (
       <>
-        <Hint>
-          {shape === 'point'
-            ? TOOLS[kind].hint
-            : `Tap the ${next}. Hold to magnify, and slide to aim.`}
-        </Hint>
+        <Hint>Tap the {next}. Hold to magnify, and slide to aim.</Hint>
         {cancel}
       </>
     );
@@ -96,7 +117,7 @@ const Guidance = ({ marking, mmPerUnit }) => {
   }
   return (
     <>
-      {kind === 'calibrate' ? (
+      {!isMeasure(kind) ? (
         <Hint>{ADJUST}</Hint>
       ) : (
         <Reading kind={kind} points={points} mmPerUnit={mmPerUnit} />

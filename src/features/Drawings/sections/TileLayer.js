@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import {
   levelFor,
@@ -12,6 +12,7 @@ import { RemoteImage } from '../../../device/RemoteImage';
 
 // Denser screens would fetch over twice the tiles for detail that no eye sees.
 const MOST_DENSITY = 2;
+const RETRY_MS = 1000;
 
 /** Lays a view out in its own pixels and scales it into drawing units, since layout rounds fractions. */
 export const placedAt = ({ scale, left, top, width, height }) => ({
@@ -20,12 +21,28 @@ export const placedAt = ({ scale, left, top, width, height }) => ({
   transform: [{ scale: 1 / scale }, { translateX: left }, { translateY: top }],
 });
 
+/** Counts the tries at a picture, allowing another ever more slowly while there is signal. */
+const useTries = () => {
+  const online = useOnline();
+  const [tries, setTries] = useState(0);
+  const [failedTry, setFailedTry] = useState(null);
+  useEffect(() => {
+    if (failedTry !== tries || !online) return;
+    const timer = setTimeout(setTries, RETRY_MS * 2 ** tries, tries + 1);
+    return () => clearTimeout(timer);
+  }, [failedTry, online, tries]);
+  return [tries, () => setFailedTry(tries)];
+};
+
 const Tile = memo(({ drawing, ...tile }) => {
+  const [tries, onError] = useTries();
   const uri = useTileUri(drawing, tile);
   const place = placedAt(tileRegion(pageSizeOf(drawing), tile));
   return (
     <RemoteImage
+      key={tries}
       uri={uri}
+      onError={onError}
       contentFit="fill"
       testID={`tile-${tile.level}`}
       style={[styles.tile, place]}
@@ -35,7 +52,6 @@ const Tile = memo(({ drawing, ...tile }) => {
 
 /** The page. Each level lies on the coarser ones, which show until it arrives, and with no signal. */
 export const TileLayer = memo(({ drawing, seen, drawn }) => {
-  const online = useOnline();
   const page = pageSizeOf(drawing);
   const density = Math.min(PixelRatio.get(), MOST_DENSITY);
   const sharpest = levelFor(page, seen.scale * density, drawing.deepest_level);
@@ -43,9 +59,8 @@ export const TileLayer = memo(({ drawing, seen, drawn }) => {
     level >= sharpest - 1 ? seen : drawn,
   );
   return tiles.map(tile => (
-    // Mounted afresh when the signal returns, so that one which failed is asked for again.
     <Tile
-      key={[tile.level, tile.column, tile.row, online].join()}
+      key={[tile.level, tile.column, tile.row].join()}
       drawing={drawing}
       {...tile}
     />

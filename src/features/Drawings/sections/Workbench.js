@@ -67,11 +67,7 @@ export const Workbench = ({ drawing }) => {
         navigation.navigate('Document', { documentId, page: String(page) }),
     },
   ];
-  const facts = [
-    pageLabel(drawing),
-    scaleLabel(drawing),
-    isKept && 'Offline ready',
-  ];
+  const facts = [pageLabel(drawing), scaleLabel(drawing)];
 
   return (
     <Screen
@@ -104,7 +100,11 @@ export const Workbench = ({ drawing }) => {
             <ZoomButtons view={view} />
             <UnsentButton drawing={drawing} />
           </View>
-          <GuidanceBar marking={marking} mmPerUnit={drawing.mm_per_unit} />
+          <GuidanceBar
+            isKept={isKept}
+            marking={marking}
+            mmPerUnit={drawing.mm_per_unit}
+          />
           <ToolTray marking={marking} />
         </View>
         {wide && (

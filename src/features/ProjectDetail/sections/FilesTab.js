@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { TabView } from 'react-native-tab-view';
 import { makeStyles, space } from '../../../theme';
-import { Segments } from '../../../widgets';
+import { Segments, SwipePage } from '../../../widgets';
 import { PANES } from '../panes';
 
 const OPTIONS = PANES.map(({ key, title }) => ({ value: key, label: title }));
@@ -30,7 +30,11 @@ export const FilesTab = ({ project }) => {
       lazy
       navigationState={{ index, routes: PANES }}
       onIndexChange={next => show(PANES[next].key)}
-      renderScene={({ route }) => <route.Body projectId={project.id} />}
+      renderScene={({ route }) => (
+        <SwipePage>
+          <route.Body projectId={project.id} />
+        </SwipePage>
+      )}
       renderTabBar={segments}
     />
   );
