@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { isInHouse } from '#rules/permissions.js';
 import { DAY_MS, addDays, addMilliseconds } from '#rules/time.js';
 import { notFound } from '#rules/errors.js';
 import { startOfDay } from '#rules/eventTimes.js';
 import { runAmong } from '../among.js';
+import { unindexed } from '../../platform/database/dialect.js';
 import { visibleProjects } from '../../projects/access.js';
 import { slotsWithin } from '../bookings.js';
 
@@ -88,7 +88,7 @@ const matching = (call, filter, span) => {
 
 // Where a list of ids bounds the search, a plain test of the company would draw SQLite to that index.
 const ofCompany = (call, events) =>
-  events.where(sql`events.company_id || ''`, '=', call.company.id);
+  events.where(unindexed(call.db, 'events.company_id'), '=', call.company.id);
 
 /** The events that the caller may see between two instants, as a table named `events`. */
 export const visibleEvents = (call, { from, to, ...filter }) => {

@@ -15,6 +15,10 @@ export const holdLock = async (transaction, name) => {
 export const contains = (column, text) =>
   sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
+/** A column whose test must not choose the index. SQLite needs telling; PostgreSQL would misjudge how many rows pass. */
+export const unindexed = (db, column) =>
+  isPostgres(db) ? sql.ref(column) : sql`+${sql.ref(column)}`;
+
 /** SQLite plans well only with fresh statistics, which PostgreSQL keeps by itself. */
 export const refreshStatistics = async ({ db }) => {
   if (!isPostgres(db)) await sql`pragma optimize = 0x10002`.execute(db);

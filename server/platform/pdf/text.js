@@ -6,6 +6,7 @@ import { fontFor } from './fonts.js';
 const LINE_HEIGHT = 1.35;
 const BASELINE = 1.05;
 const ELLIPSIS = '…';
+const LONGEST_TRIED_WHOLE = 100;
 
 /** Splits text by font, leaving out what no font can draw. */
 const toRuns = (doc, text, bold) => {
@@ -40,12 +41,15 @@ function* breakablePieces(paragraph, fits) {
 }
 
 function* wrap(text, fits) {
-  for (const paragraph of text.normalize('NFC').split(/\r\n?|\n/)) {
+  for (const typed of text.normalize('NFC').split(/\r\n?|\n/)) {
+    const paragraph = typed.replace(/\p{Cc}/gu, ' ');
+    // Most text is one short line, which then needs measuring only once.
+    if (paragraph.length < LONGEST_TRIED_WHOLE && fits(paragraph)) {
+      yield paragraph.trimEnd();
+      continue;
+    }
     let line = '';
-    for (const piece of breakablePieces(
-      paragraph.replace(/\p{Cc}/gu, ' '),
-      fits,
-    )) {
+    for (const piece of breakablePieces(paragraph, fits)) {
       if (line && !fits(line + piece)) {
         yield line.trimEnd();
         line = '';
