@@ -107,43 +107,42 @@ test("the editor's frame shows what the server renders", async ({
   }
 });
 
-test('C3: a crop and its reset follow on a second device', async ({
+test('C3: a crop and its reset follow in the preview, strip and grid of other devices', async ({
   company: { admin, addUser },
   openAs,
   openAnother,
   isMobile,
 }) => {
   test.skip(!isMobile, 'It is the same at every size.');
-  const { preview } = await newPhoto(admin, jpeg(WIDTH, HEIGHT));
+  const { photo, preview } = await newPhoto(admin, jpeg(WIDTH, HEIGHT));
   const staff = await addUser({ name: 'Sam Ito', role: 'staff' });
-  const pages = [
-    await openAs(staff, preview),
-    await openAnother(admin, preview),
+  const page = await openAs(staff, preview);
+  const other = await openAnother(admin, preview);
+  const grid = await openAnother(admin, `/projects/${photo.project_id}/photos`);
+  const pictures = [
+    ...[page, other].flatMap(device => [
+      device.getByRole('img', { name: 'Hall' }),
+      button(device, 'Photo 1: Hall').locator('img'),
+    ]),
+    grid.getByRole('button', { name: /^Photo: Hall/ }).locator('img'),
   ];
-  const [page] = pages;
 
   const expectEverywhere = async colours => {
-    for (const device of pages) {
-      const pictures = [
-        device.getByRole('img', { name: 'Hall' }),
-        button(device, 'Photo 1: Hall').locator('img'),
-      ];
-      for (const picture of pictures) {
-        const pixelsShown = async () => {
-          const address = await picture.evaluate(async image => {
-            await image.decode();
-            const canvas = document.createElement('canvas');
-            canvas
-              .getContext('2d')
-              .drawImage(image, 0, 0, canvas.width, canvas.height);
-            return canvas.toDataURL();
-          });
-          return cornerColours(Buffer.from(address.split(',')[1], 'base64'));
-        };
-        await expect(async () =>
-          expect(await pixelsShown()).toEqual(colours),
-        ).toPass();
-      }
+    for (const picture of pictures) {
+      const pixelsShown = async () => {
+        const address = await picture.evaluate(async image => {
+          await image.decode();
+          const canvas = document.createElement('canvas');
+          canvas
+            .getContext('2d')
+            .drawImage(image, 0, 0, canvas.width, canvas.height);
+          return canvas.toDataURL();
+        });
+        return cornerColours(Buffer.from(address.split(',')[1], 'base64'));
+      };
+      await expect(async () =>
+        expect(await pixelsShown()).toEqual(colours),
+      ).toPass();
     }
   };
 
@@ -195,6 +194,16 @@ test('the frame reopens in place, zooms, and takes keys and a magnified drag', a
       expect(page.getByTestId('crop-magnifier')).toHaveCSS('opacity', '1'),
   });
   await expect(size).toHaveValue(/^(19|20)\d × 1[45]\d px$/);
+  const canvas = await page.getByTestId('crop-canvas').boundingBox();
+  const shareOfView = async () => {
+    const box = await frameBox(page);
+    return Math.max(box.width / canvas.width, box.height / canvas.height);
+  };
+  await expect.poll(shareOfView).toBeCloseTo(0.75, 1);
+  await button(page, 'Undo').click();
+  await expect(size).toHaveValue('400 × 300 px');
+  await expect.poll(shareOfView).toBeCloseTo(0.75, 1);
+  await button(page, 'Redo').click();
   await expect(button(page, 'Undo')).toBeEnabled();
   for (const key of [
     'Control+z',

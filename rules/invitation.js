@@ -35,3 +35,11 @@ export const readInvitation = link => {
     return null;
   }
 };
+
+/** The same invitation as a link that opens the phone app. */
+export const appLinkFor = ({ server, email, code }) => {
+  const query = Object.entries({ server, email, code })
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+  return `renosite://sign-in?${query}`;
+};

@@ -166,5 +166,13 @@ export const handoverQuery = z.object({
 
 export const handoverInput = handoverQuery.extend({
   to_user_id: id.nullable(),
+  // For a site lead who has already been removed from `project_id`.
+  was_lead: yesOrNo.optional(),
   confirm_conflicts: yesOrNo.optional(),
+});
+
+export const firmHandoverQuery = z.object({ firm_id: id, project_id: id });
+
+export const firmHandoverInput = firmHandoverQuery.extend({
+  to_firm_id: id.nullable(),
 });

@@ -37,17 +37,23 @@ export const myOpenTasks = call => {
     .where(({ exists }) => exists(liveProject));
 };
 
-export const openTasksOf = async (call, userId, { projectId } = {}) => {
+const openTasks = async (call, projectId, ...condition) => {
   const rows = await call.db
     .selectFrom('tasks')
     .select(['id', 'project_id'])
-    .where('id', 'in', taskIdsAssignedTo(call, userId))
+    .where(...condition)
     .where('progress', '<', 100)
     .$if(Boolean(projectId), query => query.where('project_id', '=', projectId))
     .execute();
   const tasks = await dateTasks(call, rows);
   return tasks.sort((a, b) => a.start_date.localeCompare(b.start_date));
 };
+
+export const openTasksOf = (call, userId, { projectId } = {}) =>
+  openTasks(call, projectId, 'id', 'in', taskIdsAssignedTo(call, userId));
+
+export const openTasksOfFirm = (call, firmId, projectId) =>
+  openTasks(call, projectId, 'firm_id', '=', firmId);
 
 export const newAssignees = ({ before, after }) =>
   after.assignee_ids.filter(id => !before?.assignee_ids.includes(id));

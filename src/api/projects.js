@@ -21,7 +21,10 @@ export const contactsApi = {
   projects: (id, page) => api.get(`/contacts/${id}/projects`, page),
 };
 
+const handoverPath = ({ firm_id }) =>
+  firm_id ? '/handover/firm' : '/handover';
+
 export const handoverApi = {
-  read: scope => api.get('/handover', scope),
-  apply: handover => api.post('/handover', handover),
+  read: scope => api.get(handoverPath(scope), scope),
+  apply: handover => api.post(handoverPath(handover), handover),
 };

@@ -2,11 +2,12 @@ import { handoverApi } from '../api/projects';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
-const WORK_KINDS = ['tasks', 'events'];
+const WORK_KINDS = ['tasks', 'events', 'project_members'];
 
-export const hasWork = ({ tasks, events }) => tasks.length + events.length > 0;
+export const hasWork = ({ tasks, events, led_projects }) =>
+  tasks.length + events.length + led_projects.length > 0;
 
-/** A scope is `{user_id, project_id?}`. */
+/** A scope is `{user_id, project_id?}` or `{firm_id, project_id}`. */
 export const hasOpenWork = async scope =>
   hasWork(await handoverApi.read(scope));
 
@@ -19,4 +20,4 @@ export const useOpenWork = scope =>
   });
 
 export const useHandOver = () =>
-  useWrite(handoverApi.apply, { changes: [...WORK_KINDS, 'project_members'] });
+  useWrite(handoverApi.apply, { changes: [...WORK_KINDS, 'project_firms'] });

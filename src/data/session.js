@@ -10,7 +10,8 @@ import { clearSharedFiles } from '../device/share';
 import { storage } from '../device/storage';
 import { vault } from '../device/vault';
 import { store } from '../store';
-import { signedIn, signedOut, userChanged } from '../store/userSlice';
+import { ownerOf, signedIn, signedOut, userChanged } from '../store/userSlice';
+import { dropHeldWork, dropOthersWork, holdWork } from './interruptedWork';
 import { followLiveChanges } from './liveChanges';
 import { queryClient } from './queryClient';
 import { dropAllCopies, dropOldCopies } from './savedCopies';
@@ -42,33 +43,36 @@ const leave = ({ server, notice }) => {
   if (wasSignedIn) signOutListeners.forEach(listener => listener());
 };
 
-// The notice is stored so that a disabled user still reads why after a relaunch.
-const endSession = async notice => {
-  const { server } = store.getState().user;
-  leave({ server, notice });
-  await storage.set(SESSION, { server, notice });
-  await vault.clear();
-  tellOtherTabs(SESSION);
-  await Promise.all([
+const clearCaches = () =>
+  Promise.all([
     dropAllCopies(),
     clearImageCache(),
     clearSharedFiles(),
     clearKeptPdfs(),
   ]);
+
+// The notice is stored so that a disabled user still reads why after a relaunch.
+const endSession = async notice => {
+  const { server } = store.getState().user;
+  leave({ server, notice });
+  // Side by side, so that a full store cannot leave the token behind.
+  await Promise.all([storage.set(SESSION, { server, notice }), vault.clear()]);
+  tellOtherTabs(SESSION);
+  await clearCaches();
 };
 
-const onRejected = error =>
-  endSession(
-    error.code === ACCOUNT_DISABLED
-      ? error.message
-      : 'Your session has ended. Sign in again to carry on.',
-  );
+const onRejected = error => {
+  if (error.code === ACCOUNT_DISABLED) return endSession(error.message);
+  holdWork(ownerOf(store.getState()));
+  return endSession('Your session has ended. Sign in again to carry on.');
+};
 
 const enter = ({ server, token, user, offerPassword }) => {
   disconnect(server);
   connectTo({ server, token, onRejected });
   setMediaAccess({ baseUrl: server, token });
   stopLiveChanges = followLiveChanges({ server, token });
+  dropOthersWork(ownerOf({ user: { user, server } }));
   store.dispatch(signedIn({ user, server, offerPassword }));
 };
 
@@ -78,7 +82,12 @@ const restoreSession = async () => {
     vault.read(),
   ]);
   const server = DEFAULT_SERVER_URL ?? saved?.server ?? '';
-  if (store.getState().user.status === 'signedIn') leave({ server });
+  const owner = ownerOf(store.getState());
+  if (owner) {
+    // Another tab may have met the end of the session first.
+    if (saved?.notice) holdWork(owner);
+    leave({ server });
+  }
   if (token && saved?.user) enter({ server, token, user: saved.user });
   else leave({ server, notice: saved?.notice });
 };
@@ -98,7 +107,8 @@ export const signIn = async ({ server, email, password, code }) => {
   const { token, user } = await (code
     ? authApi.withCode({ email, code })
     : authApi.withPassword({ email, password }));
-  await dropAllCopies();
+  // Whenever a kill comes, this token never meets the last user's name or caches.
+  await Promise.all([storage.set(SESSION, { server }), clearCaches()]);
   await vault.write(token);
   await storage.set(SESSION, { server, user });
   queryClient.clear();
@@ -112,8 +122,10 @@ export const askForCode = ({ server, email }) => {
 };
 
 // With no signal the token cannot be revoked, but it still leaves this device at once.
-export const signOut = () =>
-  Promise.all([authApi.signOut().catch(() => {}), endSession(null)]);
+export const signOut = () => {
+  dropHeldWork();
+  return Promise.all([authApi.signOut().catch(() => {}), endSession(null)]);
+};
 
 export const rememberUser = user => {
   const { server, user: known } = store.getState().user;

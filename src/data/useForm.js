@@ -1,7 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
 import { pick, sameValue } from '#rules/collections.js';
+import { useInterruptedWork } from './interruptedWork';
+
+/** Typing that the end of a session cut off comes back to the same screen's form for the same values. */
+const useInterruptedTyping = ({ formState, getValues, reset }) => {
+  const route = useContext(NavigationRouteContext);
+  const typed = useInterruptedWork({
+    key: hashKey([route?.key, formState.defaultValues]),
+    read: getValues,
+    isUnsaved: () => formState.isDirty,
+  });
+  useEffect(() => {
+    if (typed) reset(typed, { keepDefaultValues: true });
+  }, [typed, reset]);
+};
 
 /**
  * A form checked by the same schema as its route. `onSubmit` gets the parsed
@@ -13,6 +29,7 @@ export const useForm = ({ schema, defaults, onSubmit }) => {
     resolver: zodResolver(schema),
     defaultValues: defaults,
   });
+  useInterruptedTyping(form);
   const [error, setError] = useState(null);
   const submitting = useRef(false);
   // Fields on screen enrol here, so that a message with nowhere to go is still shown.

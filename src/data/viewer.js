@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { can } from '#rules/permissions.js';
 import { profileApi } from '../api/accounts';
+import { ownerOf } from '../store/userSlice';
 import { useRead } from './reads';
 import { rememberUser } from './session';
 import { useWrite } from './writes';
@@ -32,3 +33,6 @@ export const useChangeProfile = () =>
 
 export const useSetPassword = () =>
   useWrite(profileApi.setPassword, { changes: ['users'] });
+
+/** Whose data on this device is in use: see `ownerOf`. */
+export const useOwner = () => useSelector(ownerOf);

@@ -20,6 +20,9 @@ export const keepFile = async (file, name) => {
   return name;
 };
 
+export const keptFileNames = async () =>
+  (await fs.exists(folder())) ? fs.ls(folder()) : [];
+
 export const keptFileUri = async name => uriOf(keptPath(name));
 
 export const keptFile = async (name, { type }) => {

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const store = createStore('renosite-files', 'files');
 const objectUrls = new Map();
@@ -22,6 +22,8 @@ export const keepFile = async (file, name) => {
   );
   return name;
 };
+
+export const keptFileNames = () => keys(store);
 
 export const keptFileUri = async name => {
   const blob = await readBlob(name);

@@ -6,6 +6,8 @@ import {
 import { useEffect } from 'react';
 import { useViewer } from '../data';
 import { useOutboxService } from '../data/outbox';
+import { useLeftOverPictures } from '../data/photos/intake';
+import { useKeptLedgerSelections } from '../data/photos/ledgerSelection';
 import { fetchCodeAhead } from '../device/browserPage';
 import { makeStyles, useLayout } from '../theme';
 import { mayOpen, ROUTES } from './routes';
@@ -34,6 +36,8 @@ export const Navigator = stackProps => {
     [role],
   );
   useOutboxService();
+  useLeftOverPictures();
+  useKeptLedgerSelections();
   useNoticeService(stackRef);
   const renderMenu = ({ navigation }) => (
     <SideMenu stackRef={stackRef} onChosen={navigation.closeDrawer} />

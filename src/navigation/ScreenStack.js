@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
+import { useInterruptedWork } from '../data/interruptedWork';
 import { OpenMenuContext } from '../widgets/frame/place';
 import { HOME_STATE, linking } from './linking';
 import { SCREENS } from './screens';
@@ -23,27 +24,35 @@ const DOCUMENT_TITLE = {
  * that opening the drawer never becomes an entry in the browser's history.
  */
 export const ScreenStack = memo(
-  ({ stackRef, startsAtHome, openMenu, onReady }) => (
-    <NavigationIndependentTree>
-      <OpenMenuContext value={openMenu}>
-        <NavigationContainer
-          ref={stackRef}
-          theme={useNavigationTheme()}
-          linking={linking}
-          initialState={startsAtHome ? HOME_STATE : undefined}
-          documentTitle={DOCUMENT_TITLE}
-          onReady={onReady}
-        >
-          <Stack.Navigator
-            initialRouteName="Home"
-            screenOptions={SCREEN_OPTIONS}
+  ({ stackRef, startsAtHome, openMenu, onReady }) => {
+    const interruptedAt = useInterruptedWork({
+      key: 'screens',
+      read: () => stackRef.getRootState(),
+    });
+    return (
+      <NavigationIndependentTree>
+        <OpenMenuContext value={openMenu}>
+          <NavigationContainer
+            ref={stackRef}
+            theme={useNavigationTheme()}
+            linking={linking}
+            initialState={
+              interruptedAt ?? (startsAtHome ? HOME_STATE : undefined)
+            }
+            documentTitle={DOCUMENT_TITLE}
+            onReady={onReady}
           >
-            {SCREENS.map(screen => (
-              <Stack.Screen key={screen.name} {...screen} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </OpenMenuContext>
-    </NavigationIndependentTree>
-  ),
+            <Stack.Navigator
+              initialRouteName="Home"
+              screenOptions={SCREEN_OPTIONS}
+            >
+              {SCREENS.map(screen => (
+                <Stack.Screen key={screen.name} {...screen} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </OpenMenuContext>
+      </NavigationIndependentTree>
+    );
+  },
 );

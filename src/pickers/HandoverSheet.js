@@ -1,8 +1,5 @@
 import { useState } from 'react';
-import { describeSpan } from '#rules/eventTimes.js';
 import { countOf } from '#rules/text.js';
-import { formatDate } from '#rules/time.js';
-import { useCompany } from '../data';
 import {
   hasOpenWork,
   hasWork,
@@ -10,62 +7,17 @@ import {
   useOpenWork,
 } from '../data/handover';
 import {
+  Banner,
   Button,
-  Card,
   EmptyState,
-  ListRow,
   Loaded,
   Sheet,
   confirm,
   toast,
 } from '../widgets';
+import { FirmPicker } from './FirmPicker';
+import { OpenWork } from './OpenWork';
 import { PeoplePicker } from './PeoplePicker';
-
-const MOST_LISTED = 20;
-
-const WorkList = ({ noun, icon, items, rowOf }) =>
-  items.length > 0 && (
-    <Card flush icon={icon} title={countOf(items.length, noun)}>
-      {items.slice(0, MOST_LISTED).map((item, index) => (
-        <ListRow
-          key={item.id}
-          last={index === items.length - 1}
-          {...rowOf(item)}
-        />
-      ))}
-      {items.length > MOST_LISTED && (
-        <ListRow last title={`and ${items.length - MOST_LISTED} more`} />
-      )}
-    </Card>
-  );
-
-const OpenWork = ({ work }) => {
-  const zone = useCompany().time_zone;
-  const caption = (item, when) =>
-    [item.project_name, when].filter(Boolean).join(' · ');
-  return (
-    <>
-      <WorkList
-        noun="open task"
-        icon="checkbox-outline"
-        items={work.tasks}
-        rowOf={task => ({
-          title: task.name,
-          subtitle: caption(task, formatDate(task.start_date)),
-        })}
-      />
-      <WorkList
-        noun="future booking"
-        icon="calendar-outline"
-        items={work.events}
-        rowOf={event => ({
-          title: event.title,
-          subtitle: caption(event, describeSpan(event, zone)),
-        })}
-      />
-    </>
-  );
-};
 
 const askAboutClashes = ({ message, body }) =>
   confirm({
@@ -74,17 +26,39 @@ const askAboutClashes = ({ message, body }) =>
     confirmLabel: 'Hand over anyway',
   });
 
-const OpenHandoverSheet = ({ person, projectId, onClose }) => {
-  const scope = { user_id: person.id, project_id: projectId };
+// What differs between a person who leaves and a firm that does.
+const leavingPerson = (person, project_id) => ({
+  ...person,
+  scope: { user_id: person.id, project_id },
+  // Once removed, a member is no longer known to the server as the site lead.
+  wasLead: Boolean(project_id && person.is_lead),
+  successorField: 'to_user_id',
+  Picker: PeoplePicker,
+  hint: 'They join each project that the work is in.',
+});
+
+const leavingFirm = (firm, project_id) => ({
+  ...firm,
+  scope: { firm_id: firm.id, project_id },
+  wasLead: false,
+  successorField: 'to_firm_id',
+  Picker: FirmPicker,
+  hint: 'The firm joins this project. Add its people under Members.',
+});
+
+const OpenHandoverSheet = ({ leaver, onClose }) => {
+  const { scope, wasLead, successorField, Picker } = leaver;
   const query = useOpenWork(scope);
   const handOver = useHandOver();
   const [successorId, setSuccessorId] = useState(null);
+  const leavesWork = work => wasLead || hasWork(work);
 
   const apply = async confirm_conflicts => {
     try {
       await handOver.run({
         ...scope,
-        to_user_id: successorId,
+        [successorField]: successorId,
+        ...(wasLead && { was_lead: true }),
         confirm_conflicts,
       });
       toast.success(successorId ? 'Handed over' : 'Taken off the work');
@@ -98,19 +72,19 @@ const OpenHandoverSheet = ({ person, projectId, onClose }) => {
   return (
     <Sheet
       title="Hand over work"
-      subtitle={person.name}
+      subtitle={leaver.name}
       onClose={onClose}
       footer={
-        query.data && hasWork(query.data) ? (
+        query.data && leavesWork(query.data) ? (
           <>
-            <PeoplePicker
+            <Picker
               single
+              hint={leaver.hint}
               label="Hand over to"
               placeholder="Nobody: leave it unassigned"
-              hint="They join each project that the work is in."
               value={successorId}
               onChange={setSuccessorId}
-              filter={other => other.id !== person.id}
+              filter={other => other.id !== leaver.id}
             />
             <Button
               title={successorId ? 'Hand over' : 'Take off this work'}
@@ -126,14 +100,22 @@ const OpenHandoverSheet = ({ person, projectId, onClose }) => {
     >
       <Loaded query={query}>
         {work =>
-          hasWork(work) ? (
-            <OpenWork work={work} />
+          leavesWork(work) ? (
+            <>
+              {wasLead && (
+                <Banner
+                  icon="star-outline"
+                  message={`${leaver.name} was the site lead. Whoever you choose becomes it.`}
+                />
+              )}
+              <OpenWork work={work} />
+            </>
           ) : (
             <EmptyState
               icon="checkmark-done-outline"
               tone="success"
               title="Nothing to hand over"
-              message={`${person.name} has no open tasks or future bookings.`}
+              message={`${leaver.name} has no open tasks or future bookings.`}
             />
           )
         }
@@ -142,21 +124,33 @@ const OpenHandoverSheet = ({ person, projectId, onClose }) => {
   );
 };
 
-export const HandoverSheet = ({ visible = true, person, ...props }) =>
+export const HandoverSheet = ({ visible = true, person, onClose }) =>
   visible && person ? (
-    <OpenHandoverSheet key={person.id} person={person} {...props} />
+    <OpenHandoverSheet
+      key={person.id}
+      leaver={leavingPerson(person)}
+      onClose={onClose}
+    />
   ) : null;
 
-/** `offer(people)` shows the sheet for each who leaves work behind in the project; render `sheet`. */
+/** `offer(people, firms)` shows the sheet for each that leaves work behind in the project; render `sheet`. */
 export const useHandoverOffer = projectId => {
   const [turn, setTurn] = useState(null);
-  const offer = async people => {
-    for (const person of people) {
-      if (await hasOpenWork({ user_id: person.id, project_id: projectId })) {
-        await new Promise(onClose => setTurn({ person, onClose }));
+  const offer = async (people, firms = []) => {
+    // Firms first: saving a task that still names a firm would bring it back to the project.
+    const leavers = [
+      ...firms.map(firm => leavingFirm(firm, projectId)),
+      ...people.map(person => leavingPerson(person, projectId)),
+    ];
+    for (const leaver of leavers) {
+      if (leaver.wasLead || (await hasOpenWork(leaver.scope))) {
+        await new Promise(onClose => setTurn({ leaver, onClose }));
         setTurn(null);
       }
     }
   };
-  return { offer, sheet: <HandoverSheet projectId={projectId} {...turn} /> };
+  return {
+    offer,
+    sheet: turn && <OpenHandoverSheet key={turn.leaver.id} {...turn} />,
+  };
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { countOf } from '#rules/text.js';
+import { useOwner } from '../data/viewer';
 import { cropJustTaken, takeInPicture } from '../data/photos/intake';
 import { pickPhotos } from '../device/photoLibrary';
 import { CAN_QUICK_CROP } from '../device/quickCrop';
@@ -18,6 +19,8 @@ const describeRefusals = ([first, ...others]) =>
 /** Adds shots, picks and dropped files to a project. `latest` is the one that "Crop now" opens. */
 export const usePhotoIntake = details => {
   const navigation = useNavigation();
+  // Read here, since a shot may come out of the camera after the session has ended.
+  const owner = useOwner();
   const [preparing, setPreparing] = useState(0);
   const [addedCount, setAddedCount] = useState(0);
   const [latest, setLatest] = useState(null);
@@ -28,9 +31,12 @@ export const usePhotoIntake = details => {
     const refusals = [];
     const addOne = async picture => {
       try {
-        added.push(await takeInPicture(picture, details));
-        setLatest(added.at(-1));
-        setAddedCount(count => count + 1);
+        const taken = await takeInPicture(picture, details, owner);
+        if (taken) {
+          added.push(taken);
+          setLatest(taken);
+          setAddedCount(count => count + 1);
+        }
       } catch (error) {
         refusals.push({ name: picture.name, reason: error.message });
       }
@@ -51,7 +57,7 @@ export const usePhotoIntake = details => {
     });
 
   const cropNow = taken =>
-    CAN_QUICK_CROP
+    CAN_QUICK_CROP && taken.shrunk
       ? cropJustTaken(taken).catch(toast.error)
       : navigation.navigate('Crop', { photoId: taken.id });
 

@@ -15,6 +15,7 @@ export const ledgerSlice = createSlice({
       const other = { [first]: second, [second]: first };
       state[projectId] = state[projectId].map(id => other[id] ?? id);
     },
+    restored: (state, { payload }) => ({ ...payload, ...state }),
     cleared: () => ({}),
   },
 });

@@ -39,3 +39,7 @@ export const userSlice = createSlice({
 
 export const { signedIn, signedOut, userChanged, passwordOfferClosed } =
   userSlice.actions;
+
+/** Names the signed-in user on their server, for what the device keeps apart for each. */
+export const ownerOf = ({ user: { user, server } }) =>
+  user ? `${server} ${user.id}` : null;

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '../../src/data/session';
 import { addPhoto } from '../support/pictures.js';
 import { press, setUpApp, type } from './support/app';
 
@@ -134,7 +135,7 @@ test('photos that could not be deleted stay selected, with the cause', async () 
   expect(await onServer(`project_id=${project.id}`)).toHaveLength(2);
 });
 
-test('a selection goes into the ledger selection and out again', async () => {
+test('a selection goes into the ledger selection, out again, and is kept on the device', async () => {
   await openGallery();
   await select('New tiles', 'Café shelf');
   await press('Ledger');
@@ -144,6 +145,11 @@ test('a selection goes into the ledger selection and out again', async () => {
 
   await select('New tiles');
   await press('Leave out');
+  expect(await screen.findByText('1 for the ledger')).toBeOnTheScreen();
+
+  // Signing out empties the app's memory, as closing it does.
+  await act(signOut);
+  await openGallery();
   expect(await screen.findByText('1 for the ledger')).toBeOnTheScreen();
 });
 

@@ -111,3 +111,32 @@ test('with no signal, a cold start shows a project that the worker is due at, ne
   expect(await screen.findByText('Joanna Hartley')).toBeVisible();
   expect(screen.getByText(/Saved copy/)).toBeVisible();
 });
+
+test('a save that fails between the details and the team says so, and saving again finishes it', async () => {
+  const { admin } = await standIn.newCompany();
+  const firm = await admin.post('/firms', {
+    name: 'Volt',
+    trade: 'Electrical',
+  });
+  const project = await addProject(admin, { firm_ids: [firm.id] });
+  const task = await admin.post('/tasks', {
+    project_id: project.id,
+    name: 'Rewire',
+    duration_days: 2,
+    firm_id: firm.id,
+  });
+  await renderApp({ as: admin, at: `/project-editor/${project.id}` });
+  await type('Project name', 'Loft');
+  await press('Remove Volt');
+  await standIn.fault({ match: 'DELETE /projects', mode: 403, times: 1 });
+  await press('Save');
+  await screen.findByText(/details are saved, but not all of its team/);
+  expect((await admin.get(project.url)).name).toBe('Loft');
+
+  await press('Save');
+  await screen.findByText('1 open task');
+  await press('Take off this work');
+  await screen.findByText('Taken off the work');
+  expect((await admin.get(`${project.url}/firms`)).items).toEqual([]);
+  expect((await admin.get(`/tasks/${task.id}`)).firm_id).toBeNull();
+});

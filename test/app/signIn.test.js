@@ -111,3 +111,26 @@ test('M4: signing out with no signal leaves nothing for the next user', async ()
   await screen.findByRole('button', { name: 'All, 1' });
   expect(screen.queryByText('Sam Site')).toBeNull();
 });
+
+describe('when the session ends under an open form', () => {
+  let company;
+  beforeEach(async () => {
+    company = await standIn.newCompany();
+    await renderApp({ as: company.admin, at: '/project-editor' });
+    await type('Project name', 'Smith kitchen');
+    await standIn.fault({ match: 'POST /projects', mode: 401, times: 1 });
+    await press('Save');
+    await screen.findByText(/Your session has ended/);
+  });
+
+  test('the same user comes back to it, with the typing', async () => {
+    await signIn(company.admin);
+    expect(await screen.findByDisplayValue('Smith kitchen')).toBeOnTheScreen();
+  });
+
+  test('another user lands on Home', async () => {
+    await signIn(await company.addUser({ name: 'Ada', role: 'admin' }));
+    await findHome();
+    expect(screen.queryByDisplayValue('Smith kitchen')).toBeNull();
+  });
+});

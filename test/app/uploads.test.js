@@ -1,10 +1,12 @@
 // The outbox with the app's own session, storage and client, against the real server.
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { addPhoto, editPhoto } from '../../src/data/photos/actions';
-import { keepFile } from '../../src/device/files';
+import { editPhoto } from '../../src/data/photos/actions';
+import { takeInPicture } from '../../src/data/photos/intake';
 import { uriOf } from '../../src/device/filePaths';
-import { jpeg } from '../support/pictures.js';
+import { store } from '../../src/store';
+import { ownerOf } from '../../src/store/userSlice';
+import { addPhoto, jpeg } from '../support/pictures.js';
 import { addProject } from '../support/projects.js';
 import { launchApp, press, setOnline, setUpApp } from './support/app';
 import { phone } from './support/phone';
@@ -25,10 +27,9 @@ const queuePhoto = async caption => {
   const shot = {
     uri: uriOf(phone.writeToCache(await jpeg(size.width, size.height))),
   };
-  const file = await keepFile(shot, `${caption}.jpg`);
-  return act(() =>
-    addPhoto({ project_id: project.id, file, caption, ...size }),
-  );
+  const details = { project_id: project.id, caption };
+  const owner = ownerOf(store.getState());
+  return (await act(() => takeInPicture(shot, details, owner))).id;
 };
 
 const expectAllSent = async photos => {
@@ -113,4 +114,18 @@ test('signing out with uploads pending warns with their count', async () => {
   expect(
     await screen.findByText(/^2 uploads have not been sent/),
   ).toBeOnTheScreen();
+});
+
+test('two offline edits of one field meet a newer one with one question, about the last', async () => {
+  const photo = await addPhoto(admin, project.id);
+  for (const caption of ['Damp', 'Rising damp']) {
+    await act(() => editPhoto(photo, { caption }));
+  }
+  await admin.patch(`/photos/${photo.id}`, { caption: 'Dry' });
+  await setOnline(true);
+  await screen.findByText('Theirs: Caption “Dry”');
+  expect(screen.queryByText(/“Damp”/)).toBeNull();
+  await press('Keep mine');
+  await screen.findByText('Everything is sent');
+  expect((await admin.get(`/photos/${photo.id}`)).caption).toBe('Rising damp');
 });

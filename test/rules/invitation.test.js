@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readInvitation, serverAddress } from '#rules/invitation.js';
+import {
+  appLinkFor,
+  readInvitation,
+  serverAddress,
+} from '#rules/invitation.js';
 
 test('a server address is cut down to its origin, and is HTTPS unless it says otherwise', () => {
   const tidied = {
@@ -48,4 +52,13 @@ test('other text is no invitation', () => {
     'renosite://sign-in?email=%4',
   ])
     assert.equal(readInvitation(text), null, text);
+});
+
+test('the link for the phone app carries the whole invitation', () => {
+  const invitation = {
+    server: 'http://192.168.1.20:4000',
+    email: 'sam+site&co@example.com',
+    code: '01234567',
+  };
+  assert.deepEqual(readInvitation(appLinkFor(invitation)), invitation);
 });

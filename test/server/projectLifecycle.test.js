@@ -244,6 +244,78 @@ test('a removed member is taken off one project’s work only', async () => {
   );
 });
 
+test('a site lead is passed on, from someone disabled or already removed', async () => {
+  const [first, second, third] = [
+    await firm.addUser(),
+    await firm.addUser(),
+    await firm.addUser(),
+  ].map(({ user }) => user.id);
+  const project = await addProject(admin);
+  await admin.post(`${project.url}/members`, { user_id: first, is_lead: true });
+  const leads = async () =>
+    (await admin.get(`${project.url}/members`)).items
+      .filter(member => member.is_lead)
+      .map(member => member.id);
+
+  await admin.patch(`/users/${first}`, { active: false });
+  const { led_projects } = await admin.get(`/handover?user_id=${first}`);
+  assert.deepEqual(led_projects, [{ id: project.id, name: project.name }]);
+  await admin.post('/handover', { user_id: first, to_user_id: second });
+  assert.deepEqual(await leads(), [second]);
+
+  await admin.delete(`${project.url}/members/${second}`);
+  await admin.post('/handover', {
+    user_id: second,
+    project_id: project.id,
+    to_user_id: third,
+    was_lead: true,
+  });
+  assert.deepEqual(await leads(), [third]);
+  await admin.post('/handover', { user_id: third, to_user_id: null });
+  assert.deepEqual(await leads(), []);
+});
+
+test('a removed firm’s open tasks and bookings go to another firm, or to none', async () => {
+  const [firm_id, to_firm_id] = [partner, otherPartner].map(
+    ({ user }) => user.firm_id,
+  );
+  const project = await addProject(admin, { firm_ids: [firm_id] });
+  const done = await addTask(project, { firm_id, progress: 100 });
+  const open = await addTask(project, { firm_id });
+  const event = await book(project, '19');
+  await admin.patch(`/events/${event.id}`, { firm_id, headcount: 3 });
+  await admin.delete(`${project.url}/firms/${firm_id}`);
+  const firmsOfWork = () =>
+    Promise.all(
+      [`/tasks/${done.id}`, `/tasks/${open.id}`, `/events/${event.id}`].map(
+        async url => (await admin.get(url)).firm_id,
+      ),
+    );
+
+  const project_id = project.id;
+  const work = await admin.get(
+    `/handover/firm?firm_id=${firm_id}&project_id=${project_id}`,
+  );
+  assert.deepEqual(
+    [...work.tasks, ...work.events].map(item => item.id),
+    [open.id, event.id],
+  );
+  await admin.post('/handover/firm', { firm_id, project_id, to_firm_id });
+  assert.deepEqual(await firmsOfWork(), [firm_id, to_firm_id, to_firm_id]);
+  const { items } = await admin.get(`${project.url}/firms`);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [to_firm_id],
+  );
+
+  await admin.post('/handover/firm', {
+    firm_id: to_firm_id,
+    project_id,
+    to_firm_id: null,
+  });
+  assert.deepEqual(await firmsOfWork(), [firm_id, null, null]);
+});
+
 test('history names a task’s assignees to a partner by trade only', async () => {
   const project = await addProject(admin, {
     member_ids: [partner.user.id, otherPartner.user.id],

@@ -4,13 +4,30 @@ import { invalid } from '#rules/errors.js';
 import { loadEvents } from '../../dispatch/events/queries.js';
 import { writeEvents } from '../../dispatch/events/write.js';
 import { findRecord, recordsByIds } from '../../platform/records.js';
-import { loadProject } from '../../projects/access.js';
-import { addMembers, mayJoin } from '../../projects/members/service.js';
+import { loadProject, visibleProjects } from '../../projects/access.js';
+import {
+  addMembers,
+  mayJoin,
+  saveMember,
+} from '../../projects/members/service.js';
 import { peopleByIds } from '../../projects/people.js';
 import { openTasksOf } from '../../schedule/assignments.js';
 import { saveTasks } from '../../schedule/taskService.js';
 
-/** A person's unfinished tasks and the bookings that have not ended, in one project or all. */
+const projectsLedBy = (call, userId, projectId) =>
+  visibleProjects(call)
+    .innerJoin('project_members', 'project_members.project_id', 'projects.id')
+    .select(['projects.id', 'projects.name'])
+    .where('project_members.user_id', '=', userId)
+    .where('project_members.is_lead', '=', true)
+    .where('projects.status', '!=', 'completed')
+    .$if(Boolean(projectId), query =>
+      query.where('projects.id', '=', projectId),
+    )
+    .orderBy('projects.name')
+    .execute();
+
+/** A person's unfinished tasks, bookings that have not ended and sites that they lead, in one project or all. */
 export const openWorkOf = async (call, { user_id, project_id }) => {
   await findRecord(call, 'users', user_id);
   if (project_id) await loadProject(call, project_id);
@@ -21,6 +38,7 @@ export const openWorkOf = async (call, { user_id, project_id }) => {
       project_id,
       from: call.now,
     }),
+    led_projects: await projectsLedBy(call, user_id, project_id),
   };
 };
 
@@ -33,10 +51,23 @@ const checkSuccessor = async (call, { user_id, to_user_id }) => {
   );
 };
 
+const passOnLead = async (call, ledProjects, handover) => {
+  const { user_id, to_user_id, project_id, was_lead } = handover;
+  const left = was_lead && project_id && to_user_id ? [{ id: project_id }] : [];
+  for (const project of [...ledProjects, ...left]) {
+    if (to_user_id) await addMembers(call, project, [to_user_id]);
+    await saveMember(call, {
+      project_id: project.id,
+      user_id: to_user_id ?? user_id,
+      is_lead: Boolean(to_user_id),
+    });
+  }
+};
+
 /** Gives the work to `to_user_id`, who joins its projects, or with null to nobody. The past stays as it was. */
 export const handOver = async (call, handover) => {
   const { user_id, to_user_id, confirm_conflicts } = handover;
-  const { tasks, events } = await openWorkOf(call, handover);
+  const { tasks, events, led_projects } = await openWorkOf(call, handover);
   if (to_user_id) await checkSuccessor(call, handover);
 
   const projectIds = unique([...tasks, ...events].map(item => item.project_id));
@@ -56,6 +87,8 @@ export const handOver = async (call, handover) => {
     }));
     if (update) await saveTasks(call, project, { update });
   }
+
+  await passOnLead(call, led_projects, handover);
 
   const changes = events.map(before => ({
     before,

@@ -1,4 +1,9 @@
-import { RETRY_DELAYS_MS, afterFailure, nextToSend } from './queue';
+import {
+  RETRY_DELAYS_MS,
+  afterFailure,
+  isOverwritten,
+  nextToSend,
+} from './queue';
 
 /** Sends a shelf's items one at a time, in order, while there is a network. */
 export const createCourier = ({ shelf, kinds, clock, lock, onChange }) => {
@@ -52,7 +57,12 @@ export const createCourier = ({ shelf, kinds, clock, lock, onChange }) => {
     } catch (error) {
       if (error.status === 401) session.abort();
       const interrupted = session.signal.aborted || outages !== outagesBefore;
-      return interrupted ? null : afterFailure(item, error);
+      if (interrupted) return null;
+      // Of several edits that meet someone else's, only the last is worth a question.
+      const isMoot =
+        error.code === 'stale' &&
+        isOverwritten(item, shelf.items(), kinds[item.kind]);
+      return isMoot ? { state: 'done' } : afterFailure(item, error);
     }
   };
 

@@ -82,11 +82,11 @@ export const createOutbox = ({
       courier.wake();
     },
 
-    /** Resolves once the item is stored. */
-    add: async ({ kind, subject, needs = [], payload }) => {
+    /** Resolves once the item is stored. An `id` that is already here adds nothing. */
+    add: async ({ id = newId(), kind, subject, needs = [], payload }) => {
       await shelf.append({
         format: FORMAT,
-        id: newId(),
+        id,
         key: newId(),
         order: clock.now(),
         created_at: new Date(clock.now()).toISOString(),

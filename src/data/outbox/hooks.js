@@ -1,12 +1,13 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { useOwner } from '../viewer';
 import { KINDS } from './kinds';
-import { openOutbox, ownerOf } from './outbox';
+import { openOutbox } from './outbox';
 
 const isUnsent = item => item.state !== 'done';
 
 export const useOutboxService = () => {
-  const owner = useSelector(ownerOf);
+  const owner = useOwner();
   useLayoutEffect(() => (owner ? openOutbox(owner) : undefined), [owner]);
 };
 

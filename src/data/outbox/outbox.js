@@ -8,6 +8,7 @@ import {
 import { storage } from '../../device/storage';
 import { store } from '../../store';
 import { outboxSlice } from '../../store/outboxSlice';
+import { ownerOf } from '../../store/userSlice';
 import { createOutbox } from './engine';
 import { KINDS } from './kinds';
 
@@ -20,9 +21,6 @@ const clock = {
 let engine = null;
 
 const mirror = items => store.dispatch(outboxSlice.actions.mirrored(items));
-
-export const ownerOf = ({ user: { user, server } }) =>
-  user ? `${server} ${user.id}` : null;
 
 /** Runs an owner's outbox until they are no longer the one signed in. */
 export const openOutbox = owner => {

@@ -42,6 +42,17 @@ export const nextToSend = items => {
   return items.find(item => item.state === 'queued' && !blocked.has(item.id));
 };
 
+/** Whether a later item will replace all that this one says. */
+export const isOverwritten = (item, items, { overwrites }) =>
+  items.some(
+    other =>
+      other.kind === item.kind &&
+      other.subject === item.subject &&
+      other.state === 'queued' &&
+      other.order > item.order &&
+      overwrites?.(other.payload, item.payload),
+  );
+
 /** The fields that change on an item when sending it threw `thrown`. */
 export const afterFailure = (item, thrown) => {
   const error = {

@@ -1,11 +1,13 @@
 import { inOrder, readStored } from './queue';
 
+export const OUTBOX_PREFIX = 'outbox:';
+
 /**
  * One owner's items in storage, a key each, with a copy in memory. Changes run
  * one at a time and reach the copy only once they are stored.
  */
 export const createShelf = ({ owner, storage, kinds, onLoad, onWrite }) => {
-  const prefix = `outbox:${encodeURIComponent(owner)}:`;
+  const prefix = `${OUTBOX_PREFIX}${encodeURIComponent(owner)}:`;
   let items = [];
   let lastChange = Promise.resolve();
 
@@ -33,6 +35,7 @@ export const createShelf = ({ owner, storage, kinds, onLoad, onWrite }) => {
     /** Appends; `item.order` is raised if the clock has gone back. */
     append: item =>
       inTurn(async () => {
+        if (find(item.id)) return;
         const last = items[items.length - 1]?.order ?? 0;
         const stored = { ...item, order: Math.max(item.order, last + 1) };
         await storage.set(prefix + item.id, stored);

@@ -4,10 +4,16 @@ import { outbox } from '../outbox';
 import { refreshPhotos } from './cache';
 import { dropFromLedger } from './ledgerSelection';
 
-/** Queues a photo whose `file` is already in lasting storage; gives its id. */
-export const addPhoto = async ({ file, width, height, ...fields }) => {
-  const id = newId();
+/** Queues a photo whose `file` is already in lasting storage. One `id` is queued once. */
+export const addPhoto = async ({
+  id = newId(),
+  file,
+  width,
+  height,
+  ...fields
+}) => {
   await outbox.add({
+    id,
     kind: 'photo.add',
     subject: id,
     payload: { file, size: { width, height }, fields },

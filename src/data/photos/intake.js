@@ -1,67 +1,142 @@
+import { useEffect } from 'react';
+import { pick } from '#rules/collections.js';
 import { scaleCrop, tidyCrop } from '#rules/crop.js';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
-import { dropFile, dropTemporaryFile, keepFile } from '../../device/files';
+import { reportError } from '../../device/crashReports';
+import {
+  dropFile,
+  dropTemporaryFile,
+  keepFile,
+  keptFileNames,
+} from '../../device/files';
 import { newId } from '../../device/ids';
 import { quickCrop } from '../../device/quickCrop';
 import { shrinkPhoto } from '../../device/shrinkPhoto';
 import { store } from '../../store';
+import { ownerOf } from '../../store/userSlice';
 import { onSignOut } from '../session';
+import { useOwner } from '../viewer';
 import { addPhoto, editPhoto } from './actions';
+import {
+  handleAlone,
+  isInTray,
+  newNote,
+  notesOf,
+  putInTray,
+  sweepStrayFiles,
+  takeFromTray,
+} from './tray';
 
-const signedInUserId = () => store.getState().user.user?.id;
+const CAPTURE_FACTS = ['taken_at', 'lat', 'lng'];
 
-const queue = async (picture, details, userId) => {
-  if (picture.size > LIMITS.imageBytes) {
-    throw new Error(`It is larger than ${LIMITS.imageBytes / MEGABYTE} MB.`);
-  }
-  const shrunk = await shrinkPhoto(picture);
-  const { width, height, taken_at, lat, lng } = shrunk;
-  const file = await keepFile(shrunk, `${newId()}.jpg`);
-  try {
-    if (signedInUserId() !== userId) {
-      throw new Error('You signed out before it was saved.');
-    }
-    const id = await addPhoto({
-      ...details,
-      file,
-      width,
-      height,
-      taken_at,
-      lat,
-      lng,
-    });
-    return { id, shrunk };
-  } catch (error) {
-    await dropFile(file);
-    throw error;
-  }
+const isSignedIn = owner => ownerOf(store.getState()) === owner;
+
+/** Makes a function that runs the work given to it one piece at a time, in order. */
+const createLine = () => {
+  let last = Promise.resolve();
+  return work => {
+    const turn = last.then(work);
+    last = turn.catch(() => {});
+    return turn;
+  };
 };
+
+// Two lines, so that a picture is safe without waiting for those before it to shrink.
+const keepInTurn = createLine();
+const shrinkInTurn = createLine();
 
 // The outbox deletes its file once sent, so "Crop now" needs a copy. Only the newest is held.
 let heldCopy = null;
 
 const holdCopy = copy => {
-  const previous = heldCopy;
+  if (heldCopy) dropTemporaryFile(heldCopy);
   heldCopy = copy;
-  return previous && dropTemporaryFile(previous);
 };
 
 onSignOut(() => holdCopy(null));
 
-let line = Promise.resolve();
+/** Answers false, and leaves the picture in the tray, when its owner has signed out. */
+const moveToOutbox = async (note, file, facts) => {
+  if (!isSignedIn(note.owner)) return false;
+  await addPhoto({ ...note.fields, ...facts, id: note.id, file });
+  await takeFromTray(note);
+  return true;
+};
+
+const keepShrunk = async (note, picture) => {
+  const shrunk = await shrinkPhoto(picture);
+  await keepFile(shrunk, note.shrunk);
+  return shrunk;
+};
+
+const discard = async note => {
+  await takeFromTray(note);
+  await Promise.all([note.original, note.shrunk].map(dropFile));
+};
+
+const shrinkAndQueue = async (note, picture, kept) => {
+  const { id } = note;
+  let shrunk;
+  try {
+    await kept;
+    shrunk = await keepShrunk(note, picture);
+  } catch (error) {
+    // A pick is still in the library. A shot is nowhere else, so it goes as it is.
+    if (!picture.isShot || !(await keptFileNames()).includes(note.original)) {
+      await discard(note);
+      throw error;
+    }
+    return (await moveToOutbox(note, note.original)) ? { id } : null;
+  }
+  const facts = pick(shrunk, ['width', 'height', ...CAPTURE_FACTS]);
+  if (!(await moveToOutbox(note, note.shrunk, facts))) {
+    await dropTemporaryFile(shrunk);
+    return null;
+  }
+  holdCopy(shrunk);
+  await dropFile(note.original);
+  return { id, shrunk };
+};
 
 /**
- * Shrinks a shot or a pick and puts it in the outbox. Pictures take turns, which keeps their order
- * and only one decoded in memory. Gives the photo's `id` and its `shrunk` copy.
+ * Stores a shot or a pick, then shrinks it and puts it in the outbox. Gives the photo's `id` and its
+ * `shrunk` copy, or null if the session ended first: it then goes when its owner is back.
  */
-export const takeInPicture = (picture, details) => {
-  const userId = signedInUserId();
-  const turn = line.then(() => queue(picture, details, userId));
-  line = turn
-    .then(({ shrunk }) => holdCopy(shrunk))
-    .finally(() => dropTemporaryFile(picture))
-    .catch(() => {});
-  return turn;
+export const takeInPicture = async (picture, details, owner) => {
+  if (picture.size > LIMITS.imageBytes) {
+    throw new Error(`It is larger than ${LIMITS.imageBytes / MEGABYTE} MB.`);
+  }
+  const note = newNote({
+    id: newId(),
+    owner,
+    fields: { ...details, ...pick(picture, CAPTURE_FACTS) },
+  });
+  return handleAlone(note, () => {
+    const kept = keepInTurn(() => putInTray(note, picture));
+    return shrinkInTurn(() => shrinkAndQueue(note, picture, kept));
+  }).finally(() => dropTemporaryFile(picture));
+};
+
+// Not shrunk again: that may be what brought the app down, and the server shrinks it too.
+const queueLeftOver = async note => {
+  if (!(await isInTray(note))) return;
+  const wasKept = (await keptFileNames()).includes(note.original);
+  await (wasKept ? moveToOutbox(note, note.original) : takeFromTray(note));
+};
+
+const emptyTray = async owner => {
+  for (const note of await notesOf(owner)) {
+    await handleAlone(note, () => queueLeftOver(note));
+  }
+  await sweepStrayFiles();
+};
+
+/** Queues the pictures that a kill or a sign-out caught before they reached the outbox. */
+export const useLeftOverPictures = () => {
+  const owner = useOwner();
+  useEffect(() => {
+    if (owner) emptyTray(owner).catch(reportError);
+  }, [owner]);
 };
 
 /** The frame is drawn on the shrunk copy, so it is already in the pixels that the server holds. */

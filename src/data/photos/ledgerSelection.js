@@ -1,13 +1,39 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { reportError } from '../../device/crashReports';
+import { storage } from '../../device/storage';
 import { store } from '../../store';
 import { ledgerSlice } from '../../store/ledgerSlice';
+import { ownerOf } from '../../store/userSlice';
 import { onSignOut } from '../session';
+import { useOwner } from '../viewer';
 
-const { added, removed, swapped, cleared } = ledgerSlice.actions;
+const { added, removed, swapped, restored, cleared } = ledgerSlice.actions;
 const NONE = [];
 
 onSignOut(() => store.dispatch(cleared()));
+
+const keepOnDevice = owner => {
+  const key = `ledger:${owner}`;
+  const isOwners = () => ownerOf(store.getState()) === owner;
+  let kept = store.getState().ledger;
+  storage
+    .get(key)
+    .then(saved => saved && isOwners() && store.dispatch(restored(saved)))
+    .catch(reportError);
+  return store.subscribe(() => {
+    const { ledger } = store.getState();
+    if (ledger === kept || !isOwners()) return;
+    kept = ledger;
+    storage.set(key, ledger).catch(reportError);
+  });
+};
+
+/** Makes the user's selections outlast the app. */
+export const useKeptLedgerSelections = () => {
+  const owner = useOwner();
+  useEffect(() => (owner ? keepOnDevice(owner) : undefined), [owner]);
+};
 
 export const dropFromLedger = photo =>
   store.dispatch(removed({ projectId: photo.project_id, ids: [photo.id] }));

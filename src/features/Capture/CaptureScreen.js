@@ -54,7 +54,8 @@ export const CaptureScreen = ({ navigation, route }) => {
 
   const shoot = async () => {
     setExposing(count => count + 1);
-    const facts = { taken_at: new Date().toISOString(), ...place.current };
+    const taken_at = new Date().toISOString();
+    const facts = { isShot: true, taken_at, ...place.current };
     try {
       intake.add([{ ...(await camera.current.capture({ flash })), ...facts }]);
     } catch {
@@ -81,7 +82,6 @@ export const CaptureScreen = ({ navigation, route }) => {
           style={[styles.fill, sideways && styles.sideways]}
         >
           <View style={[styles.fill, exposing > 0 && styles.blink]}>
-            {' '}
             {access.status === 'granted' ? (
               <CameraView
                 ref={camera}

@@ -26,6 +26,12 @@ export const useSubmitNew = () => {
 
 const missingFrom = (ids, others) => ids.filter(id => !others.includes(id));
 
+// Each step can be sent twice, so saving again finishes the job.
+const halfSaved = ({ fields = {}, message }) =>
+  new Error(
+    `The project’s details are saved, but not all of its team. ${Object.values(fields)[0] ?? message} Your choices are still here: save again to finish.`,
+  );
+
 /** Only who was added or removed here is sent, so another admin's changes to the team stay. */
 export const useSubmitChanges = seen => {
   const goBack = useGoBack();
@@ -41,13 +47,22 @@ export const useSubmitChanges = seen => {
 
     const added = name => missingFrom(values[name], initial[name]);
     const removed = name => missingFrom(initial[name], values[name]);
+    const gone = (records, name) =>
+      records.filter(({ id }) => removed(name).includes(id));
     if (member_ids || firm_ids) {
-      await firms.add(...added('firm_ids').map(firm_id => ({ firm_id })));
-      await members.add(...added('member_ids').map(user_id => ({ user_id })));
-      await members.remove(...removed('member_ids'));
-      await firms.remove(...removed('firm_ids'));
-      await handover.offer(
-        seen.members.filter(({ id }) => removed('member_ids').includes(id)),
+      try {
+        await firms.add(...added('firm_ids').map(firm_id => ({ firm_id })));
+        await members.add(...added('member_ids').map(user_id => ({ user_id })));
+        await members.remove(...removed('member_ids'));
+        await firms.remove(...removed('firm_ids'));
+      } catch (error) {
+        throw halfSaved(error);
+      }
+      await attempt(() =>
+        handover.offer(
+          gone(seen.members, 'member_ids'),
+          gone(seen.firms, 'firm_ids'),
+        ),
       );
     }
     goBack();

@@ -1,9 +1,15 @@
 import { useState } from 'react';
-import { readInvitation, serverAddress } from '#rules/invitation.js';
+import {
+  appLinkFor,
+  readInvitation,
+  serverAddress,
+} from '#rules/invitation.js';
 import { codeSignIn, passwordSignIn } from '#rules/schemas/accounts.js';
 import { useForm } from '../../data';
 import { askForCode, signIn } from '../../data/session';
 import { useSession } from '../../data/viewer';
+import { HAS_POINTER } from '../../device/browserEvents';
+import { openLink } from '../../device/links';
 import { ASKS_FOR_SERVER } from '../../device/serverAddress';
 import {
   attempt,
@@ -33,10 +39,13 @@ const SCHEMAS = {
 
 const codeRequest = SCHEMAS.code.omit({ code: true });
 
+const IS_PHONE_BROWSER = !ASKS_FOR_SERVER && !HAS_POINTER;
+
 export const SignInScreen = () => {
   const { server, notice } = useSession();
   const [way, setWay] = useState('password');
   const [showsPrivacy, setShowsPrivacy] = useState(false);
+  const [appLink, setAppLink] = useState(null);
   const form = useForm({
     schema: SCHEMAS[way],
     defaults: { server, email: '', password: '', code: '' },
@@ -49,6 +58,7 @@ export const SignInScreen = () => {
     form.setValue('email', invitation.email);
     form.setValue('code', invitation.code);
     setWay('code');
+    if (IS_PHONE_BROWSER) setAppLink(appLinkFor(invitation));
   };
   useInvitation(accept);
 
@@ -75,6 +85,18 @@ export const SignInScreen = () => {
       {notice && !form.error ? (
         <Banner tone="warning" message={notice} />
       ) : null}
+      {appLink && (
+        <Banner
+          tone="brand"
+          icon="phone-portrait-outline"
+          title="Have the Renosite app?"
+          message="Your code works once, so use it where you will work."
+          action={{
+            label: 'Open in the app',
+            onPress: () => openLink(appLink),
+          }}
+        />
+      )}
       <Segments
         label="Sign in with"
         options={WAYS}

@@ -1,4 +1,5 @@
 import { pick, sameValue } from '#rules/collections.js';
+import { valueInWords } from '#rules/valueWords.js';
 import { makeStyles, radius, space } from '../../theme';
 import { Column, Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
@@ -43,11 +44,6 @@ const askAboutStaleEdit = ({ rows }) =>
     ],
   });
 
-const inWords = value => {
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  return [value].flat().join(', ') || 'Empty';
-};
-
 /**
  * Calls `save(version, mine)`, and asks whose values stay when someone else got
  * there first. Given `seen`, the record as editing began, edits that nobody
@@ -68,7 +64,7 @@ export const saveOverStale = async edit => {
         !(seen && sameValue(seen[field], current[field])),
     );
     const word = (record, field) =>
-      format?.(record[field], field) ?? inWords(record[field]);
+      format?.(record[field], field) ?? valueInWords(record[field]);
     const rows = disputed.map(field => ({
       label: labels[field] ?? field.replace(/_/g, ' '),
       mine: word(mine, field),

@@ -20,6 +20,8 @@ const outOfTheBox = () => ({
   picks: [],
   /** The frame that the user draws in the quick cropper on a picture of a size; null cancels. */
   drawCrop: () => null,
+  /** Awaited before each resize, to hold it up or make it fail. */
+  beforeResize: () => {},
   storage: new Map(),
   keychain: new Map(),
   clipboard: '',

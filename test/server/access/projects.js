@@ -70,6 +70,22 @@ export const access = {
       body: { user_id: (await addUser()).user.id, to_user_id: null },
     }),
   ],
+  'GET /handover/firm': [
+    ADMIN,
+    async ({ partner, newProject }) => ({
+      url: `/handover/firm?firm_id=${partner.user.firm_id}&project_id=${(await newProject()).id}`,
+    }),
+  ],
+  'POST /handover/firm': [
+    ADMIN,
+    async ({ partner, newProject }) => ({
+      body: {
+        firm_id: partner.user.firm_id,
+        project_id: (await newProject()).id,
+        to_firm_id: null,
+      },
+    }),
+  ],
   'GET /projects/:id/history': [MEMBERS, onProject('/history')],
 
   'GET /projects/:id/members': [MEMBERS, onProject('/members')],

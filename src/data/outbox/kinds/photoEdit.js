@@ -30,6 +30,9 @@ export const photoEdit = {
     photo: thumb_url && { id: subject, thumb_url },
   }),
 
+  overwrites: (later, earlier) =>
+    Object.keys(earlier.changes).every(field => field in later.changes),
+
   rebase: (payload, current) => ({ ...payload, version: current.version }),
 
   describeTheirs: (current, { changes }) => summary(changes, current),

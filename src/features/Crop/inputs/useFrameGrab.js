@@ -1,20 +1,15 @@
 import { useMemo } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragHandle, handleAt, wholePixels } from '#rules/cropEditor/frame.js';
-import { toScreen } from '../../../widgets/PanZoom/camera';
+import { isInView, useFrameFocus } from './useFrameFocus';
 
 /** How far from an edge a thumb still takes it, on screen. */
 export const REACH = 28;
 
-const isInView = (box, viewport) => {
+const isResizing = handle => {
   'worklet';
-  return (
-    box.left >= 0 &&
-    box.top >= 0 &&
-    box.left + box.width <= viewport.width &&
-    box.top + box.height <= viewport.height
-  );
+  return Boolean(handle.x || handle.y);
 };
 
 /**
@@ -26,6 +21,7 @@ export const useFrameGrab = ({ session, live, view, onEdit }) => {
   const { size } = session;
   const keepShape = session.step.preset !== 'free';
   const grip = useSharedValue(null);
+  const focus = useFrameFocus(view, session.step.crop, grip);
 
   const grab = useMemo(
     () => ({
@@ -35,9 +31,9 @@ export const useFrameGrab = ({ session, live, view, onEdit }) => {
         const handle = handleAt(crop, point, REACH / camera.value.scale);
         if (!handle) return false;
         // Zoomed in past the frame's edges, a drag inside it has to pan.
-        const isInside = !handle.x && !handle.y;
-        const box = toScreen(camera.value, crop);
-        if (isInside && !isInView(box, bounds.viewport)) return false;
+        if (!isResizing(handle) && !isInView(camera.value, bounds, crop))
+          return false;
+        cancelAnimation(camera);
         grip.value = { handle, crop, from: point, at: point };
         return true;
       },
@@ -52,11 +48,12 @@ export const useFrameGrab = ({ session, live, view, onEdit }) => {
         'worklet';
         const crop = finished ? wholePixels(size, live.value) : null;
         live.value = crop ?? grip.value.crop;
+        if (crop && isResizing(grip.value.handle)) focus(crop);
         grip.value = null;
         if (crop) scheduleOnRN(onEdit, { type: 'frame', crop });
       },
     }),
-    [bounds, camera, grip, keepShape, live, onEdit, size],
+    [bounds, camera, focus, grip, keepShape, live, onEdit, size],
   );
 
   return { grab, grip };

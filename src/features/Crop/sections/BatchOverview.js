@@ -10,7 +10,7 @@ import {
   useLayout,
   usePalette,
 } from '../../../theme';
-import { Icon, Row, Touchable } from '../../../widgets';
+import { Icon, ListCell, Row, Touchable } from '../../../widgets';
 import { PhotoImage } from '../../../widgets/PhotoImage';
 import { Stage, StageNote, StagePanel } from '../../../widgets/Stage';
 import { PresetChips } from '../inputs/PresetChips';
@@ -57,6 +57,7 @@ export const BatchOverview = ({ drafts, skipped, onEdit, onOpen, footer }) => {
     >
       <FlashList
         key={columns}
+        CellRendererComponent={ListCell}
         data={drafts}
         numColumns={columns}
         keyExtractor={({ photo }) => photo.id}

@@ -2,10 +2,16 @@ import { unique } from '#rules/collections.js';
 import { useOwnBookings } from '../../../data/events';
 import {
   useProject,
+  useProjectFirms,
   useProjectMembers,
   useProjectParties,
+  useProjects,
 } from '../../../data/projects';
-import { useMyTasks, useSchedule } from '../../../data/schedule';
+import {
+  useMyTasks,
+  useProjectBookings,
+  useSchedule,
+} from '../../../data/schedule';
 
 const MOST_KEPT = 15;
 
@@ -13,7 +19,9 @@ const KeptProject = ({ id }) => {
   useProject(id);
   useProjectMembers(id);
   useProjectParties(id);
+  useProjectFirms(id);
   useSchedule(id);
+  useProjectBookings(id);
   return null;
 };
 
@@ -21,6 +29,8 @@ const KeptProject = ({ id }) => {
 export const OfflineProjects = () => {
   const events = useOwnBookings().data?.events ?? [];
   const tasks = useMyTasks().items;
+  // The list's first page, so that it opens and the camera can be pointed at any job in it.
+  useProjects({ sort: 'status' });
   return unique([...events, ...tasks].map(work => work.project_id))
     .filter(Boolean)
     .slice(0, MOST_KEPT)

@@ -44,7 +44,9 @@ export const FirmsCard = ({ projectId, mayManage, onLeft }) => {
       tone: 'error',
     });
     if (agreed)
-      await attempt(() => links.remove(firm.id).then(() => onLeft(people)));
+      await attempt(() =>
+        links.remove(firm.id).then(() => onLeft(people, [firm])),
+      );
   };
 
   return (

@@ -12,6 +12,7 @@ const createResizedImage = async (
   quality,
   ...rest
 ) => {
+  await phone.beforeResize();
   const { onlyScaleDown } = rest[3] ?? {};
   const { data, info } = await sharp(fileURLToPath(uri))
     .autoOrient()
