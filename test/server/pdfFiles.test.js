@@ -201,3 +201,28 @@ test(
     assert.ok((await inkIn(document, lastColumn)).count > 200);
   },
 );
+
+test(
+  'F1: the cropped and rotated sample has its grid lines C and C2 where they are listed',
+  withSamples,
+  async () => {
+    const document = await add(await sample('derived-crop-offset-rotate270'));
+    const scale = 8;
+    const middleOfInk = async (x, y, w, h) => {
+      const [left, top, width, height] = [x, y, w, h].map(at => at * scale);
+      const { box } = await inkIn(document, {
+        scale,
+        left,
+        top,
+        width,
+        height,
+      });
+      return {
+        x: x + (box[0] + box[2]) / 2 / scale,
+        y: y + (box[1] + box[3]) / 2 / scale,
+      };
+    };
+    assert.ok(Math.abs((await middleOfInk(367, 5, 5, 30)).x - 369.5) < 0.5);
+    assert.ok(Math.abs((await middleOfInk(140, 355, 30, 16)).y - 363.5) < 0.5);
+  },
+);
