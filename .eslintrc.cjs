@@ -61,6 +61,19 @@ const NOT_IN_HERMES = [
   { object: 'Map', property: 'groupBy' },
 ].map(rule => ({ ...rule, message: 'Hermes lacks it.' }));
 
+const SLOW_ON_ANDROID = {
+  property: 'localeCompare',
+  message: 'Use compareText from rules/text.js.',
+};
+
+// A browser draws it; a phone draws text only inside <Text>.
+const BARE_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name=/^(.*View|Row|Column|Card|Touchable|Pressable|Screen|.*Sheet)$/] > ' +
+    ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'Put text inside <Text>.',
+};
+
 module.exports = {
   root: true,
   ignorePatterns: ['android', 'ios', 'dist', 'test-results'],
@@ -104,7 +117,14 @@ module.exports = {
     },
     {
       files: ['src/**'],
-      rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          ...NOT_IN_HERMES,
+          SLOW_ON_ANDROID,
+        ],
+        'no-restricted-syntax': ['error', BARE_TEXT],
+      },
     },
     { files: ['test/app/**'], env: { jest: true } },
     {
@@ -119,6 +139,7 @@ module.exports = {
         'no-restricted-properties': [
           'error',
           ...NOT_IN_HERMES,
+          SLOW_ON_ANDROID,
           { object: 'Date', property: 'now', message: 'Rules have no clock.' },
         ],
       },

@@ -4,6 +4,7 @@ import {
   readInvitation,
   serverAddress,
 } from '#rules/invitation.js';
+import { phoneServerAddress } from '#rules/localNetwork.js';
 import { codeSignIn, passwordSignIn } from '#rules/schemas/accounts.js';
 import { useForm } from '../../data';
 import { askForCode, signIn } from '../../data/session';
@@ -32,9 +33,13 @@ const WAYS = [
   { value: 'code', label: 'One-time code' },
 ];
 
+const ADDRESS = {
+  server: ASKS_FOR_SERVER ? phoneServerAddress : serverAddress,
+};
+
 const SCHEMAS = {
-  password: passwordSignIn.extend({ server: serverAddress }),
-  code: codeSignIn.extend({ server: serverAddress }),
+  password: passwordSignIn.extend(ADDRESS),
+  code: codeSignIn.extend(ADDRESS),
 };
 
 const codeRequest = SCHEMAS.code.omit({ code: true });

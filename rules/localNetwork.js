@@ -1,0 +1,20 @@
+import { serverAddress } from './invitation.js';
+
+const LOCAL_HOSTS = [
+  /^[a-z][a-z0-9-]*$/,
+  /\.local$/,
+  /^(10|127)(\.\d+){3}$/,
+  /^(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}$/,
+  /^\[(::1\]|f[cd][0-9a-f]{2}:)/,
+];
+
+const keepsTokenOffTheInternet = origin => {
+  const [, plainHost] = /^http:\/\/(.*?)(:\d+)?$/.exec(origin) ?? [];
+  return !plainHost || LOCAL_HOSTS.some(host => host.test(plainHost));
+};
+
+/** As iOS, the phone app allows plain HTTP only on the local network. Android has no such setting. */
+export const phoneServerAddress = serverAddress.refine(
+  keepsTokenOffTheInternet,
+  'Use https://. Plain http works only on your own network.',
+);
