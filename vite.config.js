@@ -61,9 +61,15 @@ export default defineConfig(({ mode }) => ({
     minify: mode !== 'draft',
     assetsInlineLimit: 0,
     reportCompressedSize: false,
-    chunkSizeWarningLimit: 2500,
+    chunkSizeWarningLimit: mode === 'draft' ? Infinity : 2000,
     rolldownOptions: {
       checks: { moduleLevelDirective: false, pluginTimings: false },
+      output: {
+        // A third of the start-up code by size, and the same from release to release.
+        codeSplitting: {
+          groups: [{ name: 'timeZones', test: /moment-timezone\/data\// }],
+        },
+      },
     },
   },
 }));

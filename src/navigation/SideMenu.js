@@ -53,6 +53,12 @@ const useStackedNames = stackRef => {
   return names;
 };
 
+/** The menu entry that the top screen was reached through. Home lies under all, so it counts only on top. */
+const currentEntry = (names, menu) =>
+  (names.length > 1 ? names.slice(1) : names)
+    .filter(name => menu.some(entry => entry.name === name))
+    .pop();
+
 export const SideMenu = ({ stackRef, onChosen }) => {
   const styles = useStyles();
   const viewer = useViewer();
@@ -62,9 +68,7 @@ export const SideMenu = ({ stackRef, onChosen }) => {
   const { wide } = useLayout();
   const hidden = useDrawerStatus() === 'closed' && !wide;
   const menu = menuFor(viewer);
-  const current = useStackedNames(stackRef)
-    .filter(name => menu.some(entry => entry.name === name))
-    .pop();
+  const current = currentEntry(useStackedNames(stackRef), menu);
 
   // On a phone a choice starts afresh above Home. On a wide screen it is stacked,
   // so that the browser's back button returns to the screen before.

@@ -1,18 +1,28 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCan } from '../../data';
 import { makeStyles, space, useLayout } from '../../theme';
 import { Column, FLOATING_CLEARANCE, Screen } from '../../widgets';
 import { UnreadChats } from '../Messages/sections/UnreadChats';
+import {
+  ReportsNotSubmitted,
+  ReportsToReview,
+} from '../Reports/sections/HomeReports';
 import { PendingUploads } from '../Uploads/sections/PendingUploads';
-import { DaySections } from './sections/DaySections';
+import { Today, Tomorrow } from './sections/Assignments';
+import { ChangesToAnswer } from './sections/ChangesToAnswer';
+import { DispatchCounts } from './sections/DispatchCounts';
 import { FirstSteps } from './sections/FirstSteps';
 import { Greeting, HomeBar } from './sections/Greeting';
 import { MenuTiles } from './sections/MenuTiles';
 import { MyTasks } from './sections/MyTasks';
+import { OfflineProjects } from './sections/OfflineProjects';
 import { TakePhotoButton } from './sections/TakePhotoButton';
 
+/** Today's work comes first, then what the user owes, then tomorrow. */
 export const HomeScreen = () => {
   const styles = useStyles();
+  const can = useCan();
   const { width } = useLayout();
   const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
   const twoColumns = width >= 1100;
@@ -24,15 +34,22 @@ export const HomeScreen = () => {
           <Column gap={space.md} grow={twoColumns}>
             <FirstSteps />
             <PendingUploads />
-            <DaySections />
+            {can('dispatch.manage') && <DispatchCounts />}
+            <ReportsToReview />
+            <Today />
+            <ChangesToAnswer />
+            {twoColumns && <Tomorrow />}
+          </Column>
+          <Column gap={space.md} style={twoColumns && styles.aside}>
+            <ReportsNotSubmitted />
             <UnreadChats />
             <MyTasks />
-          </Column>
-          <View style={twoColumns && styles.aside}>
+            {!twoColumns && <Tomorrow />}
             <MenuTiles />
-          </View>
+          </Column>
         </View>
       </ScrollView>
+      <OfflineProjects />
     </Screen>
   );
 };
@@ -46,5 +63,5 @@ const useStyles = makeStyles(() => ({
     gap: space.md,
   },
   columns: { flexDirection: 'row', padding: space.xl, gap: space.xl },
-  aside: { width: 380 },
+  aside: { width: '42%' },
 }));

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { ownCalendar } from '#rules/schemas/schedule.js';
+import { countOf } from '#rules/text.js';
 import { useCompany, useForm } from '../../data';
 import { useChangeProject, useProject } from '../../data/projects';
 import { useSchedule } from '../../data/schedule';
 import { HolidaysField } from '../../pickers/HolidaysField';
 import { offerBookings } from '../../pickers/moves/moveActions';
-import { WorkingDaysField } from '../../pickers/WorkingDaysField';
+import {
+  WEEKDAY_NAMES,
+  WorkingDaysField,
+} from '../../pickers/WorkingDaysField';
 import {
   Button,
   Card,
@@ -26,20 +30,20 @@ const PARTS = [
     label: 'Working days',
     input: WorkingDaysField,
     own: 'Its own working week',
-    hint: 'For a site that works Saturdays, or only some days.',
+    describe: days => days.map(day => WEEKDAY_NAMES[day - 1]).join(', '),
   },
   {
     name: 'holidays',
     label: 'Holidays',
     input: HolidaysField,
     own: 'Its own holidays',
-    hint: 'These replace the company’s for this project.',
+    describe: days => (days.length > 0 ? countOf(days.length, 'day') : 'none'),
   },
 ];
 
 /** Null follows the company; switching on starts from a copy of the company's. */
 const OwnOrCompany = ({
-  part: { input: Input, label, own, hint },
+  part: { input: Input, label, own, describe },
   fallback,
   value,
   onChange,
@@ -48,7 +52,7 @@ const OwnOrCompany = ({
   <Card>
     <SwitchField
       label={own}
-      hint={hint}
+      hint={`${value === null ? 'Now follows' : 'Replaces'} the company’s: ${describe(fallback)}.`}
       value={value !== null}
       onChange={isOwn => onChange(isOwn ? fallback : null)}
     />

@@ -2,13 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, useLayout } from '../../theme';
 import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
 import { ListCell } from './ListCell';
 import { EmptyState, ErrorState, Loading, SavedCopyNote } from './States';
 
 // New rows at the top should come into view, not push the list down out of sight.
 const SCROLL_FREELY = { disabled: true };
+
+// Of the window: near where a screen with no list centres its own empty state.
+const PLACEHOLDER_SHARE = 0.55;
 
 const Placeholder = ({ query, empty }) => {
   if (!query || query.data !== undefined) return <EmptyState {...empty} />;
@@ -33,6 +36,7 @@ export const List = ({
 }) => {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + FLOATING_CLEARANCE;
+  const { height } = useLayout();
   const [refreshing, setRefreshing] = useState(false);
   const sideGap = numColumns > 1 ? gap / 2 : 0;
 
@@ -72,7 +76,7 @@ export const List = ({
         </View>
       }
       ListEmptyComponent={
-        <View style={styles.placeholder}>
+        <View style={{ minHeight: height * PLACEHOLDER_SHARE }}>
           <Placeholder query={query} empty={empty} />
         </View>
       }
@@ -88,5 +92,4 @@ export const List = ({
 
 const useStyles = makeStyles(() => ({
   header: { gap: space.sm, paddingBottom: space.sm },
-  placeholder: { minHeight: 320 },
 }));

@@ -11,41 +11,43 @@ import {
 } from '../../../widgets';
 import { AssignmentCard } from '../rows/AssignmentCard';
 
-const DAY_NAMES = ['Today', 'Tomorrow'];
-
-const Day = ({ name, date, events }) => (
-  <Column role="region" aria-label={name}>
-    <SectionTitle title={`${name} · ${formatDate(date)}`} />
-    {events.map(event => (
-      <AssignmentCard key={event.id} event={event} date={date} />
-    ))}
-    {events.length === 0 && (
-      <Card>
-        <DetailLine icon="cafe-outline">
-          You are not booked {name.toLowerCase()}.
-        </DetailLine>
-      </Card>
-    )}
-  </Column>
-);
-
-// The days are picked here, not by the server, so that a copy saved yesterday is still right.
-export const Assignments = () => {
-  const today = useToday();
+// The day is picked here, not by the server, so that a copy saved yesterday is still right.
+const Day = ({ name, date, assignments }) => {
   const zone = useCompany().time_zone;
+  const [[, events]] = spansByDay(assignments, { from: date, to: date }, zone);
+  return (
+    <Column role="region" aria-label={name}>
+      <SectionTitle title={`${name} · ${formatDate(date)}`} />
+      {events.map(event => (
+        <AssignmentCard key={event.id} event={event} date={date} />
+      ))}
+      {events.length === 0 && (
+        <Card>
+          <DetailLine icon="cafe-outline">
+            You are not booked {name.toLowerCase()}.
+          </DetailLine>
+        </Card>
+      )}
+    </Column>
+  );
+};
+
+export const Today = () => {
+  const today = useToday();
   return (
     <Loaded query={useAssignments()}>
-      {({ assignments }) =>
-        [
-          ...spansByDay(
-            assignments,
-            { from: today, to: addDays(today, 1) },
-            zone,
-          ),
-        ].map(([date, events], index) => (
-          <Day key={date} name={DAY_NAMES[index]} date={date} events={events} />
-        ))
-      }
+      {({ assignments }) => (
+        <Day name="Today" date={today} assignments={assignments} />
+      )}
     </Loaded>
   );
+};
+
+/** Leaves the loading and error states to `Today`, which reads the same answer. */
+export const Tomorrow = () => {
+  const date = addDays(useToday(), 1);
+  const assignments = useAssignments().data?.assignments;
+  return assignments ? (
+    <Day name="Tomorrow" date={date} assignments={assignments} />
+  ) : null;
 };
