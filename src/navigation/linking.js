@@ -14,6 +14,11 @@ export const linking = {
   getPathFromState: (state, config) =>
     getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   // An address that names no screen, such as a used invitation, leads Home and is forgotten.
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path, config) ?? HOME_STATE,
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(path, config);
+    // Home's own state would bring its address along, without that slash.
+    return state?.routes.some(route => route.name !== 'Home')
+      ? state
+      : HOME_STATE;
+  },
 };
