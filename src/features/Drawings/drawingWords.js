@@ -6,4 +6,4 @@ export const scaleLabel = drawing =>
   drawing.mm_per_unit ? 'Scale set' : 'No scale';
 
 export const marksLabel = ({ markup_count: count }) =>
-  count > 0 && countOf(count, 'mark');
+  count > 0 ? countOf(count, 'mark') : 'No marks';

@@ -30,11 +30,9 @@ export const SheetCard = ({ title, detail, thumbUrl, drawing, onPress }) => {
         </Text>
         {drawing && (
           <>
-            {details.length > 0 && (
-              <Text variant="caption" tone="soft">
-                {details.join(' · ')}
-              </Text>
-            )}
+            <Text variant="caption" tone="soft">
+              {details.join(' · ')}
+            </Text>
             <StatusWord
               label={scale}
               tone={drawing.mm_per_unit ? 'success' : 'warning'}
