@@ -10,6 +10,7 @@ export const LIMITS = {
   pageSizeMax: 500,
   idsPerList: 500,
   requestBytes: 2 * MEGABYTE,
+  valuesPerRequest: 50_000,
   imageBytes: 50 * MEGABYTE,
   imagePixels: 120_000_000,
   heicPixels: 50_000_000,

@@ -1,13 +1,24 @@
 import { enqueue } from '../platform/jobs.js';
 
-/** Mails one user their own copy, with retries. Does nothing where no mail server is set. */
-export const queueMail = async (call, { user_id, subject, text }) => {
-  if (call.platform.mailer.enabled)
-    await enqueue(call, 'mail.send', { user_id, subject, text });
+/** Mails `{user_id, subject, text}` to that user, or to them at `email`, with retries. Does nothing where no mail server is set. */
+export const queueMail = async (call, mail) => {
+  if (call.platform.mailer.enabled) await enqueue(call, 'mail.send', mail);
 };
 
+/** Lets a user notice that someone else has got into their account. A changed email is told to the old address. */
+export const mailSignInChange = (call, user, what) =>
+  queueMail(call, {
+    user_id: user.id,
+    email: user.email,
+    subject: `Your Renosite ${what} was changed`,
+    text: `The ${what} that you sign in with was just changed.\n\nIf you did not expect this, tell your administrator at once.`,
+  });
+
 /** Sends now, unless the user has since been disabled or has no email. For use inside a job. */
-export const sendMail = async ({ db, mailer }, { user_id, ...message }) => {
+export const sendMail = async (
+  { db, mailer },
+  { user_id, email, ...message },
+) => {
   const user = await db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.company_id')
@@ -19,6 +30,7 @@ export const sendMail = async ({ db, mailer }, { user_id, ...message }) => {
     ])
     .where('users.id', '=', user_id)
     .executeTakeFirst();
-  if (user?.active && user.email)
-    await mailer.send({ ...message, to: user, senderName: user.company_name });
+  const to = { ...user, email: email ?? user?.email };
+  if (to.active && to.email)
+    await mailer.send({ ...message, to, senderName: user.company_name });
 };

@@ -1,16 +1,9 @@
-// Tries every route as six kinds of caller. Each file in access/ maps its routes to
-// `[who, world => ({url?, body?, file?})]`, which sets up fresh records for one try.
+// Tries every route of the access matrix as six kinds of caller.
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { areas } from '../../server/areas.js';
+import { accessMatrix } from '../support/accessMatrix.js';
 import { startFirm } from '../support/firm.js';
-
-const FOLDER = new URL('./access/', import.meta.url);
-const modules = await Promise.all(
-  (await readdir(FOLDER)).map(file => import(new URL(file, FOLDER))),
-);
-const known = Object.assign({}, ...modules.map(module => module.access));
 
 const firm = await startFirm();
 after(firm.stop);
@@ -28,10 +21,10 @@ test('every route is in the access matrix, and no other', () => {
   const routes = areas
     .flatMap(area => area.routes ?? [])
     .map(definition => definition.route);
-  assert.deepEqual(Object.keys(known).sort(), routes.sort());
+  assert.deepEqual(Object.keys(accessMatrix).sort(), routes.sort());
 });
 
-for (const [route, [who, setUp = () => ({})]] of Object.entries(known)) {
+for (const [route, [who, setUp = () => ({})]] of Object.entries(accessMatrix)) {
   test(route, async () => {
     const [method, pattern] = route.split(' ');
     const outcomes = {};

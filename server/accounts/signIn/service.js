@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '#rules/time.js';
 import { enqueue } from '../../platform/jobs.js';
 import { findRecord } from '../../platform/records.js';
 import { transact } from '../../platform/transact.js';
+import { mailSignInChange } from '../mail.js';
 import { userByEmail } from '../users/queries.js';
 import { ownView } from '../users/views.js';
 import { CODE_TRIES, hashCode, redeemCode } from './codes.js';
@@ -159,6 +160,7 @@ export const vetNewPassword = async (call, { current_password, password }) => {
 export const changePassword = async (call, hash) => {
   await storePassword(call.db, call.viewer.id, hash);
   await endOtherSessions(call, call.viewer.id);
+  await mailSignInChange(call, call.viewer, 'password');
   await call.db
     .updateTable('sessions')
     .set({ may_set_password: false })

@@ -9,6 +9,7 @@ import {
   recordsByIds,
   updateRecord,
 } from '../../platform/records.js';
+import { mailSignInChange } from '../mail.js';
 import { withFoldedName } from '../named.js';
 import { cancelCodes } from '../signIn/codes.js';
 import { storePassword } from '../signIn/passwords.js';
@@ -101,6 +102,12 @@ export const changeUser = async (
   if (passwordHash) {
     await storePassword(call.db, id, passwordHash);
     await endOtherSessions(call, id);
+  }
+  // An account that nobody has used yet is still being set up.
+  if (before.first_sign_in_at && before.email && !call.company.needs_setup) {
+    if (passwordHash) await mailSignInChange(call, before, 'password');
+    if (user.email !== before.email)
+      await mailSignInChange(call, before, 'email');
   }
   if (before.active && !user.active) {
     await revokeSessions(call, id);

@@ -1,7 +1,7 @@
 import { pick } from '#rules/collections.js';
 
-export const userView = user =>
-  pick(user, [
+export const userView = user => ({
+  ...pick(user, [
     'id',
     'company_id',
     'firm_id',
@@ -15,7 +15,10 @@ export const userView = user =>
     'on_board',
     'first_sign_in_at',
     'version',
-  ]);
+  ]),
+  // It addresses a person's own phone, so only they read it back.
+  push_token: null,
+});
 
 /** A user as they see themselves. */
 export const ownView = (user, session) => ({

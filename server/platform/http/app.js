@@ -42,6 +42,9 @@ const acceptEmptyJson = app => {
   );
 };
 
+const tooManyRequests = waitMs =>
+  slowDown(Math.ceil(waitMs / 1000), 'Too many requests');
+
 const limitRate = (app, perMinute) =>
   app.register(rateLimit, {
     max: perMinute,
@@ -49,9 +52,18 @@ const limitRate = (app, perMinute) =>
     hook: 'preParsing',
     keyGenerator: request => request.caller?.viewer.id ?? request.ip,
     allowList: request => request.url.startsWith('/app/'),
-    errorResponseBuilder: (_request, { ttl }) =>
-      slowDown(Math.ceil(ttl / 1000), 'Too many requests'),
+    errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),
   });
+
+/** A check for each socket frame. Frames have an allowance of their own, as large as that of requests. */
+const frameMeter = (app, perMinute) => {
+  if (perMinute === 0) return () => {};
+  const count = app.createRateLimit({ max: perMinute });
+  return async request => {
+    const { isExceeded, ttl } = await count(request);
+    if (isExceeded) throw tooManyRequests(ttl);
+  };
+};
 
 export const buildHttpApp = async (platform, authenticate) => {
   const { config, log, areas } = platform;
@@ -62,7 +74,7 @@ export const buildHttpApp = async (platform, authenticate) => {
       `${request.method} ${request.routeOptions?.url}`,
     );
     if (body.retry_after) reply.header('retry-after', body.retry_after);
-    return reply.code(status).send(body);
+    return reply.code(status).header('cache-control', 'no-store').send(body);
   };
 
   // Requests are not logged: their addresses may hold tokens.
@@ -85,7 +97,9 @@ export const buildHttpApp = async (platform, authenticate) => {
   const definitions = areas.flatMap(area => area.routes ?? []);
   for (const definition of definitions)
     app.route(endpoint(platform, authenticate, definition));
-  app.route(socketRoute(platform, authenticate));
+  app.route(
+    socketRoute(platform, authenticate, frameMeter(app, config.rateLimit)),
+  );
 
   let reference;
   app.get(

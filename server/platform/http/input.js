@@ -1,22 +1,43 @@
 import { invalid, notFound } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
 import { fieldErrors } from '#rules/schemas/common.js';
 
+const isNested = value => typeof value === 'object' && value !== null;
+
 // PostgreSQL cannot store NUL in text, so neither database is offered one.
-const holdsNul = value => {
-  if (typeof value === 'string') return value.includes('\0');
-  return (
-    typeof value === 'object' &&
-    value !== null &&
-    Object.values(value).some(holdsNul)
-  );
+const holdsNul = value =>
+  isNested(value)
+    ? Object.values(value).some(holdsNul)
+    : typeof value === 'string' && value.includes('\0');
+
+// A schema describes every wrong item of a list before it looks at the list's length.
+const refuseTooManyValues = input => {
+  let room = LIMITS.valuesPerRequest;
+  for (const waiting = [['body', input]]; waiting.length > 0;) {
+    const [field, value] = waiting.pop();
+    if (!isNested(value)) continue;
+    const isList = Array.isArray(value);
+    const keys = isList ? value : Object.keys(value);
+    if ((room -= keys.length) < 0)
+      throw invalid({
+        [field]: `Send at most ${LIMITS.valuesPerRequest.toLocaleString('en')} values at a time.`,
+      });
+    for (const [key, inner] of Object.entries(value))
+      waiting.push([value === input && !isList ? key : field, inner]);
+  }
 };
 
 export const parseInput = (schema, input) => {
   if (!schema) return {};
+  refuseTooManyValues(input);
   const { data, error } = schema.safeParse(input ?? {});
   if (error) throw invalid(fieldErrors(error));
-  const field = Object.keys(data).find(name => holdsNul(data[name]));
-  if (field) throw invalid({ [field]: 'Text cannot hold a NUL character.' });
+  for (const [field, value] of Object.entries(data)) {
+    if (holdsNul(value))
+      throw invalid({ [field]: 'Text cannot hold a NUL character.' });
+    // Half an emoji, left by a client that cut a text short, has no UTF-8 form.
+    if (typeof value === 'string') data[field] = value.toWellFormed();
+  }
   return data;
 };
 

@@ -36,7 +36,7 @@ const dropWhenSilent = socket => {
  * `/ws`. An area lists the frames that it takes as `frames: {type: {allow, data, readOnly?, handle}}`;
  * each is identified, parsed and run like a request, in the order sent.
  */
-export const socketRoute = (platform, authenticate) => {
+export const socketRoute = (platform, authenticate, meter) => {
   const definitions = new Map(
     platform.areas.flatMap(area => Object.entries(area.frames ?? {})),
   );
@@ -44,6 +44,7 @@ export const socketRoute = (platform, authenticate) => {
     authenticate(newCall(platform, db), request.query.token);
 
   const perform = async (request, { type, data }) => {
+    await meter(request);
     const definition = definitions.get(type);
     if (!definition) throw invalid({ type: 'Unknown frame type.' });
     const identify = identifyWith(request);

@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import { zipSync } from 'fflate';
+import sharp from 'sharp';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { addDays } from '#rules/time.js';
+import { addDocument, makePdf } from './documents.js';
+import { DAY, MORNING } from './everyRecord.js';
+import { addPhoto, jpeg } from './pictures.js';
+
+const PICTURE_WIDTH = 10_000;
+const times = (length, make) =>
+  Array.from({ length }, (_, index) => make(index));
+const csv = (header, rows, row) => [header, ...times(rows, row)].join('\n');
+const newProject = async admin =>
+  (await admin.post('/projects', { name: 'Job', start_date: DAY })).id;
+
+const posting = (url, body) => admin => admin.try.post(url, body);
+const uploading = (url, bytes) => admin => admin.try.upload(url, bytes);
+
+/**
+ * Each stated limit. `prepare(size, admin)` builds an input of that size and answers
+ * the function that sends it; one past `most`, the refusal matches `cause`.
+ */
+export const LIMIT_CASES = {
+  'PDF bytes': {
+    most: LIMITS.pdfBytes,
+    cause: /over 50 MB/,
+    prepare: size =>
+      uploading(
+        '/media',
+        Buffer.concat([makePdf([{ content: ' '.repeat(size - 1000) }])], size),
+      ),
+  },
+  'PDF pages': {
+    most: LIMITS.pdfPages,
+    cause: /201 pages; the limit is 200/,
+    prepare: size => uploading('/media', makePdf(times(size, () => ({})))),
+  },
+  'picture bytes': {
+    most: LIMITS.imageBytes,
+    cause: /over 50 MB/,
+    prepare: async size =>
+      uploading('/media', Buffer.concat([await jpeg()], size)),
+  },
+  'picture pixels': {
+    most: LIMITS.imagePixels,
+    cause: /121 megapixels; the limit is 120/,
+    prepare: async size => {
+      const create = {
+        width: PICTURE_WIDTH,
+        height: Math.ceil(size / PICTURE_WIDTH),
+        channels: 3,
+        background: 'teal',
+      };
+      return uploading(
+        '/media?as=document',
+        await sharp({ create }).jpeg({ optimiseCoding: false }).toBuffer(),
+      );
+    },
+  },
+  'import bytes': {
+    most: LIMITS.importBytes,
+    cause: /at most 10 MB/,
+    prepare: size =>
+      uploading(
+        '/imports/contacts',
+        csv('Name,Note', Math.ceil(size / 1000), () =>
+          `${randomUUID()},`.padEnd(999, 'x'),
+        ).slice(0, size),
+      ),
+  },
+  'import rows': {
+    most: LIMITS.importRows,
+    cause: /20,000 rows/,
+    prepare: size =>
+      uploading(
+        '/imports/projects',
+        csv('Name,Start date', size, () => `${randomUUID()},${DAY}`),
+      ),
+  },
+  'tasks in a project': {
+    most: LIMITS.tasksPerProject,
+    cause: /2,?000 tasks/,
+    prepare: async (size, admin) =>
+      uploading(
+        `/imports/tasks?project_id=${await newProject(admin)}`,
+        csv('Name,Duration', size, row => `Task ${row},1`),
+      ),
+  },
+  'events in a series': {
+    most: LIMITS.eventsPerSeries,
+    cause: /from 1 to 366/,
+    prepare: count =>
+      posting('/events', {
+        ...MORNING,
+        title: 'Yard',
+        repeat: { kind: 'working_days', count },
+      }),
+  },
+  'days in a calendar request': {
+    most: LIMITS.calendarDays,
+    cause: /at most 366 days/,
+    prepare: size => admin =>
+      admin.try.get(`/calendar?from=${DAY}&to=${addDays(DAY, size - 1)}`),
+  },
+  'photos in a ledger': {
+    most: LIMITS.photosPerLedger,
+    cause: /at most 400 photos/,
+    prepare: async (size, admin) => {
+      const { project_id, storage_key } = await addPhoto(
+        admin,
+        await newProject(admin),
+      );
+      const photo_ids = [];
+      while (photo_ids.length < size)
+        photo_ids.push(
+          (await admin.post('/photos', { project_id, storage_key })).id,
+        );
+      return posting('/ledgers', {
+        project_id,
+        title: 'Works',
+        per_page: 2,
+        photo_ids,
+      });
+    },
+  },
+  'characters in a text': {
+    most: LIMITS.textLength,
+    cause: /at most 10,000 characters/,
+    prepare: async (size, admin) =>
+      posting('/messages', {
+        project_id: await newProject(admin),
+        body: '🧱'.repeat(size),
+      }),
+  },
+  'points in a markup': {
+    most: LIMITS.pointsPerMarkup,
+    cause: /at most 10,000 points/,
+    prepare: async (size, admin) => {
+      const document = await addDocument(admin, await newProject(admin));
+      const drawing = await admin.post('/drawings', {
+        document_id: document.id,
+        page: 1,
+      });
+      return posting('/markups', {
+        drawing_id: drawing.id,
+        layer: 'wall',
+        kind: 'pen',
+        points: times(size, step => [step / 20, step % 800]),
+      });
+    },
+  },
+};
+
+/** Small requests that would cost far more than their size if they were read to the end. */
+export const COSTLY_CASES = {
+  'a list of a million wrong values': {
+    cause: /at most [\d,]+ values/,
+    prepare: () => posting('/notices/read', { ids: Array(1_000_000).fill(0) }),
+  },
+  'a list of many empty records': {
+    cause: /at most [\d,]+ values|at most 500/,
+    prepare: () =>
+      posting('/moves', { kind: 'edit', create: Array(49_000).fill({}) }),
+  },
+  'a workbook that unpacks to 300 MB': {
+    cause: /unpack|too large/,
+    prepare: () =>
+      uploading(
+        '/imports/projects',
+        zipSync(
+          {
+            'xl/workbook.xml': new Uint8Array(1),
+            'xl/worksheets/sheet1.xml': new Uint8Array(300 * MEGABYTE),
+          },
+          { level: 1 },
+        ),
+      ),
+  },
+  'a sheet of one row with millions of cells': {
+    cause: /columns|cells/,
+    prepare: () =>
+      uploading('/imports/projects', 'Name,'.padEnd(LIMITS.importBytes, ',')),
+  },
+};

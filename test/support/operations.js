@@ -1,0 +1,20 @@
+/** The routes of the server's own reference, so that a test of all of them covers a new one by itself. */
+export const operationsOf = async client => {
+  const { paths } = await client.get('/openapi.json');
+  return Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, { parameters, requestBody }]) => {
+      const pattern = path.replace(/\{(\w+)\}/g, ':$1');
+      return {
+        route: `${method.toUpperCase()} ${pattern}`,
+        method,
+        pattern,
+        query: parameters.filter(parameter => parameter.in === 'query'),
+        body: requestBody?.content['application/json']?.schema,
+      };
+    }),
+  );
+};
+
+/** An answer as text to search: JSON, a feed or a sheet. */
+export const textOf = body =>
+  Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
