@@ -11,11 +11,13 @@ import { makeStyles } from '../theme';
 import { Button, ErrorBoundary, ErrorState, Loading, toast } from '../widgets';
 import { dismissQuestion, QuestionLayer } from '../widgets/overlays/questions';
 import { Navigator } from './Navigator';
+import { loadHomeAhead } from './screens';
 
 const SignedIn = ({ user, startsAtHome, onEntered }) => {
   const styles = useStyles();
   const company = useCompanyRead();
   useViewerRefresh();
+  useEffect(loadHomeAhead, []);
   useEffect(
     () => () => {
       // Nothing addressed to this user may be left for the next.

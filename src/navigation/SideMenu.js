@@ -37,9 +37,10 @@ const MenuRow = ({ icon, title, current, quiet, ...props }) => {
   );
 };
 
-const useStackedNames = stackRef => {
+const useStackedNames = (stackRef, hidden) => {
   const [names, setNames] = useState([]);
   useEffect(() => {
+    if (hidden) return undefined;
     const read = () => {
       if (stackRef.isReady())
         setNames(stackRef.getRootState().routes.map(({ name }) => name));
@@ -49,7 +50,7 @@ const useStackedNames = stackRef => {
       stackRef.addListener(event, read),
     );
     return () => stops.forEach(stop => stop());
-  }, [stackRef]);
+  }, [stackRef, hidden]);
   return names;
 };
 
@@ -59,16 +60,15 @@ const currentEntry = (names, menu) =>
     .filter(name => menu.some(entry => entry.name === name))
     .pop();
 
-export const SideMenu = ({ stackRef, onChosen }) => {
+const Menu = ({ stackRef, onChosen, hidden }) => {
   const styles = useStyles();
   const viewer = useViewer();
   const company = useCompany();
   const signOut = useSignOut();
   const { top, bottom } = useSafeAreaInsets();
   const { wide } = useLayout();
-  const hidden = useDrawerStatus() === 'closed' && !wide;
   const menu = menuFor(viewer);
-  const current = currentEntry(useStackedNames(stackRef), menu);
+  const current = currentEntry(useStackedNames(stackRef, hidden), menu);
 
   // On a phone a choice starts afresh above Home. On a wide screen it is stacked,
   // so that the browser's back button returns to the screen before.
@@ -127,6 +127,15 @@ export const SideMenu = ({ stackRef, onChosen }) => {
       </View>
     </View>
   );
+};
+
+/** A closed drawer is not drawn until it has first been opened. */
+export const SideMenu = props => {
+  const { wide } = useLayout();
+  const hidden = useDrawerStatus() === 'closed' && !wide;
+  const [wasShown, setWasShown] = useState(false);
+  if (!hidden && !wasShown) setWasShown(true);
+  return wasShown ? <Menu {...props} hidden={hidden} /> : null;
 };
 
 const useStyles = makeStyles(palette => ({

@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { lazy, Suspense, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useOnline, useViewer } from '../data';
 import { reloadPage } from '../device/browserPage';
 import { reportError } from '../device/crashReports';
@@ -37,10 +37,33 @@ const loadScreen = ({ load, title }) =>
     return () => <NotFetched title={title} />;
   });
 
+const loaded = new Map();
+
+const keepScreen = async entry => loaded.set(entry, await loadScreen(entry));
+
+/** Starts on Home's code while the company is still being read. A failure is met again when Home opens. */
+export const loadHomeAhead = () => {
+  keepScreen(ROUTES.find(({ name }) => name === 'Home')).catch(() => {});
+};
+
+// Not `lazy`: once a fallback is up, Suspense holds the screen back for 300 ms.
+const OnDemand = ({ entry, ...props }) => {
+  const [outcome, setOutcome] = useState(null);
+  const Content = loaded.get(entry);
+  useEffect(() => {
+    if (Content) return;
+    keepScreen(entry).then(
+      () => setOutcome({}),
+      error => setOutcome({ error }),
+    );
+  }, [Content, entry]);
+  if (outcome?.error) throw outcome.error;
+  return Content ? <Content {...props} /> : <Loading />;
+};
+
 /** Loads a route's screen when it is first opened, and tells its frame where it stands. */
-const hostFor = entry => {
-  const Content = lazy(async () => ({ default: await loadScreen(entry) }));
-  return function ScreenHost({ navigation, route }) {
+const hostFor = entry =>
+  function ScreenHost({ navigation, route }) {
     const viewer = useViewer();
     const online = useOnline();
     const nearRoot = useNavigationState(state =>
@@ -59,18 +82,15 @@ const hostFor = entry => {
     return (
       <PlaceContext value={place}>
         <ErrorBoundary>
-          <Suspense fallback={<Loading />}>
-            {mayOpen(viewer, entry) ? (
-              <Content navigation={navigation} route={route} />
-            ) : (
-              <Barred title={entry.title} navigation={navigation} />
-            )}
-          </Suspense>
+          {mayOpen(viewer, entry) ? (
+            <OnDemand entry={entry} navigation={navigation} route={route} />
+          ) : (
+            <Barred title={entry.title} navigation={navigation} />
+          )}
         </ErrorBoundary>
       </PlaceContext>
     );
   };
-};
 
 export const SCREENS = ROUTES.map(entry => ({
   name: entry.name,
