@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY } from '../support/everyRecord.js';
 import { startMailingFirm } from '../support/mailingFirm.js';
-import { operationsOf, textOf } from '../support/operations.js';
+import { addressOf, operationsOf, textOf } from '../support/operations.js';
 import { readPdf } from '../support/pdf.js';
 import {
   SECRET,
@@ -40,16 +40,8 @@ const assertClean = (content, where) => {
 };
 
 const FILLERS = { project_id, from: DAY, to: '2027-03-31', date: DAY };
-const urlOf = ({ pattern, query }, id, extra) => {
-  const required = query
-    .filter(({ required }) => required)
-    .map(({ name }) => [name, FILLERS[name] ?? '']);
-  const path = pattern
-    .replace(/:(id|key|token)\b/, id)
-    .replace(':page', 1)
-    .replace(/:\w+/g, 0);
-  return `${path}?${new URLSearchParams({ ...Object.fromEntries(required), ...extra })}`;
-};
+const urlOf = (operation, id, extra) =>
+  addressOf(operation, id, FILLERS, extra);
 const answerTo = async url => {
   const { status, body } = await partner.try.get(url);
   return { status, body };

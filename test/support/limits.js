@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
+import writeXlsx from 'write-excel-file/node';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { addDays } from '#rules/time.js';
 import { addDocument, makePdf } from './documents.js';
@@ -164,7 +165,7 @@ export const COSTLY_CASES = {
       posting('/moves', { kind: 'edit', create: Array(49_000).fill({}) }),
   },
   'a workbook that unpacks to 300 MB': {
-    cause: /unpack|too large/,
+    cause: /unpacks to over 60 MB/,
     prepare: () =>
       uploading(
         '/imports/projects',
@@ -177,8 +178,26 @@ export const COSTLY_CASES = {
         ),
       ),
   },
+  'a workbook with one value in its farthest cell': {
+    cause: /spans over 4,000,000 cells/,
+    prepare: async () => {
+      const parts = unzipSync(await writeXlsx([['Name'], [1]]).toBuffer());
+      const sheet = 'xl/worksheets/sheet1.xml';
+      parts[sheet] = strToU8(
+        strFromU8(parts[sheet])
+          .replace('"A2"', '"XFD1048576"')
+          .replace('r="2"', 'r="1048576"'),
+      );
+      return uploading('/imports/projects', zipSync(parts));
+    },
+  },
+  'a header of brackets that never close': {
+    cause: /no column is headed/,
+    prepare: () =>
+      uploading('/imports/projects', `${'('.repeat(99_000)}\n`.repeat(10)),
+  },
   'a sheet of one row with millions of cells': {
-    cause: /columns|cells/,
+    cause: /line may hold at most/,
     prepare: () =>
       uploading('/imports/projects', 'Name,'.padEnd(LIMITS.importBytes, ',')),
   },

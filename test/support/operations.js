@@ -18,3 +18,15 @@ export const operationsOf = async client => {
 /** An answer as text to search: JSON, a feed or a sheet. */
 export const textOf = body =>
   Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+
+/** A route's address for the record `id`, its required parameters taken from `fillers`. */
+export const addressOf = ({ pattern, query }, id, fillers, extra) => {
+  const needed = query
+    .filter(({ required }) => required)
+    .map(({ name }) => [name, fillers[name] ?? '']);
+  const path = pattern
+    .replace(/:(id|key|token)\b/, id)
+    .replace(':page', 1)
+    .replace(/:\w+/g, 0);
+  return `${path}?${new URLSearchParams({ ...Object.fromEntries(needed), ...extra })}`;
+};

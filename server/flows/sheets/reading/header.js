@@ -1,13 +1,20 @@
 import { invalid } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
 import { bareWord } from '#rules/sheetColumns.js';
+
+const MOST_COLUMNS = 1000;
 
 // "Start date (dd/mm/yyyy)" is "Start date".
 const headerWord = cell =>
-  bareWord(String(cell).replace(/\s*[([].*[)\]]\s*$/, ''));
+  bareWord(
+    String(cell)
+      .slice(0, LIMITS.nameLength)
+      .replace(/\s*[([].*[)\]]\s*$/, ''),
+  );
 
 /** `{field: [indexes]}` of the columns headed by each field's best-known name. */
 const matchColumns = (sheet, cells) => {
-  const words = cells.map(headerWord);
+  const words = cells.slice(0, MOST_COLUMNS).map(headerWord);
   const indexesOf = name =>
     words.flatMap((word, index) => (word === bareWord(name) ? [index] : []));
   const matches = Object.entries(sheet.columns).map(([field, { names }]) => [

@@ -1,13 +1,13 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import readXlsx from 'read-excel-file/node';
-import { invalid } from '#rules/errors.js';
-import { LIMITS, MEGABYTE } from '#rules/limits.js';
+import { AppError, invalid } from '#rules/errors.js';
+import { LIMITS } from '#rules/limits.js';
 import { unguardFormula } from '../formulaGuard.js';
 import { refuseRows } from '../problems.js';
+import { boundedWorkbook } from './workbookSize.js';
 
 // A table is `{head, rows(), isWorkbook?}`, and a row is `{line, cells}`. `head` is the first few rows.
 const HEAD_ROWS = 50;
@@ -20,7 +20,8 @@ const EXCEL_ENCODINGS = [
   'windows-1252',
   'cp932',
 ];
-const MOST_UNPACKED_BYTES = 60 * MEGABYTE;
+const LONGEST_LINE = 100_000;
+const OVERLONG_LINE = new RegExp(`(?:^|\\n)[^\\n]{${LONGEST_LINE + 1}}`);
 
 const isFilled = row => row.cells.some(cell => cell !== '');
 
@@ -38,6 +39,7 @@ const csvRows = (text, delimiter, options) => {
     relax_column_count: true,
     relax_quotes: true,
     ltrim: true,
+    skip_empty_lines: true,
     on_record: toRow,
     ...options,
   });
@@ -69,6 +71,10 @@ const csvTables = (
     .encoding,
 ) => {
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (OVERLONG_LINE.test(text))
+    throw invalid({
+      file: `A line may hold at most ${LONGEST_LINE.toLocaleString('en')} characters.`,
+    });
   return DELIMITERS.map(delimiter => csvTable(text, delimiter));
 };
 
@@ -80,25 +86,16 @@ const workbookCell = value => {
   return typeof value === 'number' ? value : String(value ?? '').trim();
 };
 
-const unpackedSize = bytes => {
-  let size = 0;
-  unzipSync(bytes, { filter: entry => void (size += entry.originalSize) });
-  return size;
-};
-
-const readSheets = async bytes =>
-  unpackedSize(bytes) > MOST_UNPACKED_BYTES ? null : readXlsx(bytes);
+const readSheets = async bytes => readXlsx(boundedWorkbook(bytes));
 
 const workbookTables = async bytes => {
-  const sheets = await readSheets(bytes).catch(() => {
-    throw invalid({
-      file: 'This workbook is damaged, or is not an .xlsx file.',
-    });
+  const sheets = await readSheets(bytes).catch(error => {
+    throw error instanceof AppError
+      ? error
+      : invalid({
+          file: 'This workbook is damaged, or is not an .xlsx file.',
+        });
   });
-  if (!sheets)
-    throw invalid({
-      file: `This workbook unpacks to over ${MOST_UNPACKED_BYTES / MEGABYTE} MB. Import it in parts.`,
-    });
   return sheets.map(({ data }) => {
     const rows = data
       .map((cells, index) => ({
