@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { constants, deflateRawSync } from 'node:zlib';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import writeXlsx from 'write-excel-file/node';
@@ -163,6 +164,23 @@ export const COSTLY_CASES = {
     cause: /at most [\d,]+ values|at most 500/,
     prepare: () =>
       posting('/moves', { kind: 'edit', create: Array(49_000).fill({}) }),
+  },
+  'a PDF whose page unpacks to 900 MB': {
+    cause: /too detailed to draw/,
+    prepare: () => {
+      const flushed = { finishFlush: constants.Z_FULL_FLUSH };
+      const block = deflateRawSync(Buffer.alloc(MEGABYTE, ' '), flushed);
+      const content = `789c${block.toString('hex').repeat(900)}`;
+      return uploading(
+        '/media',
+        makePdf([{ content }])
+          .toString()
+          .replace(
+            '<</Length',
+            '<</Filter[/ASCIIHexDecode/FlateDecode]/Length',
+          ),
+      );
+    },
   },
   'a workbook that unpacks to 300 MB': {
     cause: /unpacks to over 60 MB/,

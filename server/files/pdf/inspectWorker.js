@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { invalid } from '#rules/errors.js';
-import { LIMITS } from '#rules/limits.js';
+import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { pageSizes } from './pageSizes.js';
 import {
+  asPdfRefusal,
   damagedPdf,
   drawRegion,
   openDocument,
@@ -10,10 +11,12 @@ import {
   startPdfium,
 } from './pdfium.js';
 
+const MOST_MEMORY = 352 * MEGABYTE;
+
 // Each upload gets an engine of its own, which is thrown away whole, whatever the file did to it.
 export default async ({ path, bytes }) => {
   const [engine, content] = await Promise.all([
-    startPdfium(),
+    startPdfium(MOST_MEMORY),
     bytes ?? readFile(path),
   ]);
   try {
@@ -32,6 +35,6 @@ export default async ({ path, bytes }) => {
     });
     return { sizes, cover };
   } catch (error) {
-    throw error instanceof WebAssembly.RuntimeError ? damagedPdf() : error;
+    throw asPdfRefusal(error);
   }
 };

@@ -8,6 +8,7 @@ import { supplyFallbackFont } from './fallbackFont.js';
 const WASM = createRequire(import.meta.url).resolve(
   '@embedpdf/pdfium/pdfium.wasm',
 );
+const WASM_PAGE_BYTES = 64 * 1024;
 const WHITE = 0xffffffff;
 const WITH_ANNOTATIONS = 0x01;
 const IN_RGB_ORDER = 0x10;
@@ -19,8 +20,30 @@ const REFUSALS = {
 export const damagedPdf = () =>
   invalid({ file: 'This PDF is damaged or incomplete.' });
 
-export const startPdfium = async () => {
-  const engine = await init({ wasmBinary: await readFile(WASM) });
+// A few kilobytes can unpack to gigabytes. Denied the memory, PDFium stops with a RuntimeError.
+const capMemory = (memory, mostBytes) => {
+  const grow = memory.grow.bind(memory);
+  memory.grow = pages => {
+    if (memory.buffer.byteLength + pages * WASM_PAGE_BYTES > mostBytes)
+      throw new RangeError('Past the cap.');
+    return grow(pages);
+  };
+};
+
+export const asPdfRefusal = error =>
+  error instanceof WebAssembly.RuntimeError
+    ? invalid({
+        file: 'This PDF is damaged, or has a page too detailed to draw.',
+      })
+    : error;
+
+export const startPdfium = async mostBytes => {
+  const engine = await init({
+    wasmBinary: await readFile(WASM),
+    // A failure is thrown as well, and is reported from there.
+    printErr() {},
+  });
+  capMemory(engine.pdfium.wasmExports.memory, mostBytes);
   engine.PDFiumExt_Init();
   supplyFallbackFont(engine);
   return engine;

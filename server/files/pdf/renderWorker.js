@@ -1,15 +1,22 @@
 // Reading a page costs far more than drawing a tile of it, so recent pages stay open.
 import { LRUCache } from 'lru-cache';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
-import { drawRegion, openDocument, openPage, startPdfium } from './pdfium.js';
+import {
+  asPdfRefusal,
+  drawRegion,
+  openDocument,
+  openPage,
+  startPdfium,
+} from './pdfium.js';
 
 const MOST_DOCUMENTS = 6;
 const MOST_PAGES_EACH = 3;
 // WebAssembly memory never shrinks, so past this the engine is replaced.
-const MOST_MEMORY = 384 * MEGABYTE;
+const REPLACED_AT = 384 * MEGABYTE;
+const MOST_MEMORY = 2 * REPLACED_AT;
 
 const startShelf = async () => ({
-  engine: await startPdfium(),
+  engine: await startPdfium(MOST_MEMORY),
   documents: new LRUCache({
     max: MOST_DOCUMENTS,
     maxSize: 2 * LIMITS.pdfBytes,
@@ -32,8 +39,7 @@ const open = ({ engine, documents }, key, bytes) => {
 
 let shelf;
 
-/** A region's pixels, or null when the file is not open and its `bytes` were not sent. */
-export default async ({ key, bytes, page, region }) => {
+const draw = async ({ key, bytes, page, region }) => {
   const current = shelf ?? (await startShelf());
   const { engine, documents } = current;
   // An engine that throws is not trusted with the next request.
@@ -41,6 +47,12 @@ export default async ({ key, bytes, page, region }) => {
   if (bytes) open(current, key, bytes);
   const pages = documents.get(key)?.pages;
   const drawn = pages ? drawRegion(engine, pages.memo(page), region) : null;
-  if (engine.pdfium.HEAPU8.length <= MOST_MEMORY) shelf = current;
+  if (engine.pdfium.HEAPU8.length <= REPLACED_AT) shelf = current;
   return drawn;
 };
+
+/** A region's pixels, or null when the file is not open and its `bytes` were not sent. */
+export default request =>
+  draw(request).catch(error => {
+    throw asPdfRefusal(error);
+  });
