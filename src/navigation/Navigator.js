@@ -70,5 +70,5 @@ export const Navigator = stackProps => {
 
 const useStyles = makeStyles(() => ({
   rail: { width: 236 },
-  drawer: { width: 296 },
+  drawer: { width: 272 },
 }));

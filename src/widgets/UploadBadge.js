@@ -17,7 +17,7 @@ export const UploadBadge = ({ state, onRetry, style }) => {
   const palette = usePalette();
   const { label, icon } = UPLOAD_STATES[state];
   const badge = (
-    <View style={[styles.badge, styles[state]]} aria-label={label}>
+    <View style={[styles.badge, styles[state]]} role="img" aria-label={label}>
       <Icon name={icon} size={14} color={palette.onStage} />
       {state !== 'done' && (
         <Text variant="caption" tone="onBrand" bold>

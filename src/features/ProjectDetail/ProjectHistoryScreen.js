@@ -13,6 +13,8 @@ export const ProjectHistoryScreen = ({ route }) => {
     <Screen title="History" subtitle={useProject(projectId).data?.name}>
       <ReadingColumn>
         <List
+          // No row can be focused, so the list itself takes the arrow keys.
+          tabIndex={0}
           query={history}
           items={entries}
           keyOf={entry => String(entry.id)}

@@ -38,8 +38,9 @@ const useStyles = makeStyles(palette => {
     small: type(13, 18, 500),
     body: type(14, 20, 500),
     label: type(13, 18, 600),
-    title: type(14, 20, 700),
-    heading: type(16, 22, 700),
+    // In a browser, a long word in a name would otherwise push its neighbours out of the row.
+    title: { ...type(14, 20, 700), minWidth: 0 },
+    heading: { ...type(16, 22, 700), minWidth: 0 },
     figure: { ...type(24, 30, 700), letterSpacing: -0.4 },
     bold: font(700),
     center: { textAlign: 'center' },

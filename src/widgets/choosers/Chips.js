@@ -109,7 +109,7 @@ const useStyles = makeStyles(palette => ({
     gap: 6,
     backgroundColor: palette.card,
   },
-  even: { flex: 1, maxWidth: 72 },
+  even: { flexGrow: 1, flexShrink: 1, maxWidth: 72 },
   evenPill: { minWidth: 0, paddingHorizontal: 0 },
   counted: { paddingLeft: 5 },
   count: { minWidth: 24, minHeight: 24 },

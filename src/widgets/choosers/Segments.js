@@ -1,10 +1,11 @@
 import { View } from 'react-native';
-import { makeStyles, radius, space, TARGET } from '../../theme';
+import { makeStyles, radius, space, TARGET, useLayout } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 
 export const Segments = ({ options, value, onChange, label, style }) => {
   const styles = useStyles();
+  const { narrow } = useLayout();
   return (
     <View role="tablist" aria-label={label} style={[styles.tray, style]}>
       {options.map(option => {
@@ -17,7 +18,13 @@ export const Segments = ({ options, value, onChange, label, style }) => {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, selected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                narrow && styles.tight,
+                selected && styles.selected,
+              ]}
+            >
               <Text
                 variant="label"
                 tone={selected ? 'onBrand' : 'soft'}
@@ -45,6 +52,7 @@ const useStyles = makeStyles(palette => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: TARGET,
+    minWidth: TARGET,
     padding: space.xs,
     borderRadius: radius.panel,
   },
@@ -55,5 +63,6 @@ const useStyles = makeStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  tight: { paddingHorizontal: 3 },
   selected: { backgroundColor: palette.brand },
 }));

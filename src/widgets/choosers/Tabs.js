@@ -7,7 +7,7 @@ import { Touchable } from '../basics/Touchable';
 
 export const TabStrip = ({ tabs, value, onChange }) => {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { narrow, wide } = useLayout();
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -25,10 +25,15 @@ export const TabStrip = ({ tabs, value, onChange }) => {
             style={[
               styles.tab,
               wide ? styles.roomy : styles.stretched,
+              narrow && styles.tight,
               key === value && styles.current,
             ]}
           >
-            <Text variant="label" tone={key === value ? 'brand' : 'soft'}>
+            <Text
+              variant="label"
+              tone={key === value ? 'brand' : 'soft'}
+              style={narrow && styles.smaller}
+            >
               {title}
             </Text>
             {count != null && (
@@ -95,5 +100,8 @@ const useStyles = makeStyles(palette => ({
   },
   stretched: { flexGrow: 1 },
   roomy: { paddingHorizontal: space.xl },
+  // A project's six tabs still fit a 320 wide phone.
+  tight: { paddingHorizontal: 2 },
+  smaller: { fontSize: 12 },
   current: { borderBottomColor: palette.brandText },
 }));

@@ -23,6 +23,8 @@ const DepthContext = createContext(0);
 // Left to itself, a modal turns an iPhone upright.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
+const BACKDROP = { 'aria-hidden': true, tabIndex: -1 };
+
 const Centred = ({ depth, onClose, roomy, overlay, children }) => {
   const styles = useStyles();
   return (
@@ -34,12 +36,7 @@ const Centred = ({ depth, onClose, roomy, overlay, children }) => {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
         <View style={[styles.dialog, roomy && styles.roomy]}>{children}</View>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          style={styles.scrim}
-          onPress={onClose}
-        />
+        <Pressable {...BACKDROP} style={styles.scrim} onPress={onClose} />
       </KeyboardAvoidingView>
       {overlay}
     </Modal>
@@ -79,8 +76,6 @@ const Rising = ({ depth, onClose, draggable, overlay, children }) => {
     </BottomSheet>
   );
 };
-
-const BACKDROP = { 'aria-hidden': true, focusable: false };
 
 /** A sheet that rises from the foot of a phone, and a centred dialog on a wide screen. */
 export const SheetFrame = ({

@@ -3,6 +3,7 @@ import { FirmPicker } from '../../../pickers/FirmPicker';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
 import { ProjectPicker } from '../../../pickers/ProjectPicker';
 import { VehiclePicker } from '../../../pickers/VehiclePicker';
+import { useLayout } from '../../../theme';
 import { Button, Chip, Row, Sheet, SwitchField } from '../../../widgets';
 
 const FILTERS = [
@@ -38,6 +39,7 @@ const CLEARED = Object.fromEntries(
 );
 
 export const CalendarFilters = ({ filters, showsTasks, show }) => {
+  const { narrow } = useLayout();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const count = FILTERS.filter(({ name }) => filters[name]).length;
@@ -50,7 +52,7 @@ export const CalendarFilters = ({ filters, showsTasks, show }) => {
       />
       <Chip
         label="Filter"
-        icon={count ? undefined : 'funnel-outline'}
+        icon={count || narrow ? undefined : 'funnel-outline'}
         count={count || undefined}
         selected={count > 0}
         onPress={() => setOpen(true)}

@@ -17,7 +17,7 @@ const DayHeading = ({ day, pending, on }) => {
           {isToday && 'Today, '}
           {formatDate(day.date, 'dddd D MMMM')}
         </Text>
-        <Text variant="small" tone="soft">
+        <Text variant="small" tone="soft" style={styles.count}>
           {pending
             ? 'Loading…'
             : count
@@ -80,5 +80,6 @@ export const Agenda = ({ days, header, pending, on }) => {
 
 const useStyles = makeStyles(() => ({
   list: { flex: 1, marginTop: -space.sm },
+  count: { flexShrink: 0 },
   heading: { paddingTop: space.xs, paddingHorizontal: space.xs },
 }));
