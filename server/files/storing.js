@@ -1,4 +1,3 @@
-import { fileTypeFromFile } from 'file-type';
 import { invalid } from '#rules/errors.js';
 import { newFileKey, thumbKey } from './keys.js';
 import { readPdf } from './pdf/read.js';
@@ -15,6 +14,7 @@ const READERS = {
 
 /** Reads an upload by its bytes, whatever its name or declared type. */
 export const readUploaded = async (platform, upload, options) => {
+  const { fileTypeFromFile } = await import('file-type');
   const read = READERS[(await fileTypeFromFile(upload.path))?.mime];
   if (!read)
     throw invalid({

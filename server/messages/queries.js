@@ -45,30 +45,50 @@ const ownChats = call =>
         .on('chat_reads.user_id', '=', call.viewer.id),
     );
 
-/** A completed project is listed only if something was said in it. */
-export const pageOfChats = (call, { unread, ...page }) => {
-  const chats = ownChats(call)
-    .leftJoin('messages as last', join =>
-      join
-        .onRef('last.project_id', '=', 'projects.id')
-        .onRef('last.seq', '=', 'chats.last_seq'),
-    )
-    .select([
-      'projects.id as project_id',
-      'projects.name as project_name',
-      'last.id as last_message_id',
-      sql`coalesce(last.sent_at, '')`.as('last_sent_at'),
-      UNREAD.as('unread'),
-    ])
-    .where(eb =>
-      unread
-        ? eb(UNREAD, '>', 0)
-        : eb('projects.status', '<>', 'completed').or('chats.last_seq', '>', 0),
-    );
+const readChats = (call, chats, lastSentAt, page) => {
+  const listed = chats.select(eb => [
+    'projects.id as project_id',
+    'projects.name as project_name',
+    eb
+      .selectFrom('messages')
+      .select('messages.id')
+      .whereRef('messages.project_id', '=', 'projects.id')
+      .whereRef('messages.seq', '=', 'chats.last_seq')
+      .as('last_message_id'),
+    lastSentAt.as('last_sent_at'),
+    UNREAD.as('unread'),
+  ]);
   return readPage(
-    call.db.selectFrom(chats.as('listed')).selectAll(),
+    call.db.selectFrom(listed.as('listed')).selectAll(),
     page,
     LATEST_FIRST,
+  );
+};
+
+/**
+ * A completed project is listed only if something was said in it. Chats with
+ * messages come first and by index, so only the last pages look at every project.
+ */
+export const pageOfChats = async (call, { unread, ...page }) => {
+  const chats = ownChats(call).$if(Boolean(unread), all =>
+    all.where(UNREAD, '>', 0),
+  );
+  const spokenIn = chats.where('chats.company_id', '=', call.company.id);
+  const found = await readChats(
+    call,
+    spokenIn,
+    sql.ref('chats.last_sent_at'),
+    page,
+  );
+  if (unread || found.next_cursor) return found;
+  const withSilent = chats.where(eb =>
+    eb('projects.status', '<>', 'completed').or('chats.last_seq', '>', 0),
+  );
+  return readChats(
+    call,
+    withSilent,
+    sql`coalesce(chats.last_sent_at, '')`,
+    page,
   );
 };
 

@@ -60,11 +60,19 @@ const advanceReceipt = async (call, { project_id, everyone, caller }, seq) => {
 const nextSeq = async (call, project_id) => {
   const { last_seq } = await call.db
     .insertInto('chats')
-    .values({ project_id, last_seq: 1 })
+    .values({
+      project_id,
+      company_id: call.company.id,
+      last_seq: 1,
+      last_sent_at: call.now,
+    })
     .onConflict(chat =>
       chat
         .column('project_id')
-        .doUpdateSet(eb => ({ last_seq: eb('chats.last_seq', '+', 1) })),
+        .doUpdateSet(eb => ({
+          last_seq: eb('chats.last_seq', '+', 1),
+          last_sent_at: call.now,
+        })),
     )
     .returning('last_seq')
     .executeTakeFirstOrThrow();

@@ -11,13 +11,12 @@ import { createMailer } from './mailer.js';
 import { createRenderCache } from './renderCache.js';
 import { createDiskStore } from './store/disk.js';
 import { createWorkers } from './workers/workers.js';
+import { createWriteQueue } from './writeQueue.js';
 
 // A driver is loaded only where it is used, to keep the process small.
 const openDatabase = async (config, log) =>
   config.databaseUrl
-    ? (await import('./database/postgres.js')).openPostgres(config,
-        log,
-      )
+    ? (await import('./database/postgres.js')).openPostgres(config, log)
     : (await import('./database/sqlite.js')).openSqlite(config.sqlitePath);
 
 const openStore = async config =>
@@ -65,5 +64,6 @@ export const openPlatform = async (
   };
   platform.live = await createLive(platform, membersOf);
   platform.jobs = createJobRunner(platform);
+  platform.writes = createWriteQueue(platform);
   return platform;
 };

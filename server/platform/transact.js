@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { groupBy } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
 import { dateIn } from '#rules/time.js';
-import { holdLock } from './database/dialect.js';
 
 /** What a service is handed: who is calling, when, and on which database handle. */
 export const newCall = (
@@ -49,29 +48,22 @@ export const settle = async call => {
 };
 
 /**
- * Runs `work` in one transaction under the company's write lock. The caller is
+ * Runs `work`, all or nothing, under the company's write lock. The caller is
  * read after the lock is held, so nothing that `work` checks can change under
  * it. Live events and jobs go out only once the commit has succeeded.
  */
-export const transact = async (
+export const transact = (
   platform,
   { company_id, identify = db => loadCompany(db, company_id) },
   work,
-) => {
-  const effects = noEffects();
-  const broadcast = { company_id, signals: effects.signals };
-  const result = await platform.db.transaction().execute(async db => {
-    await holdLock(db, company_id);
+) =>
+  platform.writes.add(company_id, async db => {
+    const effects = noEffects();
     const call = { ...newCall(platform, db, await identify(db)), effects };
     const answer = await work(call);
     await settle(call);
-    if (effects.signals.length > 0) await platform.live.relay(db, broadcast);
-    return answer;
+    return { answer, effects };
   });
-  if (effects.signals.length > 0) platform.live.deliver(broadcast);
-  if (effects.hasJobs) platform.jobs.wake();
-  return result;
-};
 
 /** Runs `work` and takes back all that it wrote and signalled, so that a preview meets every check. */
 export const rehearse = async (call, work) => {

@@ -39,6 +39,8 @@ const connect = file => {
   database.pragma('journal_mode = WAL');
   // WAL alone may lose the last acknowledged commits in a power cut.
   database.pragma('synchronous = FULL');
+  // Pages. Saves rewrite the same few, so a longer log is copied home less often for much the same work.
+  database.pragma('wal_autocheckpoint = 4000');
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({
     maxSize: 500_000,

@@ -45,6 +45,11 @@ const acceptEmptyJson = app => {
 const tooManyRequests = waitMs =>
   slowDown(Math.ceil(waitMs / 1000), 'Too many requests');
 
+// Input is parsed with zod, so Fastify need not load its own compilers.
+const noJsonSchemas = () => {
+  throw new Error('Describe a route with zod, not JSON Schema.');
+};
+
 const limitRate = (app, perMinute) =>
   app.register(rateLimit, {
     max: perMinute,
@@ -82,6 +87,12 @@ export const buildHttpApp = async (platform, authenticate) => {
     bodyLimit: LIMITS.requestBytes,
     trustProxy: config.trustProxy,
     requestTimeout: 15 * MINUTE_MS,
+    schemaController: {
+      compilersFactory: {
+        buildValidator: noJsonSchemas,
+        buildSerializer: noJsonSchemas,
+      },
+    },
     routerOptions: { maxParamLength: 200 },
     frameworkErrors: (_error, request, reply) =>
       refuse(notFound('There is no such address.'), request, reply),

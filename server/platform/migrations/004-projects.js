@@ -11,26 +11,30 @@ const SEARCH_COLUMNS = [
   'internal_contacts_text',
 ];
 
+const SORT_COLUMNS = [
+  'sort_name',
+  'sort_status',
+  'start_date',
+  'sort_end',
+  'late_days',
+  'progress',
+  'created_at',
+];
+
 /**
- * An index for each order of the list, and one for its counts. On SQLite the
- * most used also hold the searched text, so that a search reads no row that it
- * does not return. PostgreSQL limits the size of an index entry, and scans
- * quickly without.
+ * An index for each order of the list, and one for its counts. On SQLite they
+ * also hold the searched text, so that a search reads no row that it does not
+ * return. PostgreSQL limits the size of an index entry, and scans quickly without.
  */
-const listIndexes = db => {
-  const searched = isPostgres(db) ? [] : SEARCH_COLUMNS;
-  const sorted = column => ['company_id', column, 'id', ...FILTER_COLUMNS];
-  return [
-    ...['sort_name', 'sort_status'].map(column => [
-      ...sorted(column),
-      ...searched,
-    ]),
-    ...['start_date', 'sort_end', 'late_days', 'progress', 'created_at'].map(
-      sorted,
-    ),
-    ['company_id', 'status', 'late_days', 'archived_at', ...searched],
-  ];
-};
+const listIndexes = db =>
+  [
+    ...SORT_COLUMNS.map(column => [column, 'id', ...FILTER_COLUMNS]),
+    ['status', 'late_days', 'archived_at'],
+  ].map(columns => [
+    'company_id',
+    ...columns,
+    ...(isPostgres(db) ? [] : SEARCH_COLUMNS),
+  ]);
 
 export const up = async db => {
   await createTable(

@@ -6,8 +6,13 @@ export const up = async db => {
   await createTable(
     db,
     'chats',
-    { project_id: IN_PROJECT, last_seq: 'integer not null' },
-    { primaryKey: ['project_id'] },
+    {
+      project_id: IN_PROJECT,
+      company_id: 'text not null',
+      last_seq: 'integer not null',
+      last_sent_at: 'text not null',
+    },
+    { primaryKey: ['project_id'], indexes: [['company_id', 'last_sent_at']] },
   );
   await createTable(
     db,

@@ -67,7 +67,7 @@ const cutShort = (line, fits) => {
   return characters.join('').trimEnd() + ELLIPSIS;
 };
 
-const toLines = (doc, text, style) => {
+const breakIntoLines = (doc, text, style) => {
   const fits = line => widthOf(doc, line.trimEnd(), style) <= style.width;
   const lines = [];
   for (const line of text ? wrap(text, fits) : []) {
@@ -76,6 +76,23 @@ const toLines = (doc, text, style) => {
     lines.push(line);
   }
   return lines;
+};
+
+const linesByDocument = new WeakMap();
+
+// Text is usually measured before it is drawn, and a table repeats much of it.
+const toLines = (doc, text, style) => {
+  if (!linesByDocument.has(doc)) linesByDocument.set(doc, new Map());
+  const known = linesByDocument.get(doc);
+  const key = [
+    style.size,
+    style.bold,
+    style.width,
+    style.maxLines,
+    text,
+  ].join();
+  if (!known.has(key)) known.set(key, breakIntoLines(doc, text, style));
+  return known.get(key);
 };
 
 const withDefaults = options => ({
