@@ -174,3 +174,12 @@ test.describe('with the service worker', () => {
     expect(kept.filter(path => !path.startsWith('/app/'))).toEqual([]);
   });
 });
+
+test('an invitation opened in a phone’s browser offers the app', async ({
+  page,
+  isMobile,
+}) => {
+  await page.goto('/app/sign-in?email=sam%40example.com&code=12345678');
+  await expect(textbox(page, 'Code')).toHaveValue('12345678');
+  await expect(button(page, 'Open in the app')).toHaveCount(isMobile ? 1 : 0);
+});

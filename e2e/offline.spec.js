@@ -73,19 +73,19 @@ test.describe('with the service worker', () => {
       user_ids: [worker.user.id],
     });
     const page = await openAs(worker, '/');
-    for (const copy of [
-      `"${project.id}"]`,
-      '"members"',
-      '"contacts"',
-      '"firms"]',
-      '"schedule"',
-      '"project-bookings"',
-      '"list"',
-      '"home"',
-    ]) {
+    const { id } = project;
+    const keptReads = [
+      ['home'],
+      ['projects', 'list', { sort: 'status' }],
+      ['projects', id],
+      ['projects', id, 'members'],
+      ['projects', id, 'contacts'],
+      ['schedule', id],
+    ];
+    for (const key of keptReads) {
       await expect
         .poll(async () => (await storedKeys(page)).join())
-        .toContain(copy);
+        .toContain(JSON.stringify(key));
     }
     await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
 

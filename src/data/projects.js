@@ -30,6 +30,10 @@ export const useProjects = (filters = {}) =>
     keepPrevious: true,
   });
 
+/** The list in its usual order. Its first page is kept on the device from Home. */
+export const useProjectsActiveFirst = search =>
+  useProjects({ ...search, sort: 'status' });
+
 export const useProjectCounts = filters =>
   useRead({
     key: ['projects', 'counts', filters],

@@ -132,4 +132,8 @@ export const rememberUser = user => {
   if (known?.id !== user.id) return;
   store.dispatch(userChanged(user));
   storage.set(SESSION, { server, user });
+  // What was fetched in the old role may be more than the new one is shown.
+  if (known.role !== user.role) {
+    clearCaches().then(() => queryClient.resetQueries());
+  }
 };

@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { useProject, useProjects } from '../data/projects';
+import { useProject, useProjectsActiveFirst } from '../data/projects';
 import { FieldButton, FieldFrame } from '../widgets';
 import { ProjectStatus } from '../widgets/projects/ProjectStatus';
 import { SearchSheet } from './inputs/SearchSheet';
 
-const useActiveFirst = search => useProjects({ ...search, sort: 'status' });
-
 export const ProjectSheet = ({ value, title = 'Project', ...props }) => (
   <SearchSheet
     title={title}
-    useResults={useActiveFirst}
+    useResults={useProjectsActiveFirst}
     emptyMessage="No projects yet."
     rowOf={project => ({
       role: 'radio',

@@ -250,3 +250,17 @@ test('a refused upload shows as failed with its cause, and Retry all sends it', 
   await expectBadges('Done', 1);
   await storedPhotos(1);
 });
+
+test('with no signal the camera can be pointed at a project that was never opened, and names it', async () => {
+  const { admin } = await standIn.newCompany();
+  await admin.post('/projects', { name: 'Cellar', start_date: '2027-03-01' });
+  await renderApp({ as: admin });
+  await waitFor(() =>
+    expect([...phone.storage.keys()].join()).toContain('["projects","list"'),
+  );
+  await setOnline(false);
+  await launchApp();
+  await press('Take photos');
+  await press(/Cellar/, 'radio');
+  expect(await screen.findByLabelText('Saving to: Cellar')).toBeOnTheScreen();
+});

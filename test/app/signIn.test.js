@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { storage } from '../../src/device/storage';
 import { vault } from '../../src/device/vault';
+import { addProject } from '../support/projects.js';
 import { launchApp, press, setOnline, setUpApp, type } from './support/app';
 
 const { standIn, renderApp } = setUpApp();
@@ -133,4 +134,25 @@ describe('when the session ends under an open form', () => {
     await findHome();
     expect(screen.queryByDisplayValue('Smith kitchen')).toBeNull();
   });
+});
+
+test('a change of role takes the old role’s copies off the device', async () => {
+  const { admin, addUser } = await standIn.newCompany();
+  const worker = await addUser({ name: 'Sam Site', role: 'staff' });
+  const firm = await admin.post('/firms', {
+    name: 'Volt',
+    trade: 'Electrical',
+  });
+  const project = await addProject(admin, { internal_notes: 'Slow payer' });
+  const stored = async () => JSON.stringify(await storage.entries(''));
+  await renderApp({ as: worker, at: project.url });
+  await waitFor(async () => expect(await stored()).toContain('Slow payer'));
+
+  await admin.patch(`/users/${worker.user.id}`, {
+    role: 'partner',
+    firm_id: firm.id,
+  });
+  await launchApp();
+  await waitFor(async () => expect(await stored()).not.toContain('Slow payer'));
+  await findHome();
 });

@@ -1,6 +1,6 @@
 import { pick } from '#rules/collections.js';
 
-export const COMPANY_FIELDS = [
+const COMPANY_FIELDS = [
   'id',
   'name',
   'time_zone',

@@ -2,10 +2,8 @@ import { sql } from 'kysely';
 import { fold } from '#rules/text.js';
 import { contains } from '../../platform/database/dialect.js';
 import { readPage } from '../../platform/paging.js';
-import { companyRecords, recordsByIds } from '../../platform/records.js';
+import { companyRecords } from '../../platform/records.js';
 import { BY_NAME } from '../named.js';
-
-export const usersByIds = (call, ids) => recordsByIds(call, 'users', ids);
 
 /** Across companies: an email is unique in the installation. */
 export const userByEmail = (db, email) =>

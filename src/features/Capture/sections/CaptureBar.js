@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useProject } from '../../../data/projects';
+import { useProject, useProjectsActiveFirst } from '../../../data/projects';
 import { ProjectSheet } from '../../../pickers/ProjectPicker';
 import { makeStyles, space, TARGET, usePalette } from '../../../theme';
 import {
@@ -20,12 +20,15 @@ const FLASH = {
 
 const useProjectName = projectId => {
   const { data, error } = useProject(projectId);
+  // With no signal, a project that was never opened is still in the saved list.
+  const listed = useProjectsActiveFirst().items.find(
+    ({ id }) => id === projectId,
+  );
   if (!projectId) {
     return 'Choose a project';
   }
-  return (
-    data?.name ?? (error?.status === 404 ? 'Project not found' : 'This project')
-  );
+  if (error?.status === 404) return 'Project not found';
+  return (data ?? listed)?.name ?? 'This project';
 };
 
 /** Names the project that photos go to. `flash` is null when the camera has none. */

@@ -5,7 +5,7 @@ import {
   useProjectFirms,
   useProjectMembers,
   useProjectParties,
-  useProjects,
+  useProjectsActiveFirst,
 } from '../../../data/projects';
 import {
   useMyTasks,
@@ -30,7 +30,7 @@ export const OfflineProjects = () => {
   const events = useOwnBookings().data?.events ?? [];
   const tasks = useMyTasks().items;
   // The list's first page, so that it opens and the camera can be pointed at any job in it.
-  useProjects({ sort: 'status' });
+  useProjectsActiveFirst();
   return unique([...events, ...tasks].map(work => work.project_id))
     .filter(Boolean)
     .slice(0, MOST_KEPT)
