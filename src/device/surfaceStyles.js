@@ -4,4 +4,5 @@ export const surfaceStyles = {
   movable: {},
   resizable: {},
   aimed: {},
+  layered: {},
 };

@@ -4,4 +4,6 @@ export const surfaceStyles = {
   movable: { cursor: 'grab' },
   resizable: { cursor: 'ew-resize' },
   aimed: { cursor: 'crosshair' },
+  // Painted once and then only moved.
+  layered: { willChange: 'transform' },
 };

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { sameValue } from '#rules/collections.js';
 
 const REST_MS = 120;
 // Of the view's size, on each side. A phone holds the markup as a bitmap this large.
@@ -26,35 +27,43 @@ const holds = (outer, inner) =>
 
 /**
  * What React should draw for a moving camera: `seen`, the box in view, and `drawn`,
- * a wider one. They change when the camera rests or leaves `drawn`, not as it moves.
+ * a wider one. They change when the camera is let go or leaves `drawn`, not as it moves.
  */
-export const useRestingView = ({ camera, bounds }) => {
+export const useRestingView = ({ camera, mode, bounds }) => {
   const [boxes, setBoxes] = useState(null);
   const drawn = useRef(null);
+  const shown = useRef(null);
   const timer = useRef(null);
 
   const follow = useCallback(
-    place => {
+    (place, isHeld) => {
       const seen = boxInView(place, bounds, 0);
       const isCovered = drawn.current && holds(drawn.current, seen);
       const draw = () => {
         if (!isCovered || drawn.current.scale !== seen.scale) {
           drawn.current = boxInView(place, bounds, MARGIN);
         }
-        setBoxes({ seen, drawn: drawn.current });
+        const next = { seen, drawn: drawn.current };
+        if (sameValue(next, shown.current)) return;
+        shown.current = next;
+        setBoxes(next);
       };
       clearTimeout(timer.current);
-      if (isCovered) timer.current = setTimeout(draw, REST_MS);
-      else draw();
+      // On a slow device the gap between two moves of a finger would pass for a rest.
+      if (!isCovered) draw();
+      else if (!isHeld) timer.current = setTimeout(draw, REST_MS);
     },
     [bounds],
   );
 
   const isLaidOut = Boolean(bounds);
   useAnimatedReaction(
-    () => camera.value,
-    place => {
-      if (isLaidOut && place.scale > 0) scheduleOnRN(follow, place);
+    () => ({
+      place: camera.value,
+      isHeld: mode.value === 'pan' || mode.value === 'pinch',
+    }),
+    ({ place, isHeld }) => {
+      if (isLaidOut && place.scale > 0) scheduleOnRN(follow, place, isHeld);
     },
     [follow, isLaidOut],
   );

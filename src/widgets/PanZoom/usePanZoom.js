@@ -21,6 +21,8 @@ export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
   const { width, height } = content;
   const [viewport, onLayout] = useViewSize();
   const camera = useSharedValue({ scale: 0, x: 0, y: 0 });
+  // What the pointer is doing: 'idle', 'pan', 'pinch' or 'grab'.
+  const mode = useSharedValue('idle');
   const bounds = useMemo(
     () => viewport && boundsFor({ width, height }, viewport, padding, maxZoom),
     [width, height, viewport, padding, maxZoom],
@@ -50,6 +52,6 @@ export const usePanZoom = ({ content, padding = 0, maxZoom = 8 }) => {
     const panBy = (dx, dy) => {
       if (bounds) camera.value = panned(camera.value, bounds, dx, dy);
     };
-    return { camera, bounds, onLayout, zoomBy, panBy };
-  }, [bounds, camera, onLayout]);
+    return { camera, mode, bounds, onLayout, zoomBy, panBy };
+  }, [bounds, camera, mode, onLayout]);
 };

@@ -18,8 +18,7 @@ const spanOf = ([first, second]) => {
 };
 
 /** One finger drags what `grab` claims, or else pans. Two pinch and pan. */
-export const usePanZoomGesture = ({ camera, bounds }, grab, testID) => {
-  const mode = useSharedValue('idle');
+export const usePanZoomGesture = ({ camera, bounds, mode }, grab, testID) => {
   const lastPoint = useSharedValue(null);
   const lastSpan = useSharedValue(null);
 

@@ -5,6 +5,7 @@ import { groupBy } from '#rules/collections.js';
 import { boxesMeet, gapBetween } from '#rules/drawings/geometry.js';
 import { LABEL_WIDTH } from '#rules/drawings/markups.js';
 import { pathThrough } from '#rules/drawings/sketch.js';
+import { surfaceStyles } from '../../../device/surfaceStyles';
 import { makeStyles, space } from '../../../theme';
 import { Text } from '../../../widgets';
 import { placedAt } from './TileLayer';
@@ -97,7 +98,7 @@ export const MarkupLayer = memo(({ figures, drawn }) => {
   const strokes = groupBy(shown, ({ layer, color }) => layer + color);
 
   return (
-    <View style={[styles.frame, placedAt(frame)]}>
+    <View style={[styles.frame, surfaceStyles.layered, placedAt(frame)]}>
       <Svg width={frame.width} height={frame.height}>
         {labels
           .filter(figure => figure.kind === 'area')
