@@ -1,4 +1,6 @@
 import { unique } from './collections.js';
+import { sumOf } from './numbers.js';
+import { listNames } from './text.js';
 
 // A resource is a person or a vehicle: anything that can be in one place only.
 
@@ -32,13 +34,8 @@ export const replaceResource = (event, fromId, toId) => {
 export const seatsShort = (heads, vehicles) =>
   vehicles.length === 0
     ? 0
-    : Math.max(
-        0,
-        heads - vehicles.reduce((seats, { capacity }) => seats + capacity, 0),
-      );
+    : Math.max(0, heads - sumOf(vehicles, ({ capacity }) => capacity));
 
 /** Who does a task: its people, or failing them its firm. */
 export const crewOfTask = ({ assignees, firm }) =>
-  assignees.length
-    ? assignees.map(person => person.name).join(', ')
-    : firm?.name;
+  assignees.length ? listNames(assignees) : firm?.name;

@@ -1,3 +1,5 @@
+import { clamp } from './numbers.js';
+
 // A crop is a quarter turn, then a straightening about the centre that keeps
 // the canvas size, then a rectangle of that canvas. Functions marked 'worklet'
 // also run on the phone's UI thread, during gestures.
@@ -92,7 +94,7 @@ export const shownSize = (size, crop) =>
     : { width: size.width, height: size.height };
 
 const scaleSpan = (start, length, factor, limit) => {
-  const from = Math.min(Math.max(Math.round(start * factor), 0), limit - 1);
+  const from = clamp(Math.round(start * factor), 0, limit - 1);
   const to = Math.min(Math.round((start + length) * factor), limit);
   return [from, Math.max(to - from, 1)];
 };

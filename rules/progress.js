@@ -1,12 +1,11 @@
 import { groupBy } from './collections.js';
+import { clamp, sumOf } from './numbers.js';
 import { dayUntil, isFinished, isMilestone } from './scheduling.js';
 import { countOf } from './text.js';
 
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
-
 /** Weighs by duration. Milestones weigh nothing, unless there is nothing else to weigh. */
 export const weigher = tasks => {
-  const days = tasks.reduce((sum, task) => sum + task.duration_days, 0);
+  const days = sumOf(tasks, task => task.duration_days);
   return days
     ? { total: days, weightOf: task => task.duration_days }
     : { total: tasks.length, weightOf: () => 1 };
@@ -19,10 +18,7 @@ export const toPercent = (share, allDone) =>
 export const rollUp = (tasks, progressOf = task => task.progress) => {
   if (tasks.length === 0) return 0;
   const { total, weightOf } = weigher(tasks);
-  const earned = tasks.reduce(
-    (sum, task) => sum + weightOf(task) * progressOf(task),
-    0,
-  );
+  const earned = sumOf(tasks, task => weightOf(task) * progressOf(task));
   return toPercent(
     earned / total,
     tasks.every(task => progressOf(task) === 100),

@@ -1,5 +1,6 @@
 // The days on which a task is worked, on its project's calendar.
 import { LIMITS } from './limits.js';
+import { clamp } from './numbers.js';
 
 /** Its actual start and finish count even on a day off; the days between do not. */
 export const isWorkedOn = ({ shown_start, shown_end }, date, calendar) =>
@@ -12,8 +13,9 @@ export const daysToBook = ({ shown_start, shown_end }, calendar, today) => {
   const from = calendar.onOrAfter(
     shown_start < today && today <= shown_end ? today : shown_start,
   );
-  const days = Math.min(
-    Math.max(1, calendar.between(from, shown_end) + 1),
+  const days = clamp(
+    calendar.between(from, shown_end) + 1,
+    1,
     LIMITS.eventsPerSeries,
   );
   return { from, to: calendar.add(from, days - 1), days };

@@ -32,6 +32,12 @@ export const fold = text =>
 export const countOf = (count, one, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
+/** The parts that are there, on one line. */
+export const joined = (parts, glue = ' · ') => parts.filter(Boolean).join(glue);
+
+export const listNames = records =>
+  records.map(record => record.name).join(', ');
+
 /**
  * Orders names as people do ("Van 2" before "Van 10"), and ISO dates by time.
  * On Android `localeCompare` builds a collator for every comparison.

@@ -1,11 +1,10 @@
 import { groupBy } from './collections.js';
 import { describeHoursOn, spansByDay } from './eventTimes.js';
-import { compareText } from './text.js';
+import { compareText, joined, listNames } from './text.js';
 
 const NOBODY = { id: 'nobody', name: 'Nobody yet', last: true };
 const NO_PROJECT = { id: 'none', name: 'No project', last: true };
 
-const namesOf = records => records.map(record => record.name).join(', ');
 const firmOf = event =>
   event.firm_id && { id: event.firm_id, name: event.firm_name };
 const firmText = event =>
@@ -19,14 +18,14 @@ const LAYOUTS = {
         : [NOBODY],
     details: event => [
       event.project_name,
-      namesOf(event.vehicles),
+      listNames(event.vehicles),
       firmText(event),
     ],
     absentId: absence => absence.user_id,
   },
   vehicle: {
     lanesOf: event => event.vehicles,
-    details: event => [event.project_name, namesOf(event.people)],
+    details: event => [event.project_name, listNames(event.people)],
     absentId: absence => absence.vehicle_id,
   },
   project: {
@@ -36,9 +35,9 @@ const LAYOUTS = {
         : NO_PROJECT,
     ],
     details: event => [
-      namesOf(event.people),
+      listNames(event.people),
       firmText(event),
-      namesOf(event.vehicles),
+      listNames(event.vehicles),
     ],
     absentId: () => null,
   },
@@ -65,7 +64,7 @@ export const weekLanes = ({ events, absences }, { from, to, by, zone }) => {
           lane,
           entry: {
             title: event.title,
-            detail: details(event).filter(Boolean).join(' · '),
+            detail: joined(details(event)),
             clashes: event.conflicts.length > 0,
           },
         })),

@@ -1,3 +1,4 @@
+import { unique } from './collections.js';
 import { dateOfDay, dayNumber, weekdayOf } from './time.js';
 
 const FIRST_MONDAY = 4;
@@ -17,8 +18,8 @@ const firstPassing = (low, high, passes) => {
  * arithmetic however far apart two dates are.
  */
 export const createCalendar = ({ working_days, holidays = [] }) => {
-  const weekdays = [...new Set(working_days)].sort((a, b) => a - b);
-  const daysOff = [...new Set(holidays)]
+  const weekdays = unique(working_days).sort((a, b) => a - b);
+  const daysOff = unique(holidays)
     .filter(date => weekdays.includes(weekdayOf(date)))
     .map(dayNumber)
     .sort((a, b) => a - b);

@@ -1,5 +1,6 @@
 import { replaceResource } from '../crew.js';
 import { firstDay } from '../eventTimes.js';
+import { clamp } from '../numbers.js';
 import { eventOnDate } from '../series.js';
 import { compareText } from '../text.js';
 import { addDays, daysBetween } from '../time.js';
@@ -109,7 +110,7 @@ export const trayItems = (tasks, period) =>
       const { from, to } = task.to_book;
       const hint = shortDates(from, to);
       const [first, last] = [from, to].map(date =>
-        Math.min(6, Math.max(0, daysBetween(period.from, date))),
+        clamp(daysBetween(period.from, date), 0, 6),
       );
       return {
         id: task.id,

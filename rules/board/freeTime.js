@@ -1,3 +1,4 @@
+import { sumOf } from '../numbers.js';
 import { mergeSpans } from '../timeline/axis.js';
 import { spansOverlap } from '../timeline/lanes.js';
 import { clockOf, describeMinutes } from '../timeline/words.js';
@@ -19,8 +20,7 @@ const partsWithin = (spans, within) =>
           })),
       );
 
-export const minutesIn = spans =>
-  spans.reduce((sum, span) => sum + lengthOf(span), 0);
+export const minutesIn = spans => sumOf(spans, lengthOf);
 
 /** What is left of `within` once `taken` is cut out. */
 export const gapsIn = (within, taken) => {

@@ -1,5 +1,6 @@
+import { joined } from '../text.js';
 import { spansOverlap } from '../timeline/lanes.js';
-import { clockOf, describeMinutes, joined } from '../timeline/words.js';
+import { clockOf, describeMinutes } from '../timeline/words.js';
 import { daysOf, minutesIn, zonesOf } from './freeTime.js';
 import { DAY_MINUTES, onAxis } from './period.js';
 
@@ -75,7 +76,7 @@ export const laneOf = (
     // What a partner does for other clients is unknown, so they are never called free.
     zones: resource.partner ? zones.filter(zone => zone.kind === 'off') : zones,
     detail: load || resource.note,
-    longDetail: joined([load, resource.note], ' · '),
+    longDetail: joined([load, resource.note]),
   };
 };
 

@@ -1,4 +1,4 @@
-import { joined } from '../timeline/words.js';
+import { joined } from '../text.js';
 
 // Whom or what each kind of lane stands for.
 
@@ -24,7 +24,7 @@ export const vehicleLane = vehicle => ({
   exclusive: true,
   icon: 'car-outline',
   title: vehicle.name,
-  note: joined([vehicle.plate, `${vehicle.capacity} seats`], ' · '),
+  note: joined([vehicle.plate, `${vehicle.capacity} seats`]),
 });
 
 export const firmLane = firm => ({

@@ -1,7 +1,8 @@
+import { sumOf } from '../numbers.js';
 import { spansOverlap } from '../timeline/lanes.js';
-import { countOf } from '../text.js';
+import { countOf, joined } from '../text.js';
 import { formatDate } from '../time.js';
-import { clockOf, describeMinutes, joined } from '../timeline/words.js';
+import { clockOf, describeMinutes } from '../timeline/words.js';
 import { gapsIn, minutesIn } from './freeTime.js';
 import { onAxis } from './period.js';
 
@@ -31,28 +32,22 @@ export const dailyTotals = (sections, period) =>
   });
 
 const describeTally = ({ out, free, off }, withOff) =>
-  joined(
-    [
-      out && `${out} out`,
-      free && `${free} free`,
-      withOff && off && `${off} off`,
-    ],
-    ' · ',
-  );
+  joined([
+    out && `${out} out`,
+    free && `${free} free`,
+    withOff && off && `${off} off`,
+  ]);
 
 export const describeDay = ({ people, vehicles }) =>
-  joined(
-    [
-      describeTally(people, true) || 'Nobody out',
-      people.minutes && describeMinutes(people.minutes),
-      vehicles.all && `${vehicles.out} of ${vehicles.all} vehicles`,
-    ],
-    ' · ',
-  );
+  joined([
+    describeTally(people, true) || 'Nobody out',
+    people.minutes && describeMinutes(people.minutes),
+    vehicles.all && `${vehicles.out} of ${vehicles.all} vehicles`,
+  ]);
 
 export const describeWeek = totals => {
-  const minutes = totals.reduce((sum, day) => sum + day.people.minutes, 0);
-  const free = totals.reduce((sum, day) => sum + day.people.free, 0);
+  const minutes = sumOf(totals, day => day.people.minutes);
+  const free = sumOf(totals, day => day.people.free);
   return `${describeMinutes(minutes)} booked · ${countOf(free, 'free day')}`;
 };
 

@@ -1,4 +1,5 @@
 import { MAX_STRAIGHTEN, cropMargins, turnedSize } from '../crop.js';
+import { clamp } from '../numbers.js';
 import { approach } from './frame.js';
 
 /** A quarter turn, clockwise for 1 and back for -1, framing the same pixels. */
@@ -44,7 +45,7 @@ const fitFrame = (size, wanted) => {
 /** Straightens to the nearest tenth of a degree, keeping the frame inside. */
 export const straightenFrame = (size, wanted, degrees) => {
   'worklet';
-  const limited = Math.min(Math.max(degrees, -MAX_STRAIGHTEN), MAX_STRAIGHTEN);
+  const limited = clamp(degrees, -MAX_STRAIGHTEN, MAX_STRAIGHTEN);
   const straighten = Math.round(limited * 10) / 10 || 0;
   return fitFrame(size, { ...wanted, straighten });
 };

@@ -1,3 +1,5 @@
+import { clamp, sumOf } from '../numbers.js';
+
 // Plane geometry on `[x, y]` points in drawing units.
 
 export const gapBetween = (from, to) => {
@@ -17,7 +19,7 @@ export const edgesOf = points =>
   points.slice(1).map((point, index) => [points[index], point]);
 
 export const lengthAlong = points =>
-  edgesOf(points).reduce((sum, edge) => sum + gapBetween(...edge), 0);
+  sumOf(edgesOf(points), edge => gapBetween(...edge));
 
 /** Twice the signed area of a triangle: which side of a→b the point lies on. */
 const turn = (a, b, point) =>
@@ -25,9 +27,7 @@ const turn = (a, b, point) =>
 
 /** The shoelace formula, taken about the first corner so that far-off outlines lose no digits. */
 export const areaInside = corners =>
-  Math.abs(
-    edgesOf(corners).reduce((sum, [a, b]) => sum + turn(corners[0], a, b), 0),
-  ) / 2;
+  Math.abs(sumOf(edgesOf(corners), ([a, b]) => turn(corners[0], a, b))) / 2;
 
 export const boxAround = points =>
   points.reduce(
@@ -58,7 +58,7 @@ const gapToEdge = (point, [a, b]) => {
   const along =
     ((point[0] - a[0]) * dx + (point[1] - a[1]) * dy) /
     (dx * dx + dy * dy || 1);
-  const share = Math.min(Math.max(along, 0), 1);
+  const share = clamp(along, 0, 1);
   return gapBetween(point, [a[0] + share * dx, a[1] + share * dy]);
 };
 

@@ -1,6 +1,7 @@
 // How a press, a slide and a lift turn into points. A worklet runs on the UI
 // thread, so all that it calls is a worklet too, defined above it.
 import { LIMITS } from '../limits.js';
+import { clamp } from '../numbers.js';
 import { cornersBetween, gapBetween } from './geometry.js';
 
 const MOST_POINTS = LIMITS.pointsPerMarkup;
@@ -33,10 +34,7 @@ const nearestWithin = (points, at, reach) => {
 
 const onPage = (page, point) => {
   'worklet';
-  return [
-    Math.min(Math.max(point[0], 0), page.width),
-    Math.min(Math.max(point[1], 0), page.height),
-  ];
+  return [clamp(point[0], 0, page.width), clamp(point[1], 0, page.height)];
 };
 
 /**

@@ -1,3 +1,5 @@
+import { clamp } from '../numbers.js';
+
 // A page `{width, height}`, in drawing units, is cut into square tiles. One tile
 // holds it at level 0, and each level has twice the pixels per unit of the last.
 
@@ -7,8 +9,6 @@ const DEEPEST_VECTOR_LEVEL = 8;
 // 144 dpi reads a plan's smallest figures. The cap keeps any sheet within 341 tiles.
 const READABLE_PIXELS_PER_UNIT = 2;
 const DEEPEST_KEPT_LEVEL = 4;
-
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /** The level that has one pixel per unit. */
 export const nativeLevel = ({ width, height }) =>

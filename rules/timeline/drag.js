@@ -1,3 +1,4 @@
+import { clamp } from '../numbers.js';
 import { laneAt } from './lanes.js';
 
 // The arithmetic of a drag. Points are pixels on the whole, unscrolled chart.
@@ -10,11 +11,6 @@ const HANDLE_WIDTH = 20;
 const LANE_CHANGE_SLACK = 48;
 const EDGE_WIDTH = 44;
 const EDGE_SPEED = 0.6;
-
-export const clamp = (value, low, high) => {
-  'worklet';
-  return Math.min(Math.max(value, low), high);
-};
 
 const partAt = (target, x) => {
   'worklet';

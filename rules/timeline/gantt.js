@@ -1,5 +1,6 @@
 import { indexById } from '../collections.js';
 import { crewOfTask } from '../crew.js';
+import { clamp } from '../numbers.js';
 import { countWorkingDays, describeSlip, groupByPhase } from '../progress.js';
 import { isFinished, isMilestone, planTasks } from '../scheduling.js';
 import {
@@ -8,9 +9,9 @@ import {
   moveTaskTo,
   resizeTaskTo,
 } from '../taskEdits.js';
+import { joined } from '../text.js';
 import { dateOfUnit, spanOfDays } from './axis.js';
-import { clamp } from './drag.js';
-import { shortDates, joined } from './words.js';
+import { shortDates } from './words.js';
 
 const NO_PHASE = 'Other tasks';
 
@@ -89,13 +90,10 @@ const taskLane = (task, axis, options) => ({
   id: task.id,
   title: task.name,
   label: `Show ${task.name}`,
-  detail: joined(
-    [
-      shortDates(task.shown_start, task.shown_end),
-      !isMilestone(task) && countWorkingDays(task.duration_days),
-    ],
-    ' · ',
-  ),
+  detail: joined([
+    shortDates(task.shown_start, task.shown_end),
+    !isMilestone(task) && countWorkingDays(task.duration_days),
+  ]),
   plain: true,
   nested: options.phased,
   task,

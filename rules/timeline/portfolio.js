@@ -1,8 +1,9 @@
 import { describeStanding } from '../progress.js';
 import { STATUS_LABELS, isLate } from '../projects.js';
+import { joined } from '../text.js';
 import { addDays } from '../time.js';
 import { spanOfDays } from './axis.js';
-import { shortDates, joined } from './words.js';
+import { shortDates } from './words.js';
 
 export const portfolioDates = projects =>
   projects.flatMap(project => [
@@ -42,7 +43,7 @@ export const portfolioLanes = (projects, axis, today) =>
       title: project.name,
       label: `Show ${project.name}`,
       detail: late ? `${project.late_days} d late` : standing,
-      longDetail: joined([standing, dates], ' · '),
+      longDetail: joined([standing, dates]),
       tone: late ? 'error' : undefined,
       project,
       bars: [
@@ -56,15 +57,12 @@ export const portfolioLanes = (projects, axis, today) =>
             late && last && expected > last
               ? spanOfDays(axis, addDays(last, 1), expected)
               : null,
-          caption: joined(
-            [
-              late && project.late_cause
-                ? `Held up by ${project.late_cause}`
-                : project.client_name,
-              !last && 'No end date',
-            ],
-            ' · ',
-          ),
+          caption: joined([
+            late && project.late_cause
+              ? `Held up by ${project.late_cause}`
+              : project.client_name,
+            !last && 'No end date',
+          ]),
           label: `${project.name}, ${dates}, ${project.progress}% done, ${standing}`,
         },
       ],

@@ -1,3 +1,4 @@
+import { unique } from '../collections.js';
 import { dayNumber } from '../time.js';
 
 // Dates are spelt here without the date library: it cannot be called on the
@@ -32,11 +33,9 @@ export const spanLabel = ({ originDay }, { start, end }) => {
 
 /** '8 Mar – 10 Mar', or one date when there is no other. */
 export const shortDates = (first, last = first) =>
-  [...new Set([first, last])]
+  unique([first, last])
     .map(date => dayLabel(dayNumber(date), false))
     .join(' – ');
 
 /** '8 h', '7.5 h'. */
 export const describeMinutes = minutes => `${Math.round(minutes / 6) / 10} h`;
-
-export const joined = (parts, glue) => parts.filter(Boolean).join(glue);

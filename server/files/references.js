@@ -1,3 +1,4 @@
+import { unique } from '#rules/collections.js';
 import { invalid } from '#rules/errors.js';
 import { can, isInHouse } from '#rules/permissions.js';
 import { insertRows } from '../platform/database/rows.js';
@@ -108,7 +109,7 @@ export const holdFiles = async (
   await insertRows(
     call.db,
     'file_references',
-    [...new Set(keys)].map(file_key => ({ ...reference, file_key })),
+    unique(keys).map(file_key => ({ ...reference, file_key })),
   );
   await call.db
     .updateTable('files')

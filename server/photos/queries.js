@@ -1,5 +1,6 @@
 import { sameValue } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
+import { sumOf } from '#rules/numbers.js';
 import { can } from '#rules/permissions.js';
 import { fold } from '#rules/text.js';
 import { addDays, instantAt } from '#rules/time.js';
@@ -77,8 +78,7 @@ export const photoCounts = async (call, project) => {
     .where('project_id', '=', project.id)
     .groupBy('uploader_id')
     .execute();
-  const sum = (rows, count) =>
-    rows.reduce((total, row) => total + count(row), 0);
+  const sum = (rows, count) => sumOf(rows, count);
   const people = await peopleByIds(
     call,
     tallies

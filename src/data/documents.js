@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { sameValue } from '#rules/collections.js';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { filenameOf, nameOfFile } from '#rules/documents.js';
+import { sumOf } from '#rules/numbers.js';
 import { isPdf } from '#rules/schemas/documents.js';
 import { documentsApi } from '../api/documents';
 import { drawingsApi } from '../api/drawings';
@@ -99,7 +100,7 @@ export const countMarkups = async ({ id, project_id }) => {
   const drawings = await readEveryPage(page =>
     drawingsApi.list({ project_id, document_id: id, ...page }),
   );
-  return drawings.reduce((sum, drawing) => sum + drawing.markup_count, 0);
+  return sumOf(drawings, drawing => drawing.markup_count);
 };
 
 /** A write that also has `photosDone`, as the server reports it. */

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
+import { joined } from '#rules/text.js';
 import { useInterruptedWork } from '../data/interruptedWork';
 import { OpenMenuContext } from '../widgets/frame/place';
 import { HOME_STATE, linking } from './linking';
@@ -15,8 +16,7 @@ const Stack = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 const DOCUMENT_TITLE = {
-  formatter: options =>
-    [options?.title, 'Renosite'].filter(Boolean).join(' · '),
+  formatter: options => joined([options?.title, 'Renosite']),
 };
 
 /**

@@ -1,5 +1,5 @@
 import { describeSpan } from '#rules/eventTimes.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { useCompany } from '../data';
 import { Card, ListRow } from '../widgets';
@@ -24,8 +24,7 @@ const WorkList = ({ noun, plural, icon, items, rowOf }) =>
 
 export const OpenWork = ({ work }) => {
   const zone = useCompany().time_zone;
-  const caption = (item, when) =>
-    [item.project_name, when].filter(Boolean).join(' · ');
+  const caption = (item, when) => joined([item.project_name, when]);
   return (
     <>
       <WorkList

@@ -1,10 +1,10 @@
+import { countOf, joined } from '#rules/text.js';
+
 export const ROLE_LABELS = {
   admin: 'Admin',
   staff: 'Site staff',
   partner: 'Partner',
 };
-
-export const joined = parts => parts.filter(Boolean).join(' · ');
 
 export const personCaption = (person, firms) =>
   joined([
@@ -15,7 +15,4 @@ export const personCaption = (person, firms) =>
   ]);
 
 export const vehicleCaption = ({ plate, capacity }) =>
-  joined([
-    plate,
-    capacity && `${capacity} ${capacity === 1 ? 'seat' : 'seats'}`,
-  ]);
+  joined([plate, capacity && countOf(capacity, 'seat')]);

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { unique } from '#rules/collections.js';
 
 /** Photo ids chosen for a ledger, in the order chosen, by project. */
 export const ledgerSlice = createSlice({
@@ -6,7 +7,7 @@ export const ledgerSlice = createSlice({
   initialState: {},
   reducers: {
     added: (state, { payload: { projectId, ids } }) => {
-      state[projectId] = [...new Set([...(state[projectId] ?? []), ...ids])];
+      state[projectId] = unique([...(state[projectId] ?? []), ...ids]);
     },
     removed: (state, { payload: { projectId, ids } }) => {
       state[projectId] = state[projectId]?.filter(id => !ids.includes(id));

@@ -70,7 +70,7 @@ const faultsIn = (file, source) => {
 test('a call to a plain function, and a name defined too late, are both found', () => {
   const source = `
     import { fold } from '#rules/text.js';
-    import { clamp } from '#rules/timeline/drag.js';
+    import { clamp } from '#rules/numbers.js';
     const style = useAnimatedStyle(() => clamp(fold(LATE)));
     const LATE = 1;`;
   assert.deepEqual(faultsIn('a.js', source), [

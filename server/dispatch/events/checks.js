@@ -2,6 +2,7 @@ import { unique } from '#rules/collections.js';
 import { driversAboard } from '#rules/crew.js';
 import { invalid, notFound } from '#rules/errors.js';
 import { END_BEFORE_START } from '#rules/schemas/dispatch.js';
+import { listNames } from '#rules/text.js';
 import { runAmong } from '../among.js';
 import { lookUp, lookUpCrews } from '../directory.js';
 
@@ -49,7 +50,7 @@ const checkPartners = (change, { users, isMember }) => {
     .map(id => users.get(id))
     .filter(user => user?.role === 'partner' && !isMember(project_id, user.id));
   if (outsiders.length === 0) return;
-  const names = outsiders.map(user => user.name).join(', ');
+  const names = listNames(outsiders);
   if (!project_id) {
     throw invalid({
       user_ids: `An event with no project is for in-house people only, not ${names}.`,

@@ -1,11 +1,11 @@
 import ical from 'ical-generator';
 import { placeOf } from '#rules/conflicts.js';
+import { listNames } from '#rules/text.js';
 
 const REFRESH_SECONDS = 15 * 60;
 
 const listOf = (label, records) =>
-  records.length > 0 &&
-  `${label}: ${records.map(record => record.name).join(', ')}`;
+  records.length > 0 && `${label}: ${listNames(records)}`;
 
 // iCalendar text may hold no control character but a line break.
 const plain = text =>

@@ -1,3 +1,4 @@
+import { sumOf } from '#rules/numbers.js';
 import { groupByPhase } from '#rules/progress.js';
 import { isFinished, isMilestone } from '#rules/scheduling.js';
 import { formatDate } from '#rules/time.js';
@@ -124,7 +125,7 @@ export default function drawHandout(handout) {
   while (rows.length) {
     let y = drawTableHead(doc, axis, top);
     const page = takePage(rows, PAGE.bottom - y);
-    drawGrid(doc, chart, y, y + page.reduce((sum, row) => sum + row.height, 0));
+    drawGrid(doc, chart, y, y + sumOf(page, row => row.height));
     for (const row of page) y = drawRow(doc, chart, row, y);
     if (rows.length) doc.addPage();
     top = PAGE.top;

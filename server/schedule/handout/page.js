@@ -1,4 +1,5 @@
 // The measures of the landscape sheet, and what frames the rows on each one.
+import { joined } from '#rules/text.js';
 import { datesBetween, formatDate } from '#rules/time.js';
 import { INK } from '../../platform/pdf/document.js';
 import { drawText, measureText } from '../../platform/pdf/text.js';
@@ -33,9 +34,7 @@ export const drawTitle = (doc, { company, project, plan }) => {
     color: INK.brand,
   });
   y += drawText(doc, project.name, { ...box, y, size: 18, bold: true });
-  const place = [project.client_name, project.address]
-    .filter(Boolean)
-    .join(' · ');
+  const place = joined([project.client_name, project.address]);
   y += drawText(doc, place, { ...box, y, size: 9, color: INK.soft });
 
   const figures = [

@@ -1,4 +1,5 @@
 import { useTransition } from 'react';
+import { joined } from '#rules/text.js';
 import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../data';
 import { useMoveHistory } from '../../data/moves';
@@ -25,13 +26,11 @@ const MoveCard = ({ move }) => {
         icon={ICONS[move.kind]}
         tone={move.undone_at ? 'neutral' : 'brand'}
         title={move.title}
-        subtitle={[
+        subtitle={joined([
           move.reach,
           move.actor_name,
           formatInstant(move.created_at, zone),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        ])}
         right={
           move.undone_at ? (
             <Badge label="Undone" />

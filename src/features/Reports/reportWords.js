@@ -1,4 +1,4 @@
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 
 const STATUS_WORDS = {
   due: { label: 'Not started', tone: 'neutral' },
@@ -16,14 +16,12 @@ export const statusWordOf = ({ status, unsent }) => {
 };
 
 export const describeFigures = ({ hours, headcount, weather, photo_ids }) =>
-  [
+  joined([
     hours !== null && `${hours} h`,
     headcount !== null && countOf(headcount, 'person', 'people'),
     weather,
     photo_ids.length > 0 && countOf(photo_ids.length, 'photo'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 export const describePlace = ({ lat, lng }) =>
   `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

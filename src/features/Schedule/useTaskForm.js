@@ -3,6 +3,7 @@ import { indexById, pick } from '#rules/collections.js';
 import { isInHouse } from '#rules/permissions.js';
 import { taskFields } from '#rules/schemas/schedule.js';
 import { describeLink } from '#rules/taskLinks.js';
+import { listNames } from '#rules/text.js';
 import { useFirms, useForm, usePeople } from '../../data';
 import { useSaveTask } from '../../data/schedule';
 import { newId } from '../../device/ids';
@@ -29,7 +30,7 @@ const blankAfter = last => ({
 
 /** Resolves to whether they should join, or to null to go on editing. */
 const askToAdd = people => {
-  const names = people.map(person => person.name).join(', ');
+  const names = listNames(people);
   const mustJoin = !people.every(isInHouse);
   return ask({
     title: `Add ${people.length === 1 ? names : `${people.length} people`} to this project?`,

@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { joined } from '#rules/text.js';
 import { useCompany } from '../../data';
 import { chooseTheme, useThemeChoice } from '../../data/themeChoice';
 import { useSession } from '../../data/viewer';
-import { joined, ROLE_LABELS } from '../../pickers/captions';
+import { ROLE_LABELS } from '../../pickers/captions';
 import {
   Avatar,
   Card,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeSpan } from '#rules/eventTimes.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { useCan, useCompany } from '../../data';
 import {
   ActionSheet,
@@ -24,13 +24,11 @@ const REPEATS = {
 
 const describeVehicle = (vehicle, { drivers, people }) => {
   const driver = people.find(person => person.id === drivers[vehicle.id]);
-  return [
+  return joined([
     vehicle.name,
     vehicleCaption(vehicle),
     driver && `${driver.name} drives`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 };
 
 const Details = ({ event }) => {

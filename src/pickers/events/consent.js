@@ -1,3 +1,4 @@
+import { listNames } from '#rules/text.js';
 import { ask, confirm, Text } from '../../widgets';
 import { ConflictList } from './ConflictList';
 
@@ -11,7 +12,7 @@ const consentTo = async ({ code, body }, given) => {
     });
     return agreed && { confirm_conflicts: true };
   }
-  const names = body.non_members.map(person => person.name).join(', ');
+  const names = listNames(body.non_members);
   const agreed = await confirm({
     title: 'Add to the project?',
     message: `To be booked, ${names} must join this project. They will then see its schedule, photos and documents.`,

@@ -1,6 +1,6 @@
 import { describeHours } from '#rules/eventTimes.js';
 import { placeOf } from '#rules/conflicts.js';
-import { countOf } from '#rules/text.js';
+import { countOf, listNames } from '#rules/text.js';
 
 export const crewLine = ({ people, firm_name, headcount }) =>
   [
@@ -10,8 +10,7 @@ export const crewLine = ({ people, firm_name, headcount }) =>
     .filter(Boolean)
     .join(', ');
 
-export const vehicleLine = ({ vehicles }) =>
-  vehicles.map(vehicle => vehicle.name).join(', ');
+export const vehicleLine = ({ vehicles }) => listNames(vehicles);
 
 export const seatsNotice = short =>
   `${countOf(short, 'person has', 'people have')} no seat`;

@@ -3,6 +3,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import { clamp } from '#rules/numbers.js';
 import { makeStyles } from '../../theme';
 import { toScreen } from './camera';
 
@@ -35,7 +36,7 @@ export const Loupe = ({ view, focus, lens, overlay, children, testID }) => {
     const centre = above < 0 ? left + inward * CLEAR_OF_THUMB : left;
     return {
       opacity: 1,
-      left: Math.min(Math.max(centre - RADIUS, 0), viewport.width - 2 * RADIUS),
+      left: clamp(centre - RADIUS, 0, viewport.width - 2 * RADIUS),
       top: Math.max(above, 0),
     };
   });

@@ -1,10 +1,7 @@
+import { clamp } from '#rules/numbers.js';
+
 // A camera is {scale, x, y}: content point p shows at p * scale + (x, y).
 // Bounds are {content, viewport, padding, minScale, maxScale}.
-
-const clamp = (value, low, high) => {
-  'worklet';
-  return Math.min(Math.max(value, low), high);
-};
 
 /** Content smaller than the view is centred; larger content keeps it filled. */
 export const confine = (camera, { content, viewport, padding }) => {

@@ -1,3 +1,4 @@
+import { joined } from '#rules/text.js';
 import { callPhone, writeMail } from '../../device/links';
 import { makeStyles, space, useLayout } from '../../theme';
 import { Avatar } from '../basics/Avatar';
@@ -23,7 +24,7 @@ export const PersonRow = ({ person, caption, badge, onPress, last }) => {
       <ListRow
         last
         title={name}
-        subtitle={[...caption, number].filter(Boolean).join(' · ')}
+        subtitle={joined([...caption, number])}
         left={
           hidden ? (
             <IconDisc icon="construct-outline" size={36} tone="neutral" />

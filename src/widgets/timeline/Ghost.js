@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import { clamp } from '#rules/timeline/drag.js';
+import { clamp } from '#rules/numbers.js';
 import { spanLabel } from '#rules/timeline/words.js';
 import { font, makeStyles, radius, space } from '../../theme';
 import { Text } from '../basics/Text';

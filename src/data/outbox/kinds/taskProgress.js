@@ -1,3 +1,4 @@
+import { joined } from '#rules/text.js';
 import { tasksApi } from '../../../api/schedule';
 import { refreshKinds } from '../../queryClient';
 
@@ -12,11 +13,9 @@ export const taskProgress = {
   describe: ({ payload: { name, report } }) => ({
     icon: 'checkmark-done-outline',
     title: name,
-    detail: [
+    detail: joined([
       report.progress !== undefined && `Progress ${report.progress}%`,
       report.note,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   }),
 };

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { joined } from '#rules/timeline/words.js';
+import { joined } from '#rules/text.js';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
 import { AnswerMark } from '../../../pickers/moves/AnswerMark';
 import { makeStyles, radius, space } from '../../../theme';
@@ -44,7 +44,7 @@ export const BookingBar = ({ bar, mark, left, width }) => {
         </View>
         {width >= ROOM_FOR_WORDS && (
           <Text variant="caption" numberOfLines={1} style={styles.detail}>
-            {joined([headcount, bar.hours, detail], ' · ')}
+            {joined([headcount, bar.hours, detail])}
           </Text>
         )}
       </Pinned>

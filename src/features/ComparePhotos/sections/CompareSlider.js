@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { shownSize } from '#rules/crop.js';
+import { clamp } from '#rules/numbers.js';
 import { useKeyDown } from '../../../device/browserEvents';
 import { TARGET, makeStyles, space, usePalette } from '../../../theme';
 import { Icon } from '../../../widgets';
@@ -25,7 +26,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const withinBounds = share => {
   'worklet';
-  return Math.min(Math.max(share, 0), 1);
+  return clamp(share, 0, 1);
 };
 
 const Wipe = ({ before, after, width, height }) => {

@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { clamp } from '#rules/numbers.js';
 import { confine, toScreen } from '../../../widgets/PanZoom/camera';
 
 // The rest of the view shows what lies round the frame, and is room to drag it larger again.
@@ -22,7 +23,7 @@ const cameraOn = (crop, bounds) => {
   'worklet';
   const { viewport, minScale, maxScale } = bounds;
   const filling = Math.min(viewport.width / crop.w, viewport.height / crop.h);
-  const scale = Math.min(Math.max(filling * SHARE_OF_VIEW, minScale), maxScale);
+  const scale = clamp(filling * SHARE_OF_VIEW, minScale, maxScale);
   const x = viewport.width / 2 - (crop.x + crop.w / 2) * scale;
   const y = viewport.height / 2 - (crop.y + crop.h / 2) * scale;
   return confine({ scale, x, y }, bounds);

@@ -3,6 +3,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import { clamp } from '#rules/numbers.js';
 import { HAS_POINTER } from '../../../device/browserEvents';
 import { makeStyles } from '../../../theme';
 import { toScreen } from '../../../widgets/PanZoom/camera';
@@ -37,8 +38,7 @@ const Shade = ({ side, box, viewport }) => {
   const styles = useStyles();
   const area = useAnimatedStyle(() => {
     // Whole points, so that no seam shows where two shades meet.
-    const within = (value, limit) =>
-      Math.round(Math.min(Math.max(value, 0), limit));
+    const within = (value, limit) => Math.round(clamp(value, 0, limit));
     const { width, height } = viewport;
     const left = within(box.value.left, width);
     const top = within(box.value.top, height);

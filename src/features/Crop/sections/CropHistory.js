@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { sameCrop } from '#rules/crop.js';
+import { joined } from '#rules/text.js';
 import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { useCropHistory } from '../../../data/photos/queries';
@@ -31,12 +32,10 @@ const sizeOf = crop =>
   crop ? `${crop.w} × ${crop.h}` : 'Reset to the original';
 
 const turnsOf = crop =>
-  [
+  joined([
     crop?.rotation && `Turned ${crop.rotation}°`,
     crop?.straighten && `Straightened ${crop.straighten}°`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 // The oldest entry is the upload; with no crop it is the original, listed apart.
 const withoutPlainUpload = items =>

@@ -2,6 +2,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import { clamp } from '#rules/numbers.js';
 import { makeStyles } from '../../../theme';
 import { toScreen } from '../../../widgets/PanZoom/camera';
 import { Loupe, useLens } from '../../../widgets/PanZoom/Loupe';
@@ -9,7 +10,7 @@ import { Loupe, useLens } from '../../../widgets/PanZoom/Loupe';
 const onEdge = (side, start, length, pointer) => {
   'worklet';
   if (side) return side < 0 ? start : start + length;
-  return Math.min(Math.max(pointer, start), start + length);
+  return clamp(pointer, start, start + length);
 };
 
 /** A loupe on the handle being dragged. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { pageSizeOf } from '#rules/drawings/tiles.js';
+import { joined } from '#rules/text.js';
 import { keepDocument, useDocument } from '../../../data/documents';
 import { useKeptTiles } from '../../../data/drawings/keptTiles';
 import { useMarkups } from '../../../data/drawings/queries';
@@ -70,11 +71,7 @@ export const Workbench = ({ drawing }) => {
   const facts = [pageLabel(drawing), scaleLabel(drawing)];
 
   return (
-    <Screen
-      title={drawing.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      actions={actions}
-    >
+    <Screen title={drawing.name} subtitle={joined(facts)} actions={actions}>
       {markups.isError && !markups.data && (
         <Banner
           tone="warning"

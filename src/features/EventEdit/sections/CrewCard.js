@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { indexById } from '#rules/collections.js';
 import { seatsShort } from '#rules/crew.js';
 import { describeSpan } from '#rules/eventTimes.js';
+import { listNames } from '#rules/text.js';
 import { useCompany, usePeople, useVehicles } from '../../../data';
 import { seatsNotice } from '../../../pickers/events/eventWords';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
@@ -76,7 +77,7 @@ export const CrewCard = ({
           name="join_project"
           as={SwitchField}
           label="Add them to the project"
-          hint={`Not yet members: ${outsiders.map(person => person.name).join(', ')}`}
+          hint={`Not yet members: ${listNames(outsiders)}`}
         />
       )}
       <Field

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { describeHoursOn } from '#rules/eventTimes.js';
+import { joined } from '#rules/text.js';
 import { useCompany, useViewer } from '../../../data';
 import { openMaps } from '../../../device/links';
 import { crewLine } from '../../../pickers/events/eventWords';
@@ -21,9 +22,7 @@ const detailsOf = (event, viewer) => {
     people: event.people.filter(person => person.id !== viewer.id),
   });
   const vehicles = event.vehicles.map(({ id, name, plate }) =>
-    [name, plate, event.drivers[id] === viewer.id && 'you drive']
-      .filter(Boolean)
-      .join(' · '),
+    joined([name, plate, event.drivers[id] === viewer.id && 'you drive']),
   );
   return [
     ['location-outline', event.site?.address],

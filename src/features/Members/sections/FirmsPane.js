@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { firmCreate } from '#rules/schemas/accounts.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { useFirms, usePeople } from '../../../data';
 import { useRemoveFirm, useSaveFirm } from '../../../data/members';
 import { useProjects } from '../../../data/projects';
-import { joined } from '../../../pickers/captions';
 import {
   attempt,
   Avatar,

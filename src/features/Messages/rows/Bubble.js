@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { shownSize } from '#rules/crop.js';
+import { clamp } from '#rules/numbers.js';
+import { joined, listNames } from '#rules/text.js';
 import { makeStyles, radius, space } from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../../widgets';
 import { PhotoImage } from '../../../widgets/PhotoImage';
@@ -10,7 +12,7 @@ const TILE = (PHOTO_WIDTH - space.xs) / 2;
 // Alone, a photo is shown whole, in a frame between a strip and a tall card.
 const frameFor = photo => {
   const { width, height } = shownSize(photo, photo.crop);
-  const shape = Math.min(4 / 3, Math.max(1 / 4, height / width));
+  const shape = clamp(height / width, 1 / 4, 4 / 3);
   return { width: PHOTO_WIDTH, height: PHOTO_WIDTH * shape };
 };
 
@@ -81,13 +83,11 @@ export const Bubble = ({
         <Row gap={space.xs} style={styles.facts}>
           {isMail && <Icon name="mail-outline" size={14} tone={quiet} />}
           <Text variant="caption" tone={quiet}>
-            {[
+            {joined([
               isMail && mailNote(message),
               time,
               isOwn && (isRead ? `Read by ${readers.length}` : 'Sent'),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            ])}
           </Text>
         </Row>
       </View>
@@ -95,7 +95,7 @@ export const Bubble = ({
         <Row gap={space.xs} style={[styles.facts, styles.readers]}>
           <Icon name="checkmark-done" size={14} tone="brand" />
           <Text variant="caption" tone="soft">
-            Read by {readers.map(person => person.name).join(', ')}
+            Read by {listNames(readers)}
           </Text>
         </Row>
       )}

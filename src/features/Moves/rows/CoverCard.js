@@ -1,4 +1,5 @@
 import { describeSpan } from '#rules/eventTimes.js';
+import { joined } from '#rules/text.js';
 import { useCompany } from '../../../data';
 import { Banner, Card, ChoiceField, DetailLine, Text } from '../../../widgets';
 
@@ -25,9 +26,7 @@ export const CoverCard = ({
   const value = stand_in_id ?? NOBODY;
   return (
     <Card>
-      <Text variant="title">
-        {[event.title, event.project_name].filter(Boolean).join(' · ')}
-      </Text>
+      <Text variant="title">{joined([event.title, event.project_name])}</Text>
       <DetailLine icon="time-outline">{describeSpan(event, zone)}</DetailLine>
       {stand_ins.length === 0 && !stand_in_id ? (
         <Banner

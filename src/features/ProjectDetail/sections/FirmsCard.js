@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { joined, listNames } from '#rules/text.js';
 import { useFirms } from '../../../data';
 import {
   useProjectFirms,
@@ -15,8 +16,6 @@ import {
   PickSheet,
 } from '../../../widgets';
 import { RosterCard } from './RosterCard';
-
-const namesOf = people => people.map(person => person.name).join(', ');
 
 export const FirmsCard = ({ projectId, mayManage, onLeft }) => {
   const navigation = useNavigation();
@@ -38,7 +37,7 @@ export const FirmsCard = ({ projectId, mayManage, onLeft }) => {
     const agreed = await confirm({
       title: `Remove ${firm.name}?`,
       message: people.length
-        ? `${namesOf(people)} will lose access to this project.`
+        ? `${listNames(people)} will lose access to this project.`
         : 'None of its people is a member.',
       confirmLabel: 'Remove',
       tone: 'error',
@@ -69,9 +68,7 @@ export const FirmsCard = ({ projectId, mayManage, onLeft }) => {
             subtitle={
               firm.hidden
                 ? null
-                : [firm.trade, namesOf(peopleOf(firm))]
-                    .filter(Boolean)
-                    .join(' · ')
+                : joined([firm.trade, listNames(peopleOf(firm))])
             }
             chevron={mayManage}
             onPress={mayManage ? () => setChosen(firm) : undefined}

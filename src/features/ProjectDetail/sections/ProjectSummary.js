@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatCoordinates } from '#rules/pins.js';
+import { joined } from '#rules/text.js';
 import { makeStyles, radius, space, TARGET } from '../../../theme';
 import { Badge, Column, Icon, Row, Text, Touchable } from '../../../widgets';
 import {
@@ -12,12 +13,10 @@ import { PlaceSheet } from './PlaceSheet';
 
 const progressNote = project => {
   const planned = plannedProgressOf(project);
-  return [
+  return joined([
     project.progress_mode === 'manual' ? 'Typed figure' : 'From tasks',
     planned != null && `plan ${planned}%`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 };
 
 export const ProjectSummary = ({ project }) => {

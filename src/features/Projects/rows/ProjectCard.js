@@ -1,4 +1,5 @@
 import { describeTerm, isLate } from '#rules/projects.js';
+import { joined } from '#rules/text.js';
 import { dateIn, formatInstant, timeIn } from '#rules/time.js';
 import { useCompany, useToday } from '../../../data';
 import { makeStyles } from '../../../theme';
@@ -37,7 +38,7 @@ export const ProjectCard = ({ project, selected, onPress }) => {
   const styles = useStyles();
   const today = useToday();
   const { name, client_name, address, members, next_visit } = project;
-  const where = [client_name, address].filter(Boolean).join(' · ');
+  const where = joined([client_name, address]);
   return (
     <Card selected={selected} onPress={onPress}>
       <Column gap={2}>

@@ -1,3 +1,4 @@
+import { clamp } from '#rules/numbers.js';
 import { IconButton, NumberField } from '../../../widgets';
 
 /** A number that is typed, or stepped with a thumb. An empty one steps to `usual`. */
@@ -6,7 +7,7 @@ export const CountField = ({ min, max, step = 1, usual, ...props }) => {
   const stepBy = by =>
     onChange(
       typeof value === 'number'
-        ? Math.min(max, Math.max(min, (Math.round(value / step) + by) * step))
+        ? clamp((Math.round(value / step) + by) * step, min, max)
         : usual,
     );
   return (

@@ -1,3 +1,4 @@
+import { joined } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import {
   Card,
@@ -23,9 +24,7 @@ export const ReportCard = ({ report, inProject, selected, onPress }) => {
           <StatusWord {...statusWordOf(report)} />
         </Row>
         <Text variant="small" tone="soft" numberOfLines={1}>
-          {[!inProject && date, describeAuthor(report)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joined([!inProject && date, describeAuthor(report)])}
         </Text>
       </Column>
       {report.work_text ? (

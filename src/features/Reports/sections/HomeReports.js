@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { notYetSubmitted } from '#rules/reportDays.js';
 import { slotOf } from '#rules/reports.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { useCan, useToday } from '../../../data';
 import { useDismissDay } from '../../../data/reports/actions';
@@ -31,7 +31,7 @@ const OpenDay = ({ day, today }) => {
       <ListRow
         last
         title={day.project_name}
-        subtitle={[date, day.review_comment].filter(Boolean).join(' · ')}
+        subtitle={joined([date, day.review_comment])}
         right={<StatusWord {...statusWordOf(day)} />}
         chevron={!isDue}
         onPress={() => navigation.navigate('ReportEdit', slotParams(day))}

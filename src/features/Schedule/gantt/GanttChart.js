@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { describeStanding } from '#rules/progress.js';
+import { joined } from '#rules/text.js';
 import { axisAround, unitOfDate } from '#rules/timeline/axis.js';
 import {
   ganttDates,
@@ -9,7 +10,7 @@ import {
   isHeldBack,
   taskPatchOf,
 } from '#rules/timeline/gantt.js';
-import { shortDates, joined } from '#rules/timeline/words.js';
+import { shortDates } from '#rules/timeline/words.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { slipTask } from '../../../pickers/moves/moveActions';
 import { useLayout } from '../../../theme';
@@ -35,15 +36,12 @@ const Standing = ({ schedule }) => {
         {describeStanding(schedule)}
       </Text>
       <Text variant="caption" tone="soft" numberOfLines={1}>
-        {joined(
-          [
-            `${progress}%`,
-            `Ends ${shortDates(forecast_finish)}`,
-            wide && end_date && `Promised for ${shortDates(end_date)}`,
-            wide && cause && `Held up by ${cause.name}`,
-          ],
-          ' · ',
-        )}
+        {joined([
+          `${progress}%`,
+          `Ends ${shortDates(forecast_finish)}`,
+          wide && end_date && `Promised for ${shortDates(end_date)}`,
+          wide && cause && `Held up by ${cause.name}`,
+        ])}
       </Text>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { joined } from '#rules/text.js';
 import { formatInstant } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { useProgressReports } from '../../../data/taskProgress';
@@ -20,9 +21,7 @@ export const ReportHistory = ({ task }) => {
           </Text>
           <Column gap={2} grow>
             <Text variant="small" tone="soft">
-              {[author?.name, formatInstant(reported_at, time_zone)]
-                .filter(Boolean)
-                .join(' · ')}
+              {joined([author?.name, formatInstant(reported_at, time_zone)])}
             </Text>
             {note ? <Text variant="small">{note}</Text> : null}
           </Column>

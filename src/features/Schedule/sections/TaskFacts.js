@@ -2,14 +2,12 @@ import { indexById } from '#rules/collections.js';
 import { countWorkingDays, describeSlip } from '#rules/progress.js';
 import { describeDates, isFinished } from '#rules/scheduling.js';
 import { describeLink } from '#rules/taskLinks.js';
+import { listNames } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { Column, DetailLine } from '../../../widgets';
 
 const peopleFacts = ({ assignees, firm, trade }) => [
-  assignees.length > 0 && [
-    'person-outline',
-    assignees.map(person => person.name).join(', '),
-  ],
+  assignees.length > 0 && ['person-outline', listNames(assignees)],
   firm && ['business-outline', firm.name],
   trade && ['hammer-outline', trade],
 ];
