@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { subscribe } from 'node:diagnostics_channel';
+import { Socket } from 'node:net';
 import { after, test } from 'node:test';
 import pino from 'pino';
 import { apiClient } from '../support/client.js';
@@ -19,13 +19,14 @@ const firm = await startFirm({
 after(firm.stop);
 const { admin, partner, nobody } = firm;
 
-test('a default installation opens no connection but to its database', async () => {
+test('a default installation opens no connection but to its database', async context => {
   const opened = [];
-  subscribe('net.client.socket', ({ socket }) =>
-    socket
-      .on('lookup', (_error, _address, _family, host) => opened.push(host))
-      .on('connectionAttempt', (_address, port) => opened.push(port)),
-  );
+  const { connect } = Socket.prototype;
+  context.mock.method(Socket.prototype, 'connect', function (...target) {
+    this.on('lookup', (_error, _address, _family, host) => opened.push(host));
+    this.on('connectionAttempt', (_address, port) => opened.push(port));
+    return connect.apply(this, target);
+  });
   const { project } = await addEveryRecord(admin, partner, 'Bristol');
   await nobody.post('/auth/code', { email: partner.user.email });
   await admin.get(`/projects/${project.id}/schedule.pdf`);

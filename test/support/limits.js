@@ -20,7 +20,7 @@ const posting = (url, body) => admin => admin.try.post(url, body);
 const uploading = (url, bytes) => admin => admin.try.upload(url, bytes);
 
 /**
- * Each stated limit. `prepare(size, admin)` builds an input of that size and answers
+ * Each stated limit, but that of HEIC, which nothing here can write. `prepare(size, admin)` builds an input of that size and answers
  * the function that sends it; one past `most`, the refusal matches `cause`.
  */
 export const LIMIT_CASES = {

@@ -1,79 +1,21 @@
-// The API as an outside client meets it: the command's own process, the smallest bodies, and exact names.
+// The office's API as an outside client meets it: the command's own process, the smallest bodies, and exact names.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { apiClient } from '../support/client.js';
-import { renosite, serveProcess } from '../support/command.js';
-import { makePdf } from '../support/documents.js';
-import { emptyInstallation } from '../support/installation.js';
-import { OWNER, initCompany, signInAt } from '../support/ownServer.js';
-import { jpeg, sizeOf } from '../support/pictures.js';
+import { renosite } from '../support/command.js';
+import {
+  answers,
+  assertFields,
+  creatingAs,
+  serveNewCompany,
+} from '../support/contract.js';
+import { OWNER, signInAt } from '../support/ownServer.js';
 
-const FIELDS = {
-  firms: 'id company_id name trade',
-  users: 'id company_id firm_id name email phone role active push_token',
-  projects:
-    'id company_id name client_name address lat lng start_date end_date status progress created_at',
-  members: 'project_id user_id role_in_project',
-  vehicles: 'id company_id name plate capacity active',
-  tasks:
-    'id project_id name duration_days depends_on not_before pinned_start assignee_ids firm_id progress',
-  events:
-    'id project_id title starts_at ends_at user_ids vehicle_ids note task_id conflicts',
-  photos:
-    'id project_id uploader_id storage_key thumb_key taken_at caption part crop lat lng upload_state width height original_url image_url thumb_url',
-  reports:
-    'id project_id author_id date work_text hours headcount weather photo_ids lat lng status review_comment submitted_at',
-  documents: 'id project_id name storage_key mime pages uploaded_by',
-  drawings:
-    'id project_id document_id page mm_per_unit width_units height_units',
-  markups: 'id drawing_id layer kind points text color author_id created_at',
-  messages:
-    'id project_id sender_id kind subject body attachment_keys sent_at seq',
-};
-
-let server;
-after(() => server.stop());
-const settings = await emptyInstallation({ after });
-await initCompany(settings);
-server = await serveProcess(settings);
+const server = await serveNewCompany(after);
 const nobody = apiClient(server.url);
 const admin = await signInAt(server);
-
-const answers = async (status, request) => {
-  const answer = await request;
-  assert.equal(answer.status, status, JSON.stringify(answer.body));
-  return answer.body;
-};
-const assertFields = (kind, record) =>
-  assert.deepEqual(
-    FIELDS[kind].split(' ').filter(field => !(field in record)),
-    [],
-    kind,
-  );
-
-/** Holds a collection to the conventions: 201, 200 for a repeat, 409 for a taken id, then read and list. */
-const create = async (kind, body, filter = '') => {
-  const id = randomUUID();
-  const record = await answers(
-    201,
-    admin.try.post(`/${kind}`, { ...body, id }),
-  );
-  assert.equal(record.id, id);
-  assert.equal(
-    (await answers(200, admin.try.post(`/${kind}`, { ...body, id }))).id,
-    id,
-  );
-  const { items, next_cursor } = await admin.get(
-    `/${kind}?limit=500&${filter}`,
-  );
-  assert.equal(next_cursor, null);
-  const listed = items.filter(item => item.id === id);
-  assert.equal(listed.length, 1);
-  for (const form of [record, listed[0], await admin.get(`/${kind}/${id}`)])
-    assertFields(kind, form);
-  return record;
-};
+const create = creatingAs(admin);
 const newProject = async () =>
   (await create('projects', { name: 'Mill Lane', start_date: '2027-03-01' }))
     .id;
@@ -146,7 +88,7 @@ test('accounts: company, firms, users, codes and vehicles', async () => {
   );
 
   const printed = (
-    await renosite(['code', OWNER.email], settings)
+    await renosite(['code', OWNER.email], server.settings)
   ).stdout.trim();
   const again = apiClient(
     server.url,
@@ -309,136 +251,4 @@ test('tasks, events and moves', async () => {
   await answers(204, admin.try.delete(`/events/${event.id}`));
   await admin.post(`/moves/${move.id}/undo`);
   assert.equal((await schedule()).finish_date, '2027-03-08');
-});
-
-test('media, photos, reports and ledgers', async () => {
-  const project_id = await newProject();
-  const inProject = `project_id=${project_id}`;
-  const { storage_key, thumb_key, mime } = await answers(
-    201,
-    admin.try.upload('/media', await jpeg(800, 600)),
-  );
-  assert.equal(mime, 'image/jpeg');
-  assert.deepEqual(
-    await sizeOf(await admin.get(`/media/${thumb_key}`)),
-    [320, 240],
-  );
-  const photo = await create('photos', { project_id, storage_key }, inProject);
-  const crop = value => admin.try.patch(`/photos/${photo.id}`, { crop: value });
-  const cropped = await answers(200, crop({ x: 10, y: 10, w: 640, h: 320 }));
-  assert.deepEqual(
-    await sizeOf(await admin.get(cropped.image_url)),
-    [640, 320],
-  );
-  assert.deepEqual(
-    await sizeOf(await admin.get(cropped.thumb_url)),
-    [320, 160],
-  );
-  await answers(422, crop({ x: 1, y: 0, w: 800, h: 600 }));
-  assert.equal((await answers(200, crop(null))).image_url, photo.image_url);
-
-  const slot = { project_id, date: '2027-03-01' };
-  const report = await create('reports', slot, inProject);
-  const second = await answers(409, admin.try.post('/reports', slot));
-  assert.deepEqual(
-    [second.code, second.current.id],
-    ['report_exists', report.id],
-  );
-  const step = (action, body) =>
-    admin.try.post(`/reports/${report.id}/${action}`, body);
-  await answers(409, step('approve'));
-  for (const [action, status, body] of [
-    ['submit', 'submitted'],
-    ['return', 'returned', { comment: 'add hours' }],
-    ['submit', 'submitted'],
-    ['approve', 'approved'],
-  ])
-    assert.equal((await answers(200, step(action, body))).status, status);
-
-  assertFields(
-    'documents',
-    await answers(
-      201,
-      admin.try.post('/ledgers', {
-        project_id,
-        title: 'Works',
-        per_page: 2,
-        photo_ids: [photo.id],
-      }),
-    ),
-  );
-});
-
-test('documents, drawings and markups', async () => {
-  const project_id = await newProject();
-  const { storage_key } = await admin.upload('/media', makePdf());
-  const document = await create(
-    'documents',
-    { project_id, name: 'Plan', storage_key },
-    `project_id=${project_id}`,
-  );
-  const drawing = await create(
-    'drawings',
-    { document_id: document.id, page: 1 },
-    `project_id=${project_id}`,
-  );
-  assert.deepEqual(
-    [
-      document.pages,
-      drawing.width_units,
-      drawing.height_units,
-      drawing.mm_per_unit,
-    ],
-    [1, 595, 842, null],
-  );
-  assert.equal(
-    (await admin.patch(`/drawings/${drawing.id}`, { mm_per_unit: 10 }))
-      .mm_per_unit,
-    10,
-  );
-  const markup = await create(
-    'markups',
-    {
-      drawing_id: drawing.id,
-      layer: 'wall',
-      kind: 'line',
-      points: [
-        [0, 0],
-        [5, 5],
-      ],
-    },
-    `drawing_id=${drawing.id}`,
-  );
-  await answers(204, admin.try.delete(`/markups/${markup.id}`));
-  await answers(404, admin.try.get(`/markups/${markup.id}`));
-});
-
-test('messages, over HTTP and the socket', async () => {
-  const project_id = await newProject();
-  const socket = await admin.socket();
-  const arrival = async () =>
-    (await socket.next(frame => frame.type === 'message.new')).data;
-  const first = await create(
-    'messages',
-    { project_id, body: 'One' },
-    `project_id=${project_id}`,
-  );
-  assert.deepEqual(await arrival(), first);
-  for (const body of ['Two', 'Three']) {
-    socket.send('message.send', { project_id, body });
-    assertFields('messages', await arrival());
-  }
-  const { items } = await admin.get(
-    `/messages?project_id=${project_id}&since=${first.seq}`,
-  );
-  assert.deepEqual(
-    items.map(message => message.body),
-    ['Two', 'Three'],
-  );
-  socket.close();
-});
-
-test('the process printed no token or password', () => {
-  for (const secret of [admin.token, OWNER.password])
-    assert.ok(!server.output().includes(secret));
 });
