@@ -5,6 +5,7 @@ import {
   space,
   TARGET,
   toneColors,
+  useLayout,
   usePalette,
 } from '../../theme';
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ export const Button = ({
   style,
 }) => {
   const styles = useStyles();
+  const { narrow } = useLayout();
   const palette = usePalette();
   const inkTone = variant === 'solid' ? 'onBrand' : tone;
   const { ink } = toneColors(palette, inkTone);
@@ -42,6 +44,7 @@ export const Button = ({
         variant === 'outline' && [styles.outline, { borderColor: ink }],
         (compact || variant === 'text') && styles.compact,
         grow && styles.grow,
+        grow && narrow && styles.tight,
         style,
       ]}
     >
@@ -89,6 +92,7 @@ const useStyles = makeStyles(palette => ({
   outline: { borderWidth: 1 },
   compact: { minHeight: TARGET, paddingHorizontal: space.md },
   grow: { flex: 1 },
+  tight: { paddingHorizontal: space.xs },
   iconButton: {
     width: TARGET,
     height: TARGET,

@@ -92,6 +92,6 @@ const useStyles = makeStyles(palette => ({
   section: { paddingHorizontal: space.xs, paddingTop: space.xs },
   // Keeps the full target without making the heading taller.
   action: { marginVertical: -space.md, marginRight: -space.sm },
-  detail: { alignItems: 'flex-start' },
+  detail: { alignItems: 'flex-start', maxWidth: '100%' },
   detailIcon: { lineHeight: 18 },
 }));

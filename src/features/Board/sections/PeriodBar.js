@@ -16,7 +16,7 @@ import { ZoomSegments } from '../../../widgets/timeline/ChartTools';
 /** Steps through days or weeks, with the period's totals. */
 export const PeriodBar = ({
   date,
-  board: { period, totals, known },
+  board: { period, totals, known, query },
   onChange,
 }) => {
   const styles = useStyles();
@@ -29,7 +29,7 @@ export const PeriodBar = ({
     span === 'day' ? describeDay(totals[0]) : describeWeek(totals);
   const summary = (
     <Text variant={wide ? 'small' : 'caption'} tone="soft" numberOfLines={1}>
-      {known ? totalsLine : 'Loading…'}
+      {known ? totalsLine : query.isError ? 'Not loaded' : 'Loading…'}
     </Text>
   );
 
