@@ -1,14 +1,18 @@
 import { addDays, formatDate, startOfWeek } from '#rules/time.js';
-import { button, choose, pickDate, sheet, textbox } from './support/app.js';
+import {
+  button,
+  buttonStarting,
+  choose,
+  pickDate,
+  sheet,
+  textbox,
+} from './support/app.js';
 import { expect, test } from './support/test.js';
 import { barNamed, boxOf, carry } from './support/timeline.js';
 
 // Weeks ahead, so that today plays no part. The template takes three working weeks.
 const monday = startOfWeek(addDays(new Date().toISOString().slice(0, 10), 21));
 const day = offset => formatDate(addDays(monday, offset));
-
-const taskRow = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 test('a bathroom job is planned, slips, is reported on by a partner, and its owner is rung', async ({
   company,
@@ -39,12 +43,12 @@ test('a bathroom job is planned, slips, is reported on by a partner, and its own
   });
 
   await test.step('assign a partner, who joins the project', async () => {
-    await taskRow(office, 'First-fix electrics').click();
+    await buttonStarting(office, 'First-fix electrics').click();
     await button(office, 'Edit task').click();
     await choose(office, 'Assignees', 'Pat Spark');
     await button(office, 'Save task').click();
     await button(office, 'Add and assign').click();
-    await expect(taskRow(office, 'First-fix electrics')).toContainText(
+    await expect(buttonStarting(office, 'First-fix electrics')).toContainText(
       'Pat Spark',
     );
   });
@@ -79,14 +83,14 @@ test('a bathroom job is planned, slips, is reported on by a partner, and its own
 
   const site = await openAnother(partner, '/');
   await test.step('the partner reports in two taps, and the office sees it', async () => {
-    await taskRow(
+    await buttonStarting(
       site,
       `First-fix electrics, Okafor bathroom, ${day(7)}`,
     ).click();
     await button(sheet(site), 'Report 50%').click();
-    await expect(taskRow(office, 'First-fix electrics')).toHaveAccessibleName(
-      /50%, Under way/,
-    );
+    await expect(
+      buttonStarting(office, 'First-fix electrics'),
+    ).toHaveAccessibleName(/50%, Under way/);
   });
 
   await test.step('the partner rings the owner', async () => {
@@ -99,7 +103,7 @@ test('a bathroom job is planned, slips, is reported on by a partner, and its own
     await admin.post(`/projects/${project.id}/contacts`, {
       contact_id: owner.id,
     });
-    await taskRow(site, 'First-fix electrics').click();
+    await buttonStarting(site, 'First-fix electrics').click();
     await button(site, 'Open Okafor bathroom').click();
     await site.getByRole('tab', { name: 'Site' }).click();
 

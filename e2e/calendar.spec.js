@@ -1,6 +1,7 @@
 import { instantAt } from '#rules/time.js';
 import {
   button,
+  buttonStarting,
   choose,
   fieldButton,
   heading,
@@ -37,9 +38,7 @@ const setUp = async ({ admin, addUser }) => {
   };
 };
 
-const named = (page, start) =>
-  page.getByRole('button', { name: new RegExp(`^${start}`) });
-const dayCell = (page, day) => named(page, `${day} March 2027,`);
+const dayCell = (page, day) => buttonStarting(page, `${day} March 2027,`);
 
 test('acceptance check 4: the same vehicle on two overlapping events shows a conflict warning', async ({
   company,
@@ -58,7 +57,7 @@ test('acceptance check 4: the same vehicle on two overlapping events shows a con
   });
 
   const page = await openAs(admin, CALENDAR);
-  await named(page, 'Skip run').click();
+  await buttonStarting(page, 'Skip run').click();
   await button(sheet(page), 'Edit').click();
   await fieldButton(page, 'Vehicles').click();
   await sheet(page).getByText('Busy · Tiling at Elm kitchen').click();
@@ -75,7 +74,9 @@ test('acceptance check 4: the same vehicle on two overlapping events shows a con
   await button(page, 'Save').click();
   await button(sheet(page), 'Save anyway').click();
   for (const title of ['Tiling', 'Skip run', 'Wednesday 10 March']) {
-    await expect(named(page, `${title}.*has a conflict`)).toBeVisible();
+    await expect(
+      buttonStarting(page, `${title}.*has a conflict`),
+    ).toBeVisible();
   }
 });
 
@@ -97,14 +98,14 @@ test('D1, D2: days and hours are the company’s, in month, week and day', async
   await expect(dayCell(page, 'Tuesday 9')).toHaveAccessibleName(/0 events/);
   await dayCell(page, 'Wednesday 10').click();
   await expect(page).toHaveURL(/date=2027-03-10/);
-  await expect(named(page, 'Night pour')).toContainText('From 22:00');
-  await expect(named(page, 'Late shift')).toContainText('20:00–00:00');
+  await expect(buttonStarting(page, 'Night pour')).toContainText('From 22:00');
+  await expect(buttonStarting(page, 'Late shift')).toContainText('20:00–00:00');
 
   await page.getByRole('tab', { name: 'Week' }).click();
-  await expect(named(page, 'Night pour')).toHaveCount(2);
+  await expect(buttonStarting(page, 'Night pour')).toHaveCount(2);
   await dayCell(page, 'Thursday 11').click();
-  await expect(named(page, 'Night pour')).toContainText('Until 05:00');
-  await expect(named(page, 'Late shift')).toHaveCount(0);
+  await expect(buttonStarting(page, 'Night pour')).toContainText('Until 05:00');
+  await expect(buttonStarting(page, 'Late shift')).toHaveCount(0);
 });
 
 test('the office books a suggested crew and a partner for three days, then edits the later ones', async ({
@@ -143,12 +144,12 @@ test('the office books a suggested crew and a partner for three days, then edits
   await button(sheet(page), 'Add and book').click();
 
   await dayCell(page, 'Friday 12').click();
-  await named(page, 'First fix').click();
+  await buttonStarting(page, 'First fix').click();
   await button(sheet(page), 'Edit').click();
   await page.getByRole('radio', { name: 'Afternoon' }).click();
   await button(page, 'Save').click();
   await button(sheet(page), 'This and later').click();
-  await expect(named(page, 'First fix')).toContainText('13:00–17:00');
+  await expect(buttonStarting(page, 'First fix')).toContainText('13:00–17:00');
   const { items } = await admin.get('/events');
   expect(items.map(event => event.starts_at)).toEqual([
     '2027-03-10T23:00:00.000Z',
@@ -157,7 +158,7 @@ test('the office books a suggested crew and a partner for three days, then edits
   ]);
 
   const partnerPage = await openAnother(pat, '/calendar?date=2027-03-11');
-  await expect(named(partnerPage, 'First fix')).toContainText(
+  await expect(buttonStarting(partnerPage, 'First fix')).toContainText(
     'Ann Ito, Pat Ong',
   );
   await expect(partnerPage.getByText('Van 1')).toHaveCount(0);
@@ -186,7 +187,7 @@ test('time off turns a booking amber for a colleague, who filters to their own a
     user_ids: [bob.user.id],
   });
   const colleague = await openAnother(bob, '/calendar?date=2099-03-10');
-  await expect(named(colleague, 'Tiling')).toBeVisible();
+  await expect(buttonStarting(colleague, 'Tiling')).toBeVisible();
 
   const page = await openAs(
     admin,
@@ -197,10 +198,12 @@ test('time off turns a booking amber for a colleague, who filters to their own a
   await expect(heading(page, 'Record time off')).toBeHidden();
   await expect(page.getByText('Hospital')).toBeVisible();
 
-  await expect(named(colleague, 'Tiling.*has a conflict')).toBeVisible();
+  await expect(
+    buttonStarting(colleague, 'Tiling.*has a conflict'),
+  ).toBeVisible();
   await expect(colleague.getByText('Off · All day')).toBeVisible();
   await expect(colleague.getByText('Hospital')).toHaveCount(0);
   await button(colleague, 'Mine').click();
-  await expect(named(colleague, 'Tiling')).toHaveCount(0);
-  await expect(named(colleague, 'Painting')).toBeVisible();
+  await expect(buttonStarting(colleague, 'Tiling')).toHaveCount(0);
+  await expect(buttonStarting(colleague, 'Painting')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {
   orientedJpeg,
   quarters,
 } from '../test/support/pictures.js';
-import { button, textbox } from './support/app.js';
+import { button, chooseFiles, textbox } from './support/app.js';
 import { expect, test } from './support/test.js';
 
 // Chromium then films a test pattern of its own.
@@ -128,11 +128,7 @@ test.describe('with the camera denied', () => {
       page.getByText(/Camera access is off|No camera is available/),
     ).toBeVisible();
 
-    const choosing = page.waitForEvent('filechooser');
-    await button(page, 'Choose from library').click();
-    await (
-      await choosing
-    ).setFiles({
+    await chooseFiles(page, 'Choose from library', {
       name: 'wall.jpg',
       mimeType: 'image/jpeg',
       buffer: await jpeg(),

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { makePdf } from '../test/support/documents.js';
 import { readPdf } from '../test/support/pdf.js';
 import { addPhoto } from '../test/support/pictures.js';
-import { button, sheet, textbox } from './support/app.js';
+import { button, chooseFiles, sheet, textbox } from './support/app.js';
 import { expect, test } from './support/test.js';
 
 const newProject = admin =>
@@ -59,11 +59,9 @@ test('a PDF is uploaded, read, renamed, downloaded and deleted, and a longer one
     admin,
     `/projects/${project.id}?tab=files&pane=documents`,
   );
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  await chooser.setFiles(
+  await chooseFiles(
+    page,
+    'Choose a file',
     [
       ['Manual.pdf', makePdf(Array.from({ length: 201 }, () => ({})))],
       ['Plan.pdf', plan],

@@ -2,6 +2,7 @@ import { makePdf } from '../test/support/documents.js';
 import { addDrawing, markupOn, viewerOf } from '../test/support/drawings.js';
 import { addProject } from '../test/support/projects.js';
 import { readSample, withSamples } from '../test/support/samples.js';
+import { button, chooseFiles } from './support/app.js';
 import {
   enterLength,
   handOn,
@@ -14,7 +15,6 @@ import { expect, test } from './support/test.js';
 
 const SQUARE = { box: [0, 0, 800, 800] };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const onSheet = (page, text) =>
   page.getByTestId('drawing-canvas').getByText(text, { exact: true });
 
@@ -46,11 +46,7 @@ test('Acceptance 8: a rectangle twice a 1000 mm line wide and one high is 2.00 m
 }) => {
   const project = await addProject(company.admin);
   const page = await openAs(company.admin, `${project.url}?pane=drawings`);
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Open a PDF or image').click();
-  await (
-    await choosing
-  ).setFiles({
+  await chooseFiles(page, 'Open a PDF or image', {
     name: 'Plans.pdf',
     mimeType: 'application/pdf',
     buffer: makePdf([{}, SQUARE]),

@@ -1,31 +1,26 @@
 import { readFile } from 'node:fs/promises';
-import { button, choose } from './support/app.js';
+import { button, choose, chooseFiles } from './support/app.js';
 import { expect, test } from './support/test.js';
 
-const chooseFile = async (page, name, text) => {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, name).click(),
-  ]);
-  await chooser.setFiles({
+const chooseCsv = (page, name, text) =>
+  chooseFiles(page, name, {
     name: 'jobs.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(text),
   });
-};
 
 test('a spreadsheet is mended, matched, asked about, imported and exported', async ({
   company,
   openAs,
 }) => {
   const page = await openAs(company.admin, '/import/projects');
-  await chooseFile(page, 'Choose a file', 'Name,Start\nLoft,someday');
+  await chooseCsv(page, 'Choose a file', 'Name,Start\nLoft,someday');
   await expect(
     page.getByText('Start date “someday” is not a real date'),
   ).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
 
-  await chooseFile(
+  await chooseCsv(
     page,
     'Change file',
     'Jobs 2027\n\nBaustelle;Start;Status\nKüche;3/4/2027;On hold',

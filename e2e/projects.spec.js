@@ -2,6 +2,7 @@ import { addDays, dateIn } from '#rules/time.js';
 import { addParty, addProject } from '../test/support/projects.js';
 import {
   button,
+  buttonStarting,
   choose,
   heading,
   openMenu,
@@ -10,9 +11,6 @@ import {
   textbox,
 } from './support/app.js';
 import { expect, test } from './support/test.js';
-
-const card = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 const openTab = (page, name) =>
   page.getByRole('tab', { name, exact: true }).click();
@@ -114,11 +112,11 @@ test('acceptance 3: a partner sees only their project, and no vehicles', async (
   });
 
   const page = await openAs(partner, '/projects');
-  await expect(card(page, 'Project A')).toBeVisible();
+  await expect(buttonStarting(page, 'Project A')).toBeVisible();
   await expect(page.getByText('Project B')).toHaveCount(0);
   await expect(button(page, 'New project')).toHaveCount(0);
 
-  await card(page, 'Project A').click();
+  await buttonStarting(page, 'Project A').click();
   await expect(page.getByText('Key box 4471')).toBeVisible();
   await expect(button(page, 'Call Joanna Hartley')).toBeVisible();
   await expect(page.getByText(/Thin margin|Internal notes/)).toHaveCount(0);
@@ -181,9 +179,9 @@ test('a leaver’s work is handed over; the job is deleted with its bookings, th
 
   const page = await openAs(admin, '/');
   await openMenu(page, 'Projects');
-  await card(page, 'Loft').click();
+  await buttonStarting(page, 'Loft').click();
   await openTab(page, 'Members');
-  await card(page, 'Lee Leaver').click();
+  await buttonStarting(page, 'Lee Leaver').click();
   await button(page, 'Remove from project').click();
   await button(page, 'Remove').click();
   await expect(page.getByText('1 future booking')).toBeVisible();

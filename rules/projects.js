@@ -8,6 +8,13 @@ export const STATUS_LABELS = {
   completed: 'Completed',
 };
 
+export const STATUS_TONES = {
+  planned: 'neutral',
+  active: 'brand',
+  on_hold: 'warning',
+  completed: 'success',
+};
+
 export const PROJECT_STATUSES = Object.keys(STATUS_LABELS);
 
 export const SORT_LABELS = {

@@ -7,6 +7,10 @@ export const isWide = page => page.viewportSize().width >= 900;
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: true });
 
+/** `start` is a pattern for the beginning of the button's name. */
+export const buttonStarting = (scope, start) =>
+  scope.getByRole('button', { name: new RegExp(`^${start}`) });
+
 export const textbox = (scope, name) =>
   scope.getByRole('textbox', { name, exact: true });
 
@@ -54,6 +58,15 @@ export const pickDate = async (page, label, date) => {
   await step('year', Math.trunc(months / 12));
   await step('month', months % 12);
   await button(sheet(page), formatDate(date, 'dddd D MMMM YYYY')).click();
+};
+
+/** Presses a button that asks for files, and hands them over. */
+export const chooseFiles = async (page, buttonName, files) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, buttonName).click(),
+  ]);
+  await chooser.setFiles(files);
 };
 
 export const signIn = async (page, { email, password }) => {

@@ -5,7 +5,9 @@ import { meanDifference, orientedJpeg } from '../../test/support/pictures.js';
 import { readSample, withSamples } from '../../test/support/samples.js';
 import {
   button,
+  buttonStarting,
   choose,
+  chooseFiles,
   fieldButton,
   heading,
   openMenu,
@@ -18,9 +20,6 @@ import { dragFrame } from './crop.js';
 const password = 'brick mortar trowel';
 const OFFICE = { email: 'yui@example.com', password };
 const PARTNER = { email: 'pat@example.com', password };
-
-const named = (scope, start) =>
-  scope.getByRole('button', { name: new RegExp(`^${start}`) });
 
 const fillIn = async (page, fields) => {
   for (const [label, text] of Object.entries(fields))
@@ -104,7 +103,9 @@ const dispatchCrew = async page => {
     'Blue van is also booked for First fix at Elm kitchen',
   );
   await button(sheet(page), 'Save anyway').click();
-  await expect(named(page, 'Skip run.*has a conflict').first()).toBeVisible();
+  await expect(
+    buttonStarting(page, 'Skip run.*has a conflict').first(),
+  ).toBeVisible();
 };
 
 const pixelsOf = async image => {
@@ -126,16 +127,12 @@ const cropPhoto = async (page, api) => {
     : readSample('photos/Landscape_6.jpg'));
   const stored = async () => (await api.get('/photos')).items[0];
   await openMenu(page, 'Projects');
-  await named(page, 'Elm kitchen').click();
+  await buttonStarting(page, 'Elm kitchen').click();
   await page
     .getByRole('tab', { name: /^(Files|Photos)$/ })
     .first()
     .click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Add from library').click(),
-  ]);
-  await chooser.setFiles({
+  await chooseFiles(page, 'Add from library', {
     name: 'Landscape_6.jpg',
     mimeType: 'image/jpeg',
     buffer,
@@ -145,7 +142,7 @@ const cropPhoto = async (page, api) => {
     .toMatchObject({ width: 1800, height: 1200, crop: null });
   const original = await api.get((await stored()).original_url);
 
-  await named(page, 'Photo: ').click();
+  await buttonStarting(page, 'Photo: ').click();
   await button(page, 'Crop').click();
   await dragFrame(page, [0, 0], [0.4, 0.2]);
   await button(page, 'Save').click();
@@ -172,10 +169,10 @@ const visitAsPartner = async (page, server) => {
   await page.goto(server.url);
   await signIn(page, PARTNER);
   await openMenu(page, 'Projects');
-  await expect(named(page, 'Elm kitchen')).toBeVisible();
+  await expect(buttonStarting(page, 'Elm kitchen')).toBeVisible();
   await expect(page.getByText('Oak loft')).toHaveCount(0);
   await openMenu(page, 'Calendar');
-  await named(page, 'First fix').first().click();
+  await buttonStarting(page, 'First fix').first().click();
   await expect(sheet(page)).toContainText('Elm kitchen');
   await expect(page.getByText(/Blue van|Skip run/)).toHaveCount(0);
 };

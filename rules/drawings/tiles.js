@@ -3,7 +3,7 @@ import { clamp } from '../numbers.js';
 // A page `{width, height}`, in drawing units, is cut into square tiles. One tile
 // holds it at level 0, and each level has twice the pixels per unit of the last.
 
-export const TILE_PIXELS = 512;
+const TILE_PIXELS = 512;
 
 const DEEPEST_VECTOR_LEVEL = 8;
 // 144 dpi reads a plan's smallest figures. The cap keeps any sheet within 341 tiles.
@@ -14,7 +14,7 @@ const DEEPEST_KEPT_LEVEL = 4;
 export const nativeLevel = ({ width, height }) =>
   Math.max(0, Math.ceil(Math.log2(Math.max(width, height) / TILE_PIXELS)));
 
-export const pixelsPerUnit = (page, level) => 2 ** (level - nativeLevel(page));
+const pixelsPerUnit = (page, level) => 2 ** (level - nativeLevel(page));
 
 export const deepestLevel = (page, isPicture) =>
   isPicture ? nativeLevel(page) : DEEPEST_VECTOR_LEVEL;

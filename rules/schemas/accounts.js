@@ -67,7 +67,7 @@ export const profilePatch = z
   })
   .partial();
 
-export const country = z
+const country = z
   .string()
   .trim()
   .toUpperCase()

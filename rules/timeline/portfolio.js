@@ -1,5 +1,5 @@
 import { describeStanding } from '../progress.js';
-import { STATUS_LABELS, isLate } from '../projects.js';
+import { STATUS_LABELS, STATUS_TONES, isLate } from '../projects.js';
 import { joined } from '../text.js';
 import { addDays } from '../time.js';
 import { spanOfDays } from './axis.js';
@@ -12,13 +12,6 @@ export const portfolioDates = projects =>
     project.finish_date,
     project.forecast_finish,
   ]);
-
-const STATUS_TONES = {
-  planned: 'neutral',
-  active: 'brand',
-  on_hold: 'warning',
-  completed: 'success',
-};
 
 const standingOf = project =>
   isLate(project) || project.status === 'active'

@@ -13,7 +13,7 @@ const firmMates = ({ db, viewer }) =>
   db.selectFrom('users').select('id').where('firm_id', '=', viewer.firm_id);
 
 /** Drafts are for their author and admins, and a partner sees no other firm's reports. */
-export const visibleReports = call => {
+const visibleReports = call => {
   const { viewer } = call;
   const project = visibleProjects(call)
     .select('projects.id')
@@ -50,7 +50,7 @@ export const loadReport = async (call, id) => {
   return report;
 };
 
-export const matchingReports = (call, filters) => {
+const matchingReports = (call, filters) => {
   const reports = visibleReports(call).where(eb => eb.and(filters));
   // A project or an author has the narrower index, which a test of the company would hide from SQLite.
   return filters.project_id || filters.author_id

@@ -1,5 +1,3 @@
-import { companyRecords } from '../platform/records.js';
-
 export const tasksOfProjects = (call, projectIds) =>
   call.db
     .selectFrom('tasks')
@@ -9,14 +7,6 @@ export const tasksOfProjects = (call, projectIds) =>
     .orderBy('position')
     .orderBy('id')
     .execute();
-
-export const taskNames = async (call, ids) => {
-  const rows = await companyRecords(call, 'tasks')
-    .select(['id', 'name'])
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map(row => [row.id, row.name]));
-};
 
 export const taskIdsAssignedTo = (call, userId) =>
   call.db

@@ -4,7 +4,7 @@ import { ACCOUNT_DISABLED } from '#rules/errors.js';
 const TIMEOUT_MS = 20_000;
 
 /** Every failed call rejects with one of these. Status 0 means that no answer came. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, body) {
     super(body.message);
     this.status = status;

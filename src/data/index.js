@@ -1,9 +1,6 @@
 export { useCompany, useToday, useWorkCalendar } from './company';
 export { useFirms, usePeople, useVehicles } from './members';
 export { useOnline } from './network';
-export { refreshKinds } from './queryClient';
-export { useAll, usePagedList, useRead } from './reads';
 export { useDebounced } from './useDebounced';
 export { useForm } from './useForm';
 export { useCan, useChangeProfile, useViewer } from './viewer';
-export { useWrite } from './writes';

@@ -1,4 +1,4 @@
 export { font } from './fonts';
 export { radius, space, TARGET, useLayout } from './metrics';
 export { makeStyles, PaletteProvider, usePalette } from './PaletteProvider';
-export { lightPalette, toneColors } from './palettes';
+export { toneColors } from './palettes';

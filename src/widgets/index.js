@@ -35,5 +35,4 @@ export {
   ErrorState,
   Loaded,
   Loading,
-  SavedCopyNote,
 } from './states/States';

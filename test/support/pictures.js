@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export const COLOURS = {
+const COLOURS = {
   red: [255, 0, 0],
   green: [0, 160, 0],
   blue: [0, 0, 255],

@@ -3,7 +3,7 @@
 export const ADMIN = ['admin'];
 export const IN_HOUSE = [...ADMIN, 'staff'];
 export const MEMBERS = [...IN_HOUSE, 'partner'];
-export const COMPANY = [...MEMBERS, 'otherPartner'];
+const COMPANY = [...MEMBERS, 'otherPartner'];
 export const ANY_ADMIN = [...ADMIN, 'stranger'];
 export const ANY_IN_HOUSE = [...IN_HOUSE, 'stranger'];
 export const SIGNED_IN = [...COMPANY, 'stranger'];

@@ -38,7 +38,7 @@ export const useReports = filters => {
   return { ...query, items };
 };
 
-export const useReport = id =>
+export const useReportById = id =>
   useRead({
     key: ['reports', 'one', id],
     fetch: () => reportsApi.read(id),

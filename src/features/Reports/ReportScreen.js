@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { isEditable } from '#rules/reports.js';
 import { useViewer } from '../../data';
-import { useReport } from '../../data/reports/queries';
+import { useReportById } from '../../data/reports/queries';
 import { Loaded, Loading, Screen, useGoBack } from '../../widgets';
 import { slotParams } from './reportWords';
 import { ReportReader } from './sections/ReportReader';
@@ -9,7 +9,7 @@ import { ReportReader } from './sections/ReportReader';
 export const ReportScreen = ({ navigation, route }) => {
   const goBack = useGoBack();
   const viewer = useViewer();
-  const query = useReport(route.params.reportId);
+  const query = useReportById(route.params.reportId);
   const report = query.data;
   const isMineToEdit = report?.author_id === viewer.id && isEditable(report);
 

@@ -23,9 +23,6 @@ export const describeFigures = ({ hours, headcount, weather, photo_ids }) =>
     photo_ids.length > 0 && countOf(photo_ids.length, 'photo'),
   ]);
 
-export const describePlace = ({ lat, lng }) =>
-  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
 export const describeAuthor = ({ author }) =>
   [author.name, author.firm_name].filter(Boolean).join(', ');
 

@@ -14,9 +14,9 @@ import {
   Text,
 } from '../../widgets';
 import { PrivacySheet } from '../../widgets/PrivacySheet';
-import { PendingUploadsRow } from '../Uploads/sections/PendingUploads';
 import { NoticeSettings } from './sections/NoticeSettings';
 import { PasswordSheet } from './sections/PasswordSheet';
+import { PendingUploadsRow } from './sections/PendingUploadsRow';
 import { ProfileSheet } from './sections/ProfileSheet';
 import { useSignOut } from './useSignOut';
 

@@ -1,15 +1,8 @@
 import { View } from 'react-native';
 import { describeStanding } from '#rules/progress.js';
-import { STATUS_LABELS, isLate } from '#rules/projects.js';
+import { STATUS_LABELS, STATUS_TONES, isLate } from '#rules/projects.js';
 import { makeStyles } from '../../theme';
 import { Badge, ProgressBar, StatusWord } from '../basics/Status';
-
-const STATUS_TONES = {
-  planned: 'neutral',
-  active: 'brand',
-  on_hold: 'warning',
-  completed: 'success',
-};
 
 export const ProjectStatus = ({ status, as: Mark = StatusWord }) => (
   <Mark label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />

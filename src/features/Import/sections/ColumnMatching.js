@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { READING_CHOICES } from '#rules/sheetColumns.js';
+import { optionsOf } from '../../../pickers/options';
 import { Card, ChoiceField, Text } from '../../../widgets';
-
-const choicesOf = labels =>
-  Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 export const ColumnMatching = ({ sheet, layout, options, onChoose }) => {
   const columns = options.columns ?? layout.columns;
@@ -58,7 +56,7 @@ export const ColumnMatching = ({ sheet, layout, options, onChoose }) => {
             hint="Change this if letters in a CSV file look wrong."
             placeholder="Automatic"
             clearable
-            options={choicesOf(READING_CHOICES.encoding)}
+            options={optionsOf(READING_CHOICES.encoding)}
             value={options.encoding ?? null}
             onChange={encoding => onChoose({ encoding: encoding ?? undefined })}
           />

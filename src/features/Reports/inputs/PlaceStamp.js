@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { formatCoordinates } from '#rules/pins.js';
 import { currentPosition } from '../../../device/location';
 import { SwitchField } from '../../../widgets';
-import { describePlace } from '../reportWords';
 
 const HINTS = {
   idle: 'Optional. Records where you are now.',
@@ -26,7 +26,7 @@ export const PlaceStamp = ({ form, sitting }) => {
     <SwitchField
       label="Location stamp"
       icon="location-outline"
-      hint={isStamped ? describePlace({ lat, lng }) : HINTS[state]}
+      hint={isStamped ? formatCoordinates({ lat, lng }) : HINTS[state]}
       value={isStamped || state === 'locating'}
       disabled={state === 'locating'}
       onChange={on =>

@@ -1,3 +1,4 @@
+import { formatCoordinates } from '#rules/pins.js';
 import { formatDate, formatInstant } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { openMaps } from '../../../device/links';
@@ -11,7 +12,7 @@ import {
   Row,
   Text,
 } from '../../../widgets';
-import { describeAuthor, describePlace, statusWordOf } from '../reportWords';
+import { describeAuthor, statusWordOf } from '../reportWords';
 import { ReviewComment, SendingNote } from './ReportNotes';
 import { ReportPhotos } from './ReportPhotos';
 
@@ -71,7 +72,7 @@ export const ReportBody = ({ report }) => {
             chevron
             icon="location-outline"
             title="Location stamp"
-            subtitle={describePlace(report)}
+            subtitle={formatCoordinates(report)}
             onPress={() => openMaps({ lat, lng })}
           />
         </Card>

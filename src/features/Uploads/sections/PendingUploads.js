@@ -1,16 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePendingCount } from '../../../data/outbox';
 import { space } from '../../../theme';
-import {
-  Badge,
-  Card,
-  Column,
-  Icon,
-  IconDisc,
-  ListRow,
-  Row,
-  Text,
-} from '../../../widgets';
+import { Card, Column, Icon, IconDisc, Row, Text } from '../../../widgets';
 import { useUploadSummary } from '../useUploadSummary';
 
 export const PendingUploads = () => {
@@ -33,22 +23,5 @@ export const PendingUploads = () => {
         <Icon name="chevron-forward" tone="soft" />
       </Row>
     </Card>
-  );
-};
-
-export const PendingUploadsRow = () => {
-  const navigation = useNavigation();
-  const count = usePendingCount();
-  return (
-    <ListRow
-      icon="cloud-upload-outline"
-      title="Pending uploads"
-      label={`Pending uploads: ${count}`}
-      right={
-        <Badge label={String(count)} tone={count ? 'warning' : 'neutral'} />
-      }
-      chevron
-      onPress={() => navigation.navigate('Uploads')}
-    />
   );
 };
