@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import { resourcesOf } from './crew.js';
 import { firstDay, lastDay } from './eventTimes.js';
 import { compareText } from './text.js';
-import { addDays, formatDate, startOfWeek, timeIn } from './time.js';
+import { WITH_YEAR, addDays, formatDate, startOfWeek, timeIn } from './time.js';
 
 export const CALENDAR_VIEWS = ['month', 'week', 'day'];
 
@@ -24,7 +24,7 @@ export const titleOfPage = (view, date) => {
   if (view === 'day') return formatDate(date, 'ddd D MMM YYYY');
   const { from, to } = daysOfPage(view, date);
   const sameMonth = from.slice(0, 7) === to.slice(0, 7);
-  return `${formatDate(from, sameMonth ? 'D' : 'D MMM')} – ${formatDate(to, 'D MMM YYYY')}`;
+  return `${formatDate(from, sameMonth ? 'D' : 'D MMM')} – ${formatDate(to, WITH_YEAR)}`;
 };
 
 /**

@@ -1,6 +1,6 @@
 import { FIELD_LABELS, STATUS_LABELS } from './projects.js';
 import { countOf } from './text.js';
-import { addDays, formatDate } from './time.js';
+import { WITH_YEAR, addDays, formatDate } from './time.js';
 
 /** The fields whose changes a project's history tells, by kind of record. */
 export const HISTORY_FIELDS = {
@@ -22,7 +22,7 @@ export const HISTORY_FIELDS = {
 
 const A_SUNDAY = '2023-01-01';
 
-const day = date => formatDate(date, 'D MMM YYYY');
+const day = date => formatDate(date, WITH_YEAR);
 const yesOrNo = value => (value ? 'Yes' : 'No');
 
 const FORMATS = {

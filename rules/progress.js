@@ -2,6 +2,7 @@ import { groupBy } from './collections.js';
 import { clamp, sumOf } from './numbers.js';
 import { dayUntil, isFinished, isMilestone } from './scheduling.js';
 import { countOf } from './text.js';
+import { earliest, latest } from './time.js';
 
 /** Weighs by duration. Milestones weigh nothing, unless there is nothing else to weigh. */
 export const weigher = tasks => {
@@ -56,12 +57,8 @@ export const groupByPhase = tasks =>
     name,
     tasks: members,
     progress: rollUp(members),
-    start_date: members
-      .map(task => task.shown_start)
-      .reduce((a, b) => (b < a ? b : a)),
-    end_date: members
-      .map(task => task.shown_end)
-      .reduce((a, b) => (b > a ? b : a)),
+    start_date: earliest(members.map(task => task.shown_start)),
+    end_date: latest(members.map(task => task.shown_end)),
   }));
 
 export const countWorkingDays = days => countOf(days, 'working day');

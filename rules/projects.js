@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { DAY_MS, addMilliseconds, formatDate } from './time.js';
+import { DAY_MS, WITH_YEAR, addMilliseconds, formatDate } from './time.js';
 
 export const STATUS_LABELS = {
   planned: 'Planned',
@@ -69,10 +69,7 @@ export const isLate = project =>
 /** "3 Mar – 9 Apr", with the year wherever it is not this one. */
 export const describeTerm = ({ start_date, end_date }, today) => {
   const day = date =>
-    formatDate(
-      date,
-      date.startsWith(today.slice(0, 4)) ? 'D MMM' : 'D MMM YYYY',
-    );
+    formatDate(date, date.startsWith(today.slice(0, 4)) ? 'D MMM' : WITH_YEAR);
   return end_date
     ? `${day(start_date)} – ${day(end_date)}`
     : `From ${day(start_date)}`;

@@ -27,6 +27,11 @@ export const datesBetween = (from, to) =>
     addDays(from, offset),
   );
 
+/** Of one or more dates, or instants. */
+export const earliest = times => times.reduce((a, b) => (b < a ? b : a));
+
+export const latest = times => times.reduce((a, b) => (b > a ? b : a));
+
 export const addMilliseconds = (instant, milliseconds) =>
   new Date(Date.parse(instant) + milliseconds).toISOString();
 
@@ -59,6 +64,8 @@ export const asInstant = (time, zone) =>
   /(Z|[+-]\d\d:\d\d)$/.test(time)
     ? new Date(time).toISOString()
     : instantAt(...time.split('T'), zone);
+
+export const WITH_YEAR = 'D MMM YYYY';
 
 export const formatDate = (date, pattern = 'ddd D MMM') =>
   moment.utc(Date.parse(date)).format(pattern);

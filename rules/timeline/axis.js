@@ -2,7 +2,9 @@ import {
   addDays,
   dayNumber,
   daysBetween,
+  earliest,
   formatDate,
+  latest,
   startOfWeek,
 } from '../time.js';
 
@@ -34,8 +36,8 @@ export const dayAxis = (origin, length, minUnitWidth) => ({
 /** An axis that starts on a Monday and holds all the given dates. Nulls are skipped. */
 export const axisAround = (dates, zoom) => {
   const known = dates.filter(Boolean);
-  const first = known.reduce((a, b) => (b < a ? b : a));
-  const last = known.reduce((a, b) => (b > a ? b : a));
+  const first = earliest(known);
+  const last = latest(known);
   const width = DAY_WIDTHS[zoom];
   const origin = startOfWeek(addDays(first, -Math.ceil(LEAD_WIDTH / width)));
   const length = Math.max(

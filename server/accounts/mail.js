@@ -1,7 +1,7 @@
 import { enqueue } from '../platform/jobs.js';
 
 /** Mails `{user_id, subject, text}` to that user, or to them at `email`, with retries. Does nothing where no mail server is set. */
-export const queueMail = async (call, mail) => {
+const queueMail = async (call, mail) => {
   if (call.platform.mailer.enabled) await enqueue(call, 'mail.send', mail);
 };
 

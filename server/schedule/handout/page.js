@@ -1,6 +1,6 @@
 // The measures of the landscape sheet, and what frames the rows on each one.
 import { joined } from '#rules/text.js';
-import { datesBetween, formatDate } from '#rules/time.js';
+import { WITH_YEAR, datesBetween, formatDate } from '#rules/time.js';
 import { INK } from '../../platform/pdf/document.js';
 import { drawText, measureText } from '../../platform/pdf/text.js';
 
@@ -13,7 +13,6 @@ export const COLUMNS = {
   chart: 372,
 };
 const HEAD_HEIGHT = 20;
-const LONG_DATE = 'D MMM YYYY';
 const NARROWEST_SHADED_DAY = 2;
 
 const drawFigure = (doc, [label, value], x) => {
@@ -38,10 +37,10 @@ export const drawTitle = (doc, { company, project, plan }) => {
   y += drawText(doc, place, { ...box, y, size: 9, color: INK.soft });
 
   const figures = [
-    ['Start', formatDate(project.start_date, LONG_DATE)],
+    ['Start', formatDate(project.start_date, WITH_YEAR)],
     [
       plan.isFinished ? 'Finished' : 'Expected finish',
-      formatDate(plan.finish, LONG_DATE),
+      formatDate(plan.finish, WITH_YEAR),
     ],
     ['Complete', `${plan.progress}%`],
   ];
@@ -116,7 +115,7 @@ export const drawFooters = (doc, today) => {
   for (let page = 0; page < count; page++) {
     doc.switchToPage(page);
     drawKey(doc, y);
-    const note = `Dates as expected on ${formatDate(today, LONG_DATE)} · Page ${page + 1} of ${count}`;
+    const note = `Dates as expected on ${formatDate(today, WITH_YEAR)} · Page ${page + 1} of ${count}`;
     drawText(doc, note, {
       x: PAGE.right - 300,
       y,

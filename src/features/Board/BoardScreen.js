@@ -3,6 +3,7 @@ import { BOARD_VIEWS, boardLanes } from '#rules/board/sections.js';
 import { date as dateSchema } from '#rules/schemas/common.js';
 import { useCan, useToday } from '../../data';
 import { DispatchActions } from '../../pickers/moves/DispatchActions';
+import { optionsOf } from '../../pickers/options';
 import { useLayout } from '../../theme';
 import { Column, Loaded, PickSheet, Screen, SearchPill } from '../../widgets';
 import { ToastsAtFoot } from '../../widgets/overlays/toast';
@@ -12,10 +13,7 @@ import { PeriodBar } from './sections/PeriodBar';
 import { useBoard } from './useBoard';
 
 const SPANS = ['day', 'week'];
-const VIEW_OPTIONS = Object.entries(BOARD_VIEWS).map(([value, label]) => ({
-  value,
-  label,
-}));
+const VIEW_OPTIONS = optionsOf(BOARD_VIEWS);
 
 // The address may have been typed by hand.
 const usePlace = (today, params = {}) => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatInstant } from '#rules/time.js';
+import { WITH_YEAR, formatInstant } from '#rules/time.js';
 import { useCompany, useViewer } from '../../data';
 import { pairPhoto } from '../../data/photos/actions';
 import { usePhoto } from '../../data/photos/queries';
@@ -51,7 +51,7 @@ export const ComparePhotosScreen = ({ navigation, route }) => {
   const unpair = async () => {
     if (await attempt(() => pairPhoto(after, null), 'Unpaired')) goBack();
   };
-  const dayOf = photo => formatInstant(photo.taken_at, zone, 'D MMM YYYY');
+  const dayOf = photo => formatInstant(photo.taken_at, zone, WITH_YEAR);
   return (
     <Stage
       title={TITLE}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ledgerDetails } from '#rules/schemas/documents.js';
 import { countOf } from '#rules/text.js';
-import { formatDate } from '#rules/time.js';
+import { WITH_YEAR, formatDate } from '#rules/time.js';
 import { useForm, useToday } from '../../data';
 import { useCreateLedger } from '../../data/documents';
 import { space } from '../../theme';
@@ -67,7 +67,7 @@ export const LedgerScreen = ({ navigation, route }) => {
   const form = useForm({
     schema: ledgerDetails,
     defaults: {
-      title: `Photo ledger, ${formatDate(today, 'D MMM YYYY')}`,
+      title: `Photo ledger, ${formatDate(today, WITH_YEAR)}`,
       per_page: 3,
     },
     onSubmit: async details => {

@@ -1,5 +1,5 @@
 import { describeFile } from '#rules/documents.js';
-import { formatInstant } from '#rules/time.js';
+import { WITH_YEAR, formatInstant } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { RemoteImage } from '../../../device/RemoteImage';
 import { makeStyles, radius, space } from '../../../theme';
@@ -15,7 +15,7 @@ import {
 export const DocumentCard = ({ document, onOpen, onMore }) => {
   const styles = useStyles();
   const zone = useCompany().time_zone;
-  const added = formatInstant(document.created_at, zone, 'D MMM YYYY');
+  const added = formatInstant(document.created_at, zone, WITH_YEAR);
   return (
     <Card flush>
       <Row gap={0}>

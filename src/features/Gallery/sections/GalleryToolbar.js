@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LIMITS } from '#rules/limits.js';
 import { PART_LABELS } from '#rules/schemas/photos.js';
 import { countOf } from '#rules/text.js';
-import { formatDate } from '#rules/time.js';
+import { WITH_YEAR, formatDate } from '#rules/time.js';
 import { usePhotoCounts } from '../../../data/photos/queries';
 import { makeStyles, space } from '../../../theme';
 import {
@@ -19,8 +19,8 @@ import { FilterSheet, uploaderOptions } from '../inputs/FilterSheet';
 
 const FILTER_WORDS = {
   part: part => PART_LABELS[part],
-  from: date => `From ${formatDate(date, 'D MMM YYYY')}`,
-  to: date => `To ${formatDate(date, 'D MMM YYYY')}`,
+  from: date => `From ${formatDate(date, WITH_YEAR)}`,
+  to: date => `To ${formatDate(date, WITH_YEAR)}`,
   uploader_id: (id, uploaders) =>
     uploaderOptions(uploaders).find(({ value }) => value === id)?.label ??
     'One person',

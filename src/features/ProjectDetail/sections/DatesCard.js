@@ -1,5 +1,5 @@
 import { isLate } from '#rules/projects.js';
-import { formatDate } from '#rules/time.js';
+import { WITH_YEAR, formatDate } from '#rules/time.js';
 import { Banner, Card, Column, Row, Text } from '../../../widgets';
 
 const DateFact = ({ label, date, tone }) => (
@@ -8,7 +8,7 @@ const DateFact = ({ label, date, tone }) => (
       {label}
     </Text>
     <Text variant="title" tone={tone}>
-      {date ? formatDate(date, 'D MMM YYYY') : 'Not set'}
+      {date ? formatDate(date, WITH_YEAR) : 'Not set'}
     </Text>
   </Column>
 );
