@@ -88,7 +88,11 @@ export const socketRoute = (platform, authenticate, meter) => {
     },
     wsHandler: (socket, request) => {
       if (!platform.live.isListening()) return socket.close(CLOSE_TRY_LATER);
-      platform.live.join({ socket, ...request.caller });
+      platform.live.join({
+        socket,
+        connection: request.socket,
+        ...request.caller,
+      });
       dropWhenSilent(socket);
 
       // A sign-out between the handshake and joining would otherwise be missed.

@@ -1,5 +1,6 @@
 import { unique } from '#rules/collections.js';
 import { isInHouse, PARTNER_KINDS } from '#rules/permissions.js';
+import { createOutflow } from './outflow.js';
 
 export const CLOSE_SIGNED_OUT = 4001;
 const CLOSE_TRY_AGAIN = 1012;
@@ -27,11 +28,14 @@ const mergeByKind = changes => {
   return [...merged.values()];
 };
 
+const sendInTurn = createOutflow();
+
 const send = (clients, frame) => {
   const text = JSON.stringify(frame);
-  for (const { socket } of clients) {
+  for (const client of clients) {
+    const { socket } = client;
     if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-    else socket.send(text);
+    else sendInTurn(client, text);
   }
 };
 
