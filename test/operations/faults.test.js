@@ -78,7 +78,7 @@ test('a full disk is named, loses nothing, and service resumes once there is roo
   const mounted =
     spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=12m', 'tmpfs', DATA_DIR])
       .status === 0;
-  let server;
+  let server = null;
   context.after(async () => {
     await server?.stop();
     if (mounted) execFileSync('umount', [DATA_DIR]);
