@@ -56,17 +56,15 @@ export const createJobRunner = platform => {
     try {
       await handlers[job.kind](platform, job.payload, job);
     } catch (error) {
-      const willRetry = job.attempts < MOST_ATTEMPTS;
+      const willRetry = !error.isFinal && job.attempts < MOST_ATTEMPTS;
       log.warn(
         `Job ${job.kind} failed and ${willRetry ? 'will be tried again' : 'was given up'}: ${error.message}`,
       );
       if (willRetry)
         return stillOurs(
-          db
-            .updateTable('jobs')
-            .set({
-              run_at: addMilliseconds(clock(), retryDelay(job.attempts)),
-            }),
+          db.updateTable('jobs').set({
+            run_at: addMilliseconds(clock(), retryDelay(job.attempts)),
+          }),
         );
     }
     return stillOurs(db.deleteFrom('jobs'));

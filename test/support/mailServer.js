@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. It keeps each mail with its envelope's `recipients`, and refuses all while `isDown`. */
+/** A real SMTP server on loopback. It keeps each mail with its envelope's `recipients`, refuses all while `isDown`, and answers recipients with `refusal` if set. */
 export const startMailServer = async context => {
   const post = { mails: [], isDown: false };
   const smtp = new SMTPServer({
@@ -10,6 +10,7 @@ export const startMailServer = async context => {
     disableReverseLookup: true,
     onMailFrom: (_address, _session, done) =>
       done(post.isDown ? new Error('Try later') : undefined),
+    onRcptTo: (_address, _session, done) => done(post.refusal),
     onData: async (stream, { envelope }, done) => {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       post.mails.push({ ...(await simpleParser(stream)), recipients });

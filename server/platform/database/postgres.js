@@ -8,6 +8,8 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const MOST_PREPARED = 1000;
 const LONGEST_PREPARED = 4000;
+// Once another server's migration has changed a table, its prepared statements fail for as long as the connection lasts.
+const STALE_STATEMENT = '0A000';
 const statementNames = new Map();
 
 const statementName = text => {
@@ -31,10 +33,16 @@ class PreparingClient extends pg.Client {
 
   async query(text, values) {
     try {
-      return await super.query(values?.length ? { name: statementName(text), text, values } : text);
+      return await super.query(
+        values?.length ? { name: statementName(text), text, values } : text,
+      );
     } catch (error) {
       // After a timeout its transaction is in an unknown state, so the pool must not hand it out again.
-      if (!(error instanceof pg.DatabaseError)) this.end().catch(() => {});
+      if (
+        !(error instanceof pg.DatabaseError) ||
+        error.code === STALE_STATEMENT
+      )
+        this.end().catch(() => {});
       throw error;
     }
   }
@@ -57,12 +65,15 @@ const connection = ({ databaseUrl, queryTimeoutMs }) => ({
   connectionString: databaseUrl,
   connectionTimeoutMillis: 10_000,
   query_timeout: queryTimeoutMs,
+  // Giving up on a query does not stop it: it would run on, holding its locks.
+  statement_timeout: queryTimeoutMs,
   // A frozen server must not keep its company's lock from the others.
   idle_in_transaction_session_timeout: queryTimeoutMs,
   keepAlive: true,
 });
 
-export const newPostgresClient = config => new PreparingClient(connection(config));
+export const newPostgresClient = config =>
+  new PreparingClient(connection(config));
 
 export const openPostgres = (config, log) => {
   const pool = new pg.Pool({

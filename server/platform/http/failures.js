@@ -2,9 +2,9 @@ import { AppError, invalid, tooLarge, unavailable } from '#rules/errors.js';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
-// Network faults, SQLite's lock and I/O faults, and PostgreSQL's connection, resource and shutdown classes.
+// Network faults, SQLite's lock and I/O faults, and PostgreSQL's connection, resource and shutdown or timeout classes.
 const DATABASE_DOWN =
-  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|SQLITE_IOERR|08...$|53...$|57P)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|SQLITE_IOERR|08...$|53...$|57...$)/;
 // The pg driver reports its own timeouts and lost connections without a code.
 const CONNECTION_LOST =
   /Connection terminated|timeout exceeded when trying to connect|Query read timeout|timeout expired|not queryable/;

@@ -1,14 +1,38 @@
 import { Readable } from 'node:stream';
+import { setTimeout as pause } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import { unavailable } from '#rules/errors.js';
 
 const ANSWER_MS = 10_000;
 const SLOWEST_BYTES_PER_MS = 500;
+// S3 gives these now and then in ordinary use, and asks its clients to try again.
+const PASSING_STATUSES = [429, 500, 502, 503, 504];
+const RETRY_PAUSES_MS = [100, 400];
 
-const storeDown = cause => Object.assign(unavailable('The file store is not answering. Try again in a moment.'), { cause });
+const storeDown = cause =>
+  Object.assign(
+    unavailable('The file store is not answering. Try again in a moment.'),
+    { cause },
+  );
 
 export const createS3Store = ({ url, ...credentials }) => {
   const client = new AwsClient({ ...credentials, service: 's3' });
+
+  const send = async (
+    key,
+    options,
+    [wait, ...laterWaits] = RETRY_PAUSES_MS,
+  ) => {
+    // Signed, then sent from here: the library's own fetch never hears the abort once its Request is collected.
+    const { headers } = await client.sign(`${url}/${key}`, {
+      method: options.method,
+    });
+    const response = await fetch(`${url}/${key}`, { ...options, headers });
+    if (!wait || !PASSING_STATUSES.includes(response.status)) return response;
+    await response.body?.cancel();
+    await pause(wait);
+    return send(key, options, laterWaits);
+  };
 
   /** Time-limited until `take` is done with the response, with more time for more bytes. */
   const request = async (method, key, take, body) => {
@@ -16,17 +40,21 @@ export const createS3Store = ({ url, ...credentials }) => {
     let timer;
     const allowFor = bytes => {
       clearTimeout(timer);
-      timer = setTimeout(() => abort.abort(), ANSWER_MS + bytes / SLOWEST_BYTES_PER_MS);
+      timer = setTimeout(
+        () => abort.abort(),
+        ANSWER_MS + bytes / SLOWEST_BYTES_PER_MS,
+      );
     };
     try {
       allowFor(body?.length ?? 0);
-      // Signed, then sent from here: the library's own fetch never hears the abort once its Request is collected.
-      const { headers } = await client.sign(`${url}/${key}`, { method });
-      const response = await fetch(`${url}/${key}`, { method, headers, body, signal: abort.signal });
+      const response = await send(key, { method, body, signal: abort.signal });
       allowFor(Number(response.headers.get('content-length')));
-      if (response.ok || (method === 'DELETE' && response.status === 404)) return await take(response);
-      await response.body?.cancel();
-      throw new Error(`${method} answered ${response.status}`);
+      if (response.ok) return await take(response);
+      // A missing key, a missing bucket and a wrong secret differ only by this.
+      const [, code = ''] = /<Code>(\w+)</.exec(await response.text()) ?? [];
+      const isGone = response.status === 404 && code !== 'NoSuchBucket';
+      if (method === 'DELETE' && isGone) return;
+      throw new Error(`${method} answered ${response.status} ${code}`.trim());
     } catch (error) {
       throw storeDown(error);
     } finally {
@@ -40,7 +68,8 @@ export const createS3Store = ({ url, ...credentials }) => {
     put: (key, bytes) => request('PUT', key, wholeBody, bytes),
     read: key => request('GET', key, wholeBody),
     // Not time-limited once it flows: a slow phone may read a large file for minutes.
-    stream: key => request('GET', key, response => Readable.fromWeb(response.body)),
+    stream: key =>
+      request('GET', key, response => Readable.fromWeb(response.body)),
     remove: key => request('DELETE', key, wholeBody),
   };
 };

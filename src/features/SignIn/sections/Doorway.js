@@ -8,7 +8,7 @@ import { SitePicture } from './SitePicture';
 export const Doorway = ({ title, message, children }) => {
   const styles = useStyles();
   const { wide, width } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       <View style={[styles.statusBar, { height: top }]} />
@@ -16,7 +16,9 @@ export const Doorway = ({ title, message, children }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.page, wide && styles.sideBySide]}
       >
-        <View style={wide ? styles.panel : styles.banner}>
+        <View
+          style={wide ? [styles.panel, { paddingLeft: left }] : styles.banner}
+        >
           <SitePicture width={wide ? Math.min(560, width * 0.4) : 300} />
           {wide && (
             <Text variant="figure" tone="onBrand" center style={styles.motto}>
@@ -27,8 +29,8 @@ export const Doorway = ({ title, message, children }) => {
         <View
           style={[
             styles.side,
-            wide && styles.centred,
-            { paddingBottom: bottom },
+            wide ? styles.centred : { paddingLeft: left },
+            { paddingBottom: bottom, paddingRight: right },
           ]}
         >
           <Column gap={space.lg} style={styles.form}>
