@@ -6,7 +6,7 @@ import { useChangeCompany } from '../../data/company';
 import { signOut } from '../../data/session';
 import { useSetPassword } from '../../data/viewer';
 import { Button, EMAIL_INPUT, Field, FormError, toast } from '../../widgets';
-import { Doorway } from '../SignIn/sections/Doorway';
+import { Doorway } from '../../widgets/frame/Doorway';
 import { TimeZoneField } from './inputs/TimeZoneField';
 
 const setUp = z.object({

@@ -24,8 +24,8 @@ import {
   toast,
 } from '../../widgets';
 import { PrivacySheet } from '../../widgets/PrivacySheet';
+import { Doorway } from '../../widgets/frame/Doorway';
 import { UnderlinedField } from './inputs/UnderlinedField';
-import { Doorway } from './sections/Doorway';
 import { useInvitation } from './useInvitation';
 
 const WAYS = [

@@ -1,7 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, space, useLayout } from '../../../theme';
-import { Column, Text } from '../../../widgets';
+import { makeStyles, space, useLayout } from '../../theme';
+import { Column } from '../basics/Stacks';
+import { Text } from '../basics/Text';
 import { SitePicture } from './SitePicture';
 
 /** The frame of the screens that come before the app: a picture above the form, or beside it. */

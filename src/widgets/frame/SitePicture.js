@@ -1,5 +1,5 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { usePalette } from '../../../theme';
+import { usePalette } from '../../theme';
 
 const SCAFFOLD =
   'M196 170V74M226 170V74M256 170V74M190 106H262M190 138H262M190 78H262M196 170L226 138L196 106M226 138L256 106L226 78';
