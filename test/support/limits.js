@@ -7,7 +7,7 @@ import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { addDays } from '#rules/time.js';
 import { addDocument, makePdf } from './documents.js';
 import { DAY, MORNING } from './everyRecord.js';
-import { addPhoto, jpeg } from './pictures.js';
+import { addPhoto, jpeg, quarters } from './pictures.js';
 
 const PICTURE_WIDTH = 10_000;
 const times = (length, make) =>
@@ -20,7 +20,7 @@ const posting = (url, body) => admin => admin.try.post(url, body);
 const uploading = (url, bytes) => admin => admin.try.upload(url, bytes);
 
 /**
- * Each stated limit, but that of HEIC, which nothing here can write. `prepare(size, admin)` builds an input of that size and answers
+ * Each stated limit. `prepare(size, admin)` builds an input of that size and answers
  * the function that sends it; one past `most`, the refusal matches `cause`.
  */
 export const LIMIT_CASES = {
@@ -164,6 +164,18 @@ export const COSTLY_CASES = {
     cause: /at most [\d,]+ values|at most 500/,
     prepare: () =>
       posting('/moves', { kind: 'edit', create: Array(49_000).fill({}) }),
+  },
+  // sharp cannot write HEIC, so this is its sibling format under HEIC's brand, with a larger size in its header.
+  'a HEIC picture of over 50 megapixels': {
+    cause: /51 megapixels; the limit is 50/,
+    prepare: async () => {
+      const bytes = await quarters(64, 64).avif({ effort: 0 }).toBuffer();
+      const size = bytes.indexOf('ispe') + 8;
+      bytes.write('heic', bytes.indexOf('ftyp') + 4);
+      bytes.writeUInt32BE(PICTURE_WIDTH, size);
+      bytes.writeUInt32BE(LIMITS.heicPixels / PICTURE_WIDTH + 1, size + 4);
+      return uploading('/media', bytes);
+    },
   },
   'a PDF whose page unpacks to 900 MB': {
     cause: /too detailed to draw/,
