@@ -67,8 +67,18 @@ export const asInstant = (time, zone) =>
 
 export const WITH_YEAR = 'D MMM YYYY';
 
-export const formatDate = (date, pattern = 'ddd D MMM') =>
-  moment.utc(Date.parse(date)).format(pattern);
+const MOST_REMEMBERED = 10_000;
+const formatted = new Map();
+
+// A schedule or a board names the same days thousands of times.
+export const formatDate = (date, pattern = 'ddd D MMM') => {
+  const key = `${date} ${pattern}`;
+  if (!formatted.has(key)) {
+    if (formatted.size >= MOST_REMEMBERED) formatted.clear();
+    formatted.set(key, moment.utc(Date.parse(date)).format(pattern));
+  }
+  return formatted.get(key);
+};
 
 export const formatInstant = (instant, zone, pattern = 'ddd D MMM, HH:mm') =>
   moment.tz(instant, zone).format(pattern);

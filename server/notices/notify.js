@@ -28,11 +28,12 @@ const openBursts = async (call, userIds) => {
     .where('user_id', 'in', userIds)
     .where('updated_at', '>', addMilliseconds(call.now, -BURST_MS))
     .where('read_at', 'is', null)
+    .where(eb =>
+      eb(eb.fn('json_array_length', ['lines']), '<', MOST_LINES_TO_EXTEND),
+    )
     .execute();
   return new Map(
-    notices
-      .filter(notice => notice.lines.length < MOST_LINES_TO_EXTEND)
-      .map(notice => [burstKey(notice.user_id, notice.group_key), notice]),
+    notices.map(notice => [burstKey(notice.user_id, notice.group_key), notice]),
   );
 };
 

@@ -62,6 +62,8 @@ export const dropTables = async (transaction, tables) => {
 export const bulkLoad = async (transaction, load) => {
   if (!isPostgres(transaction)) {
     await sql`pragma defer_foreign_keys = on`.execute(transaction);
+    // Up to 256 MB, or a large firm's indexes are written out and read back many times over.
+    await sql`pragma cache_size = -256000`.execute(transaction);
     return load();
   }
   await sql`set constraints all deferred`.execute(transaction);
