@@ -7,10 +7,25 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const MOST_REMEMBERED = 10_000;
+
+// A schedule or a board names the same days thousands of times.
+const remembering = compute => {
+  const known = new Map();
+  return key => {
+    if (!known.has(key)) {
+      if (known.size >= MOST_REMEMBERED) known.clear();
+      known.set(key, compute(key));
+    }
+    return known.get(key);
+  };
+};
+
 export const dayNumber = date => Date.parse(date) / DAY_MS;
 
-export const dateOfDay = day =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const dateOfDay = remembering(day =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
 export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
 
@@ -67,18 +82,12 @@ export const asInstant = (time, zone) =>
 
 export const WITH_YEAR = 'D MMM YYYY';
 
-const MOST_REMEMBERED = 10_000;
-const formatted = new Map();
+const formatterOf = remembering(pattern =>
+  remembering(date => moment.utc(Date.parse(date)).format(pattern)),
+);
 
-// A schedule or a board names the same days thousands of times.
-export const formatDate = (date, pattern = 'ddd D MMM') => {
-  const key = `${date} ${pattern}`;
-  if (!formatted.has(key)) {
-    if (formatted.size >= MOST_REMEMBERED) formatted.clear();
-    formatted.set(key, moment.utc(Date.parse(date)).format(pattern));
-  }
-  return formatted.get(key);
-};
+export const formatDate = (date, pattern = 'ddd D MMM') =>
+  formatterOf(pattern)(date);
 
 export const formatInstant = (instant, zone, pattern = 'ddd D MMM, HH:mm') =>
   moment.tz(instant, zone).format(pattern);
