@@ -52,7 +52,7 @@ export const tourOf = async admin => {
     Clashes: '/clashes',
     Answers: '/answers',
     Inbox: '/notices',
-    Notice: `/notices/${notice?.id}`,
+    Notice: `/notices/${notice.id}`,
     CalendarFeed: '/calendar-feed',
     PhotoPreview: `/projects/${photo.project_id}/photos/${photo.id}`,
     Crop: `/photos/${photo.id}/crop`,
