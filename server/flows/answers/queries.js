@@ -30,10 +30,12 @@ export const liveAnswers = call =>
     .where(({ eb, or, ref }) =>
       or([
         eb('users.role', '!=', 'partner'),
-        eb(
-          'answers.project_id',
-          'in',
-          projectIdsOfMember(call, ref('answers.user_id')),
+        eb.exists(
+          projectIdsOfMember(call, ref('answers.user_id')).whereRef(
+            'project_members.project_id',
+            '=',
+            'answers.project_id',
+          ),
         ),
       ]),
     )
