@@ -13,7 +13,10 @@ const LONGEST_GOODBYE_MS = 30_000;
 
 // A kept-alive connection would otherwise hold the server open long after its last answer.
 const closeGently = async app => {
-  const timers = [setInterval(() => app.server.closeIdleConnections(), 50), setTimeout(() => app.server.closeAllConnections(), LONGEST_GOODBYE_MS)];
+  const timers = [
+    setInterval(() => app.server.closeIdleConnections(), 50),
+    setTimeout(() => app.server.closeAllConnections(), LONGEST_GOODBYE_MS),
+  ];
   await app.close();
   timers.forEach(clearTimeout);
 };

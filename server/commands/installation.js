@@ -5,7 +5,10 @@ export const machineZone = () => moment.tz.guess() ?? 'UTC';
 
 /** For commands, whose queries may take as long as the data needs. */
 export const withInstallation = async (config, work, options) => {
-  const platform = await openInstallation({ ...config, queryTimeoutMs: undefined }, options);
+  const platform = await openInstallation(
+    { ...config, queryTimeoutMs: undefined },
+    options,
+  );
   await work(platform).finally(platform.close);
 };
 

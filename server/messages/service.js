@@ -67,12 +67,10 @@ const nextSeq = async (call, project_id) => {
       last_sent_at: call.now,
     })
     .onConflict(chat =>
-      chat
-        .column('project_id')
-        .doUpdateSet(eb => ({
-          last_seq: eb('chats.last_seq', '+', 1),
-          last_sent_at: call.now,
-        })),
+      chat.column('project_id').doUpdateSet(eb => ({
+        last_seq: eb('chats.last_seq', '+', 1),
+        last_sent_at: call.now,
+      })),
     )
     .returning('last_seq')
     .executeTakeFirstOrThrow();

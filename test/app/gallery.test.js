@@ -153,9 +153,9 @@ test('a selection goes into the ledger selection, out again, and is kept on the 
   expect(await screen.findByText('1 for the ledger')).toBeOnTheScreen();
 });
 
-test("the project's Photos tab holds the gallery, and opens it full screen", async () => {
+test("the project's Files tab holds the gallery, and opens it full screen", async () => {
   await renderApp({ as: worker, at: `/projects/${project.id}` });
-  await press(/^Photos/, 'tab');
+  await press(/^Files/, 'tab');
   await expectShown(['Café shelf', 'New tiles', 'Old tiles']);
 
   await press('More photo actions');

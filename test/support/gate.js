@@ -7,14 +7,20 @@ export const startGate = async targetPort => {
   let state = 'open';
   const track = socket => {
     sockets.add(socket);
-    return socket.on('error', () => {}).on('close', () => sockets.delete(socket));
+    return socket
+      .on('error', () => {})
+      .on('close', () => sockets.delete(socket));
   };
   const relay = createServer(client => {
     track(client);
     if (state === 'dead') return client.resetAndDestroy();
     if (state === 'hanging') return client.resume();
     const upstream = track(connect(targetPort, '127.0.0.1'));
-    for (const [from, to] of [[client, upstream], [upstream, client]]) from.on('close', () => to.destroy()).pipe(to);
+    for (const [from, to] of [
+      [client, upstream],
+      [upstream, client],
+    ])
+      from.on('close', () => to.destroy()).pipe(to);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
@@ -33,7 +39,9 @@ export const startGate = async targetPort => {
 };
 
 export const freePorts = async count => {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
+  const servers = Array.from({ length: count }, () =>
+    createServer().listen(0, '127.0.0.1'),
+  );
   await Promise.all(servers.map(server => once(server, 'listening')));
   const ports = servers.map(server => server.address().port);
   await Promise.all(servers.map(server => once(server.close(), 'close')));

@@ -47,5 +47,8 @@ export const emptyFolder = async context => {
 export const emptyInstallation = async context => {
   const database = await testDatabase();
   context.after(database.drop);
-  return { DATA_DIR: await emptyFolder(context), DATABASE_URL: database.url ?? '' };
+  return {
+    DATA_DIR: await emptyFolder(context),
+    DATABASE_URL: database.url ?? '',
+  };
 };

@@ -10,12 +10,10 @@ export const refuseRows = (problems, details) => {
   const byLine = [...groupBy(problems, problem => problem.line)].sort(
     ([a], [b]) => a - b,
   );
-  const rows = byLine
-    .slice(0, MOST_NAMED)
-    .map(([line, found]) => ({
-      line,
-      message: found.map(problem => problem.message).join(' '),
-    }));
+  const rows = byLine.slice(0, MOST_NAMED).map(([line, found]) => ({
+    line,
+    message: found.map(problem => problem.message).join(' '),
+  }));
   const named = rows
     .slice(0, NAMED_IN_MESSAGE)
     .map(({ line, message }) => `Line ${line}: ${message}`);
