@@ -108,6 +108,9 @@ test("Home's unread count leads to the chat, which pages back and takes a projec
       .getByText(/^Line \d+$/)
       .last()
       .scrollIntoViewIfNeeded();
+    // Scrolling loads them by itself, unless it jumps to the very end.
+    const earlier = page.getByRole('button', { name: 'Earlier messages' });
+    if (await earlier.isVisible()) await earlier.click({ timeout: 2000 });
     await expect(bubble(page, 'Line 1')).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [0] });
 

@@ -10,6 +10,24 @@ export const warnBeforeClosing = isNeeded => {
 };
 
 const SETTLE_MS = 1500;
+const INPUTS = [
+  'pointerdown',
+  'pointerup',
+  'pointercancel',
+  'wheel',
+  'keydown',
+];
+
+let busyUntil = 0;
+const noteInput = ({ type }) => {
+  busyUntil = type === 'pointerdown' ? Infinity : Date.now() + SETTLE_MS;
+};
+
+// Running a screen's code takes long enough to make a drag or typing stutter.
+const whenHandsOff = async () => {
+  while (Date.now() < busyUntil)
+    await new Promise(resolve => setTimeout(resolve, SETTLE_MS / 4));
+};
 
 /**
  * Runs `loaders` one by one where no service worker holds the app's files, so that
@@ -18,11 +36,19 @@ const SETTLE_MS = 1500;
 export const fetchCodeAhead = loaders => {
   const waiting = navigator.serviceWorker?.controller ? [] : [...loaders];
   const fetchAll = async () => {
-    while (waiting.length && navigator.onLine) await waiting.shift()();
+    while (waiting.length && navigator.onLine) {
+      await whenHandsOff();
+      await waiting.shift()?.();
+    }
   };
+  const listening = new AbortController();
+  const options = { capture: true, passive: true, signal: listening.signal };
+  INPUTS.forEach(type => window.addEventListener(type, noteInput, options));
   // A failure here is met again, and reported, when that screen is opened.
   const timer = setTimeout(() => fetchAll().catch(() => {}), SETTLE_MS);
   return () => {
+    listening.abort();
+    busyUntil = 0;
     clearTimeout(timer);
     waiting.length = 0;
   };

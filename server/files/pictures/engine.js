@@ -16,9 +16,11 @@ export const loadSharp = () =>
       });
   }));
 
-// Three at most leaves one of Node's four pool threads for reading files.
+// Never all of Node's pool threads, so that files can be read meanwhile.
+const SPARE_THREADS = Math.max(1, (process.env.UV_THREADPOOL_SIZE ?? 4) - 1);
+
 export const inPictureQueue = createBoundedQueue({
-  atOnce: Math.min(availableParallelism(), 3),
+  atOnce: Math.min(availableParallelism(), SPARE_THREADS, 4),
   mostWaiting: 500,
 });
 

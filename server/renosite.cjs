@@ -1,0 +1,6 @@
+#!/usr/bin/env node
+// Pictures, password hashes and files share Node's thread pool, and its four threads are too few for all three.
+// The size must be set before any ES module loads, which is why this one file is CommonJS.
+process.env.UV_THREADPOOL_SIZE ??= '8';
+
+import('./cli.js');
