@@ -45,8 +45,13 @@ const writeUntilKilled = async (server, api, killAfter) => {
     start_date: '2027-03-01',
   });
   const acknowledged = [];
-  const note = address =>
-    acknowledged.push(address) === killAfter && server.stop('SIGKILL');
+  // Counted from the first photo, since the quick writers would otherwise reach the count before any upload ends.
+  let sinceFirstPhoto = 0;
+  const note = address => {
+    acknowledged.push(address);
+    const counts = sinceFirstPhoto > 0 || address.startsWith('/photos');
+    if (counts && ++sinceFirstPhoto === killAfter) server.stop('SIGKILL');
+  };
   const keepWriting = async write => {
     for (let left = 1000; left > 0; left--) await write(api, project.id, note);
   };
@@ -94,6 +99,7 @@ test(`${ROUNDS} rounds of kill -9 lose nothing acknowledged and leave no record 
     contents.photos.filter(row => !contents[JSON.parse(row).storage_key]),
     [],
   );
+  assert.ok(contents.photos.length >= ROUNDS);
   context.diagnostic(
     `${acknowledged.length} acknowledged writes, ${contents.photos.length} photos`,
   );
