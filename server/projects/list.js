@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { groupBy, unique } from '#rules/collections.js';
 import { PROJECT_STATUSES } from '#rules/projects.js';
 import { readPage } from '../platform/paging.js';
@@ -45,10 +46,13 @@ const idFilters = async call => {
   ].filter(Boolean);
 };
 
+// Looked up by id, all of a busy member's projects would be loaded and sorted; this way the sort's index is walked.
+const UNINDEXED_ID = sql`projects.id || ''`;
+
 const filtered = (call, filters) =>
   filters
     .reduce(
-      (projects, ids) => projects.where('projects.id', 'in', ids),
+      (projects, ids) => projects.where(UNINDEXED_ID, 'in', ids),
       visibleProjects(call),
     )
     .where(holdsEveryWord(searchedColumns(call.viewer), call.query.q))
