@@ -8,18 +8,14 @@ export const projectIdsOfMember = (call, userId) =>
     .where('project_members.user_id', '=', userId);
 
 /** Where every list and load starts. A job has no viewer, and sees its whole company. */
-export const visibleProjects = call => {
+export const visibleProjects = (call, idColumn = 'projects.id') => {
   const projects = call.db
     .selectFrom('projects')
     .where('projects.company_id', '=', call.company.id)
     .where('projects.archived_at', 'is', null);
   return !call.viewer || isInHouse(call.viewer)
     ? projects
-    : projects.where(
-        'projects.id',
-        'in',
-        projectIdsOfMember(call, call.viewer.id),
-      );
+    : projects.where(idColumn, 'in', projectIdsOfMember(call, call.viewer.id));
 };
 
 export const visibleProjectIds = call =>

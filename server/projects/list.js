@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { groupBy, unique } from '#rules/collections.js';
 import { PROJECT_STATUSES } from '#rules/projects.js';
+import { unindexed } from '../platform/database/dialect.js';
 import { readPage } from '../platform/paging.js';
 import { projectIdsOfMember, visibleProjects } from './access.js';
 import { membersOf } from './members/queries.js';
@@ -47,13 +47,13 @@ const idFilters = async call => {
 };
 
 // Looked up by id, all of a busy member's projects would be loaded and sorted; this way the sort's index is walked.
-const UNINDEXED_ID = sql`projects.id || ''`;
+const walkedId = call => unindexed(call.db, 'projects.id');
 
 const filtered = (call, filters) =>
   filters
     .reduce(
-      (projects, ids) => projects.where(UNINDEXED_ID, 'in', ids),
-      visibleProjects(call),
+      (projects, ids) => projects.where(walkedId(call), 'in', ids),
+      visibleProjects(call, walkedId(call)),
     )
     .where(holdsEveryWord(searchedColumns(call.viewer), call.query.q))
     .$if(Boolean(call.query.late), projects =>
