@@ -1,8 +1,7 @@
 import { pick } from '#rules/collections.js';
 
-const COMPANY_FIELDS = [
-  'id',
-  'name',
+/** Read with every caller, beside the company's id and name. */
+export const COMPANY_COLUMNS = [
   'time_zone',
   'country',
   'working_days',
@@ -14,6 +13,6 @@ const COMPANY_FIELDS = [
 ];
 
 export const companyView = (call, company) => ({
-  ...pick(company, COMPANY_FIELDS),
+  ...pick(company, ['id', 'name', ...COMPANY_COLUMNS]),
   mail_enabled: call.platform.mailer.enabled,
 });

@@ -4,19 +4,10 @@ import { accountDisabled, signedOut } from '#rules/errors.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '#rules/time.js';
 import { compileOnce } from '../../platform/database/compileOnce.js';
 import { closeSockets } from '../../platform/live/signals.js';
+import { COMPANY_COLUMNS } from '../company/views.js';
 
 const LIFETIME_MS = 30 * DAY_MS;
 const VIEWER_FIELDS = ['id', 'company_id', 'role', 'firm_id', 'name', 'email'];
-const COMPANY_COLUMNS = [
-  'time_zone',
-  'country',
-  'working_days',
-  'holidays',
-  'day_start',
-  'day_end',
-  'needs_setup',
-  'version',
-];
 
 export const hashToken = token =>
   createHash('sha256').update(token).digest('base64url');
