@@ -95,7 +95,7 @@ test('D1, D2: days and hours are the company’s, in month, week and day', async
   });
 
   const page = await openAs(admin, '/calendar?date=2027-03-01');
-  await expect(dayCell(page, 'Tuesday 9')).toHaveAccessibleName(/0 events/);
+  await expect(dayCell(page, 'Tuesday 9')).toHaveAccessibleName(/0 bookings/);
   await dayCell(page, 'Wednesday 10').click();
   await expect(page).toHaveURL(/date=2027-03-10/);
   await expect(buttonStarting(page, 'Night pour')).toContainText('From 22:00');
@@ -126,7 +126,7 @@ test('the office books a suggested crew and a partner for three days, then edits
   await admin.post(`/projects/${project.id}/members`, { user_id: ann.user.id });
 
   const page = await openAs(admin, '/calendar?date=2027-03-01');
-  await button(page, 'New event').click();
+  await button(page, 'New booking').click();
   await fieldButton(page, 'Project').click();
   await sheet(page).getByRole('radio', { name: 'Elm kitchen' }).click();
   await textbox(page, 'Title').fill('First fix');

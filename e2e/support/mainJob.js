@@ -82,7 +82,7 @@ const createProject = async (page, name, members = []) => {
 };
 
 const book = async (page, title, project, people) => {
-  await button(page, 'New event').click();
+  await button(page, 'New booking').click();
   await fieldButton(page, 'Project').click();
   await sheet(page).getByRole('radio', { name: project }).click();
   await textbox(page, 'Title').fill(title);

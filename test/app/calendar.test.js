@@ -53,7 +53,7 @@ test('the editor asks for a title, warns of a clash and saves once confirmed', a
     'Van 1 is also booked for Tiling, Wed 10 Mar, 08:00–12:00.',
   );
   await press('Save anyway');
-  await screen.findByText('Event booked');
+  await screen.findByText('Booked');
   const { items } = await admin.get('/events');
   expect(items.map(event => event.conflicts.length)).toEqual([1, 1]);
 });
@@ -71,7 +71,7 @@ test('a title changed elsewhere meanwhile is shown beside the one typed', async 
   await press('Save');
   await screen.findByText('Sealing');
   await press('Keep mine');
-  await screen.findByText('Event saved');
+  await screen.findByText('Booking saved');
   expect(await admin.get(`/events/${id}`)).toMatchObject({
     title: 'Grouting',
     note: 'Bring silicone',

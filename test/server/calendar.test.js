@@ -71,7 +71,7 @@ test('days that hold too many events are refused, and fewer days are not', async
     '/calendar?from=2027-06-01&to=2027-06-02',
   );
   assert.equal(status, 422);
-  assert.match(body.fields.to, /over 25,000 events/);
+  assert.match(body.fields.to, /over 25,000 bookings/);
   const { events } = await admin.get('/calendar?from=2027-06-02&to=2027-06-02');
   assert.equal(events.length, 1);
 });

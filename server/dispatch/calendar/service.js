@@ -23,7 +23,7 @@ export const readCalendar = async call => {
     .execute();
   if (events.length > MOST_EVENTS) {
     throw invalid({
-      to: `These days hold over ${MOST_EVENTS.toLocaleString('en')} events. Ask for fewer days.`,
+      to: `These days hold over ${MOST_EVENTS.toLocaleString('en')} bookings. Ask for fewer days.`,
     });
   }
   const absences = can(call.viewer, 'dispatch.read')

@@ -53,7 +53,7 @@ const checkPartners = (change, { users, isMember }) => {
   const names = listNames(outsiders);
   if (!project_id) {
     throw invalid({
-      user_ids: `An event with no project is for in-house people only, not ${names}.`,
+      user_ids: `A booking with no project is for in-house people only, not ${names}.`,
     });
   }
   throw invalid(

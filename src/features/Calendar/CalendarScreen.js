@@ -80,7 +80,7 @@ export const CalendarScreen = ({ navigation, route }) => {
         },
       ]}
       floating={
-        book && <FloatingButton label="New event" onPress={() => book()} />
+        book && <FloatingButton label="New booking" onPress={() => book()} />
       }
     >
       <CalendarToolbar

@@ -27,7 +27,7 @@ const EventForm = ({ event, params }) => {
     <Screen
       scroll
       maxWidth={1040}
-      title={event ? 'Edit event' : 'New event'}
+      title={event ? 'Edit booking' : 'New booking'}
       footer={
         <>
           <FormError form={form} />
@@ -64,7 +64,7 @@ export const EventEditScreen = ({ route: { params = {} } }) => {
     return <EventForm key={params.id} event={query.data} params={params} />;
   }
   return (
-    <Screen title="Edit event">
+    <Screen title="Edit booking">
       <Loaded query={{ ...query, data: undefined }} />
     </Screen>
   );

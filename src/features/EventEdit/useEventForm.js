@@ -109,8 +109,7 @@ export const useEventForm = (latest, params) => {
           );
       if (!saved) return false;
       // Keeping someone else's values saves nothing, and so makes no move.
-      if (saved.changes)
-        offerUndo(saved, event ? 'Event saved' : 'Event booked');
+      if (saved.changes) offerUndo(saved, event ? 'Booking saved' : 'Booked');
       return goBack();
     },
   });

@@ -79,7 +79,7 @@ export const EventSheet = ({ event, onClose, actions = [] }) => {
     onClose();
     await editBookings(
       { remove: [event.id], remove_scope: scope },
-      scope === 'one' ? 'Event deleted' : 'Events deleted',
+      scope === 'one' ? 'Booking deleted' : 'Bookings deleted',
     );
   };
 

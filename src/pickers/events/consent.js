@@ -42,7 +42,7 @@ export const saveWithConsent = async (send, consents = {}) => {
 export const askForScope = (title, tone) =>
   ask({
     title,
-    body: <Text tone="soft">This event is part of a series.</Text>,
+    body: <Text tone="soft">This booking is part of a series.</Text>,
     answers: [
       { value: 'later', title: 'This and later', variant: 'outline', tone },
       { value: 'one', title: 'This one', tone },

@@ -116,7 +116,7 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
   const dots = unique(records.map(record => colorOf(record).fill));
   const label = [
     formatDate(dateString, 'dddd D MMMM YYYY'),
-    countOf(count, 'event'),
+    countOf(count, 'booking'),
     clashes && 'has a conflict',
   ];
   const number = (

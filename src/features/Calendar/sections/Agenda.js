@@ -21,7 +21,7 @@ const DayHeading = ({ day, pending, on }) => {
           {pending
             ? 'Loading…'
             : count
-              ? countOf(count, 'event')
+              ? countOf(count, 'booking')
               : 'Nothing booked'}
         </Text>
       </Row>
