@@ -20,10 +20,10 @@ export const BOARD_VIEWS = {
   projects: 'Projects',
 };
 
-const fileUnder = (items, keysOf) => {
+const fileByLane = items => {
   const files = new Map();
   for (const item of items) {
-    for (const key of keysOf(item.record)) {
+    for (const key of item.laneIds) {
       if (files.has(key)) files.get(key).push(item);
       else files.set(key, [item]);
     }
@@ -38,11 +38,11 @@ const laneIdsOf = event => [
 ];
 
 const projectsOn = (events, projects) => {
-  const booked = events.map(event => ({
-    id: event.project_id,
-    name: event.project_name,
-  }));
-  return [...indexById([...booked, ...projects]).values()].sort(
+  const byId = new Map();
+  for (const { project_id: id, project_name: name } of events)
+    if (!byId.has(id)) byId.set(id, { id, name });
+  for (const project of projects) byId.set(project.id, project);
+  return [...byId.values()].sort(
     (a, b) => Number(!a.id) - Number(!b.id) || compareText(a.name, b.name),
   );
 };
@@ -78,10 +78,8 @@ const laneBuilder = board => {
 // Somebody who is off the board or no longer active still has a lane while they hold a booking in the period.
 const sectionsOf = (records, { placeEvents, placeAbsences, buildLane }) => {
   const { events, absences, people, firms, vehicles, projects } = records;
-  const bookingsOf = fileUnder(placeEvents(events), laneIdsOf);
-  const absencesOf = fileUnder(placeAbsences(absences), absence => [
-    absence.user_id ?? absence.vehicle_id,
-  ]);
+  const bookingsOf = fileByLane(placeEvents(events));
+  const absencesOf = fileByLane(placeAbsences(absences));
   const lanes = resources =>
     resources.map(resource =>
       buildLane({
@@ -121,9 +119,13 @@ export const boardBuilder = (period, { editable, known = true }) => {
   const tools = {
     placeEvents: placer(period, item => ({
       ...item,
+      laneIds: laneIdsOf(item.record),
       booking: bookingOf(item, period, editable),
     })),
-    placeAbsences: placer(period, item => item),
+    placeAbsences: placer(period, item => ({
+      ...item,
+      laneIds: [item.record.user_id ?? item.record.vehicle_id],
+    })),
     buildLane: laneBuilder({ period, editable, known }),
   };
   return records => sectionsOf(records, tools);

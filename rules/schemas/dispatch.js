@@ -144,6 +144,10 @@ export const eventQuery = withinCalendarLimit(
 
 export const calendarQuery = withinCalendarLimit(days.extend(eventFilters));
 
+export const calendarPartsRequest = withinCalendarLimit(
+  days.extend({ has: z.array(z.string().max(64)).default([]) }),
+);
+
 export const calendarTaskQuery = withinCalendarLimit(
   days.extend({ unbooked: flag }),
 );

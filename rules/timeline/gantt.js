@@ -163,7 +163,7 @@ export const taskPatchOf = ({ mode, bar, start, end, axis }, calendar) =>
 
 /** Whether a task would stay put despite a new earliest start, held by its links or the project's start. */
 export const isHeldBack = (task, patch, { tasks, start_date }, calendar) => {
-  if (!patch.not_before) return false;
+  if (!patch.not_before || patch.not_before > task.start_date) return false;
   const patched = tasks.map(each =>
     each.id === task.id ? { ...each, ...patch } : each,
   );

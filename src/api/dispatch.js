@@ -11,6 +11,7 @@ const savable = path => {
 export const eventsApi = {
   ...resource('/events'),
   calendar: query => api.get('/calendar', query),
+  calendarParts: request => api.post('/calendar/parts', request),
   tasks: async query => (await api.get('/calendar/tasks', query)).items,
   availability: booking => api.post('/dispatch/availability', booking),
   suggestion: request => api.post('/dispatch/suggestion', request),

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { groupBy } from '#rules/collections.js';
 import { answersApi } from '../api/notices';
-import { refreshKinds } from './queryClient';
+import { refreshKinds } from './refresh';
 import { useRead } from './reads';
 import { useCan } from './viewer';
 import { useWrite } from './writes';

@@ -11,7 +11,7 @@ import { newId } from '../device/ids';
 import { dropKeptPdfs, keepPdf } from '../device/keptPdfs';
 import { shareDownload } from '../device/share';
 import { queryClient } from './queryClient';
-import { readEveryPage, useRead } from './reads';
+import { extendRead, readEveryPage, useRead } from './reads';
 import { useWrite } from './writes';
 
 const follows = ['documents'];
@@ -35,7 +35,7 @@ export const useDocuments = projectId => {
     projectId,
     offline: true,
   });
-  return { ...query, items: query.data ?? NONE };
+  return extendRead(query, { items: query.data ?? NONE });
 };
 
 const listHolding = id =>

@@ -1,7 +1,6 @@
-import isEqual from 'fast-deep-equal';
-import { indexById, sameItems } from '#rules/collections.js';
 import { addDays, startOfWeek } from '#rules/time.js';
 import { eventsApi } from '../api/dispatch';
+import { fetchCalendar, shareCalendar } from './calendarParts';
 import { useToday } from './company';
 import { useRead } from './reads';
 import { useCan, useViewer } from './viewer';
@@ -17,32 +16,12 @@ export const DISPATCH_KINDS = [
   'firms',
 ];
 
-// react-query compares by position, which one moved event upsets for all after it.
-const keepUnchanged = (records, earlier = []) => {
-  const known = indexById(earlier);
-  const kept = records.map(record =>
-    isEqual(record, known.get(record.id)) ? known.get(record.id) : record,
-  );
-  return sameItems(kept, earlier) ? earlier : kept;
-};
-
-const shareCalendar = (earlier, latest) => {
-  const events = keepUnchanged(latest.events, earlier?.events);
-  const absences = keepUnchanged(latest.absences, earlier?.absences);
-  const isSame = events === earlier?.events && absences === earlier.absences;
-  return isSame ? earlier : { events, absences };
-};
-
 /** `{events, absences}` for the days from `from` to `to`. */
 export const useCalendar = ({ from, to }) =>
   useRead({
     key: ['calendar', from, to],
-    fetch: async () => {
-      const calendar = await eventsApi.calendar({ from, to });
-      // Parsing thousands of events and comparing them in one go would hold up a gesture.
-      await new Promise(resolve => setTimeout(resolve));
-      return calendar;
-    },
+    fetch: ({ client, queryKey }) =>
+      fetchCalendar({ from, to }, client.getQueryData(queryKey)),
     follows: DISPATCH_KINDS,
     keepPrevious: true,
     structuralSharing: shareCalendar,

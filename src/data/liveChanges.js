@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { onFrame, openSocket } from '../api/socket';
 import { followChats } from './messages/cache';
-import { queryClient, refreshAfter } from './queryClient';
+import { queryClient } from './queryClient';
+import { refreshAfter } from './refresh';
 
 // One write can raise several frames; gathering them makes it one refetch.
 const GATHER_MS = 80;
@@ -9,12 +10,14 @@ const GATHER_MS = 80;
 /** Keeps what is on screen current until the returned function is called. */
 export const followLiveChanges = connection => {
   let gathered = [];
+  let lastHeardAt;
   let timer;
 
   const gather = change => {
+    lastHeardAt = performance.now();
     if (gathered.push(change) > 1) return;
     timer = setTimeout(() => {
-      refreshAfter(gathered);
+      refreshAfter(gathered, lastHeardAt);
       gathered = [];
     }, GATHER_MS);
   };

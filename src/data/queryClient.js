@@ -37,34 +37,3 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
-
-const refresh = query =>
-  queryClient.invalidateQueries({ predicate: other => other === query });
-
-// A first read under way cannot be restarted, and may have been answered before the change.
-const refreshOnceRead = query =>
-  query.state.data === undefined && query.state.fetchStatus === 'fetching'
-    ? query.promise.then(
-        () => refresh(query),
-        () => {},
-      )
-    : refresh(query);
-
-const isTouchedBy = ({ follows = [], projectId }, change) =>
-  follows.includes(change.kind) &&
-  (!projectId || !change.project_id || projectId === change.project_id);
-
-/** Refetches what follows any of these `{kind, project_id?}`, and resolves once it is fresh. */
-export const refreshAfter = changes =>
-  Promise.all(
-    queryClient
-      .getQueryCache()
-      .findAll({
-        predicate: ({ meta = {} }) =>
-          changes.some(change => isTouchedBy(meta, change)),
-      })
-      .map(refreshOnceRead),
-  );
-
-export const refreshKinds = kinds =>
-  refreshAfter(kinds.map(kind => ({ kind })));

@@ -56,6 +56,22 @@ const toQueryOptions = ({
  */
 export const useRead = read => useQuery(toQueryOptions(read));
 
+/**
+ * A read with `extras`. react-query redraws for the fields that were looked at,
+ * so spreading it instead would redraw at the start and end of every fetch.
+ */
+export const extendRead = (query, extras) => {
+  const extended = { ...extras };
+  for (const field of Object.keys(query)) {
+    if (field in extended) continue;
+    Object.defineProperty(extended, field, {
+      enumerable: true,
+      get: () => query[field],
+    });
+  }
+  return extended;
+};
+
 /** `fetch` is handed `{cursor}` and answers one page. */
 export const usePagedList = ({ fetch, ...read }) => {
   const query = useInfiniteQuery({
@@ -73,7 +89,7 @@ export const usePagedList = ({ fetch, ...read }) => {
   const loadMore = () => {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   };
-  return { ...query, items, loadMore };
+  return extendRead(query, { items, loadMore });
 };
 
 export const readEveryPage = async fetch => {
@@ -92,5 +108,5 @@ const NO_ITEMS = [];
 /** For lists that are searched or laid out whole. */
 export const useAll = ({ fetch, ...read }) => {
   const query = useRead({ ...read, fetch: () => readEveryPage(fetch) });
-  return { ...query, items: query.data ?? NO_ITEMS };
+  return extendRead(query, { items: query.data ?? NO_ITEMS });
 };

@@ -1,6 +1,6 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { unreachable } from '../api/client';
-import { refreshKinds } from './queryClient';
+import { refreshKinds } from './refresh';
 
 /** Makes a write resolve once everything that follows the kinds in `changes` shows it. */
 export const refreshing =

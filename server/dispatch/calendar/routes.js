@@ -1,4 +1,9 @@
-import { calendarQuery, calendarTaskQuery } from '#rules/schemas/dispatch.js';
+import {
+  calendarPartsRequest,
+  calendarQuery,
+  calendarTaskQuery,
+} from '#rules/schemas/dispatch.js';
+import { readCalendarParts } from './parts.js';
 import { readCalendar, readCalendarTasks } from './service.js';
 
 export const calendarRoutes = [
@@ -8,6 +13,15 @@ export const calendarRoutes = [
     allow: 'event.read',
     query: calendarQuery,
     handle: readCalendar,
+  },
+  {
+    route: 'POST /calendar/parts',
+    summary: 'Read a range of days again, leaving out the parts already held',
+    allow: 'event.read',
+    body: calendarPartsRequest,
+    status: 200,
+    readOnly: true,
+    handle: readCalendarParts,
   },
   {
     route: 'GET /calendar/tasks',

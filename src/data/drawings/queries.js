@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { drawingsApi, markupsApi } from '../../api/drawings';
 import { useOutboxItems, useWithPending } from '../outbox';
 import { isRefusal } from '../outbox/queue';
-import { useAll } from '../reads';
+import { extendRead, useAll } from '../reads';
 import { useWrite } from '../writes';
 import {
   drawingsKey,
@@ -37,7 +37,9 @@ export const useDrawings = projectId => {
     projectId,
     offline: true,
   });
-  return { ...query, items: useWithPending(query.items, PENDING_SCALES) };
+  return extendRead(query, {
+    items: useWithPending(query.items, PENDING_SCALES),
+  });
 };
 
 /** A drawing's markups, oldest first, as they will be once the outbox is sent. */
@@ -54,7 +56,7 @@ export const useMarkups = ({ id, project_id }) => {
     () => laid.filter(markup => markup.drawing_id === id),
     [laid, id],
   );
-  return { ...query, items };
+  return extendRead(query, { items });
 };
 
 /** How many changes to a drawing are still `waiting` in the outbox, and how many `failed`. */

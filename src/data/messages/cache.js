@@ -1,7 +1,8 @@
 import { joinMessages, personKey } from '#rules/chat.js';
 import { onFrame } from '../../api/socket';
 import { store } from '../../store';
-import { queryClient, refreshAfter } from '../queryClient';
+import { queryClient } from '../queryClient';
+import { refreshAfter } from '../refresh';
 
 export const threadKey = projectId => ['messages', 'thread', projectId];
 export const chatKey = projectId => ['chats', 'one', projectId];

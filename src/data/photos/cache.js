@@ -1,4 +1,5 @@
-import { queryClient, refreshKinds } from '../queryClient';
+import { queryClient } from '../queryClient';
+import { refreshKinds } from '../refresh';
 
 export const photoKey = id => ['photos', 'one', id];
 

@@ -3,7 +3,7 @@ import { chunk, indexById } from '#rules/collections.js';
 import { photosApi } from '../../api/photos';
 import { useCompany } from '../company';
 import { useOutboxItems, useWithPending } from '../outbox';
-import { usePagedList, useRead } from '../reads';
+import { extendRead, usePagedList, useRead } from '../reads';
 import { useViewer } from '../viewer';
 import { listedPhoto, photoKey } from './cache';
 import { matchesFilters, newestFirst, photoLayers } from './pendingLayers';
@@ -42,7 +42,7 @@ export const usePhotos = filters => {
         : laid,
     [laid, wanted, zone],
   );
-  return { ...query, photos };
+  return extendRead(query, { photos });
 };
 
 /** `photo` is undefined until it is known; a queued photo is known at once. */
@@ -64,7 +64,7 @@ export const usePhoto = id => {
     [query.data],
   );
   const photo = useWithPendingPhotos(fetched).find(other => other.id === id);
-  return { ...query, photo };
+  return extendRead(query, { photo });
 };
 
 // Keeps each request's address well inside what servers and proxies accept.
@@ -91,7 +91,9 @@ export const usePhotosByIds = ids => {
   });
   const laid = useWithPendingPhotos(query.data?.items);
   const byId = indexById(laid);
-  return { ...query, photos: ids.map(id => byId.get(id)).filter(Boolean) };
+  return extendRead(query, {
+    photos: ids.map(id => byId.get(id)).filter(Boolean),
+  });
 };
 
 export const usePhotoCounts = projectId =>

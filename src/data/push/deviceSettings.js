@@ -1,6 +1,6 @@
 import { askToNotify, mayNotify } from '../../device/notifications';
 import { storage } from '../../device/storage';
-import { refreshKinds } from '../queryClient';
+import { refreshKinds } from '../refresh';
 import { useRead } from '../reads';
 
 const STAYS_CONNECTED = 'staysConnected';

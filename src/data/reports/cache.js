@@ -1,4 +1,5 @@
-import { queryClient, refreshKinds } from '../queryClient';
+import { queryClient } from '../queryClient';
+import { refreshKinds } from '../refresh';
 
 export const OWN_DAYS_KEY = ['reports', 'mine'];
 

@@ -5,7 +5,7 @@ import { sameSlot } from '#rules/reports.js';
 import { reportsApi } from '../../api/reports';
 import { useWithPending } from '../outbox';
 import { usePhotosByIds } from '../photos/queries';
-import { usePagedList, useRead } from '../reads';
+import { extendRead, usePagedList, useRead } from '../reads';
 import { useViewer } from '../viewer';
 import { OWN_DAYS_KEY } from './cache';
 import { reportLayers } from './pendingLayers';
@@ -35,7 +35,7 @@ export const useReports = filters => {
   const items = useWithUnsent(query.items)
     .filter(matches(filters))
     .sort(latestFirst);
-  return { ...query, items };
+  return extendRead(query, { items });
 };
 
 export const useReportById = id =>

@@ -1,19 +1,17 @@
-import { useMemo, useState } from 'react';
-import { BOARD_VIEWS, boardLanes } from '#rules/board/sections.js';
+import { useState } from 'react';
+import { BOARD_VIEWS } from '#rules/board/sections.js';
 import { date as dateSchema } from '#rules/schemas/common.js';
 import { useCan, useToday } from '../../data';
 import { DispatchActions } from '../../pickers/moves/DispatchActions';
-import { optionsOf } from '../../pickers/options';
 import { useLayout } from '../../theme';
-import { Column, Loaded, PickSheet, Screen, SearchPill } from '../../widgets';
+import { Column, Loaded, Screen, SearchPill } from '../../widgets';
 import { ToastsAtFoot } from '../../widgets/overlays/toast';
-import { ChartToolbar, CornerButton } from '../../widgets/timeline/ChartTools';
+import { ChartToolbar } from '../../widgets/timeline/ChartTools';
 import { BoardChart } from './sections/BoardChart';
 import { PeriodBar } from './sections/PeriodBar';
 import { useBoard } from './useBoard';
 
 const SPANS = ['day', 'week'];
-const VIEW_OPTIONS = optionsOf(BOARD_VIEWS);
 
 // The address may have been typed by hand.
 const usePlace = (today, params = {}) => {
@@ -27,42 +25,18 @@ const usePlace = (today, params = {}) => {
 
 // Apart from the screen, so that a change of bookings leaves its header and tools alone.
 const Period = ({ place, search, onChange }) => {
-  const { date, view } = place;
-  const board = useBoard(place);
-  const [choosingView, setChoosingView] = useState(false);
-  const lanes = useMemo(
-    () => boardLanes(board.sections, view, search),
-    [board.sections, search, view],
-  );
+  const { board, query } = useBoard(place);
   return (
     <>
-      <PeriodBar date={date} board={board} onChange={onChange} />
-      <Loaded query={board.query}>
-        {() => (
-          <BoardChart
-            board={board}
-            lanes={lanes}
-            place={place}
-            searching={Boolean(search)}
-            corner={
-              <CornerButton
-                title={BOARD_VIEWS[view]}
-                label={`Lanes: ${BOARD_VIEWS[view]}`}
-                icon="chevron-down"
-                onPress={() => setChoosingView(true)}
-              />
-            }
-          />
-        )}
-      </Loaded>
-      <PickSheet
-        visible={choosingView}
-        title="Lanes"
-        options={VIEW_OPTIONS}
-        value={view}
-        onChange={chosen => onChange({ view: chosen })}
-        onClose={() => setChoosingView(false)}
+      <PeriodBar
+        date={place.date}
+        board={board}
+        failed={query.isError}
+        onChange={onChange}
       />
+      <Loaded query={query}>
+        {() => <BoardChart board={board} place={place} search={search} />}
+      </Loaded>
     </>
   );
 };

@@ -12,6 +12,7 @@ import {
   useVehicles,
   useWorkCalendar,
 } from '../../data';
+import { useAnswers } from '../../data/answers';
 import { useCalendar, useCalendarTasks } from '../../data/events';
 import { usePortfolio } from '../../data/portfolio';
 
@@ -34,7 +35,7 @@ export const useNowMarkers = period => {
   return useMemo(() => nowMarkers(period, now), [now, period]);
 };
 
-/** Everything that the board draws for a day or a week. `query` is the first read still missing, if any. */
+/** `board` is everything drawn for a day or a week. `query` is the first read still missing, if any. */
 export const useBoard = ({ span, date, view }) => {
   const company = useCompany();
   const calendar = useWorkCalendar();
@@ -88,14 +89,26 @@ export const useBoard = ({ span, date, view }) => {
   );
 
   const tasks = (!unbooked.isPlaceholderData && unbooked.data) || NONE;
+  const answers = useDeferredValue(useAnswers({ from, to }));
+  const totals = useMemo(
+    () => dailyTotals(sections, period),
+    [period, sections],
+  );
+  const tray = useMemo(() => trayItems(tasks, period), [period, tasks]);
   return {
-    period,
-    sections,
-    editable,
-    known,
-    events,
-    totals: useMemo(() => dailyTotals(sections, period), [period, sections]),
-    tray: useMemo(() => trayItems(tasks, period), [period, tasks]),
+    board: useMemo(
+      () => ({
+        period,
+        sections,
+        editable,
+        known,
+        events,
+        answers,
+        totals,
+        tray,
+      }),
+      [period, sections, editable, known, events, answers, totals, tray],
+    ),
     query: [people, firms, vehicles].find(read => !read.data) ?? bookings,
   };
 };

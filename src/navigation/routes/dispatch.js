@@ -12,7 +12,7 @@ export const dispatchRoutes = [
   {
     name: 'EventEdit',
     path: 'calendar/event',
-    title: 'Event',
+    title: 'Booking',
     allow: 'dispatch.manage',
     load: () =>
       import('../../features/EventEdit/EventEditScreen').then(

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { nextTask } from '../../device/nextTask';
 import { useSteady } from './useSteady';
 
 // A saved change is drawn a moment later; until then its outline stays.
@@ -37,9 +38,11 @@ export const useHold = (live, handlers) => {
   });
 
   // Through state, since a flick can end before React has drawn its start.
-  const drop = useSteady((place, stayed) =>
-    setHeld(lifted => lifted && { ...lifted, place, stayed, released: true }),
-  );
+  const drop = useSteady(async (place, stayed) => {
+    // Within the pointer's own event, React would redraw and save without a break.
+    await nextTask();
+    setHeld(lifted => lifted && { ...lifted, place, stayed, released: true });
+  });
 
   const save = useSteady(async dropped => {
     const letGo = () =>

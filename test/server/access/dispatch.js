@@ -48,6 +48,10 @@ export const access = {
   'PATCH /events/:id': [ADMIN, onEvent({ title: 'Second fix' })],
   'DELETE /events/:id': [ADMIN, onEvent()],
   'GET /calendar': [SIGNED_IN, () => ({ url: `/calendar${WEEK}` })],
+  'POST /calendar/parts': [
+    SIGNED_IN,
+    () => ({ body: { from: '2027-03-01', to: '2027-03-07' } }),
+  ],
   'GET /calendar/tasks': [
     ANY_IN_HOUSE,
     () => ({ url: `/calendar/tasks${WEEK}` }),

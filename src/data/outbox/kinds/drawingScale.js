@@ -1,6 +1,6 @@
 import { drawingsApi } from '../../../api/drawings';
 import { amendList, drawingsKey, withDrawing } from '../../drawings/cache';
-import { refreshKinds } from '../../queryClient';
+import { refreshKinds } from '../../refresh';
 
 export const drawingScale = {
   name: 'drawing.scale',

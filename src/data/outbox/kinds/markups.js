@@ -6,7 +6,7 @@ import {
   withMarkup,
   withoutMarkup,
 } from '../../drawings/cache';
-import { refreshKinds } from '../../queryClient';
+import { refreshKinds } from '../../refresh';
 
 /** A kind whose payload is `{markup, drawing_name}`. `write` answers how the list changes. */
 const markupKind = ({ verb, write, ...kind }) => ({

@@ -1,6 +1,6 @@
 import { joined } from '#rules/text.js';
 import { tasksApi } from '../../../api/schedule';
-import { refreshKinds } from '../../queryClient';
+import { refreshKinds } from '../../refresh';
 
 export const taskProgress = {
   name: 'task.progress',

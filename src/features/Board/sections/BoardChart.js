@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { boardAxis, boardOpening } from '#rules/board/period.js';
+import { BOARD_VIEWS, boardLanes } from '#rules/board/sections.js';
 import { boardRuler } from '#rules/board/totals.js';
 import { weekdayOf } from '#rules/time.js';
 import { useToday } from '../../../data';
-import { useAnswers } from '../../../data/answers';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
 import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
+import { optionsOf } from '../../../pickers/options';
 import { useLayout } from '../../../theme';
+import { PickSheet } from '../../../widgets';
+import { CornerButton } from '../../../widgets/timeline/ChartTools';
 import { Timeline } from '../../../widgets/timeline/Timeline';
 import { LanePicker } from '../inputs/LanePicker';
 import { BookingBar } from '../rows/BookingBar';
@@ -24,33 +20,37 @@ import { BookingMenu } from './BookingMenu';
 import { LaneMenu } from './LaneMenu';
 import { NoLanes } from './NoLanes';
 
+const VIEW_OPTIONS = optionsOf(BOARD_VIEWS);
 const SIZES = { rowHeight: 48, padding: 2, minBarWidth: 28 };
 const LABEL_WIDTHS = { narrow: 92, wide: 208 };
 
-export const BoardChart = ({ board, lanes, place, searching, corner }) => {
-  const { period, sections, totals, tray } = board;
+export const BoardChart = memo(({ board, place, search }) => {
+  const { period, sections, answers, totals, tray } = board;
   const { date, span, view } = place;
   const timeline = useRef(null);
   const navigation = useNavigation();
   const today = useToday();
   const { wide } = useLayout();
   const actions = useBoardActions(period);
-  const { stateOf } = useDeferredValue(
-    useAnswers({ from: period.from, to: period.to }),
-  );
   const colorOf = useProjectColor();
   const markers = useNowMarkers(period);
-  // At most one of these sheets is open: `{booking}`, `{lane}` or `{item}`.
+  // At most one of these sheets is open: `{booking}`, `{lane}`, `{item}` or `{views}`.
   const [open, setOpen] = useState({});
   const close = () => setOpen({});
 
   const answerTo = ({ event, userId, laneKind }) =>
-    laneKind === 'vehicle' ? null : ANSWER_STATES[stateOf(event.id, userId)];
+    laneKind === 'vehicle'
+      ? null
+      : ANSWER_STATES[answers.stateOf(event.id, userId)];
 
   useEffect(() => {
     if (span === 'week') timeline.current?.show({ unit: weekdayOf(date) - 1 });
   }, [date, span]);
 
+  const lanes = useMemo(
+    () => boardLanes(sections, view, search),
+    [search, sections, view],
+  );
   const axis = useMemo(() => boardAxis(period, { fine: wide }), [period, wide]);
   const ruler = useMemo(
     () => boardRuler(period, { totals, today, view, fine: wide }),
@@ -76,7 +76,14 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         markersOnTop
         trayItems={trayItems}
         trayTitle="To book"
-        corner={corner}
+        corner={
+          <CornerButton
+            title={BOARD_VIEWS[view]}
+            label={`Lanes: ${BOARD_VIEWS[view]}`}
+            icon="chevron-down"
+            onPress={() => setOpen({ views: true })}
+          />
+        }
         sizes={{ ...SIZES, labelWidth: LABEL_WIDTHS[wide ? 'wide' : 'narrow'] }}
         startAt={boardOpening(period, date)}
         rulerOf={useCallback(() => ruler, [ruler])}
@@ -85,7 +92,7 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         empty={
           <NoLanes
             view={view}
-            searching={searching}
+            searching={Boolean(search)}
             editable={board.editable}
           />
         }
@@ -96,6 +103,14 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
         onChange={actions.drop}
         onDraw={actions.draw}
         onPlace={actions.book}
+      />
+      <PickSheet
+        visible={Boolean(open.views)}
+        title="Lanes"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={chosen => navigation.setParams({ view: chosen })}
+        onClose={close}
       />
       {open.booking && (
         <BookingMenu
@@ -124,4 +139,4 @@ export const BoardChart = ({ board, lanes, place, searching, corner }) => {
       )}
     </>
   );
-};
+});

@@ -16,7 +16,8 @@ import { ZoomSegments } from '../../../widgets/timeline/ChartTools';
 /** Steps through days or weeks, with the period's totals. */
 export const PeriodBar = ({
   date,
-  board: { period, totals, known, query },
+  board: { period, totals, known },
+  failed,
   onChange,
 }) => {
   const styles = useStyles();
@@ -29,7 +30,7 @@ export const PeriodBar = ({
     span === 'day' ? describeDay(totals[0]) : describeWeek(totals);
   const summary = (
     <Text variant={wide ? 'small' : 'caption'} tone="soft" numberOfLines={1}>
-      {known ? totalsLine : query.isError ? 'Not loaded' : 'Loading…'}
+      {known ? totalsLine : failed ? 'Not loaded' : 'Loading…'}
     </Text>
   );
 

@@ -47,13 +47,10 @@ const Standing = ({ schedule }) => {
   );
 };
 
-export const GanttChart = memo(({ schedule: latest, shows }) => {
-  // A changed plan is redrawn in slices, between gestures.
-  const schedule = useDeferredValue(latest);
+const Plan = memo(({ schedule, shows, onOpenTask }) => {
   const { tasks, can_edit: editable } = schedule;
   const [zoom, setZoom] = useState(useLayout().wide ? 'day' : 'week');
   const [collapsed, setCollapsed] = useState([]);
-  const [taskId, setTaskId] = useState(null);
 
   const calendar = useMemo(
     () => createCalendar(schedule.calendar),
@@ -103,14 +100,25 @@ export const GanttChart = memo(({ schedule: latest, shows }) => {
         startAt={ganttOpening(lanes, unitOfDate(axis, schedule.today))}
         onZoomTo={setZoom}
         onFold={fold}
-        onPressBar={(bar, lane) => (bar.task ? setTaskId(bar.id) : fold(lane))}
+        onPressBar={(bar, lane) => (bar.task ? onOpenTask(bar.id) : fold(lane))}
         onChange={save}
       />
+    </>
+  );
+});
+
+export const GanttChart = ({ schedule, shows }) => {
+  const [taskId, setTaskId] = useState(null);
+  // A changed plan is redrawn in slices, between gestures.
+  const drawn = useDeferredValue(schedule);
+  return (
+    <>
+      <Plan schedule={drawn} shows={shows} onOpenTask={setTaskId} />
       <TaskSheet
-        schedule={latest}
+        schedule={schedule}
         taskId={taskId}
         onClose={() => setTaskId(null)}
       />
     </>
   );
-});
+};

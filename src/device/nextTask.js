@@ -1,0 +1,2 @@
+/** Lets the app draw and answer touches before the work that follows. */
+export const nextTask = () => new Promise(resolve => setTimeout(resolve));
