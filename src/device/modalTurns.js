@@ -1,6 +1,6 @@
 // iOS ignores a request to open or close a modal while another is opening or
-// closing, and opens one only from inside the topmost. The picker then never
-// shows, or an unseen sheet freezes the app.
+// closing, or beside one that is open. The picker then never shows, or an
+// unseen sheet freezes the app.
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
@@ -37,7 +37,7 @@ export const afterModalCloses = () =>
     MUST_WAIT ? setTimeout(resolve, SETTLE_MS) : resolve(),
   );
 
-/** Whether a modal that lies inside `depth` others may open yet. */
+/** Whether a sheet that lies inside `depth` others may open yet. */
 export const useModalTurn = depth => {
   const [hasTurn, setHasTurn] = useState(!MUST_WAIT);
   useEffect(() => {

@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   View,
@@ -11,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { nameEnclosingDialog } from '../../device/browserPage';
 import { useModalTurn } from '../../device/modalTurns';
 import { SheetScrollView } from '../../device/SheetScrollView';
+import { isModalAt, SheetWindow } from '../../device/SheetWindow';
 import { makeStyles, radius, space, useLayout } from '../../theme';
 import { IconButton } from '../basics/Button';
 import { Column, Row } from '../basics/Stacks';
@@ -20,18 +20,14 @@ import { ToastLayer } from './toast';
 
 const DepthContext = createContext(0);
 
-// Left to itself, a modal turns an iPhone upright.
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
-
 const BACKDROP = { 'aria-hidden': true, tabIndex: -1 };
 
 const Centred = ({ depth, onClose, roomy, overlay, children }) => {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
+    <SheetWindow
+      depth={depth}
       visible={useModalTurn(depth)}
-      supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>
@@ -39,7 +35,7 @@ const Centred = ({ depth, onClose, roomy, overlay, children }) => {
         <Pressable {...BACKDROP} style={styles.scrim} onPress={onClose} />
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </SheetWindow>
   );
 };
 
@@ -56,9 +52,11 @@ const Rising = ({ depth, onClose, draggable, overlay, children }) => {
     onClose();
     return false;
   };
-  return (
+  const isModal = isModalAt(depth);
+  const rising = (
     <BottomSheet
       ref={sheet}
+      isModal={isModal}
       headerAlwaysVisible
       gestureEnabled={draggable}
       drawUnderStatusBar={false}
@@ -74,6 +72,13 @@ const Rising = ({ depth, onClose, draggable, overlay, children }) => {
     >
       {children}
     </BottomSheet>
+  );
+  return isModal ? (
+    rising
+  ) : (
+    <SheetWindow depth={depth} visible={hasTurn}>
+      {rising}
+    </SheetWindow>
   );
 };
 

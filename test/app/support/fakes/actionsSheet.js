@@ -1,22 +1,26 @@
 import { useImperativeHandle, useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 
 export { ScrollView } from 'react-native';
 
 // The real sheet draws nothing until it has been measured, which never happens without a screen.
 const ActionSheet = ({
   ref,
+  isModal = true,
   onRequestClose,
   ExtraOverlayComponent,
   children,
 }) => {
   const [shown, setShown] = useState(false);
   useImperativeHandle(ref, () => ({ show: () => setShown(true) }), []);
+  const Frame = isModal ? Modal : View;
   return (
-    <Modal visible={shown} onRequestClose={onRequestClose}>
-      {children}
-      {ExtraOverlayComponent}
-    </Modal>
+    shown && (
+      <Frame onRequestClose={onRequestClose}>
+        {children}
+        {ExtraOverlayComponent}
+      </Frame>
+    )
   );
 };
 
