@@ -19,15 +19,21 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 const installed = file => path.join(root, 'node_modules', file);
 const readJson = async file => JSON.parse(await readFile(file, 'utf8'));
 
-const run = async (command, args) =>
+const scratch = await mkdtemp(path.join(tmpdir(), 'renosite-phone-'));
+
+// Codegen leaves a folder for each library in the temporary folder, so it is given one that is removed.
+const TEMPORARY = { TMPDIR: scratch, TEMP: scratch };
+
+const run = async (command, args, env) =>
   (
     await promisify(execFile)(command, args, {
       cwd: root,
+      env: { ...process.env, ...env },
       maxBuffer: 64 * MEGABYTE,
     })
   ).stdout;
-const runScript = (script, args) =>
-  run(process.execPath, [installed(script), ...args]);
+const runScript = (script, args, env) =>
+  run(process.execPath, [installed(script), ...args], env);
 const reactNative = (...args) => runScript('react-native/cli.js', args);
 
 const hasPodspec = async name =>
@@ -73,11 +79,13 @@ const checkAutolinking = async () => {
   );
 };
 
-const checkCodegen = async scratch => {
+const checkCodegen = async () => {
   const output = path.join(scratch, 'codegen');
-  await runScript('react-native/scripts/generate-codegen-artifacts.js', [
-    ...['--path', root, '--targetPlatform', 'all', '--outputPath', output],
-  ]);
+  await runScript(
+    'react-native/scripts/generate-codegen-artifacts.js',
+    [...['--path', root, '--targetPlatform', 'all', '--outputPath', output]],
+    TEMPORARY,
+  );
   const files = await readdir(output, { recursive: true });
   for (const [platform, ending] of Object.entries({
     ios: '.mm',
@@ -89,7 +97,7 @@ const checkCodegen = async scratch => {
   console.log(`Codegen: ${files.length} files`);
 };
 
-const checkBundle = async (platform, scratch) => {
+const checkBundle = async platform => {
   const bundle = path.join(scratch, `${platform}.js`);
   const bytecode = path.join(scratch, `${platform}.hbc`);
   await reactNative(
@@ -120,12 +128,11 @@ const checkBundle = async (platform, scratch) => {
   );
 };
 
-const scratch = await mkdtemp(path.join(tmpdir(), 'renosite-phone-'));
 try {
   await checkAutolinking();
-  await checkCodegen(scratch);
+  await checkCodegen();
   for (const platform of PLATFORMS) {
-    await checkBundle(platform, scratch);
+    await checkBundle(platform);
   }
 } catch (error) {
   console.error([error.message, error.stdout].filter(Boolean).join('\n'));
