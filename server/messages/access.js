@@ -1,4 +1,4 @@
-import { can } from '#rules/permissions.js';
+import { can, isInHouse } from '#rules/permissions.js';
 import { authorise } from '../platform/authorise.js';
 import {
   isMember,
@@ -9,13 +9,11 @@ import {
 import { people } from '../projects/people.js';
 
 /** The projects whose chat the caller is in. */
-export const chatProjects = call =>
-  visibleProjects(call).$if(!can(call.viewer, 'chat.use'), projects =>
-    projects.where(
-      'projects.id',
-      'in',
-      projectIdsOfMember(call, call.viewer.id),
-    ),
+export const chatProjects = (call, idColumn = 'projects.id') =>
+  visibleProjects(call, idColumn).$if(
+    isInHouse(call.viewer) && !can(call.viewer, 'chat.use'),
+    projects =>
+      projects.where(idColumn, 'in', projectIdsOfMember(call, call.viewer.id)),
   );
 
 export const loadChat = async (call, projectId) => {

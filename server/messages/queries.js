@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { groupBy, unique } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
-import { readPage } from '../platform/paging.js';
+import { readNearPage, readPage } from '../platform/paging.js';
 import { companyRecords } from '../platform/records.js';
+import { walkedId } from '../projects/access.js';
 import { chatProjects, peopleInChat } from './access.js';
 
 const LATEST_FIRST = [
@@ -36,8 +37,8 @@ export const pageOfMessages = (call, { project_id, since, ...page }) =>
     [['messages.seq', since === undefined ? 'desc' : 'asc']],
   );
 
-const ownChats = call =>
-  chatProjects(call)
+const ownChats = (call, idColumn) =>
+  chatProjects(call, idColumn)
     .leftJoin('chats', 'chats.project_id', 'projects.id')
     .leftJoin('chat_reads', join =>
       join
@@ -45,7 +46,7 @@ const ownChats = call =>
         .on('chat_reads.user_id', '=', call.viewer.id),
     );
 
-const readChats = (call, chats, lastSentAt, page) => {
+const asList = (call, chats, lastSentAt) => {
   const listed = chats.select(eb => [
     'projects.id as project_id',
     'projects.name as project_name',
@@ -58,37 +59,38 @@ const readChats = (call, chats, lastSentAt, page) => {
     lastSentAt.as('last_sent_at'),
     UNREAD.as('unread'),
   ]);
-  return readPage(
-    call.db.selectFrom(listed.as('listed')).selectAll(),
-    page,
-    LATEST_FIRST,
-  );
+  return call.db.selectFrom(listed.as('listed')).selectAll();
 };
 
 /**
  * A completed project is listed only if something was said in it. Chats with
- * messages come first and by index, so only the last pages look at every project.
+ * messages come first, so a page is sought by their index before all of the
+ * caller's projects are sorted.
  */
 export const pageOfChats = async (call, { unread, ...page }) => {
-  const chats = ownChats(call).$if(Boolean(unread), all =>
-    all.where(UNREAD, '>', 0),
-  );
-  const spokenIn = chats.where('chats.company_id', '=', call.company.id);
-  const found = await readChats(
+  const wanted = idColumn =>
+    ownChats(call, idColumn).$if(Boolean(unread), all =>
+      all.where(UNREAD, '>', 0),
+    );
+  const spokenIn = asList(
     call,
-    spokenIn,
+    wanted(walkedId(call)).where('chats.company_id', '=', call.company.id),
     sql.ref('chats.last_sent_at'),
-    page,
   );
-  if (unread || found.next_cursor) return found;
-  const withSilent = chats.where(eb =>
+  const near = await readNearPage(
+    companyRecords(call, 'chats'),
+    spokenIn,
+    page,
+    LATEST_FIRST,
+  );
+  if (near?.next_cursor) return near;
+  const withSilent = wanted().where(eb =>
     eb('projects.status', '<>', 'completed').or('chats.last_seq', '>', 0),
   );
-  return readChats(
-    call,
-    withSilent,
-    sql`coalesce(chats.last_sent_at, '')`,
+  return readPage(
+    asList(call, withSilent, sql`coalesce(chats.last_sent_at, '')`),
     page,
+    LATEST_FIRST,
   );
 };
 

@@ -7,6 +7,7 @@ import { addDays, instantAt } from '#rules/time.js';
 import { contains } from '../platform/database/dialect.js';
 import { readPage } from '../platform/paging.js';
 import { visibleProjects } from '../projects/access.js';
+import { readAcrossProjects } from '../projects/pages.js';
 import {
   byShownName,
   isHiddenFrom,
@@ -22,16 +23,19 @@ const NEWEST_FIRST = [
 const photosInReach = call =>
   visibleProjects(call).innerJoin('photos', 'photos.project_id', 'projects.id');
 
-export const visiblePhotos = call =>
-  photosInReach(call).where('trashed_at', 'is', null);
+const untrashed = (_call, photos) => photos.where('trashed_at', 'is', null);
 
 /** The trash shows each user what they could restore. */
-export const trashedPhotos = call =>
-  photosInReach(call)
+const restorable = ({ viewer }, photos) =>
+  photos
     .where('trashed_at', 'is not', null)
-    .$if(!can(call.viewer, 'photo.remove'), photos =>
-      photos.where('uploader_id', '=', call.viewer.id),
+    .$if(!can(viewer, 'photo.remove'), trash =>
+      trash.where('uploader_id', '=', viewer.id),
     );
+
+export const visiblePhotos = call => untrashed(call, photosInReach(call));
+
+export const trashedPhotos = call => restorable(call, photosInReach(call));
 
 export const loadPhoto = (call, id, among = visiblePhotos) =>
   among(call)
@@ -51,19 +55,21 @@ export const pageOfPhotos = async (
   if (uploader_id && !(await mayFilterBy(call, uploader_id)))
     return { items: [], next_cursor: null };
   const startOf = date => instantAt(date, '00:00', call.company.time_zone);
-  let photos = (trashed ? trashedPhotos : visiblePhotos)(call).selectAll(
-    'photos',
-  );
+  const isBounded = project_id || ids;
+  let photos = (trashed ? restorable : untrashed)(
+    call,
+    isBounded ? photosInReach(call) : call.db.selectFrom('photos'),
+  ).selectAll('photos');
   if (project_id) photos = photos.where('photos.project_id', '=', project_id);
-  else if (!ids)
-    photos = photos.where('photos.company_id', '=', call.company.id);
   if (ids) photos = photos.where('photos.id', 'in', ids);
   if (part) photos = photos.where('part', '=', part);
   if (uploader_id) photos = photos.where('uploader_id', '=', uploader_id);
   if (from) photos = photos.where('taken_at', '>=', startOf(from));
   if (to) photos = photos.where('taken_at', '<', startOf(addDays(to, 1)));
   if (q) photos = photos.where(contains('folded_caption', fold(q)));
-  return readPage(photos, page, NEWEST_FIRST);
+  return isBounded
+    ? readPage(photos, page, NEWEST_FIRST)
+    : readAcrossProjects(call, 'photos', photos, page, NEWEST_FIRST);
 };
 
 export const photoCounts = async (call, project) => {
@@ -78,19 +84,18 @@ export const photoCounts = async (call, project) => {
     .where('project_id', '=', project.id)
     .groupBy('uploader_id')
     .execute();
-  const sum = (rows, count) => sumOf(rows, count);
   const people = await peopleByIds(
     call,
     tallies
       .filter(tally => tally.all > tally.trashed)
       .map(tally => tally.uploader_id),
   );
-  const restorable = tallies.filter(tally =>
+  const removable = tallies.filter(tally =>
     can(viewer, 'photo.remove', { own: tally.uploader_id === viewer.id }),
   );
   return {
-    total: sum(tallies, tally => tally.all - tally.trashed),
-    trashed: sum(restorable, tally => tally.trashed),
+    total: sumOf(tallies, tally => tally.all - tally.trashed),
+    trashed: sumOf(removable, tally => tally.trashed),
     uploaders: [...people.values()]
       .map(user => personView(viewer, project.id, user))
       .filter(person => !person.hidden)

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { invalid } from '#rules/errors.js';
 
+const PAGES_WALKED = 20;
+
 // PostgreSQL refuses a cursor value of the wrong type for its column (class 22, "data exception").
 const isDataException = error => /^22/.test(error.code);
 
@@ -54,6 +56,31 @@ export const readPage = async (query, { limit, cursor }, order) => {
     items,
     next_cursor: rows.length > limit ? writeCursor(items.at(-1), order) : null,
   };
+};
+
+/**
+ * As `readPage`, but it walks only so far through `all`, the indexed rows of
+ * which the query picks some. Answers null if that does not fill the page.
+ */
+export const readNearPage = async (all, query, page, order) => {
+  const [[column, direction]] = order;
+  const [onward, back] = direction === 'desc' ? ['<=', '>='] : ['>=', '<='];
+  const edge = await all
+    .select(`${column} as value`)
+    .$if(Boolean(page.cursor), rows =>
+      rows.where(column, onward, readCursor(page.cursor, order)[0]),
+    )
+    .orderBy(column, direction)
+    .limit(1)
+    .offset(page.limit * PAGES_WALKED)
+    .executeTakeFirst();
+  if (!edge) return readPage(query, page, order);
+  const near = await readPage(
+    query.where(column, back, edge.value),
+    page,
+    order,
+  );
+  return near.next_cursor ? near : null;
 };
 
 export const mapPage = (page, view) => ({

@@ -1,11 +1,15 @@
 import { notFound } from '#rules/errors.js';
 import { isInHouse } from '#rules/permissions.js';
+import { unindexed } from '../platform/database/dialect.js';
 
 export const projectIdsOfMember = (call, userId) =>
   call.db
     .selectFrom('project_members')
     .select('project_members.project_id')
     .where('project_members.user_id', '=', userId);
+
+/** For `visibleProjects`: looked up by id, all of a busy member's projects would be loaded and sorted; this way the sort's index is walked. */
+export const walkedId = call => unindexed(call.db, 'projects.id');
 
 /** Where every list and load starts. A job has no viewer, and sees its whole company. */
 export const visibleProjects = (call, idColumn = 'projects.id') => {

@@ -1,8 +1,7 @@
 import { groupBy, unique } from '#rules/collections.js';
 import { PROJECT_STATUSES } from '#rules/projects.js';
-import { unindexed } from '../platform/database/dialect.js';
 import { readPage } from '../platform/paging.js';
-import { projectIdsOfMember, visibleProjects } from './access.js';
+import { projectIdsOfMember, visibleProjects, walkedId } from './access.js';
 import { membersOf } from './members/queries.js';
 import { memberBadges } from './members/views.js';
 import { isFirmHiddenFrom, isHiddenFrom, peopleByIds } from './people.js';
@@ -45,9 +44,6 @@ const idFilters = async call => {
         : projectIdsOfFirm(call, firm_id)),
   ].filter(Boolean);
 };
-
-// Looked up by id, all of a busy member's projects would be loaded and sorted; this way the sort's index is walked.
-const walkedId = call => unindexed(call.db, 'projects.id');
 
 const filtered = (call, filters) =>
   filters

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { notFound } from '#rules/errors.js';
 import { can, isInHouse } from '#rules/permissions.js';
 import { readPage } from '../platform/paging.js';
-import { visibleProjects } from '../projects/access.js';
+import { visibleProjectIds } from '../projects/access.js';
+import { readAcrossProjects } from '../projects/pages.js';
 
 const LATEST_FIRST = [
   ['reports.date', 'desc'],
@@ -13,14 +14,9 @@ const firmMates = ({ db, viewer }) =>
   db.selectFrom('users').select('id').where('firm_id', '=', viewer.firm_id);
 
 /** Drafts are for their author and admins, and a partner sees no other firm's reports. */
-const visibleReports = call => {
+const readableReports = call => {
   const { viewer } = call;
-  const project = visibleProjects(call)
-    .select('projects.id')
-    .whereRef('projects.id', '=', 'reports.project_id');
-  const reports = call.db
-    .selectFrom('reports')
-    .where(({ exists }) => exists(project));
+  const reports = call.db.selectFrom('reports');
   if (can(viewer, 'report.readPrivate')) return reports;
   const shared = reports.where(eb =>
     eb('author_id', '=', viewer.id).or('status', '!=', 'draft'),
@@ -41,6 +37,17 @@ const visibleReports = call => {
   );
 };
 
+const visibleReports = call =>
+  readableReports(call).where(({ exists }) =>
+    exists(
+      visibleProjectIds(call).whereRef(
+        'projects.id',
+        '=',
+        'reports.project_id',
+      ),
+    ),
+  );
+
 export const findReport = (call, id) =>
   visibleReports(call).selectAll().where('id', '=', id).executeTakeFirst();
 
@@ -50,10 +57,12 @@ export const loadReport = async (call, id) => {
   return report;
 };
 
+// A project or an author has the narrower index, which a test of the company would hide from SQLite.
+const isNarrow = filters => filters.project_id || filters.author_id;
+
 const matchingReports = (call, filters) => {
   const reports = visibleReports(call).where(eb => eb.and(filters));
-  // A project or an author has the narrower index, which a test of the company would hide from SQLite.
-  return filters.project_id || filters.author_id
+  return isNarrow(filters)
     ? reports
     : reports.where('reports.company_id', '=', call.company.id);
 };
@@ -62,11 +71,21 @@ export const ownReports = (call, filters) =>
   matchingReports(call, { ...filters, author_id: call.viewer.id }).selectAll();
 
 export const pageOfReports = (call, { limit, cursor, ...filters }) =>
-  readPage(
-    matchingReports(call, filters).selectAll(),
-    { limit, cursor },
-    LATEST_FIRST,
-  );
+  isNarrow(filters)
+    ? readPage(
+        matchingReports(call, filters).selectAll(),
+        { limit, cursor },
+        LATEST_FIRST,
+      )
+    : readAcrossProjects(
+        call,
+        'reports',
+        readableReports(call)
+          .where(eb => eb.and(filters))
+          .selectAll(),
+        { limit, cursor },
+        LATEST_FIRST,
+      );
 
 export const countReports = (call, filters) =>
   matchingReports(call, filters)
