@@ -9,7 +9,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const MOST_REMEMBERED = 10_000;
 
-// A schedule or a board names the same days thousands of times.
+// A schedule or a board names the same days and hours thousands of times.
 const remembering = compute => {
   const known = new Map();
   return key => {
@@ -54,17 +54,21 @@ export const isTimeZone = zone => moment.tz.zone(zone) !== null;
 
 export const timeZoneNames = () => moment.tz.names();
 
-const wallClock = (instant, zone) => {
-  const time = new Date(instant).getTime();
-  return new Date(
-    time - moment.tz.zone(zone).utcOffset(time) * MINUTE_MS,
-  ).toISOString();
-};
+const wallClockOf = remembering(zone =>
+  remembering(instant => {
+    const time = new Date(instant).getTime();
+    return new Date(
+      time - moment.tz.zone(zone).utcOffset(time) * MINUTE_MS,
+    ).toISOString();
+  }),
+);
 
-export const dateIn = (instant, zone) => wallClock(instant, zone).slice(0, 10);
+export const dateIn = (instant, zone) =>
+  wallClockOf(zone)(instant).slice(0, 10);
 
 /** 'HH:mm' on the zone's clocks. */
-export const timeIn = (instant, zone) => wallClock(instant, zone).slice(11, 16);
+export const timeIn = (instant, zone) =>
+  wallClockOf(zone)(instant).slice(11, 16);
 
 /** The instant at which the zone's clocks show `time`. One skipped by a clock change moves forward. */
 export const instantAt = (date, time, zone) => {

@@ -1,7 +1,8 @@
-import { groupBy } from './collections.js';
+import { groupBy, pick } from './collections.js';
 import { describeHoursOn, spansByDay } from './eventTimes.js';
 import { compareText, joined, listNames } from './text.js';
 
+const SPAN = ['starts_at', 'ends_at'];
 const NOBODY = { id: 'nobody', name: 'Nobody yet', last: true };
 const NO_PROJECT = { id: 'none', name: 'No project', last: true };
 
@@ -52,7 +53,7 @@ export const weekLanes = ({ events, absences }, { from, to, by, zone }) => {
   const { lanesOf, details, absentId } = LAYOUTS[by];
   const placed = [
     ...absences.filter(absentId).map(absence => ({
-      ...absence,
+      ...pick(absence, SPAN),
       lane: { id: absentId(absence), name: absence.name },
       entry: { title: absence.user_id ? 'Off' : 'Out of service', isOff: true },
     })),
@@ -60,7 +61,7 @@ export const weekLanes = ({ events, absences }, { from, to, by, zone }) => {
       lanesOf(event)
         .filter(Boolean)
         .map(lane => ({
-          ...event,
+          ...pick(event, SPAN),
           lane,
           entry: {
             title: event.title,

@@ -1,4 +1,6 @@
-import { pick, unique } from '#rules/collections.js';
+import { groupBy, pick, sameValue, unique } from '#rules/collections.js';
+import { slotsOfEvent } from '#rules/conflicts.js';
+import { resourcesOf } from '#rules/crew.js';
 import { envelopeOf, isLong } from '#rules/eventTimes.js';
 import { DAY_MS, addMilliseconds } from '#rules/time.js';
 import { insertRows } from '../platform/database/rows.js';
@@ -38,22 +40,55 @@ export const storeSlots = async (call, slots, clashes) => {
   await insertRows(
     call.db,
     'bookings',
-    slots.map(slot => ({ ...pick(slot, SLOT), is_long: isLong(slot) })),
+    slots.map(slot =>
+      Object.assign(pick(slot, SLOT), { is_long: isLong(slot) }),
+    ),
   );
   await insertRows(
     call.db,
     'clashes',
-    clashes.map(clash => ({ ...clash, company_id: call.company.id })),
+    clashes.map(clash => ({ company_id: call.company.id, ...clash })),
   );
 };
 
 const deleteAmong = (call, table, column, ids) =>
   runAmong(ids, some => call.db.deleteFrom(table).where(column, 'in', some));
 
-export const dropEventSlots = async (call, ids) => {
-  await deleteAmong(call, 'bookings', 'event_id', ids);
-  await deleteAmong(call, 'clashes', 'event_id', ids);
-  await deleteAmong(call, 'clashes', 'other_event_id', ids);
+const keepsCrew = ({ before, after }) =>
+  before && after && sameValue(resourcesOf(before), resourcesOf(after));
+
+// Editing the rows leaves the index by event alone, whose pages lie far apart.
+const retimeSlots = async (call, events) => {
+  const alike = groupBy(events, event => event.starts_at + event.ends_at);
+  for (const group of alike.values()) {
+    await call.db
+      .updateTable('bookings')
+      .set(pick(group[0], ['starts_at', 'ends_at', 'is_long']))
+      .where(
+        'event_id',
+        'in',
+        group.map(event => event.id),
+      )
+      .execute();
+  }
+};
+
+/** Follows events that came, went or changed hours or crew. `clashes` are all that they now have. */
+export const followEvents = async (call, changes, clashes) => {
+  const oldIds = some => some.flatMap(({ before }) => before?.id ?? []);
+  const recrewed = changes.filter(change => !keepsCrew(change));
+  await deleteAmong(call, 'clashes', 'event_id', oldIds(changes));
+  await deleteAmong(call, 'clashes', 'other_event_id', oldIds(changes));
+  await deleteAmong(call, 'bookings', 'event_id', oldIds(recrewed));
+  await retimeSlots(
+    call,
+    changes.filter(keepsCrew).map(({ after }) => after),
+  );
+  await storeSlots(
+    call,
+    recrewed.flatMap(({ after }) => (after ? slotsOfEvent(after) : [])),
+    clashes,
+  );
 };
 
 export const dropAbsenceSlot = async (call, id) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { indexById, pick, sameValue } from '#rules/collections.js';
+import { groupBy, indexById, pick, sameValue } from '#rules/collections.js';
 import { idTaken, notFound, stale } from '#rules/errors.js';
 import { changedElsewhereSince, logChanges } from './changeLog.js';
 import { insertRows } from './database/rows.js';
@@ -98,29 +98,34 @@ export const refuseStale = async (
 
 /** Applies `[{before, patch}]`. A patch that changes nothing writes nothing. */
 export const updateRecords = async (call, table, edits) => {
-  const changes = [];
-  const records = [];
-  for (const { before, patch } of edits) {
+  const writes = [];
+  const records = edits.map(({ before, patch }) => {
     const fields = changedFields(before, patch);
-    if (fields.length === 0) {
-      records.push(before);
-      continue;
-    }
-    const values = {
-      ...pick(patch, fields),
-      version: before.version + 1,
-      updated_at: call.now,
-    };
+    if (fields.length === 0) return before;
+    const values = pick(patch, fields);
+    values.version = before.version + 1;
+    values.updated_at = call.now;
+    const after = { ...before, ...values };
+    writes.push({ values, change: changeOf(table, before, after) });
+    return after;
+  });
+  // Most of a move's bookings get the same hours as others, and share a statement.
+  const alike = groupBy(writes, write => JSON.stringify(write.values));
+  for (const group of alike.values()) {
     await call.db
       .updateTable(table)
-      .set(values)
-      .where('id', '=', before.id)
+      .set(group[0].values)
+      .where(
+        'id',
+        'in',
+        group.map(write => write.change.record_id),
+      )
       .execute();
-    const after = { ...before, ...values };
-    records.push(after);
-    changes.push(changeOf(table, before, after));
   }
-  await logChanges(call, changes);
+  await logChanges(
+    call,
+    writes.map(write => write.change),
+  );
   return records;
 };
 

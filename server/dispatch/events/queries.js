@@ -104,6 +104,7 @@ export const visibleEvents = (call, { from, to, ...filter }) => {
   return call.db.selectFrom(found.as('events')).selectAll();
 };
 
+// The ids bound the search. In the query, the other tests would draw it to a wider index.
 const loadAmong = async (call, column, ids, { from, to, ...filter }) => {
   const rows = await runAmong(ids, some =>
     matching(call, filter, ALL_TIME).where(`events.${column}`, 'in', some),
@@ -117,10 +118,14 @@ const loadAmong = async (call, column, ids, { from, to, ...filter }) => {
     .sort((a, b) => (a.starts_at + a.id < b.starts_at + b.id ? -1 : 1));
 };
 
-export const loadEvents = (call, { ids, task_ids, resource_id, ...rest }) => {
+export const loadEvents = (
+  call,
+  { ids, task_ids, project_ids, resource_id, ...rest },
+) => {
   const filter = resource_id ? { ...rest, resource_ids: [resource_id] } : rest;
   if (ids) return loadAmong(call, 'id', ids, filter);
   if (task_ids) return loadAmong(call, 'task_id', task_ids, filter);
+  if (project_ids) return loadAmong(call, 'project_id', project_ids, filter);
   return visibleEvents(call, filter)
     .orderBy('starts_at')
     .orderBy('id')

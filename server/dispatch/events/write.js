@@ -13,7 +13,7 @@ import {
   refuseStale,
   updateRecords,
 } from '../../platform/records.js';
-import { dropEventSlots, slotsAround, storeSlots } from '../bookings.js';
+import { followEvents, slotsAround } from '../bookings.js';
 import { clashesOfEvents, conflictViews } from '../clashes/conflicts.js';
 import { checkEvents } from './checks.js';
 import { presentEvent } from './views.js';
@@ -63,7 +63,7 @@ const isReplaced = ({ before, after }) =>
   !after ||
   PLACEMENT.some(field => !sameValue(before[field], after[field]));
 
-/** The slots and clashes that the changes bring, and the conflicts that were not there before. */
+/** The clashes that the changes bring, the `earlier` ones that they replace, and the conflicts that are new. */
 const assess = async (call, changes) => {
   const moved = changes.filter(isReplaced);
   const vacated = moved.map(change => change.before?.id).filter(Boolean);
@@ -75,7 +75,7 @@ const assess = async (call, changes) => {
     slots,
     standing.filter(slot => !isVacated.has(slot.event_id)),
   );
-  const earlier = await clashesOfEvents(call, clashes.length ? vacated : []);
+  const earlier = await clashesOfEvents(call, vacated);
   const known = new Set(earlier.map(clash => clash.id));
   const order = new Map(placed.map((event, index) => [event.id, index]));
   // Where both events are among the changes, the pair is told once.
@@ -86,11 +86,11 @@ const assess = async (call, changes) => {
   );
   const events = changes.map(change => change.after).filter(Boolean);
   const conflicts = await conflictViews(call, added, events);
-  return { vacated, slots, clashes, conflicts };
+  return { clashes, earlier, conflicts };
 };
 
-export const addedConflicts = async (call, changes) =>
-  (await assess(call, changes.map(completeChange))).conflicts;
+export const assessEvents = (call, changes) =>
+  assess(call, changes.map(completeChange));
 
 const storeRecords = async (call, changes) => {
   const created = changes.filter(({ before }) => !before);
@@ -127,17 +127,21 @@ const storeRecords = async (call, changes) => {
 
 /**
  * The one way to write events. The company's write lock is held, so of two
- * bookings made at the same moment the second always sees the first.
+ * bookings made at the same moment the second always sees the first. An
+ * `assessment` of these changes may be handed in if no slot has changed since.
  */
-export const writeEvents = async (call, changes, { confirm } = {}) => {
+export const writeEvents = async (
+  call,
+  changes,
+  { confirm, assessment } = {},
+) => {
   const checked = await checkEvents(call, changes.map(completeChange));
   const stored = await storeRecords(call, checked);
-  const { vacated, slots, clashes, conflicts } = await assess(call, checked);
+  const { clashes, conflicts } = assessment ?? (await assess(call, checked));
   if (conflicts.length > 0 && !confirm) {
     const message = describeConflict(conflicts[0], call.company.time_zone);
     throw conflict('dispatch_conflict', message, { conflicts });
   }
-  await dropEventSlots(call, vacated);
-  await storeSlots(call, slots, clashes);
+  await followEvents(call, checked.filter(isReplaced), clashes);
   return stored;
 };

@@ -1,8 +1,9 @@
 import { bookingLines } from '#rules/bookingLines.js';
-import { groupBy, pick, unique } from '#rules/collections.js';
+import { groupBy, unique } from '#rules/collections.js';
 import { isInHouse } from '#rules/permissions.js';
 import { lookUp, lookUpCrews } from '../../dispatch/directory.js';
 import { notify } from '../../notices/notify.js';
+import { unindexed } from '../../platform/database/dialect.js';
 import { insertRows } from '../../platform/database/rows.js';
 import { announce, companyRecords } from '../../platform/records.js';
 
@@ -75,24 +76,23 @@ const askForAnswers = async (call, notices, eventIds) => {
       'in',
       notices.map(notice => notice.id),
     )
-    .where('event_id', 'in', eventIds)
+    .where(unindexed(call.db, 'event_id'), 'in', eventIds)
     .execute();
   const changed = new Set(eventIds);
   const rows = notices.flatMap(notice =>
     notice.lines
       .filter(line => changed.has(line.key))
       .map(line => ({
-        ...pick(notice, ['company_id', 'user_id']),
-        ...pick(line, [
-          'project_id',
-          'label',
-          'before',
-          'after',
-          'starts_at',
-          'ends_at',
-        ]),
+        company_id: notice.company_id,
+        user_id: notice.user_id,
         notice_id: notice.id,
         event_id: line.key,
+        project_id: line.project_id,
+        label: line.label,
+        before: line.before,
+        after: line.after,
+        starts_at: line.starts_at,
+        ends_at: line.ends_at,
         state: 'waiting',
         note: '',
       })),

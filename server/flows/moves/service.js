@@ -4,7 +4,7 @@ import { changesOfKind } from '#rules/moves/changes.js';
 import { describeReach } from '#rules/moves/summary.js';
 import { checkEvents } from '../../dispatch/events/checks.js';
 import { addBookedMembers } from '../../dispatch/events/service.js';
-import { addedConflicts } from '../../dispatch/events/write.js';
+import { assessEvents } from '../../dispatch/events/write.js';
 import { announce } from '../../platform/records.js';
 import { fingerprintOf } from './fingerprint.js';
 import { absence } from './kinds/absence.js';
@@ -13,7 +13,7 @@ import { edit } from './kinds/edit.js';
 import { shift } from './kinds/shift.js';
 import { replan, slip } from './kinds/slip.js';
 import { refuseOversize } from './size.js';
-import { clashKeysBefore } from './undo.js';
+import { keyOfClash } from './undo.js';
 import { changeViews } from './views.js';
 import { writeChanges } from './write.js';
 
@@ -43,7 +43,8 @@ export const makeMove = async (call, request) => {
   refuseOversize(events.length);
   if (request.preview && !request.add_members) await checkEvents(call, events);
 
-  const conflicts = await addedConflicts(call, events);
+  const assessment = await assessEvents(call, events);
+  const { conflicts } = assessment;
   const fingerprint = fingerprintOf(changes, conflicts);
   const preview = {
     id: null,
@@ -65,9 +66,9 @@ export const makeMove = async (call, request) => {
 
   if (request.add_members)
     await addBookedMembers(call, events, request.add_members);
-  const earlier_clashes = await clashKeysBefore(call, events);
   const stored = await writeChanges(call, changes, {
     confirm: request.confirm_conflicts,
+    assessment,
   });
   await remember(call, {
     id,
@@ -75,7 +76,7 @@ export const makeMove = async (call, request) => {
     title,
     reach: describeReach(stored),
     changes: stored,
-    earlier_clashes,
+    earlier_clashes: assessment.earlier.map(keyOfClash),
   });
   return { ...preview, id };
 };

@@ -3,30 +3,22 @@ import { conflict } from '#rules/errors.js';
 import { changesOfKind } from '#rules/moves/changes.js';
 import { planUndo, withoutDeletedTasks } from '#rules/moves/undo.js';
 import { countOf } from '#rules/text.js';
-import { clashesOfEvents } from '../../dispatch/clashes/conflicts.js';
 import { lookUp } from '../../dispatch/directory.js';
 import { loadEvents } from '../../dispatch/events/queries.js';
-import { addedConflicts } from '../../dispatch/events/write.js';
+import { assessEvents } from '../../dispatch/events/write.js';
 import { announce, findRecord, recordsByIds } from '../../platform/records.js';
 import { changeViews } from './views.js';
 import { writeChanges } from './write.js';
 
 const clashKey = (...ids) => ids.join(' ');
 
-/** The clashes of the bookings before a move. Its undo may bring these back without asking. */
-export const clashKeysBefore = async (call, events) => {
-  const clashes = await clashesOfEvents(
-    call,
-    events.flatMap(({ before }) => before?.id ?? []),
+/** How a move remembers a clash from before it. Its undo may bring that back without asking. */
+export const keyOfClash = clash =>
+  clashKey(
+    clash.event_id,
+    clash.resource_id,
+    clash.other_event_id ?? clash.absence_id,
   );
-  return clashes.map(clash =>
-    clashKey(
-      clash.event_id,
-      clash.resource_id,
-      clash.other_event_id ?? clash.absence_id,
-    ),
-  );
-};
 
 const freshConflicts = (conflicts, move) => {
   const known = new Set(move.earlier_clashes);
@@ -89,12 +81,11 @@ export const undoMove = async (call, id, { confirm_conflicts }) => {
   );
   if (edited.length > 0) throw editedSince(edited);
 
-  const conflicts = freshConflicts(
-    await addedConflicts(call, changesOfKind(changes, 'event')),
-    move,
-  );
+  const assessment = await assessEvents(call, changesOfKind(changes, 'event'));
+  const conflicts = freshConflicts(assessment.conflicts, move);
   const stored = await writeChanges(call, changes, {
     confirm: confirm_conflicts || conflicts.length === 0,
+    assessment,
   });
   await call.db
     .updateTable('moves')

@@ -25,7 +25,7 @@ const writeTasks = async (call, changes) => {
 };
 
 /** Writes a move's changes through each area's own service, and answers them as stored. */
-export const writeChanges = async (call, changes, { confirm }) => {
+export const writeChanges = async (call, changes, { confirm, assessment }) => {
   const tasks = changesOfKind(changes, 'task');
   const absences = changesOfKind(changes, 'absence');
   await writeTasks(call, tasks);
@@ -33,6 +33,8 @@ export const writeChanges = async (call, changes, { confirm }) => {
     await (after ? createAbsence(call, after) : deleteAbsence(call, before));
   const events = await writeEvents(call, changesOfKind(changes, 'event'), {
     confirm,
+    // An absence takes or frees a slot of its own.
+    assessment: absences.length > 0 ? undefined : assessment,
   });
   return [
     ...tasks,

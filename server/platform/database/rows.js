@@ -7,7 +7,6 @@ const ROWS_PER_STATEMENT = 250;
 const givenColumns = row =>
   Object.keys(row)
     .filter(column => row[column] !== undefined)
-    .sort()
     .join();
 
 /** Inserts any number of rows, none included. `refine` may add to each statement. Answers the statements' results. */

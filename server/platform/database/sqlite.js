@@ -41,6 +41,8 @@ const connect = file => {
   database.pragma('synchronous = FULL');
   // Pages. Saves rewrite the same few, so a longer log is copied home less often for much the same work.
   database.pragma('wal_autocheckpoint = 4000');
+  // Each statement of many rows keeps a journal of its own, which on disk doubles a large save's writes.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({
     maxSize: 500_000,

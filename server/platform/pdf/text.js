@@ -1,5 +1,6 @@
 // Wrapped text in whichever font has each character. pdfkit alone has no font fallback.
 import { LineBreaker } from 'linebreak';
+import { sumOf } from '#rules/numbers.js';
 import { INK } from './document.js';
 import { fontFor } from './fonts.js';
 
@@ -20,14 +21,14 @@ const toRuns = (doc, text, bold) => {
   return runs;
 };
 
-const widthOfRun = (doc, run, size) =>
-  doc.font(run.font).fontSize(size).widthOfString(run.text);
+const measuredRuns = (doc, text, { size, bold }) =>
+  toRuns(doc, text, bold).map(({ font, text: part }) => ({
+    font,
+    text: part,
+    width: doc.font(font).fontSize(size).widthOfString(part),
+  }));
 
-const widthOf = (doc, text, { size, bold }) =>
-  toRuns(doc, text, bold).reduce(
-    (sum, run) => sum + widthOfRun(doc, run, size),
-    0,
-  );
+const widthOf = runs => sumOf(runs, run => run.width);
 
 function* breakablePieces(paragraph, fits) {
   const breaker = new LineBreaker(paragraph);
@@ -68,7 +69,8 @@ const cutShort = (line, fits) => {
 };
 
 const breakIntoLines = (doc, text, style) => {
-  const fits = line => widthOf(doc, line.trimEnd(), style) <= style.width;
+  const fits = line =>
+    widthOf(measuredRuns(doc, line.trimEnd(), style)) <= style.width;
   const lines = [];
   for (const line of text ? wrap(text, fits) : []) {
     if (lines.length === style.maxLines)
@@ -91,7 +93,13 @@ const toLines = (doc, text, style) => {
     style.maxLines,
     text,
   ].join();
-  if (!known.has(key)) known.set(key, breakIntoLines(doc, text, style));
+  if (!known.has(key))
+    known.set(
+      key,
+      breakIntoLines(doc, text, style).map(line =>
+        measuredRuns(doc, line, style),
+      ),
+    );
   return known.get(key);
 };
 
@@ -118,14 +126,14 @@ export const drawText = (doc, text, options) => {
   const { size, width, align } = style;
   const lines = toLines(doc, text, style);
   doc.fillColor(style.color);
-  lines.forEach((line, index) => {
+  lines.forEach((runs, index) => {
     const share = SHARE_OF_SPARE_WIDTH[align];
-    let x = style.x + (share ? share * (width - widthOf(doc, line, style)) : 0);
+    let x = style.x + (share ? share * (width - widthOf(runs)) : 0);
     const y = style.y + size * (index * LINE_HEIGHT + BASELINE);
-    for (const run of toRuns(doc, line, style.bold)) {
-      const advance = widthOfRun(doc, run, size);
+    for (const run of runs) {
+      doc.font(run.font).fontSize(size);
       doc.text(run.text, x, y, { lineBreak: false, baseline: 'alphabetic' });
-      x += advance;
+      x += run.width;
     }
   });
   return lines.length * size * LINE_HEIGHT;

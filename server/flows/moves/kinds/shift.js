@@ -1,4 +1,4 @@
-import { unique } from '#rules/collections.js';
+import { groupBy, unique } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
 import { planShift } from '#rules/moves/shift.js';
 import { countOf } from '#rules/text.js';
@@ -23,20 +23,17 @@ export const shift = async (call, request) => {
   if (projects.length < ids.length) throw notFound();
 
   const { from } = instantsOf(call, { from: from_date });
-  const changesByProject = [];
-  for (const plan of (await loadPlans(call, projects)).values()) {
-    const events = await loadEvents(call, {
-      project_id: plan.project.id,
-      from,
-    });
-    changesByProject.push(
-      planShift(plan, events, request, call.company.time_zone),
-    );
-  }
+  const events = groupBy(
+    await loadEvents(call, { project_ids: ids, from }),
+    event => event.project_id,
+  );
+  const changes = [...(await loadPlans(call, projects))].flatMap(([id, plan]) =>
+    planShift(plan, events.get(id) ?? [], request, call.company.time_zone),
+  );
   const what =
     projects.length === 1 ? projects[0].name : countOf(projects.length, 'job');
   return {
     title: `${what} put back ${countOf(working_days, 'working day')} from ${formatDate(from_date)}`,
-    changes: changesByProject.flat(),
+    changes,
   };
 };
