@@ -1,9 +1,6 @@
-import { unique } from '../collections.js';
-import { dayNumber } from '../time.js';
+import { describeDates } from '../scheduling.js';
 
-// Dates are spelt here without the date library: it cannot be called on the
-// phone's UI thread during a drag, and is too slow for thousands of bars.
-
+// A drag's dates are spelt without the date library, which cannot be called on the phone's UI thread.
 const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
@@ -14,11 +11,10 @@ export const clockOf = minutes => {
   return `${hours}:${String(minutes % 60).padStart(2, '0')}`;
 };
 
-const dayLabel = (day, withWeekday = true) => {
+const dayLabel = day => {
   'worklet';
   const date = new Date(day * 86400000);
-  const short = `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
-  return withWeekday ? `${WEEKDAYS[date.getUTCDay()]} ${short}` : short;
+  return `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
 };
 
 /** '08:00–12:00' on an axis of minutes; 'Mon 8 Mar – Wed 10 Mar' on one of days. */
@@ -33,9 +29,7 @@ export const spanLabel = ({ originDay }, { start, end }) => {
 
 /** '8 Mar – 10 Mar', or one date when there is no other. */
 export const shortDates = (first, last = first) =>
-  unique([first, last])
-    .map(date => dayLabel(dayNumber(date), false))
-    .join(' – ');
+  describeDates({ start_date: first, end_date: last }, 'D MMM');
 
 /** '8 h', '7.5 h'. */
 export const describeMinutes = minutes => `${Math.round(minutes / 6) / 10} h`;

@@ -16,6 +16,7 @@ export const useAnswers = ({ from, to }) => {
     key: ['answers', from, to],
     fetch: () => answersApi.states({ from, to }),
     follows: ['answers'],
+    redrawnWhole: true,
     enabled: useCan()('dispatch.read'),
   });
   return useMemo(() => {

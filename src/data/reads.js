@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 import { LIMITS } from '#rules/limits.js';
 import { queryClient } from './queryClient';
@@ -33,6 +34,9 @@ const withSavedCopy = (fetch, key, projectId) => async context => {
   }
 };
 
+const keepIfEqual = (earlier, latest) =>
+  isEqual(earlier, latest) ? earlier : latest;
+
 const toQueryOptions = ({
   key,
   fetch,
@@ -40,19 +44,22 @@ const toQueryOptions = ({
   projectId,
   offline,
   keepPrevious,
+  redrawnWhole,
   ...options
 }) => ({
   queryKey: key,
   queryFn: offline ? withSavedCopy(fetch, key, projectId) : fetch,
   meta: { follows, projectId, offline },
   placeholderData: keepPrevious ? keepPreviousData : undefined,
+  structuralSharing: redrawnWhole ? keepIfEqual : true,
   ...options,
 });
 
 /**
  * Reads from the server and stays current: `follows` names the kinds of change
  * that refetch it, narrowed to one project by `projectId`. With `offline`, a
- * failed read still has `data`, from the copy saved on the device.
+ * failed read still has `data`, from the copy saved on the device. A long
+ * answer that is `redrawnWhole` is not searched for parts that stayed the same.
  */
 export const useRead = read => useQuery(toQueryOptions(read));
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -6,9 +6,10 @@ import { lanesBetween } from '#rules/timeline/lanes.js';
 import { linksInView, routeLinks } from '#rules/timeline/links.js';
 import { makeStyles } from '../../theme';
 import { Backdrop, Markers } from './Backdrop';
-import { ChartContext } from './chartContext';
+import { ChartContext, HeldContext } from './chartContext';
+import { EdgeScrolling } from './EdgeScrolling';
 import { Ghost } from './Ghost';
-import { Lane } from './Lane';
+import { Lanes } from './Lane';
 import { LaneLabel } from './LaneLabel';
 import { Links } from './Links';
 import { PageButtons } from './PageButtons';
@@ -47,151 +48,146 @@ const useOnScreen = (geometry, area, { links, rulerOf }) => {
   };
 };
 
-export const Chart = ({ ref, BarFace, markOf, markersOnTop, ...props }) => {
-  const styles = useStyles();
-  const hold = useHold(props.geometry, props);
-  const { geometry, held } = hold;
-  const { axis, body, content, layout, scale } = geometry;
-  const frameRef = useAnimatedRef();
-  const [initial] = useState(() => offsetOf(props.startAt, geometry));
-  const scroll = useScroll(body, content, initial);
-  const uncover = useScrollKeeping(ref, scroll, geometry);
-  const area = useVisibleArea(scroll, body, initial);
-  const { start, end, lanes, routes, ruler } = useOnScreen(
-    geometry,
-    area,
-    props,
-  );
+const Drawn = memo(
+  ({ ref, geometry, lift, drop, BarFace, markOf, markersOnTop, ...props }) => {
+    const styles = useStyles();
+    const { axis, body, content, layout, scale } = geometry;
+    const frameRef = useAnimatedRef();
+    const [initial] = useState(() => offsetOf(props.startAt, geometry));
+    const scroll = useScroll(body, content, initial);
+    const uncover = useScrollKeeping(ref, scroll, geometry);
+    const area = useVisibleArea(scroll, body, initial);
+    const { start, end, lanes, routes, ruler } = useOnScreen(
+      geometry,
+      area,
+      props,
+    );
 
-  const { grid, targets } = useGrid(geometry, lanes);
-  const drag = useDrag({ grid, scroll, body, hold });
-  const pressGuard = usePressGuard();
-  const gesture = useChartGestures({
-    ...{ geometry, grid, targets, scroll, drag, pressGuard },
-    onZoom: useSteady(props.onZoom),
-    onTapEmpty: useSteady(slot =>
-      props.onDraw({ ...slot, lane: layout.lanes[slot.lane] }),
-    ),
-  });
-  useChartWheel(frameRef, scroll, props.onZoom);
+    const { grid, targets } = useGrid(geometry, lanes);
+    const drag = useDrag({ grid, scroll, body, lift, drop });
+    const pressGuard = usePressGuard();
+    const gesture = useChartGestures({
+      ...{ geometry, grid, targets, scroll, drag, pressGuard },
+      onZoom: useSteady(props.onZoom),
+      onTapEmpty: useSteady(slot =>
+        props.onDraw({ ...slot, lane: layout.lanes[slot.lane] }),
+      ),
+    });
+    useChartWheel(frameRef, scroll, props.onZoom);
 
-  const pressBar = useGuardedPress(pressGuard, (bar, laneIndex) =>
-    props.onPressBar(bar, layout.lanes[laneIndex]),
-  );
-  const pressLane = useGuardedPress(pressGuard, props.onPressLane);
-  const pressColumn = useGuardedPress(pressGuard, props.onPressColumn);
-  const pressItem = useGuardedPress(pressGuard, props.onPressItem);
-  const chart = useMemo(
-    () => ({
-      ...scale,
-      ...{ BarFace, scroll, uncover, pressGuard },
-      ...{ pressBar, pressLane, pressColumn, pressItem },
-    }),
-    [
-      BarFace,
-      pressBar,
-      pressColumn,
-      pressGuard,
-      pressItem,
-      pressLane,
-      scale,
-      scroll,
-      uncover,
-    ],
-  );
+    const pressBar = useGuardedPress(pressGuard, (bar, laneIndex) =>
+      props.onPressBar(bar, layout.lanes[laneIndex]),
+    );
+    const pressLane = useGuardedPress(pressGuard, props.onPressLane);
+    const pressColumn = useGuardedPress(pressGuard, props.onPressColumn);
+    const pressItem = useGuardedPress(pressGuard, props.onPressItem);
+    const chart = useMemo(
+      () => ({
+        ...scale,
+        ...{ BarFace, scroll, uncover, pressGuard },
+        ...{ pressBar, pressLane, pressColumn, pressItem },
+      }),
+      [
+        BarFace,
+        pressBar,
+        pressColumn,
+        pressGuard,
+        pressItem,
+        pressLane,
+        scale,
+        scroll,
+        uncover,
+      ],
+    );
 
-  const marksIn = lane =>
-    Object.fromEntries(lane.bars.map(bar => [bar.id, markOf?.(bar)]));
-  const markers = <Markers markers={props.markers} />;
-  const upright = {
-    box: body,
-    size: { width: content.width, height: body.height },
-    x: scroll.x,
-  };
+    const markers = <Markers markers={props.markers} />;
+    const upright = {
+      box: body,
+      size: { width: content.width, height: body.height },
+      x: scroll.x,
+    };
 
-  return (
-    <ChartContext value={chart}>
-      <GestureDetector gesture={gesture}>
-        <Animated.View
-          ref={frameRef}
-          style={{ height: body.top + body.height }}
-        >
-          <View style={[styles.corner, { width: body.left, height: body.top }]}>
-            {props.corner}
+    return (
+      <ChartContext value={chart}>
+        <GestureDetector gesture={gesture}>
+          <Animated.View
+            ref={frameRef}
+            style={{ height: body.top + body.height }}
+          >
+            <View
+              style={[styles.corner, { width: body.left, height: body.top }]}
+            >
+              {props.corner}
+            </View>
+            <Pane
+              box={{ ...body, top: 0, height: body.top }}
+              size={{ width: content.width, height: body.top }}
+              x={scroll.x}
+              style={styles.ruler}
+            >
+              <Ruler groups={ruler.groups} columns={ruler.columns} />
+            </Pane>
+            <Pane {...upright}>
+              <Backdrop columns={ruler.columns} shades={ruler.shades} />
+              {!markersOnTop && markers}
+            </Pane>
+            <Pane
+              box={{ ...body, left: 0, width: body.left }}
+              size={{ width: body.left, height: content.height }}
+              y={scroll.y}
+              style={styles.labels}
+            >
+              {lanes.map(lane => (
+                <LaneLabel key={lane.id} lane={lane} />
+              ))}
+            </Pane>
+            <Pane
+              testID="timeline-body"
+              box={body}
+              size={content}
+              x={scroll.x}
+              y={scroll.y}
+              overlay={
+                <>
+                  <Ghost grid={grid} originDay={axis.originDay} drag={drag} />
+                  <Scrollbars scroll={scroll} body={body} content={content} />
+                </>
+              }
+            >
+              <Links routes={routes} />
+              <Lanes {...{ lanes, markOf, start, end }} />
+            </Pane>
+            <Pane {...upright} style={styles.untouchable}>
+              {markersOnTop && markers}
+            </Pane>
+          </Animated.View>
+        </GestureDetector>
+        <EdgeScrolling grid={grid} drag={drag} />
+        <PageButtons content={content} />
+        {layout.lanes.length === 0 && (
+          <View style={[styles.empty, { top: body.top, height: body.height }]}>
+            {props.empty}
           </View>
-          <Pane
-            box={{ ...body, top: 0, height: body.top }}
-            size={{ width: content.width, height: body.top }}
-            x={scroll.x}
-            style={styles.ruler}
-          >
-            <Ruler groups={ruler.groups} columns={ruler.columns} />
-          </Pane>
-          <Pane {...upright}>
-            <Backdrop columns={ruler.columns} shades={ruler.shades} />
-            {!markersOnTop && markers}
-          </Pane>
-          <Pane
-            box={{ ...body, left: 0, width: body.left }}
-            size={{ width: body.left, height: content.height }}
-            y={scroll.y}
-            style={styles.labels}
-          >
-            {lanes.map(lane => (
-              <LaneLabel key={lane.id} lane={lane} />
-            ))}
-          </Pane>
-          <Pane
-            testID="timeline-body"
-            box={body}
-            size={content}
-            x={scroll.x}
-            y={scroll.y}
-            overlay={
-              <>
-                <Ghost
-                  held={held}
-                  grid={grid}
-                  originDay={axis.originDay}
-                  drag={drag}
-                />
-                <Scrollbars scroll={scroll} body={body} content={content} />
-              </>
-            }
-          >
-            <Links routes={routes} />
-            {lanes.map(lane => (
-              <Lane
-                key={lane.id}
-                lane={lane}
-                marks={marksIn(lane)}
-                start={start}
-                end={end}
-                liftedId={held?.lane?.id === lane.id ? held.bar?.id : undefined}
-              />
-            ))}
-          </Pane>
-          <Pane {...upright} style={styles.untouchable}>
-            {markersOnTop && markers}
-          </Pane>
-        </Animated.View>
-      </GestureDetector>
-      <PageButtons content={content} />
-      {layout.lanes.length === 0 && (
-        <View style={[styles.empty, { top: body.top, height: body.height }]}>
-          {props.empty}
-        </View>
-      )}
-      {props.trayItems.length > 0 && (
-        <Tray
-          title={props.trayTitle}
-          items={props.trayItems}
-          drag={drag}
-          held={held}
-          frameRef={frameRef}
-        />
-      )}
-    </ChartContext>
+        )}
+        {props.trayItems.length > 0 && (
+          <Tray
+            title={props.trayTitle}
+            items={props.trayItems}
+            drag={drag}
+            frameRef={frameRef}
+          />
+        )}
+      </ChartContext>
+    );
+  },
+);
+
+export const Chart = props => {
+  const { held, ...hold } = useHold(props.geometry, props);
+  return (
+    <HeldContext value={held}>
+      <Drawn {...props} {...hold} />
+    </HeldContext>
   );
 };
 

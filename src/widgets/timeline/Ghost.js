@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { TextInput, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
@@ -8,7 +8,7 @@ import { clamp } from '#rules/numbers.js';
 import { spanLabel } from '#rules/timeline/words.js';
 import { font, makeStyles, radius, space } from '../../theme';
 import { Text } from '../basics/Text';
-import { useChart } from './chartContext';
+import { useChart, useHeld } from './chartContext';
 
 // The one text that can change without a React render.
 const LiveText = Animated.createAnimatedComponent(TextInput);
@@ -23,10 +23,16 @@ const HINT_LIFT = 44;
  * it. It waits hidden between drags, so that picking a bar up costs little.
  */
 export const Ghost = memo(
-  ({ held, grid, originDay, drag: { grab, landing, pointer } }) => {
+  ({ grid, originDay, drag: { grab, landing, pointer } }) => {
     const styles = useStyles();
+    const held = useHeld();
     const { body, minBarWidth, padding, rowHeight, scroll, unitWidth } =
       useChart();
+
+    const idle = !held;
+    useEffect(() => {
+      if (idle && !pointer.get()) landing.set(null);
+    }, [idle, landing, pointer]);
 
     const { x, y } = scroll;
     const hintWidth = HINT_WIDTHS[originDay === undefined ? 'minutes' : 'days'];

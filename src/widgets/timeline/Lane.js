@@ -4,7 +4,7 @@ import { reachOf, spansOverlap } from '#rules/timeline/lanes.js';
 import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles } from '../../theme';
 import { Touchable } from '../basics/Touchable';
-import { useChart } from './chartContext';
+import { useChart, useHeld } from './chartContext';
 import { memoByValue } from './memoByValue';
 import { barBox } from './useGrid';
 import { Zone } from './Zone';
@@ -49,7 +49,7 @@ const Bar = memoByValue(({ laneIndex, top, bar, mark, lifted }) => {
 });
 
 /** One lane's share of the chart, from unit `start` to `end`. `marks` are by bar id. */
-export const Lane = memoByValue(({ lane, marks, start, end, liftedId }) => {
+const Lane = memoByValue(({ lane, marks, start, end, liftedId }) => {
   const styles = useStyles();
   const { unitWidth } = useChart();
   const inView = span => spansOverlap(span, { start, end });
@@ -79,6 +79,22 @@ export const Lane = memoByValue(({ lane, marks, start, end, liftedId }) => {
     </View>
   );
 });
+
+export const Lanes = ({ lanes, markOf, start, end }) => {
+  const held = useHeld();
+  const marksIn = lane =>
+    Object.fromEntries(lane.bars.map(bar => [bar.id, markOf?.(bar)]));
+  return lanes.map(lane => (
+    <Lane
+      key={lane.id}
+      lane={lane}
+      marks={marksIn(lane)}
+      start={start}
+      end={end}
+      liftedId={held?.lane?.id === lane.id ? held.bar?.id : undefined}
+    />
+  ));
+};
 
 const useStyles = makeStyles(palette => ({
   lane: {

@@ -12,7 +12,7 @@ import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles, radius, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
-import { useChart } from './chartContext';
+import { useChart, useHeld } from './chartContext';
 import { HOLD_MS } from './useChartGestures';
 
 export const TRAY_HEIGHT = 76;
@@ -117,7 +117,8 @@ const CarriedCard = ({ item, drag: { pointer, landing } }) => {
 };
 
 /** Cards under the chart that are pulled up onto a lane. */
-export const Tray = memo(({ title, items, drag, held, frameRef }) => {
+export const Tray = memo(({ title, items, drag, frameRef }) => {
+  const held = useHeld();
   const styles = useStyles();
   return (
     <>

@@ -4,3 +4,8 @@ import { createContext, useContext } from 'react';
 export const ChartContext = createContext(null);
 
 export const useChart = () => useContext(ChartContext);
+
+/** What is being dragged, or null. It is apart from the chart, so that picking something up redraws little. */
+export const HeldContext = createContext(null);
+
+export const useHeld = () => useContext(HeldContext);

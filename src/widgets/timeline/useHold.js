@@ -60,7 +60,6 @@ export const useHold = (live, handlers) => {
   return {
     lift,
     drop,
-    moving,
     held: moving || held?.geometry === live ? held : null,
     geometry: moving ? held.geometry : live,
   };
