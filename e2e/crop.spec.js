@@ -174,19 +174,30 @@ test('the frame reopens in place, zooms, and takes keys and a magnified drag', a
   const page = await openAs(admin, `/photos/${photo.id}/crop`);
   const size = page.getByTestId('crop-size');
   await expect(size).toHaveValue('400 × 300 px');
-  await expect(page.getByText('Will print blurry in a ledger')).toBeVisible();
+  await expect(page.getByText('Blurry in a ledger')).toBeVisible();
 
+  const canvas = await page.getByTestId('crop-canvas').boundingBox();
+  const shareOfView = async () => {
+    const box = await frameBox(page);
+    return Math.max(box.width / canvas.width, box.height / canvas.height);
+  };
   const middle = await pointOfFrame(page, 0.5, 0.5);
   const { width } = await frameBox(page);
   if (isWide(page)) {
     await page.mouse.move(middle.x, middle.y);
     await page.mouse.wheel(0, -Math.log(2) * 500);
+    await expect
+      .poll(async () => (await frameBox(page)).width / width)
+      .toBeCloseTo(2, 1);
   } else {
+    // The picture grows under the frame, which then holds half as much each way.
     await pinch(page, middle, 100, 200);
+    await expect(size).toHaveValue(/^(19|20)\d × 1[45]\d px$/);
+    await expect.poll(shareOfView).toBeCloseTo(0.75, 1);
+    await button(page, 'Undo').click();
+    await expect(button(page, 'Undo')).toBeDisabled();
+    await expect.poll(shareOfView).toBeCloseTo(0.75, 1);
   }
-  await expect
-    .poll(async () => (await frameBox(page)).width / width)
-    .toBeCloseTo(2, 1);
   await expect(size).toHaveValue('400 × 300 px');
 
   await dragFrame(page, [1, 1], [0.5, 0.5], {
@@ -194,11 +205,6 @@ test('the frame reopens in place, zooms, and takes keys and a magnified drag', a
       expect(page.getByTestId('crop-magnifier')).toHaveCSS('opacity', '1'),
   });
   await expect(size).toHaveValue(/^(19|20)\d × 1[45]\d px$/);
-  const canvas = await page.getByTestId('crop-canvas').boundingBox();
-  const shareOfView = async () => {
-    const box = await frameBox(page);
-    return Math.max(box.width / canvas.width, box.height / canvas.height);
-  };
   await expect.poll(shareOfView).toBeCloseTo(0.75, 1);
   await button(page, 'Undo').click();
   await expect(size).toHaveValue('400 × 300 px');

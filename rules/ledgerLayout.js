@@ -17,7 +17,7 @@ const printDpi = (size, perPage) => {
 
 /** A warning when a picture of this size would print poorly, else null. */
 export const printWarning = size => {
-  if (printDpi(size, 3) < SHARP_DPI) return 'Will print blurry in a ledger';
-  if (printDpi(size, 2) < SHARP_DPI) return 'Will print blurry at 2 per page';
+  if (printDpi(size, 3) < SHARP_DPI) return 'Blurry in a ledger';
+  if (printDpi(size, 2) < SHARP_DPI) return 'Blurry at 2 per page';
   return null;
 };

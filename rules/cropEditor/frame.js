@@ -37,7 +37,7 @@ const slide = (size, from, to) => {
   return crop;
 };
 
-const moveFrame = (size, crop, dx, dy) => {
+export const moveFrame = (size, crop, dx, dy) => {
   'worklet';
   return slide(size, crop, { ...crop, x: crop.x + dx, y: crop.y + dy });
 };
@@ -53,11 +53,16 @@ const resized = (crop, handle, w, h) => {
   };
 };
 
+/** The factor that would leave the frame at its smallest. */
+export const leastScale = crop => {
+  'worklet';
+  return Math.min(MIN_SIDE / Math.min(crop.w, crop.h), 1);
+};
+
 /** Scales the frame, keeping its shape and the side opposite `handle`. */
 export const scaleFrame = (size, crop, handle, factor) => {
   'worklet';
-  const least = Math.min(MIN_SIDE / Math.min(crop.w, crop.h), 1);
-  const scale = Math.max(factor, least);
+  const scale = Math.max(factor, leastScale(crop));
   return approach(
     size,
     crop,

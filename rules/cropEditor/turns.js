@@ -1,6 +1,6 @@
 import { MAX_STRAIGHTEN, cropMargins, turnedSize } from '../crop.js';
 import { clamp } from '../numbers.js';
-import { approach } from './frame.js';
+import { approach, leastScale, moveFrame } from './frame.js';
 
 /** A quarter turn, clockwise for 1 and back for -1, framing the same pixels. */
 export const turnFrame = (size, crop, direction) => {
@@ -40,6 +40,24 @@ const fitFrame = (size, wanted) => {
     y: largest.y + (largest.h - wanted.h) / 2,
   };
   return approach(size, centred, wanted);
+};
+
+/**
+ * What a frame holds once the picture under it is magnified by `zoom`, and its
+ * point `from` is carried to where `to` was.
+ */
+export const pinchFrame = (size, crop, zoom, from, to) => {
+  'worklet';
+  const scale = Math.max(1 / zoom, leastScale(crop));
+  const scaled = fitFrame(size, {
+    ...crop,
+    x: from.x - (from.x - crop.x) * scale,
+    y: from.y - (from.y - crop.y) * scale,
+    w: crop.w * scale,
+    h: crop.h * scale,
+  });
+  const [dx, dy] = [(from.x - to.x) * scale, (from.y - to.y) * scale];
+  return moveFrame(size, scaled, dx, dy);
 };
 
 /** Straightens to the nearest tenth of a degree, keeping the frame inside. */

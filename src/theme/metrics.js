@@ -9,12 +9,17 @@ export const TARGET = 44;
 
 const NARROW_BELOW = 380;
 const WIDE_FROM = 900;
+const SHORT_BELOW = 480;
+const SIDEWAYS_FROM = 560;
 
 export const useLayout = () => {
   const { width, height } = useWindowDimensions();
   return {
     narrow: width < NARROW_BELOW,
     wide: width >= WIDE_FROM,
+    // A phone on its side, or a browser that has made room for its keyboard.
+    short: height < SHORT_BELOW,
+    sideways: height < SHORT_BELOW && width >= SIDEWAYS_FROM,
     width,
     height,
   };

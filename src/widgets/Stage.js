@@ -1,14 +1,23 @@
 // The black stage that photos are viewed and cropped on, and its controls.
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TARGET, makeStyles, radius, space, usePalette } from '../theme';
+import {
+  TARGET,
+  makeStyles,
+  radius,
+  space,
+  useLayout,
+  usePalette,
+} from '../theme';
 import { ErrorBoundary } from './states/States';
 import { Icon } from './basics/Icon';
 import { Text } from './basics/Text';
 import { Touchable } from './basics/Touchable';
 
-export const Stage = ({ title, subtitle, left, right, children }) => {
+/** `panel` holds the controls: under the picture, or beside it when a phone is on its side. */
+export const Stage = ({ title, subtitle, left, right, panel, children }) => {
   const styles = useStyles();
+  const { sideways } = useLayout();
   const insets = useSafeAreaInsets();
   const clear = {
     paddingTop: insets.top,
@@ -30,7 +39,14 @@ export const Stage = ({ title, subtitle, left, right, children }) => {
         </View>
         <View style={[styles.side, styles.end]}>{right}</View>
       </View>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary>
+        <View style={[styles.fill, sideways && styles.split]}>
+          <View style={styles.fill}>{children}</View>
+          {panel ? (
+            <View style={sideways ? styles.beside : styles.under}>{panel}</View>
+          ) : null}
+        </View>
+      </ErrorBoundary>
     </View>
   );
 };
@@ -39,11 +55,6 @@ export const StageNote = ({ style, ...props }) => {
   const styles = useStyles();
   return <Text variant="caption" style={[styles.note, style]} {...props} />;
 };
-
-/** A column of controls under the picture, kept narrow on a wide screen. */
-export const StagePanel = ({ children }) => (
-  <View style={useStyles().panel}>{children}</View>
-);
 
 /** An icon, a word, or an icon over a word. `label` names it when they do not. */
 export const StageButton = ({
@@ -111,7 +122,10 @@ const useStyles = makeStyles(palette => ({
   end: { justifyContent: 'flex-end' },
   titles: { alignItems: 'center', flexShrink: 1 },
   note: { color: palette.onStage, opacity: 0.75 },
-  panel: {
+  fill: { flex: 1 },
+  split: { flexDirection: 'row' },
+  beside: { width: 320, justifyContent: 'center' },
+  under: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: 840,

@@ -5,6 +5,7 @@ import { cropProblem, tidyCrop } from '#rules/crop.js';
 import { handleAt } from '#rules/cropEditor/frame.js';
 import { PRESETS } from '#rules/cropEditor/presets.js';
 import { editSession, openSession } from '#rules/cropEditor/session.js';
+import { pinchFrame } from '#rules/cropEditor/turns.js';
 import { crop as cropSchema } from '#rules/schemas/photos.js';
 
 const SIZE = { width: 2000, height: 1500 };
@@ -147,4 +148,38 @@ test('a touch finds the nearest handle, the inside, or nothing', () => {
   assert.deepEqual(at(800, 920), { x: 0, y: 1 });
   assert.deepEqual(at(800, 600), { x: 0, y: 0 });
   assert.equal(at(300, 600), null);
+});
+
+test('a pinch magnifies and slides the picture under the frame, as far as its edges', () => {
+  const { crop } = openSession(SIZE, SAVED).step;
+  const at = { x: 600, y: 600 };
+  const pinched = (zoom, to = at) => {
+    const { x, y, w, h } = pinchFrame(SIZE, crop, zoom, at, to);
+    return [x, y, w, h].map(Math.round);
+  };
+  assert.deepEqual(pinched(2), [500, 450, 400, 300]);
+  assert.deepEqual(pinched(2, { x: 700, y: 560 }), [450, 470, 400, 300]);
+  assert.deepEqual(pinched(1, { x: 5000, y: 500 }), [0, 400, 800, 600]);
+  assert.deepEqual(pinched(0.1), [0, 0, 2000, 1500]);
+  assert.deepEqual(pinched(1000).slice(2), [43, 32]);
+});
+
+test('no pinch changes the shape of the frame, or takes it out of a straightened picture', () => {
+  const point = fc.record({ x: distance, y: distance });
+  fc.assert(
+    fc.property(
+      between(-15, 15),
+      fc.array(fc.tuple(between(0.2, 5), point, point), { maxLength: 20 }),
+      (degrees, pinches) => {
+        const session = openSession(SIZE, SAVED);
+        let { crop } = editSession(session, straighten(degrees)).step;
+        for (const pinch of pinches) {
+          crop = pinchFrame(SIZE, crop, ...pinch);
+          assert.ok(cornersAreInside(SIZE, crop));
+          assert.ok(Math.abs(crop.w / crop.h - 4 / 3) < 1e-6);
+        }
+      },
+    ),
+    { seed: 6, numRuns: 500 },
+  );
 });

@@ -8,7 +8,7 @@ import { canEditPhoto } from '../../data/photos/rights';
 import { space } from '../../theme';
 import { attempt, useGoBack } from '../../widgets';
 import { PhotoPending } from '../../widgets/PhotoPending';
-import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
+import { Stage, StageButton } from '../../widgets/Stage';
 import { BeforePhotoChooser } from './sections/BeforePhotoChooser';
 import { CompareSlider } from './sections/CompareSlider';
 
@@ -52,38 +52,37 @@ export const ComparePhotosScreen = ({ navigation, route }) => {
     if (await attempt(() => pairPhoto(after, null), 'Unpaired')) goBack();
   };
   const dayOf = photo => formatInstant(photo.taken_at, zone, WITH_YEAR);
+  const panel = mayEdit && (
+    <View style={styles.actions}>
+      <StageButton
+        icon="crop-outline"
+        title="Line up"
+        style={styles.action}
+        onPress={() => navigation.navigate('Crop', { photoId: after.id })}
+      />
+      <StageButton
+        icon="images-outline"
+        title="Change"
+        label="Change the before photo"
+        style={styles.action}
+        onPress={() => setChoosing(true)}
+      />
+      <StageButton
+        icon="unlink-outline"
+        title="Unpair"
+        style={styles.action}
+        onPress={unpair}
+      />
+    </View>
+  );
   return (
     <Stage
+      panel={panel}
       title={TITLE}
       subtitle={`${dayOf(before)} to ${dayOf(after)}`}
       left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
     >
       <CompareSlider before={before} after={after} />
-      {mayEdit && (
-        <StagePanel>
-          <View style={styles.actions}>
-            <StageButton
-              icon="crop-outline"
-              title="Line up"
-              style={styles.action}
-              onPress={() => navigation.navigate('Crop', { photoId: after.id })}
-            />
-            <StageButton
-              icon="images-outline"
-              title="Change"
-              label="Change the before photo"
-              style={styles.action}
-              onPress={() => setChoosing(true)}
-            />
-            <StageButton
-              icon="unlink-outline"
-              title="Unpair"
-              style={styles.action}
-              onPress={unpair}
-            />
-          </View>
-        </StagePanel>
-      )}
     </Stage>
   );
 };

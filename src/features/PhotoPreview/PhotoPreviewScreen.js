@@ -10,7 +10,7 @@ import { Banner, useGoBack } from '../../widgets';
 import { PhotoImage } from '../../widgets/PhotoImage';
 import { PhotoPager } from '../../widgets/PhotoPager';
 import { PhotoPending } from '../../widgets/PhotoPending';
-import { Stage, StageButton, StagePanel } from '../../widgets/Stage';
+import { Stage, StageButton } from '../../widgets/Stage';
 import { ThumbnailStrip } from '../../widgets/ThumbnailStrip';
 import { UploadBadge } from '../../widgets/UploadBadge';
 import { LedgerButton } from './sections/LedgerButton';
@@ -52,8 +52,23 @@ export const PhotoPreviewScreen = ({ navigation, route }) => {
   if (!photo) return <PhotoPending title="Photo" query={query} />;
 
   const mayCompare = photo.before_photo_id || canEditPhoto(viewer, photo);
+  const panel = (
+    <>
+      <PhotoFacts photo={photo} />
+      <ThumbnailStrip
+        items={photos}
+        labelOf={stripLabel}
+        renderPicture={one => <PhotoImage photo={one} style={styles.thumb} />}
+        index={index}
+        onSelect={select}
+        onEndReached={loadMore}
+      />
+      <PhotoActions photo={photo} />
+    </>
+  );
   return (
     <Stage
+      panel={panel}
       title={`${index + 1} of ${photos.length}${hasMore ? '+' : ''}`}
       subtitle={formatInstant(photo.taken_at, zone, 'ddd D MMM YYYY, HH:mm')}
       left={<StageButton icon="chevron-back" label="Back" onPress={goBack} />}
@@ -113,18 +128,6 @@ export const PhotoPreviewScreen = ({ navigation, route }) => {
           )
         )}
       </PhotoPager>
-      <StagePanel>
-        <PhotoFacts photo={photo} />
-        <ThumbnailStrip
-          items={photos}
-          labelOf={stripLabel}
-          renderPicture={one => <PhotoImage photo={one} style={styles.thumb} />}
-          index={index}
-          onSelect={select}
-          onEndReached={loadMore}
-        />
-        <PhotoActions photo={photo} />
-      </StagePanel>
     </Stage>
   );
 };

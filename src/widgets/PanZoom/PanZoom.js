@@ -14,6 +14,7 @@ const TRACKPAD_ZOOM = 0.01;
  * `overlay` lies above them in screen units. `grab` is a set of worklets that
  * may claim a one-finger drag: `begin(point)` answers whether it does, then
  * come `move(point)` and `end(finished, tapped)`, with points in content units.
+ * One with `pinch(factor, from, to)` takes two fingers as well, up to its `end`.
  */
 export const PanZoom = ({
   view,

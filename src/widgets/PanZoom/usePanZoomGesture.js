@@ -17,7 +17,7 @@ const spanOf = ([first, second]) => {
   };
 };
 
-/** One finger drags what `grab` claims, or else pans. Two pinch and pan. */
+/** One finger drags what `grab` claims, or else pans. Two pinch and pan, or do as `grab.pinch` says. */
 export const usePanZoomGesture = ({ camera, bounds, mode }, grab, testID) => {
   const lastPoint = useSharedValue(null);
   const lastSpan = useSharedValue(null);
@@ -26,7 +26,6 @@ export const usePanZoomGesture = ({ camera, bounds, mode }, grab, testID) => {
     () =>
       Gesture.Pan()
         .withTestId(testID)
-
         .minDistance(1)
         .shouldCancelWhenOutside(false)
         .onBegin(({ x, y }) => {
@@ -49,9 +48,13 @@ export const usePanZoomGesture = ({ camera, bounds, mode }, grab, testID) => {
           const from = lastSpan.value;
           const to = numberOfTouches === 2 ? spanOf(allTouches) : null;
           lastSpan.value = to;
-          if (from && to) {
-            const factor = to.gap / from.gap;
-            camera.value = zoomed(camera.value, bounds, factor, from, to);
+          if (!from || !to) return;
+          const factor = to.gap / from.gap;
+          const seen = camera.value;
+          if (grab?.pinch) {
+            grab.pinch(factor, toContent(seen, from), toContent(seen, to));
+          } else {
+            camera.value = zoomed(seen, bounds, factor, from, to);
           }
         })
         .onUpdate(({ x, y }) => {
@@ -67,6 +70,8 @@ export const usePanZoomGesture = ({ camera, bounds, mode }, grab, testID) => {
         .onFinalize(({ state }, finished) => {
           'worklet';
           if (mode.value === 'grab') grab.end(finished, state === NEVER_MOVED);
+          // An even pinch never moves its centre, so the library counts it as failed.
+          if (mode.value === 'pinch' && grab?.pinch) grab.end(true);
           mode.value = 'idle';
         }),
     [bounds, camera, grab, lastPoint, lastSpan, mode, testID],

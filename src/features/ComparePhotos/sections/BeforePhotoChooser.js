@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatInstant } from '#rules/time.js';
+import { formatInstant, WITH_YEAR } from '#rules/time.js';
 import { useCompany } from '../../../data';
 import { usePhotos } from '../../../data/photos/queries';
 import { radius, space, useLayout } from '../../../theme';
@@ -42,7 +42,7 @@ export const BeforePhotoChooser = ({ after, onChoose, onBack }) => {
           >
             <PhotoImage photo={photo} style={styles.picture} />
             <Text variant="caption" tone="soft" numberOfLines={1}>
-              {formatInstant(photo.taken_at, zone, 'D MMM, HH:mm')}
+              {formatInstant(photo.taken_at, zone, WITH_YEAR)}
             </Text>
           </Touchable>
         )}

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { StageButton } from '../../../widgets/Stage';
 import { moveBy, nudgeStep, resizeBy } from './nudges';
 
-const BUTTONS = [
+const MOVES = [
   { label: 'Move left', icon: 'arrow-back', edit: moveBy, x: -1, y: 0 },
   { label: 'Move up', icon: 'arrow-up', edit: moveBy, x: 0, y: -1 },
   { label: 'Move down', icon: 'arrow-down', edit: moveBy, x: 0, y: 1 },
   { label: 'Move right', icon: 'arrow-forward', edit: moveBy, x: 1, y: 0 },
+];
+const RESIZES = [
   { label: 'Narrower', title: 'W−', edit: resizeBy, x: -1, y: 0 },
   { label: 'Wider', title: 'W+', edit: resizeBy, x: 1, y: 0 },
   { label: 'Shorter', title: 'H−', edit: resizeBy, x: 0, y: -1 },
@@ -16,18 +18,23 @@ const BUTTONS = [
 /** Frames the picture without dragging: for screen readers, gloves and fine work. */
 export const NudgePad = ({ size, onEdit }) => (
   <View style={styles.pad}>
-    {BUTTONS.map(({ edit, x, y, ...face }) => (
-      <StageButton
-        key={face.label}
-        {...face}
-        style={styles.button}
-        onPress={() => onEdit(edit(x, y, nudgeStep(size)))}
-      />
+    {[MOVES, RESIZES].map((group, index) => (
+      <View key={index} style={styles.group}>
+        {group.map(({ edit, x, y, ...face }) => (
+          <StageButton
+            key={face.label}
+            {...face}
+            style={styles.button}
+            onPress={() => onEdit(edit(x, y, nudgeStep(size)))}
+          />
+        ))}
+      </View>
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
-  pad: { flex: 1, flexDirection: 'row' },
+  pad: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  group: { flexGrow: 1, flexDirection: 'row' },
   button: { flex: 1, paddingHorizontal: 0 },
 });

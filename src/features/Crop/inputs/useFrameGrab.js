@@ -2,10 +2,14 @@ import { useMemo } from 'react';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragHandle, handleAt, wholePixels } from '#rules/cropEditor/frame.js';
+import { pinchFrame } from '#rules/cropEditor/turns.js';
+import { toScreen } from '../../../widgets/PanZoom/camera';
 import { isInView, useFrameFocus } from './useFrameFocus';
 
 /** How far from an edge a thumb still takes it, on screen. */
 export const REACH = 28;
+
+const WHOLE_FRAME = { x: 0, y: 0 };
 
 const isResizing = handle => {
   'worklet';
@@ -13,8 +17,9 @@ const isResizing = handle => {
 };
 
 /**
- * Lets a drag take the frame or a handle. It writes only to `live`, and reports
- * one edit when it ends. `grip` is the handle held and where, or null.
+ * Lets a drag take the frame or a handle, and a pinch the picture under the frame.
+ * Each writes only to `live`, and reports one edit when it ends.
+ * `grip` is the handle held and where, or null.
  */
 export const useFrameGrab = ({ session, live, view, onEdit }) => {
   const { camera, bounds } = view;
@@ -44,11 +49,31 @@ export const useFrameGrab = ({ session, live, view, onEdit }) => {
         live.value = dragHandle(size, crop, handle, dx, dy, keepShape);
         grip.value = { handle, crop, from, at };
       },
+      pinch: (factor, from, to) => {
+        'worklet';
+        const before = live.value;
+        cancelAnimation(camera);
+        if (!grip.value)
+          grip.value = { handle: WHOLE_FRAME, crop: before, isPinch: true };
+        const box = toScreen(camera.value, before);
+        const zoom = Math.min(factor, bounds.maxScale / camera.value.scale);
+        const crop = pinchFrame(size, before, zoom, from, to);
+        const scale = box.width / crop.w;
+        live.value = crop;
+        camera.value = {
+          scale,
+          x: box.left - crop.x * scale,
+          y: box.top - crop.y * scale,
+        };
+      },
       end: finished => {
         'worklet';
+        const held = grip.value;
+        if (!held) return;
         const crop = finished ? wholePixels(size, live.value) : null;
-        live.value = crop ?? grip.value.crop;
-        if (crop && isResizing(grip.value.handle)) focus(crop);
+        live.value = crop ?? held.crop;
+        if (held.isPinch || (crop && isResizing(held.handle)))
+          focus(live.value);
         grip.value = null;
         if (crop) scheduleOnRN(onEdit, { type: 'frame', crop });
       },

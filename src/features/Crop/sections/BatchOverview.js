@@ -12,7 +12,7 @@ import {
 } from '../../../theme';
 import { Icon, ListCell, Row, Touchable } from '../../../widgets';
 import { PhotoImage } from '../../../widgets/PhotoImage';
-import { Stage, StageNote, StagePanel } from '../../../widgets/Stage';
+import { Stage, StageNote } from '../../../widgets/Stage';
 import { PresetChips } from '../inputs/PresetChips';
 import { TurnButton } from '../inputs/TurnButton';
 
@@ -45,9 +45,22 @@ const Result = ({ draft: { photo, session }, number, onPress }) => {
 /** Every photo as it will come out, over the controls that change them all. */
 export const BatchOverview = ({ drafts, skipped, onEdit, onOpen, footer }) => {
   const styles = useStyles();
-  const columns = useLayout().wide ? 4 : 2;
+  const { wide, sideways } = useLayout();
+  const columns = wide || sideways ? 4 : 2;
+  const panel = (
+    <>
+      <Row gap={space.lg} style={styles.centred}>
+        <TurnButton direction={-1} onEdit={onEdit} />
+        <StageNote>Turn or shape them all</StageNote>
+        <TurnButton direction={1} onEdit={onEdit} />
+      </Row>
+      <PresetChips step={drafts[0].session.step} onEdit={onEdit} />
+      {footer}
+    </>
+  );
   return (
     <Stage
+      panel={panel}
       title={`Crop ${countOf(drafts.length, 'photo')}`}
       subtitle={
         skipped
@@ -70,15 +83,6 @@ export const BatchOverview = ({ drafts, skipped, onEdit, onOpen, footer }) => {
           />
         )}
       />
-      <StagePanel>
-        <Row gap={space.lg} style={styles.centred}>
-          <TurnButton direction={-1} onEdit={onEdit} />
-          <StageNote>Turn or shape them all</StageNote>
-          <TurnButton direction={1} onEdit={onEdit} />
-        </Row>
-        <PresetChips step={drafts[0].session.step} onEdit={onEdit} />
-        {footer}
-      </StagePanel>
     </Stage>
   );
 };

@@ -7,12 +7,7 @@ import { HAS_POINTER } from '../../../device/browserEvents';
 import { space, useLayout } from '../../../theme';
 import { Sheet } from '../../../widgets';
 import { usePanZoom } from '../../../widgets/PanZoom/usePanZoom';
-import {
-  Stage,
-  StageButton,
-  StageNote,
-  StagePanel,
-} from '../../../widgets/Stage';
+import { Stage, StageButton, StageNote } from '../../../widgets/Stage';
 import { NudgePad } from '../inputs/NudgePad';
 import { PresetChips } from '../inputs/PresetChips';
 import { StraightenDial } from '../inputs/StraightenDial';
@@ -39,7 +34,7 @@ const useLiveCrop = crop => {
 /** Edits one photo's session. `footer` holds the ways out. */
 export const CropEditor = ({ photo, session, onEdit, title, footer }) => {
   const { size, step, past, future } = session;
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
   const [nudging, setNudging] = useState(false);
   const [comparing, setComparing] = useState(false);
   const [ghosting, setGhosting] = useState(true);
@@ -103,8 +98,33 @@ export const CropEditor = ({ photo, session, onEdit, title, footer }) => {
     </>
   );
 
+  const panel = (
+    <>
+      <SizeReadout session={session} live={live} />
+      <View style={styles.tools}>
+        {nudging ? (
+          <NudgePad size={size} onEdit={onEdit} />
+        ) : (
+          <>
+            <TurnButton direction={-1} onEdit={onEdit} />
+            <StraightenDial session={session} live={live} onEdit={onEdit} />
+            <TurnButton direction={1} onEdit={onEdit} />
+          </>
+        )}
+      </View>
+      <PresetChips
+        step={step}
+        matchRatio={before && ratioOf(before)}
+        onEdit={onEdit}
+      />
+      {footer}
+      {HAS_POINTER && wide && !short && (
+        <StageNote center>{KEY_HINT}</StageNote>
+      )}
+    </>
+  );
   return (
-    <Stage title={title} left={left} right={right}>
+    <Stage panel={panel} title={title} left={left} right={right}>
       <CropCanvas
         photo={photo}
         session={session}
@@ -114,27 +134,6 @@ export const CropEditor = ({ photo, session, onEdit, title, footer }) => {
         comparing={comparing}
         onEdit={onEdit}
       />
-      <StagePanel>
-        <SizeReadout session={session} live={live} />
-        <View style={styles.tools}>
-          {nudging ? (
-            <NudgePad size={size} onEdit={onEdit} />
-          ) : (
-            <>
-              <TurnButton direction={-1} onEdit={onEdit} />
-              <StraightenDial session={session} live={live} onEdit={onEdit} />
-              <TurnButton direction={1} onEdit={onEdit} />
-            </>
-          )}
-        </View>
-        <PresetChips
-          step={step}
-          matchRatio={before && ratioOf(before)}
-          onEdit={onEdit}
-        />
-        {footer}
-        {HAS_POINTER && wide && <StageNote center>{KEY_HINT}</StageNote>}
-      </StagePanel>
       <Sheet
         title="Crop history"
         visible={inHistory}
@@ -153,7 +152,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
-    height: 60,
+    minHeight: 60,
     paddingHorizontal: space.sm,
     paddingBottom: space.xs,
   },

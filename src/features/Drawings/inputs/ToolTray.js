@@ -5,6 +5,8 @@ import { makeStyles, radius, space, useLayout } from '../../../theme';
 import { Icon, Text, Touchable } from '../../../widgets';
 import { TOOLS, toolLabel } from '../tools';
 
+const ONE_ROW_FROM = 660;
+
 /** A locked tool can still be pressed, so that it can say why it is locked. */
 const Tool = ({ name, selected, locked, onPress }) => {
   const styles = useStyles();
@@ -37,12 +39,12 @@ const Tool = ({ name, selected, locked, onPress }) => {
 
 export const ToolTray = ({ marking }) => {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const isOneRow = useLayout().width >= ONE_ROW_FROM;
   const paddingBottom = useSafeAreaInsets().bottom + space.xs;
   return (
     <View role="toolbar" style={[styles.tray, { paddingBottom }]}>
       {Object.keys(TOOLS).map(name => (
-        <View key={name} style={wide ? styles.tenth : styles.fifth}>
+        <View key={name} style={isOneRow ? styles.tenth : styles.fifth}>
           <Tool
             name={name}
             selected={name === marking.tool}
@@ -60,12 +62,12 @@ const useStyles = makeStyles(palette => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    padding: space.xs,
+    paddingTop: space.xs,
     borderTopWidth: 1,
     borderTopColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  fifth: { width: '20%', padding: 2 },
+  fifth: { width: '20%', padding: 1 },
   tenth: { flex: 1, maxWidth: 92, padding: 2 },
   tool: {
     minHeight: 48,

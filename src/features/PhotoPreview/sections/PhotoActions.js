@@ -60,7 +60,7 @@ export const PhotoActions = ({ photo }) => {
         </>
       )}
       <StageButton
-        icon={place ? 'albums' : 'albums-outline'}
+        icon={place ? 'bookmark' : 'bookmark-outline'}
         title={place ? `Ledger ${place}` : 'Ledger'}
         label={
           place ? 'Remove from ledger selection' : 'Add to ledger selection'
