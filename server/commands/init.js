@@ -1,15 +1,16 @@
 import { z } from 'zod';
+import { localZone } from '#rules/localZone.js';
 import { password, timeZone } from '#rules/schemas/accounts.js';
 import { email, fieldErrors, line } from '#rules/schemas/common.js';
 import { foundCompany } from '../accounts/company/service.js';
 import { hashPassword, randomPassword } from '../accounts/signIn/passwords.js';
-import { machineZone, withInstallation } from './installation.js';
+import { withInstallation } from './installation.js';
 
 const initOptions = z.object({
   company: line('A company name'),
   'admin-email': email,
   'admin-password': password.default(randomPassword),
-  'time-zone': timeZone.default(machineZone),
+  'time-zone': timeZone.default(localZone),
 });
 
 export const run = (config, given) => {

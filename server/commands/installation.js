@@ -1,7 +1,4 @@
-import moment from 'moment-timezone';
 import { listen, openInstallation } from '../server.js';
-
-export const machineZone = () => moment.tz.guess() ?? 'UTC';
 
 /** For commands, whose queries may take as long as the data needs. */
 export const withInstallation = async (config, work, options) => {

@@ -1,3 +1,4 @@
+import { localZone } from '#rules/localZone.js';
 import { foundCompany } from '../accounts/company/service.js';
 import {
   hashPassword,
@@ -6,7 +7,7 @@ import {
 } from '../accounts/signIn/passwords.js';
 import { userByEmail } from '../accounts/users/queries.js';
 import { openInstallation } from '../server.js';
-import { machineZone, serveUntilStopped } from './installation.js';
+import { serveUntilStopped } from './installation.js';
 
 const FIRST_ADMIN = 'admin@example.com';
 
@@ -23,7 +24,7 @@ const waitingAdmin = async platform => {
     const founding = {
       company: {
         name: 'My company',
-        time_zone: machineZone(),
+        time_zone: localZone(),
         needs_setup: true,
       },
       admin: { email: FIRST_ADMIN },

@@ -53,6 +53,9 @@ export const HolidaysField = ({ value, onChange, country, ...frame }) => {
       {value.length === 0 && (
         <Text variant="small" tone="soft">
           None yet. Schedules skip the days that you add here.
+          {place
+            ? ''
+            : ' Choose the company’s country to be offered its public holidays.'}
         </Text>
       )}
       {[...groupBy(shown, yearOf)].map(([year, dates]) => (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useCan } from '../data';
 import { useProject, useProjectsActiveFirst } from '../data/projects';
 import { FieldButton, FieldFrame } from '../widgets';
 import { ProjectStatus } from '../widgets/projects/ProjectStatus';
@@ -8,7 +9,11 @@ export const ProjectSheet = ({ value, title = 'Project', ...props }) => (
   <SearchSheet
     title={title}
     useResults={useProjectsActiveFirst}
-    emptyMessage="No projects yet."
+    emptyMessage={
+      useCan()('project.manage')
+        ? 'No projects yet. Create the first in Projects.'
+        : 'No projects yet. They appear once the office adds them.'
+    }
     rowOf={project => ({
       role: 'radio',
       'aria-checked': project.id === value,

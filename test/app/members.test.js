@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, setOnline, setUpApp, type } from './support/app';
 import { phone } from './support/phone';
 
@@ -44,6 +44,26 @@ test('a partner is added with their firm and trades, and a taken email is refuse
       trades: ['Wiring', 'Alarms'],
       email: null,
     },
+  ]);
+});
+
+test('a partner’s firm is added from their form, and the toast then offers their invitation', async () => {
+  const { admin } = await openMembers('people');
+  await press('Add person');
+  await type('Name', 'Pia Partner');
+  await type('Email', `pia-${admin.email}`);
+  await press('Partner', 'radio');
+  await press('New firm');
+  await type('Trade', 'Electrical');
+  fireEvent.changeText(screen.getAllByLabelText('Name').at(-1), 'Brightwire');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Save' })[0]);
+  await screen.findByRole('button', { name: 'Partner firm: Brightwire' });
+  await press('Save');
+  await press('Invite');
+  expect(await screen.findByText('Invite Pia Partner')).toBeOnTheScreen();
+  const [firm] = (await admin.get('/firms')).items;
+  expect((await admin.get('/users?role=partner')).items).toMatchObject([
+    { name: 'Pia Partner', firm_id: firm.id },
   ]);
 });
 

@@ -1,88 +1,19 @@
-import { z } from 'zod';
-import { password as newPassword, timeZone } from '#rules/schemas/accounts.js';
-import { email, line, orBlank } from '#rules/schemas/common.js';
-import { useChangeProfile, useCompany, useForm, useViewer } from '../../data';
-import { useChangeCompany } from '../../data/company';
-import { signOut } from '../../data/session';
-import { useSetPassword } from '../../data/viewer';
-import { Button, EMAIL_INPUT, Field, FormError, toast } from '../../widgets';
+import { lazy, Suspense } from 'react';
+import { Loading } from '../../widgets';
 import { Doorway } from '../../widgets/frame/Doorway';
-import { TimeZoneField } from './inputs/TimeZoneField';
 
-const setUp = z.object({
-  company_name: line('Company name'),
-  time_zone: timeZone,
-  name: line('Your name'),
-  email,
-  password: orBlank(newPassword),
-});
+// Needed once in a company's life, so its lists of places stay out of the first load.
+const SetUpForm = lazy(() =>
+  import('./sections/SetUpForm').then(m => ({ default: m.SetUpForm })),
+);
 
-export const SetUpScreen = () => {
-  const viewer = useViewer();
-  const company = useCompany();
-  const changeProfile = useChangeProfile();
-  const setPassword = useSetPassword();
-  const changeCompany = useChangeCompany();
-  const form = useForm({
-    schema: setUp,
-    defaults: {
-      company_name: '',
-      time_zone: company.time_zone,
-      name: '',
-      email: viewer.email,
-      password: '',
-    },
-    // Naming the company ends the set-up, so it goes last.
-    onSubmit: async ({ company_name, time_zone, password, ...profile }) => {
-      await changeProfile.run(profile);
-      if (password && viewer.may_set_password)
-        await setPassword.run({ password });
-      await changeCompany.run({ name: company_name, time_zone });
-      toast.success(`Welcome to Renosite. You sign in as ${profile.email}.`);
-    },
-  });
-  return (
-    <Doorway
-      title="Set up your company"
-      message="You can change all of this later."
-    >
-      <Field
-        form={form}
-        name="company_name"
-        label="Company name"
-        icon="business-outline"
-      />
-      <Field form={form} name="time_zone" as={TimeZoneField} />
-      <Field
-        form={form}
-        name="name"
-        label="Your name"
-        icon="person-outline"
-        autoComplete="name"
-      />
-      <Field
-        form={form}
-        name="email"
-        label="Your email"
-        icon="mail-outline"
-        hint="You sign in with this from now on."
-        autoComplete="username"
-        {...EMAIL_INPUT}
-      />
-      {viewer.may_set_password && (
-        <Field
-          form={form}
-          secret
-          name="password"
-          label="New password"
-          icon="lock-closed-outline"
-          hint="At least 12 characters. Leave it blank to keep the one you signed in with."
-          autoComplete="new-password"
-        />
-      )}
-      <FormError form={form} />
-      <Button title="Finish set-up" busy={form.busy} onPress={form.submit} />
-      <Button variant="text" title="Sign out" onPress={signOut} />
-    </Doorway>
-  );
-};
+export const SetUpScreen = () => (
+  <Doorway
+    title="Set up your company"
+    message="You can change all of this later."
+  >
+    <Suspense fallback={<Loading />}>
+      <SetUpForm />
+    </Suspense>
+  </Doorway>
+);

@@ -44,6 +44,10 @@ export const ContactsScreen = ({ navigation }) => {
   const contacts = useContacts({ q, kind });
   const [shown, setShown] = useState(null);
   const [editing, setEditing] = useState(null);
+  const add = mayManage && {
+    label: 'Add a contact',
+    onPress: () => setEditing({}),
+  };
 
   return (
     <Screen
@@ -57,7 +61,7 @@ export const ContactsScreen = ({ navigation }) => {
       ]}
       floating={
         mayManage && (
-          <FloatingButton label="New contact" onPress={() => setEditing({})} />
+          <FloatingButton label="New contact" onPress={add.onPress} />
         )
       }
     >
@@ -76,7 +80,7 @@ export const ContactsScreen = ({ navigation }) => {
         />
         <List
           query={contacts}
-          empty={q || kind ? NO_MATCH : NO_CONTACTS}
+          empty={q || kind ? NO_MATCH : { ...NO_CONTACTS, action: add }}
           renderItem={contact => (
             <Card flush>
               <PersonRow

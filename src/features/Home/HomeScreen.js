@@ -16,6 +16,7 @@ import { FirstSteps } from './sections/FirstSteps';
 import { Greeting, HomeBar } from './sections/Greeting';
 import { MenuTiles } from './sections/MenuTiles';
 import { MyTasks } from './sections/MyTasks';
+import { NoProjectYet } from './sections/NoProjectYet';
 import { OfflineProjects } from './sections/OfflineProjects';
 import { TakePhotoButton } from './sections/TakePhotoButton';
 
@@ -33,6 +34,7 @@ export const HomeScreen = () => {
         <View style={[styles.page, twoColumns && styles.columns]}>
           <Column gap={space.md} grow={twoColumns}>
             <FirstSteps />
+            <NoProjectYet />
             <PendingUploads />
             {can('dispatch.manage') && <DispatchCounts />}
             <ReportsToReview />

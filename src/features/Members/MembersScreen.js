@@ -1,5 +1,7 @@
 import { useFirms, usePeople, useVehicles } from '../../data';
 import { Screen, Tabs } from '../../widgets';
+import { ToastsAtFoot } from '../../widgets/overlays/toast';
+import { NextStep } from '../Home/sections/NextStep';
 import { FirmsPane } from './sections/FirmsPane';
 import { PeoplePane } from './sections/PeoplePane';
 import { VehiclesPane } from './sections/VehiclesPane';
@@ -8,6 +10,7 @@ const activeCount = query =>
   query.data?.filter(record => record.active !== false).length;
 
 export const MembersScreen = ({ navigation, route }) => {
+  const tab = route.params?.tab ?? 'people';
   const tabs = [
     {
       key: 'people',
@@ -30,11 +33,13 @@ export const MembersScreen = ({ navigation, route }) => {
   ];
   return (
     <Screen title="Members & Vehicles">
+      <NextStep after={tab === 'vehicles' ? 'vehicles' : 'people'} />
       <Tabs
         tabs={tabs}
-        value={route.params?.tab}
-        onChange={tab => navigation.setParams({ tab })}
+        value={tab}
+        onChange={key => navigation.setParams({ tab: key })}
       />
+      <ToastsAtFoot />
     </Screen>
   );
 };

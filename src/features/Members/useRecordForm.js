@@ -3,7 +3,7 @@ import { useForm } from '../../data';
 import { newId } from '../../device/ids';
 import { saveChanges, toast } from '../../widgets';
 
-/** The form behind adding or editing a person, firm or vehicle. */
+/** The form behind adding or editing a person, firm or vehicle. `offerAfterAdding` may give the toast an action. */
 export const useRecordForm = ({
   record,
   blank,
@@ -13,6 +13,7 @@ export const useRecordForm = ({
   format,
   onClose,
   onAdded,
+  offerAfterAdding,
 }) => {
   // Made once, so that sending again after a lost answer adds nothing twice.
   const [id] = useState(() => record?.id ?? newId());
@@ -27,7 +28,9 @@ export const useRecordForm = ({
           })
         : await save.run({ ...values, id });
       if (!saved) return false;
-      toast.success(`${saved.name} ${record ? 'saved' : 'added'}`);
+      toast.success(`${saved.name} ${record ? 'saved' : 'added'}`, {
+        action: record ? undefined : offerAfterAdding?.(saved, values),
+      });
       onClose();
       if (!record) onAdded?.(saved);
     },

@@ -96,11 +96,14 @@ export const SignInScreen = () => {
           icon="phone-portrait-outline"
           title="Have the Renosite app?"
           message="Your code works once, so use it where you will work."
-          action={{
-            label: 'Open in the app',
-            onPress: () => openLink(appLink),
-          }}
-        />
+        >
+          <Button
+            compact
+            variant="outline"
+            title="Open in the app"
+            onPress={() => openLink(appLink)}
+          />
+        </Banner>
       )}
       <Segments
         label="Sign in with"

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
+import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles, space, TARGET, useLayout } from '../../theme';
 import { CountBadge } from '../basics/Status';
 import { Text } from '../basics/Text';
@@ -70,6 +71,7 @@ export const Tabs = ({ tabs, value, onChange, swipe = true }) => {
   return (
     <TabView
       lazy
+      style={surfaceStyles.clipped}
       swipeEnabled={swipe}
       navigationState={{ index, routes: shown }}
       onIndexChange={next => onChange(shown[next].key)}

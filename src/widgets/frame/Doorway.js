@@ -5,10 +5,14 @@ import { Column } from '../basics/Stacks';
 import { Text } from '../basics/Text';
 import { SitePicture } from './SitePicture';
 
+const SHORT_BELOW = 700;
+
 /** The frame of the screens that come before the app: a picture above the form, or beside it. */
 export const Doorway = ({ title, message, children }) => {
   const styles = useStyles();
-  const { wide, width } = useLayout();
+  const { wide, width, height } = useLayout();
+  // On a short screen the picture gives way, so that the form's button is in view.
+  const bannerWidth = height < SHORT_BELOW ? 130 : 300;
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
@@ -20,7 +24,9 @@ export const Doorway = ({ title, message, children }) => {
         <View
           style={wide ? [styles.panel, { paddingLeft: left }] : styles.banner}
         >
-          <SitePicture width={wide ? Math.min(560, width * 0.4) : 300} />
+          <SitePicture
+            width={wide ? Math.min(560, width * 0.4) : bannerWidth}
+          />
           {wide && (
             <Text variant="figure" tone="onBrand" center style={styles.motto}>
               Every project, crew and site photo in one place
@@ -56,8 +62,7 @@ const useStyles = makeStyles(palette => ({
   sideBySide: { flexDirection: 'row' },
   banner: {
     alignItems: 'center',
-    paddingTop: 36,
-    paddingBottom: space.xl,
+    paddingVertical: space.lg,
     borderBottomLeftRadius: space.xl,
     borderBottomRightRadius: space.xl,
     backgroundColor: palette.brand,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles, useLayout } from '../../theme';
 import { EmptyState } from '../states/States';
 
-/** On a wide screen the list sits beside its detail; on a narrow one it stands alone. */
+/** On a wide screen the list sits beside its detail; on a narrow one it stands alone. An empty list needs no `placeholder`. */
 export const SplitView = ({ list, detail, placeholder, listWidth = 380 }) => {
   const styles = useStyles();
   const { wide } = useLayout();
@@ -13,7 +13,7 @@ export const SplitView = ({ list, detail, placeholder, listWidth = 380 }) => {
       </View>
       {wide && (
         <View style={styles.fill}>
-          {detail || <EmptyState {...placeholder} />}
+          {detail || (placeholder && <EmptyState {...placeholder} />)}
         </View>
       )}
     </View>

@@ -1,7 +1,10 @@
+import { countries } from 'countries-list';
 import { useMemo } from 'react';
 import { unique } from '#rules/collections.js';
+import { joined } from '#rules/text.js';
 import { formatInstant, timeZoneNames } from '#rules/time.js';
 import { ChoiceField } from '../../../widgets';
+import { countryOfZone } from '../zones';
 
 const PLACE_ZONE =
   /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
@@ -16,7 +19,10 @@ export const TimeZoneField = ({ value, ...props }) => {
       ]).map(zone => ({
         value: zone,
         label: zone.replace(/_/g, ' '),
-        detail: formatInstant(Date.now(), zone, 'HH:mm [now, UTC]Z'),
+        detail: joined([
+          countries[countryOfZone(zone)]?.name,
+          formatInstant(Date.now(), zone, 'HH:mm [now, UTC]Z'),
+        ]),
       })),
     [value],
   );

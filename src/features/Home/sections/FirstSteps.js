@@ -3,37 +3,7 @@ import { View } from 'react-native';
 import { useFirstSteps } from '../../../data/firstSteps';
 import { makeStyles, space } from '../../../theme';
 import { Card, ListRow, ProgressBar } from '../../../widgets';
-
-const STEPS = [
-  {
-    key: 'people',
-    icon: 'people-outline',
-    title: 'Add your people',
-    subtitle: 'Site staff and partners, with or without an account',
-    to: ['Members', { tab: 'people' }],
-  },
-  {
-    key: 'vehicles',
-    icon: 'car-outline',
-    title: 'Add a vehicle',
-    subtitle: 'So that no van is booked twice',
-    to: ['Members', { tab: 'vehicles' }],
-  },
-  {
-    key: 'projects',
-    icon: 'briefcase-outline',
-    title: 'Create a project',
-    subtitle: 'It holds the schedule, crew and photos',
-    to: ['ProjectEdit'],
-  },
-  {
-    key: 'events',
-    icon: 'calendar-outline',
-    title: 'Book a crew',
-    subtitle: 'They see it on their own Home',
-    to: ['Calendar'],
-  },
-];
+import { STEPS } from '../steps';
 
 export const FirstSteps = () => {
   const styles = useStyles();
@@ -53,7 +23,7 @@ export const FirstSteps = () => {
           value={(100 * count) / STEPS.length}
         />
       </View>
-      {STEPS.map(({ key, to, ...step }, index) => (
+      {STEPS.map(({ key, to, list, ...step }, index) => (
         <ListRow
           key={key}
           chevron
@@ -64,7 +34,7 @@ export const FirstSteps = () => {
             tone: 'success',
             subtitle: 'Done',
           })}
-          onPress={() => navigation.navigate(...to)}
+          onPress={() => navigation.navigate(...(done[key] ? list : to))}
         />
       ))}
     </Card>

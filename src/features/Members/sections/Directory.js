@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { fold } from '#rules/text.js';
 import { space, useLayout } from '../../../theme';
 import {
@@ -18,11 +19,25 @@ const EVERYTHING = [{ value: 'all', passes: () => true }];
 
 const inactiveLast = (a, b) => (a.active === false) - (b.active === false);
 
+/** Whether the editor of a new record is open. A link opens it with `add`, which is then spent. */
+const useAdding = kind => {
+  const navigation = useNavigation();
+  const isAsked = useRoute().params?.add === kind;
+  const [adding, setAdding] = useState(false);
+  useEffect(() => {
+    if (!isAsked) return;
+    setAdding(true);
+    navigation.setParams({ add: undefined });
+  }, [isAsked, navigation]);
+  return [adding, setAdding];
+};
+
 /**
  * A searchable list of one kind of record, with the chosen one beside it or in
  * a sheet. `describe` gives a record's row; `Detail` and `Editor` show and change it.
  */
 export const Directory = ({
+  kind,
   query,
   words,
   icon,
@@ -30,12 +45,13 @@ export const Directory = ({
   describe,
   Detail,
   Editor,
+  offerAfterAdding,
 }) => {
   const { wide } = useLayout();
   const [search, setSearch] = useState('');
   const [group, setGroup] = useState(groups[0].value);
   const [chosenId, setChosenId] = useState(null);
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useAdding(kind);
 
   const wanted = fold(search);
   const found = query.items.filter(record =>
@@ -83,7 +99,13 @@ export const Directory = ({
     <>
       <SplitView
         listWidth={460}
-        placeholder={{ icon, title: words.choose, message: words.chooseWhy }}
+        placeholder={
+          shown.length > 0 && {
+            icon,
+            title: words.choose,
+            message: words.chooseWhy,
+          }
+        }
         list={
           <Column grow gap={0}>
             <List
@@ -128,6 +150,7 @@ export const Directory = ({
       </Sheet>
       {adding && (
         <Editor
+          offerAfterAdding={offerAfterAdding}
           onClose={() => setAdding(false)}
           onAdded={record => wide && setChosenId(record.id)}
         />

@@ -1,24 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { firmCreate } from '#rules/schemas/accounts.js';
 import { countOf, joined } from '#rules/text.js';
 import { useFirms, usePeople } from '../../../data';
-import { useRemoveFirm, useSaveFirm } from '../../../data/members';
+import { useRemoveFirm } from '../../../data/members';
 import { useProjects } from '../../../data/projects';
 import {
   attempt,
   Avatar,
   Card,
   confirm,
-  Field,
-  FormSheet,
   IconDisc,
   ListRow,
   SectionTitle,
+  Sheet,
+  StatusWord,
   Text,
 } from '../../../widgets';
-import { useRecordForm } from '../useRecordForm';
+import { useInvite } from '../useInvite';
 import { Directory } from './Directory';
+import { FirmEditor } from './FirmEditor';
+import { PersonDetail, standingOf } from './PersonDetail';
 import { PersonEditor } from './PersonEditor';
 import { RecordActions, RecordSummary } from './RecordSummary';
 
@@ -34,40 +35,6 @@ const WORDS = {
     'Add the firms that you work with. Their people see only their own projects.',
   choose: 'Choose a firm',
   chooseWhy: 'See its people and the projects that it works on.',
-};
-
-const LABELS = { name: 'Name', trade: 'Trade' };
-
-const FirmEditor = props => {
-  const form = useRecordForm({
-    ...props,
-    blank: { name: '', trade: '' },
-    schema: firmCreate,
-    save: useSaveFirm(),
-    labels: LABELS,
-  });
-  return (
-    <FormSheet
-      form={form}
-      title={props.record ? 'Edit partner firm' : 'New partner firm'}
-      onClose={props.onClose}
-    >
-      <Field
-        form={form}
-        name="name"
-        label={LABELS.name}
-        icon={ICON}
-        autoCapitalize="words"
-      />
-      <Field
-        form={form}
-        name="trade"
-        label={LABELS.trade}
-        icon="hammer-outline"
-        hint="Other partners see this in place of the firm’s name, as in “Electrical partner”."
-      />
-    </FormSheet>
-  );
 };
 
 const Rows = ({ rows, none }) =>
@@ -88,12 +55,11 @@ const FirmDetail = ({ record: firm, onLeave }) => {
   const people = usePeople().items.filter(person => person.firm_id === firm.id);
   const projects = useProjects({ firm_id: firm.id });
   const removeFirm = useRemoveFirm();
-  const [editor, setEditor] = useState(null);
-  const closeEditor = () => setEditor(null);
-  const editPerson = record =>
-    setEditor(
-      <PersonEditor record={record} firmId={firm.id} onClose={closeEditor} />,
-    );
+  const invitation = useInvite();
+  // 'editor', 'newPerson' or a person's id.
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  const chosen = people.find(person => person.id === open);
   const go = (name, params) => {
     onLeave();
     navigation.navigate(name, params);
@@ -119,16 +85,17 @@ const FirmDetail = ({ record: firm, onLeave }) => {
       />
       <SectionTitle
         title="People"
-        action={{ label: 'Add person', onPress: () => editPerson() }}
+        action={{ label: 'Add person', onPress: () => setOpen('newPerson') }}
       />
       <Rows
         none="Nobody yet. Add the people who come to your sites."
         rows={people.map(person => ({
           key: person.id,
           title: person.name,
-          subtitle: person.active ? (person.phone ?? person.email) : 'Disabled',
+          subtitle: person.phone ?? person.email,
+          right: standingOf(person) && <StatusWord {...standingOf(person)} />,
           left: <Avatar name={person.name} />,
-          onPress: () => editPerson(person),
+          onPress: () => setOpen(person.id),
         }))}
       />
       <SectionTitle
@@ -159,8 +126,7 @@ const FirmDetail = ({ record: firm, onLeave }) => {
           {
             icon: 'create-outline',
             title: 'Edit',
-            onPress: () =>
-              setEditor(<FirmEditor record={firm} onClose={closeEditor} />),
+            onPress: () => setOpen('editor'),
           },
           people.length === 0 && {
             icon: 'trash-outline',
@@ -170,7 +136,26 @@ const FirmDetail = ({ record: firm, onLeave }) => {
           },
         ]}
       />
-      {editor}
+      {open === 'editor' && <FirmEditor record={firm} onClose={close} />}
+      {open === 'newPerson' && (
+        <PersonEditor
+          firmId={firm.id}
+          offerAfterAdding={invitation.offerAfterAdding}
+          onClose={close}
+        />
+      )}
+      {chosen && (
+        <Sheet title="Person" onClose={close}>
+          <PersonDetail
+            record={chosen}
+            onLeave={() => {
+              close();
+              onLeave();
+            }}
+          />
+        </Sheet>
+      )}
+      {invitation.sheet}
     </>
   );
 };
@@ -188,6 +173,7 @@ export const FirmsPane = () => {
   };
   return (
     <Directory
+      kind="firms"
       query={useFirms()}
       words={WORDS}
       icon={ICON}

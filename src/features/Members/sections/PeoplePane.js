@@ -1,6 +1,7 @@
 import { useFirms, usePeople } from '../../../data';
 import { personCaption } from '../../../pickers/captions';
 import { Avatar, StatusWord } from '../../../widgets';
+import { useInvite } from '../useInvite';
 import { Directory } from './Directory';
 import { PersonDetail, standingOf } from './PersonDetail';
 import { PersonEditor } from './PersonEditor';
@@ -33,6 +34,7 @@ const GROUPS = [
 
 export const PeoplePane = () => {
   const firms = useFirms().items;
+  const invitation = useInvite();
   const describe = person => {
     const standing = standingOf(person);
     return {
@@ -42,14 +44,20 @@ export const PeoplePane = () => {
     };
   };
   return (
-    <Directory
-      query={usePeople()}
-      words={WORDS}
-      icon="people-outline"
-      groups={GROUPS}
-      describe={describe}
-      Detail={PersonDetail}
-      Editor={PersonEditor}
-    />
+    <>
+      {' '}
+      <Directory
+        kind="people"
+        query={usePeople()}
+        words={WORDS}
+        icon="people-outline"
+        groups={GROUPS}
+        describe={describe}
+        Detail={PersonDetail}
+        Editor={PersonEditor}
+        offerAfterAdding={invitation.offerAfterAdding}
+      />
+      {invitation.sheet}
+    </>
   );
 };

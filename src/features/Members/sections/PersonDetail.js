@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFirms, useViewer } from '../../../data';
-import { useIssueCode, useSavePerson } from '../../../data/members';
+import { hasOpenWork } from '../../../data/handover';
+import { useSavePerson } from '../../../data/members';
 import { callPhone, writeMail } from '../../../device/links';
 import { personCaption } from '../../../pickers/captions';
 import { HandoverSheet } from '../../../pickers/HandoverSheet';
-import { attempt, Avatar, confirm } from '../../../widgets';
-import { InvitationSheet } from './InvitationSheet';
+import { attempt, Avatar, confirm, toast } from '../../../widgets';
+import { useInvite } from '../useInvite';
 import { PersonEditor } from './PersonEditor';
 import { RecordActions, RecordSummary } from './RecordSummary';
 
@@ -20,16 +21,10 @@ export const PersonDetail = ({ record: person, onLeave }) => {
   const navigation = useNavigation();
   const viewer = useViewer();
   const save = useSavePerson();
-  const issueCode = useIssueCode();
+  const invitation = useInvite();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   const { id, name, version, email, phone, active } = person;
-
-  const invite = () =>
-    attempt(async () => {
-      await issueCode.run(id);
-      setOpen('invitation');
-    });
 
   const disable = async () => {
     const agreed = await confirm({
@@ -39,15 +34,12 @@ export const PersonDetail = ({ record: person, onLeave }) => {
       confirmLabel: 'Disable',
       tone: 'error',
     });
-    if (
-      agreed &&
-      (await attempt(
-        () => save.run({ id, version, active: false }),
-        `${name} disabled`,
-      ))
-    ) {
-      setOpen('handover');
-    }
+    if (!agreed) return;
+    await attempt(async () => {
+      await save.run({ id, version, active: false });
+      toast.success(`${name} disabled`);
+      if (await hasOpenWork({ user_id: id })) setOpen('handover');
+    });
   };
 
   const enable = () =>
@@ -66,8 +58,8 @@ export const PersonDetail = ({ record: person, onLeave }) => {
         caption={personCaption(person, useFirms().items)}
         badges={[
           standingOf(person),
-          person.can_drive && { label: 'Can drive', tone: 'brand' },
-          person.on_board && { label: 'On the board', tone: 'brand' },
+          active && person.can_drive && { label: 'Can drive', tone: 'brand' },
+          active && person.on_board && { label: 'On the board', tone: 'brand' },
         ]}
       />
       <RecordActions
@@ -93,8 +85,8 @@ export const PersonDetail = ({ record: person, onLeave }) => {
             subtitle: email
               ? 'A link, QR code and one-time code'
               : 'Add an email first',
-            disabled: !email || issueCode.busy,
-            onPress: invite,
+            disabled: !email || invitation.busy,
+            onPress: () => invitation.invite(person),
           },
           {
             icon: 'briefcase-outline',
@@ -122,13 +114,7 @@ export const PersonDetail = ({ record: person, onLeave }) => {
         ]}
       />
       {open === 'editor' && <PersonEditor record={person} onClose={close} />}
-      {open === 'invitation' && issueCode.data && (
-        <InvitationSheet
-          person={person}
-          invitation={issueCode.data}
-          onClose={close}
-        />
-      )}
+      {invitation.sheet}
       <HandoverSheet
         person={person}
         visible={open === 'handover'}

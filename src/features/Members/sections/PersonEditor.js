@@ -3,7 +3,6 @@ import { userCreate } from '#rules/schemas/accounts.js';
 import { useFirms } from '../../../data';
 import { useSavePerson } from '../../../data/members';
 import { ROLE_LABELS } from '../../../pickers/captions';
-import { FirmPicker } from '../../../pickers/FirmPicker';
 import {
   ChipsField,
   EMAIL_INPUT,
@@ -11,6 +10,7 @@ import {
   FormSheet,
   SwitchField,
 } from '../../../widgets';
+import { FirmField } from '../inputs/FirmField';
 import { TradesField } from '../inputs/TradesField';
 import { useRecordForm } from '../useRecordForm';
 
@@ -46,7 +46,7 @@ const ROLE_HINTS = {
 };
 
 /** `firmId` starts a new person off as one of that firm's. */
-export const PersonEditor = ({ record, firmId, onClose, onAdded }) => {
+export const PersonEditor = ({ record, firmId, onClose, ...afterAdding }) => {
   const firms = useFirms().items;
   const form = useRecordForm({
     record,
@@ -59,7 +59,7 @@ export const PersonEditor = ({ record, firmId, onClose, onAdded }) => {
         ? ROLE_LABELS[value]
         : firms.find(firm => firm.id === value)?.name,
     onClose,
-    onAdded,
+    ...afterAdding,
   });
   const role = form.watch('role');
   const field = name => ({ form, name, label: LABELS[name] });
@@ -80,7 +80,7 @@ export const PersonEditor = ({ record, firmId, onClose, onAdded }) => {
         onChange={next => next !== 'partner' && leaveFirm()}
       />
       {role === 'partner' && (
-        <Field {...field('firm_id')} as={FirmPicker} icon="business-outline" />
+        <Field {...field('firm_id')} as={FirmField} icon="business-outline" />
       )}
       <Field
         {...field('email')}

@@ -133,6 +133,7 @@ const describe = vehicle => ({
 
 export const VehiclesPane = () => (
   <Directory
+    kind="vehicles"
     query={useVehicles()}
     words={WORDS}
     icon={ICON}

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { TabView } from 'react-native-tab-view';
+import { surfaceStyles } from '../../../device/surfaceStyles';
 import { makeStyles, space } from '../../../theme';
 import { Segments, SwipePage } from '../../../widgets';
 import { PANES } from '../panes';
@@ -28,6 +29,7 @@ export const FilesTab = ({ project }) => {
   return (
     <TabView
       lazy
+      style={surfaceStyles.clipped}
       navigationState={{ index, routes: PANES }}
       onIndexChange={next => show(PANES[next].key)}
       renderScene={({ route }) => (

@@ -15,7 +15,9 @@ export const PasswordSheet = ({ onClose, ...sheetProps }) => {
     defaults: { current_password: '', password: '' },
     onSubmit: async passwords => {
       await setPassword.run(passwords);
-      toast.success('Password saved. Your other devices are signed out.');
+      toast.success(
+        'Password saved. Any other device of yours must sign in again.',
+      );
       onClose();
     },
   });

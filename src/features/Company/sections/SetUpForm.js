@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { localZone } from '#rules/localZone.js';
+import {
+  companyPatch,
+  password as newPassword,
+  timeZone,
+} from '#rules/schemas/accounts.js';
+import { email, line, orBlank } from '#rules/schemas/common.js';
+import { useChangeProfile, useForm, useViewer } from '../../../data';
+import { useChangeCompany } from '../../../data/company';
+import { signOut } from '../../../data/session';
+import { useSetPassword } from '../../../data/viewer';
+import { Button, EMAIL_INPUT, Field, FormError, toast } from '../../../widgets';
+import { CountryField } from '../inputs/CountryField';
+import { TimeZoneField } from '../inputs/TimeZoneField';
+import { countryOfZone } from '../zones';
+
+const setUp = z.object({
+  company_name: line('Company name'),
+  time_zone: timeZone,
+  country: companyPatch.shape.country,
+  name: line('Your name'),
+  email,
+  password: orBlank(newPassword),
+});
+
+export const SetUpForm = () => {
+  const viewer = useViewer();
+  const changeProfile = useChangeProfile();
+  const setPassword = useSetPassword();
+  const changeCompany = useChangeCompany();
+  const form = useForm({
+    schema: setUp,
+    defaults: {
+      company_name: '',
+      time_zone: localZone(),
+      country: countryOfZone(localZone()),
+      name: '',
+      email: viewer.email,
+      password: '',
+    },
+    // Naming the company ends the set-up, so it goes last.
+    onSubmit: async ({
+      company_name,
+      time_zone,
+      country,
+      password,
+      ...profile
+    }) => {
+      await changeProfile.run(profile);
+      if (password && viewer.may_set_password)
+        await setPassword.run({ password });
+      await changeCompany.run({ name: company_name, time_zone, country });
+      toast.success(`Welcome to Renosite. You sign in as ${profile.email}.`);
+    },
+  });
+  return (
+    <>
+      <Field
+        form={form}
+        name="company_name"
+        label="Company name"
+        icon="business-outline"
+      />
+      <Field
+        form={form}
+        name="time_zone"
+        as={TimeZoneField}
+        onChange={zone => form.setValue('country', countryOfZone(zone))}
+      />
+      <Field form={form} name="country" as={CountryField} />
+      <Field
+        form={form}
+        name="name"
+        label="Your name"
+        icon="person-outline"
+        autoComplete="name"
+      />
+      <Field
+        form={form}
+        name="email"
+        label="Your email"
+        icon="mail-outline"
+        hint="You sign in with this from now on."
+        autoComplete="username"
+        {...EMAIL_INPUT}
+      />
+      {viewer.may_set_password && (
+        <Field
+          form={form}
+          secret
+          name="password"
+          label="New password"
+          icon="lock-closed-outline"
+          hint="At least 12 characters. Leave it blank to keep the one you signed in with."
+          autoComplete="new-password"
+        />
+      )}
+      <FormError form={form} />
+      <Button title="Finish set-up" busy={form.busy} onPress={form.submit} />
+      <Button variant="text" title="Sign out" onPress={signOut} />
+    </>
+  );
+};

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFirstSteps } from '../../../data/firstSteps';
+import { makeStyles } from '../../../theme';
+import { Banner } from '../../../widgets';
+import { STEPS } from '../steps';
+
+/** Leads a new company on from the step `after`, once that is done. */
+export const NextStep = ({ after }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { done } = useFirstSteps();
+  const next = done?.[after] && STEPS.find(step => !done[step.key]);
+  if (!next) return null;
+  return (
+    <Banner
+      icon={next.icon}
+      message={`Next step: ${next.title.toLowerCase()}`}
+      action={{
+        label: 'Continue',
+        onPress: () => navigation.navigate(...next.to),
+      }}
+      style={styles.strip}
+    />
+  );
+};
+
+const useStyles = makeStyles(() => ({ strip: { borderRadius: 0 } }));

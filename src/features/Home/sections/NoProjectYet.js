@@ -1,0 +1,19 @@
+import { isInHouse } from '#rules/permissions.js';
+import { useCompany, useViewer } from '../../../data';
+import { useProjectsActiveFirst } from '../../../data/projects';
+import { Banner } from '../../../widgets';
+
+/** Tells a newly invited partner why every screen is empty. */
+export const NoProjectYet = () => {
+  const { name } = useCompany();
+  const viewer = useViewer();
+  const projects = useProjectsActiveFirst();
+  if (isInHouse(viewer) || !projects.data || projects.items.length > 0)
+    return null;
+  return (
+    <Banner
+      title="You are not on a project yet"
+      message={`Once ${name} adds you to one, its schedule, photos and chat appear here.`}
+    />
+  );
+};
