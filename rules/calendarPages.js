@@ -68,9 +68,13 @@ export const stackTasks = tasks => {
       compareText(a.start_date, b.start_date),
   );
   for (const task of inOrder) {
-    const row = rows.find(each => each.at(-1).end_date < task.start_date);
+    const isClearOf = other =>
+      other.end_date < task.start_date || task.end_date < other.start_date;
+    const row = rows.find(each => each.every(isClearOf));
     if (row) row.push(task);
     else rows.push([task]);
   }
-  return rows;
+  return rows.map(row =>
+    row.sort((a, b) => compareText(a.start_date, b.start_date)),
+  );
 };

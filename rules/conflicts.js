@@ -1,4 +1,4 @@
-import { groupBy } from './collections.js';
+import { groupBy, unique } from './collections.js';
 import { resourcesOf } from './crew.js';
 import { describeSpan } from './eventTimes.js';
 
@@ -73,10 +73,24 @@ export const placeOf = ({ title, project_name }) =>
     : title;
 
 /** Who, where and when, as one sentence. */
-export const describeConflict = (conflict, zone) => {
+const obstacleOf = (conflict, zone) => {
   const when = describeSpan(conflict, zone);
-  if (conflict.event_id) {
-    return `${conflict.name} is also booked for ${placeOf(conflict)}, ${when}.`;
-  }
-  return `${conflict.name} is ${conflict.user_id ? 'off' : 'out of service'} ${when}.`;
+  return conflict.event_id
+    ? `also booked for ${placeOf(conflict)}, ${when}.`
+    : `${conflict.user_id ? 'off' : 'out of service'} ${when}.`;
 };
+
+export const describeConflict = (conflict, zone) =>
+  `${conflict.name} is ${obstacleOf(conflict, zone)}`;
+
+/** A sentence in two parts for each booking or absence in the way, naming all whom it holds. */
+export const describeConflicts = (conflicts, zone) =>
+  [...groupBy(conflicts, each => obstacleOf(each, zone))].map(
+    ([obstacle, held]) => {
+      const names = unique(held.map(each => each.name));
+      return {
+        who: names.join(', '),
+        what: `${names.length > 1 ? 'are' : 'is'} ${obstacle}`,
+      };
+    },
+  );

@@ -13,6 +13,7 @@ export const HISTORY_FIELDS = {
     name: 'Name',
     phase: 'Phase',
     duration_days: 'Duration',
+    idle_days: 'Days lost to delays',
     not_before: 'Not before',
     pinned_start: 'Pinned to',
     assignee_ids: 'Assignees',

@@ -20,3 +20,13 @@ export const daysToBook = ({ shown_start, shown_end }, calendar, today) => {
   );
   return { from, to: calendar.add(from, days - 1), days };
 };
+
+/** The same, but overdue work goes where the forecast puts it. */
+export const daysStillToBook = (task, calendar, today) =>
+  daysToBook(
+    task.shown_end < today
+      ? { shown_start: task.forecast_start, shown_end: task.forecast_end }
+      : task,
+    calendar,
+    today,
+  );

@@ -102,11 +102,13 @@ export const boardAxis = ({ span, from, hours }, { fine }) =>
         minUnitWidth: NARROWEST_HOUR / 60,
       };
 
+const LEAD_IN_MINUTES = 10;
+
 /** Where the board opens: on the working hours, or on the chosen day of the week. */
 export const boardOpening = ({ span, from, hours }, date) =>
   span === 'week'
     ? { unit: daysBetween(from, date) }
-    : { unit: (hours.start + hours.end) / 2, share: 0.5 };
+    : { unit: Math.max(0, hours.start - LEAD_IN_MINUTES) };
 
 /** The part of a span of minutes that the board shows, in the units of its axis. */
 export const onAxis = ({ span, days }, { start, end }) => {

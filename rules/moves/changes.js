@@ -18,6 +18,15 @@ const FIELD_GROUPS = {
   task: [
     ['not_before', 'pinned_start'],
     ['duration_days', 'idle_days'],
+    ['progress', 'actual_start', 'actual_finish'],
+    ['depends_on'],
+    ['assignee_ids'],
+    ['firm_id'],
+    ['name'],
+    ['phase'],
+    ['trade'],
+    ['note'],
+    ['position'],
   ],
   absence: [SPAN, ['user_id', 'vehicle_id'], ['reason']],
 };

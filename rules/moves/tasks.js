@@ -2,14 +2,32 @@ import { pick } from '../collections.js';
 import { firstDay } from '../eventTimes.js';
 import { planTasks } from '../scheduling.js';
 import { eventOnDate } from '../series.js';
-import { changeOf, differIn, eventEdit, inputsOf } from './changes.js';
+import { changeOf, differIn, eventEdit, touchedInputs } from './changes.js';
 
 // A plan is `{project, calendar, tasks}`, whose tasks carry their planned dates.
 
-const DATED_INPUTS = [...inputsOf('task'), 'start_date', 'end_date'];
+const OUTLINE = [
+  'id',
+  'project_id',
+  'name',
+  'start_date',
+  'end_date',
+  'not_before',
+  'pinned_start',
+  'duration_days',
+  'idle_days',
+];
 
-const outline = task =>
-  pick(task, ['id', 'project_id', 'name', ...DATED_INPUTS]);
+// A move may reach thousands of tasks, so it keeps their other fields only where it sets them.
+const outlinedChange = (before, after) => {
+  const fields = [
+    ...OUTLINE,
+    ...touchedInputs({ kind: 'task', before, after }),
+  ];
+  return differIn(fields, before, after)
+    ? changeOf('task', pick(before, fields), pick(after, fields))
+    : [];
+};
 
 /** Reschedules once with the patches (by task id) laid on, and lists every task that differs. */
 export const reschedule = ({ project, calendar, tasks }, patches) => {
@@ -18,15 +36,9 @@ export const reschedule = ({ project, calendar, tasks }, patches) => {
     start_date: project.start_date,
     calendar,
   });
-  return patched
-    .map((task, index) =>
-      changeOf(
-        'task',
-        outline(tasks[index]),
-        outline({ ...task, ...dates.get(task.id) }),
-      ),
-    )
-    .filter(({ before, after }) => differIn(DATED_INPUTS, before, after));
+  return patched.flatMap((task, index) =>
+    outlinedChange(tasks[index], { ...task, ...dates.get(task.id) }),
+  );
 };
 
 /** Task id -> the working days by which its start moves. */

@@ -13,7 +13,7 @@ import {
   yesOrNo,
 } from './common.js';
 import { eventCreate, eventPatch, eventRemoval } from './dispatch.js';
-import { taskFields } from './schedule.js';
+import { taskFields, templateUse } from './schedule.js';
 
 export const MOST_SHIFT_DAYS = 365;
 export const MOST_ABSENCE_DAYS = 31;
@@ -79,11 +79,8 @@ const takeBookings = yesOrNo.default(true);
 
 const slip = move('slip', {
   project_id: id,
-  task: taskFields
-    .pick({ duration_days: true, not_before: true, pinned_start: true })
-    .partial()
-    .extend({ id, version })
-    .optional(),
+  task: taskFields.partial().extend({ id, version }).optional(),
+  add_to_project: yesOrNo.optional(),
   old_starts: z.record(id, date, 'Give a start date for each task.').optional(),
   take_bookings: takeBookings,
 }).refine(({ task, old_starts }) => task || old_starts, {
@@ -92,6 +89,8 @@ const slip = move('slip', {
 });
 
 const replan = move('replan', { project_id: id, take_bookings: takeBookings });
+
+const template = move('template', { project_id: id, ...templateUse.shape });
 
 const copy = move('copy', {
   from_date: date,
@@ -123,8 +122,8 @@ const edit = move('edit', {
 
 export const moveRequest = z.discriminatedUnion(
   'kind',
-  [shift, absence, slip, replan, copy, edit],
-  'Kind must be one of: shift, absence, slip, replan, copy, edit.',
+  [shift, absence, slip, replan, template, copy, edit],
+  'Kind must be one of: shift, absence, slip, replan, template, copy, edit.',
 );
 
 export const undoRequest = z.object({

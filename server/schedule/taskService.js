@@ -52,6 +52,27 @@ const writeDrafts = async (call, { tasks, edits, removed }) => {
     .sort((a, b) => a.position - b.position);
 };
 
+/** What the tasks would become, refused if they would not make a sound plan. Writes nothing. */
+export const draftPlan = (
+  call,
+  { project, tasks, calendar },
+  changes,
+  reportedOn = call.today,
+) => {
+  checkCount(
+    tasks.length +
+      (changes.create?.length ?? 0) -
+      (changes.remove?.length ?? 0),
+  );
+  const draft = draftTasks(project, tasks, changes, {
+    today: call.today,
+    reportedOn,
+  });
+  checkLinks(draft.tasks, draft.edits);
+  checkLength(project, draft.tasks, calendar);
+  return draft;
+};
+
 /**
  * The one way to write tasks. It checks the whole plan first, reschedules once, tells those
  * whose dates moved, and answers the new plan. The caller has already authorised.
@@ -64,17 +85,12 @@ export const saveTasks = async (call, project, changes, options = {}) => {
   } = options;
   const calendar = projectCalendar(project, call.company);
   const rows = await tasksOfProjects(call, [project.id]);
-  checkCount(
-    rows.length + (changes.create?.length ?? 0) - (changes.remove?.length ?? 0),
+  const draft = draftPlan(
+    call,
+    { project, tasks: rows, calendar },
+    changes,
+    dateIn(report.reported_at, call.company.time_zone),
   );
-
-  const reportedOn = dateIn(report.reported_at, call.company.time_zone);
-  const draft = draftTasks(project, rows, changes, {
-    today: call.today,
-    reportedOn,
-  });
-  checkLinks(draft.tasks, draft.edits);
-  checkLength(project, draft.tasks, calendar);
   await checkAssignees(call, project, draft.edits, joining);
   await checkFirms(call, draft.edits);
 

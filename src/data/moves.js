@@ -10,6 +10,7 @@ const MOVED = [
   'tasks',
   'projects',
   'project_members',
+  'project_firms',
   'absences',
   'answers',
   'moves',

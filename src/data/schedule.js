@@ -7,7 +7,7 @@ import { DISPATCH_KINDS } from './events';
 import { useWithPending } from './outbox/hooks';
 import { useAll, useRead } from './reads';
 import { PENDING_IN_SCHEDULE, PENDING_IN_TASKS } from './taskProgress';
-import { useWrite } from './writes';
+import { refreshing, useWrite } from './writes';
 
 // Dates come from the tasks, their project and the company's calendar.
 const DATE_SOURCES = ['tasks', 'projects', 'companies'];
@@ -18,6 +18,7 @@ const scheduleRead = projectId => ({
   fetch: () => scheduleApi.read(projectId),
   follows: [...DATE_SOURCES, 'users', 'firms'],
   projectId,
+  enabled: Boolean(projectId),
   offline: true,
 });
 
@@ -59,16 +60,19 @@ export const useMyTasks = () => {
   return { ...query, items };
 };
 
-export const useSaveTask = () =>
-  useWrite(
-    ({ taskId, ...fields }) =>
-      taskId ? tasksApi.change(taskId, fields) : tasksApi.create(fields),
-    {
-      changes: [...CHANGES_PLAN.changes, 'project_members', 'project_firms'],
-    },
-  );
+/** Task id -> its planned start, as the server has it now. */
+export const readTaskStarts = refreshing(async projectId => {
+  const { tasks } = await scheduleApi.read(projectId);
+  return Object.fromEntries(tasks.map(task => [task.id, task.start_date]));
+});
 
-export const useDeleteTask = () => useWrite(tasksApi.remove, CHANGES_PLAN);
+export const createTask = refreshing(tasksApi.create, [
+  ...CHANGES_PLAN.changes,
+  'project_members',
+  'project_firms',
+]);
+
+export const removeTask = refreshing(tasksApi.remove, CHANGES_PLAN.changes);
 
 export const useSaveBaseline = () =>
   useWrite(scheduleApi.saveBaseline, CHANGES_PLAN);

@@ -34,7 +34,9 @@ const leavingPerson = (person, project_id) => ({
   wasLead: Boolean(project_id && person.is_lead),
   successorField: 'to_user_id',
   Picker: PeoplePicker,
-  hint: 'They join each project that the work is in.',
+  hint: project_id
+    ? 'They join this project, if they are not on it yet.'
+    : 'They join each project that the work is in.',
 });
 
 const leavingFirm = (firm, project_id) => ({
@@ -86,12 +88,20 @@ const OpenHandoverSheet = ({ leaver, onClose }) => {
               onChange={setSuccessorId}
               filter={other => other.id !== leaver.id}
             />
-            <Button
-              title={successorId ? 'Hand over' : 'Take off this work'}
-              variant={successorId ? 'solid' : 'outline'}
-              busy={handOver.busy}
-              onPress={() => apply(false)}
-            />
+            {successorId || hasWork(query.data) ? (
+              <Button
+                title={successorId ? 'Hand over' : 'Take off this work'}
+                variant={successorId ? 'solid' : 'outline'}
+                busy={handOver.busy}
+                onPress={() => apply(false)}
+              />
+            ) : (
+              <Button
+                title="Go on without a site lead"
+                variant="outline"
+                onPress={onClose}
+              />
+            )}
           </>
         ) : (
           <Button title="Done" onPress={onClose} />
@@ -105,7 +115,7 @@ const OpenHandoverSheet = ({ leaver, onClose }) => {
               {wasLead && (
                 <Banner
                   icon="star-outline"
-                  message={`${leaver.name} was the site lead. Whoever you choose becomes it.`}
+                  message={`${leaver.name} was the site lead. Whoever you choose leads it from now on.`}
                 />
               )}
               <OpenWork work={work} />

@@ -6,7 +6,13 @@ import {
   useChangeProject,
   useReleaseBookings,
 } from '../data/projects';
-import { ask, attempt, saveOverStale, Text } from '../widgets';
+import { ask, attempt, saveChanges, Text } from '../widgets';
+import { saveWithBookings } from './moves/moveActions';
+
+const WORDING = {
+  labels: FIELD_LABELS,
+  format: (value, field) => formatField(field, value),
+};
 
 /** Resolves to true to release the project's future bookings, false to keep them, or null when dismissed. */
 export const askToReleaseBookings = async projectId => {
@@ -37,14 +43,11 @@ export const useProjectSave = seen => {
   };
 
   return async edits => {
-    const saved = await saveOverStale({
-      save: (version, mine) => change.run({ ...mine, version }),
-      version: seen.version,
-      mine: edits,
-      seen,
-      labels: FIELD_LABELS,
-      format: (value, field) => formatField(field, value),
-    });
+    const save = () =>
+      saveChanges(change.run, { changed: edits, initial: seen }, WORDING);
+    const saved = await (edits.start_date
+      ? saveWithBookings(seen.id, save)
+      : save());
     if (edits.status === 'on_hold' && saved.status === 'on_hold') {
       await attempt(offerRelease);
     }

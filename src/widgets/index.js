@@ -9,7 +9,7 @@ export { Column, Divider, Row } from './basics/Stacks';
 export { Badge, CountBadge, ProgressBar, StatusWord } from './basics/Status';
 export { Text } from './basics/Text';
 export { Touchable } from './basics/Touchable';
-export { Chip, Chips } from './choosers/Chips';
+export { Chip, ChipRow, Chips } from './choosers/Chips';
 export { SearchPill } from './choosers/SearchPill';
 export { Segments } from './choosers/Segments';
 export { SwipePage, Tabs, TabStrip } from './choosers/Tabs';

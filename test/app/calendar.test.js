@@ -53,7 +53,7 @@ test('the editor asks for a title, warns of a clash and saves once confirmed', a
     'Van 1 is also booked for Tiling, Wed 10 Mar, 08:00–12:00.',
   );
   await press('Save anyway');
-  await screen.findByText('Booked');
+  await screen.findByText('Skip run on Wed 10 Mar booked');
   const { items } = await admin.get('/events');
   expect(items.map(event => event.conflicts.length)).toEqual([1, 1]);
 });

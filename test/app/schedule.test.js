@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { dateIn } from '#rules/time.js';
 import { newPlan } from '../support/plans.js';
 import { launchApp, press, setOnline, setUpApp, type } from './support/app';
 
@@ -86,6 +87,45 @@ test('the editor names a bad duration, and offers to add an assignee to the proj
   expect((await admin.get(`${plan.path}/members`)).items).toMatchObject([
     { name: 'Sam Site' },
   ]);
+});
+
+test('a save in the task editor is undone from its toast', async () => {
+  const { admin, plan, strip } = await newJob();
+  await renderApp({ as: admin, at: `${plan.path}/task?taskId=${strip.id}` });
+  await type('Name', 'Gut');
+  await type('Duration', '4');
+  await press('Save task');
+  await screen.findByText('Task saved');
+  expect((await plan.project()).finish_date).toBe(march(10));
+
+  await press('Undo');
+  await screen.findByText('Undone');
+  expect(await taskNames(plan)).toEqual(['Strip out', 'Tiling']);
+  expect((await plan.project()).finish_date).toBe(march(6));
+});
+
+test('a booking offers its task’s days, and follows when the project starts later', async () => {
+  const { admin, plan, tiling } = await newJob();
+  const bookedDays = async () =>
+    (await admin.get(`/events?project_id=${plan.id}`)).items.map(event =>
+      dateIn(event.starts_at, zone),
+    );
+  const zone = (await admin.get('/company')).time_zone;
+  await renderApp({
+    as: admin,
+    at: `/calendar/event?project_id=${plan.id}&task_id=${tiling.id}&title=Tiling`,
+  });
+  await press('Book then');
+  await press('Save');
+  await screen.findByText('Tiling from Wed 4 Mar booked');
+  expect(await bookedDays()).toEqual([4, 5, 6].map(march));
+
+  await launchApp({ at: `/project-editor/${plan.id}` });
+  await press(/^Start date/);
+  await press('Tuesday 3 March 2099');
+  await Promise.all([press('Save'), press('Move them')]);
+  await screen.findByText('Bookings moved');
+  expect(await bookedDays()).toEqual([5, 6, 9].map(march));
 });
 
 test('Progress labels a typed figure, draws the curve and hands back to the tasks', async () => {

@@ -4,9 +4,11 @@ import {
   daysOfPage,
   filterCalendar,
   hoursOn,
+  stackTasks,
   titleOfPage,
   turnPage,
 } from '#rules/calendarPages.js';
+import { describeConflicts } from '#rules/conflicts.js';
 import { replaceResource } from '#rules/crew.js';
 import {
   describeHoursOn,
@@ -132,4 +134,36 @@ test('a firm’s filter finds its headcount bookings and its named people', () =
     shown.events.map(({ id }) => id),
     [1, 2],
   );
+});
+
+test('a later project’s task fills a gap in a row of the week’s bars', () => {
+  const task = (project_name, from, to) => ({
+    project_name,
+    start_date: `2027-03-0${from}`,
+    end_date: `2027-03-0${to}`,
+  });
+  const [monday, friday] = [task('Elm', 1, 1), task('Elm', 5, 5)];
+  const [between, across] = [task('Oak', 2, 4), task('Yew', 4, 5)];
+  assert.deepEqual(stackTasks([monday, friday, between, across]), [
+    [monday, between, friday],
+    [across],
+  ]);
+});
+
+test('everyone held by one other booking is named once, in one sentence', () => {
+  const when = span('2027-03-10 08:00', '2027-03-10 12:00');
+  const tiling = { ...when, event_id: 'e', title: 'Tiling' };
+  const conflicts = [
+    { ...tiling, name: 'Ann', user_id: 'a' },
+    { ...when, name: 'Ben', user_id: 'b' },
+    { ...tiling, name: 'Van 1', vehicle_id: 'v' },
+    { ...tiling, name: 'Ann', user_id: 'a' },
+  ];
+  assert.deepEqual(describeConflicts(conflicts, zone), [
+    {
+      who: 'Ann, Van 1',
+      what: 'are also booked for Tiling, Wed 10 Mar, 08:00–12:00.',
+    },
+    { who: 'Ben', what: 'is off Wed 10 Mar, 08:00–12:00.' },
+  ]);
 });

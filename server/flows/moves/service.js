@@ -12,13 +12,14 @@ import { copy } from './kinds/copy.js';
 import { edit } from './kinds/edit.js';
 import { shift } from './kinds/shift.js';
 import { replan, slip } from './kinds/slip.js';
+import { template } from './kinds/template.js';
 import { refuseOversize } from './size.js';
 import { keyOfClash } from './undo.js';
 import { changeViews } from './views.js';
 import { writeChanges } from './write.js';
 
 // Each reads the records and answers `{title, changes, details?}`, writing nothing.
-const PLANNERS = { shift, absence, slip, replan, copy, edit };
+const PLANNERS = { shift, absence, slip, replan, template, copy, edit };
 
 const remember = async (call, move) => {
   const stored = await call.db
@@ -68,6 +69,7 @@ export const makeMove = async (call, request) => {
     await addBookedMembers(call, events, request.add_members);
   const stored = await writeChanges(call, changes, {
     confirm: request.confirm_conflicts,
+    joining: request.add_to_project,
     assessment,
   });
   await remember(call, {

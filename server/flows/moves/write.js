@@ -13,22 +13,33 @@ import { writeEvents } from '../../dispatch/events/write.js';
 import { loadProject } from '../../projects/access.js';
 import { saveTasks } from '../../schedule/taskService.js';
 
-const writeTasks = async (call, changes) => {
+const writeTasks = async (call, changes, joining) => {
   const edits = changes.filter(change => touchedInputs(change).length > 0);
   for (const [projectId, own] of groupBy(
     edits,
-    change => change.after.project_id,
+    ({ before, after }) => (after ?? before).project_id,
   )) {
-    const update = own.map(change => ({ id: change.id, ...patchOf(change) }));
-    await saveTasks(call, await loadProject(call, projectId), { update });
+    const writes = { create: [], update: [], remove: [] };
+    for (const change of own) {
+      const { id, before, after } = change;
+      if (!after) writes.remove.push(id);
+      else
+        writes[before ? 'update' : 'create'].push({ id, ...patchOf(change) });
+    }
+    const project = await loadProject(call, projectId);
+    await saveTasks(call, project, writes, { joining });
   }
 };
 
 /** Writes a move's changes through each area's own service, and answers them as stored. */
-export const writeChanges = async (call, changes, { confirm, assessment }) => {
+export const writeChanges = async (
+  call,
+  changes,
+  { confirm, assessment, joining },
+) => {
   const tasks = changesOfKind(changes, 'task');
   const absences = changesOfKind(changes, 'absence');
-  await writeTasks(call, tasks);
+  await writeTasks(call, tasks, joining);
   for (const { before, after } of absences)
     await (after ? createAbsence(call, after) : deleteAbsence(call, before));
   const events = await writeEvents(call, changesOfKind(changes, 'event'), {

@@ -59,7 +59,7 @@ const findTemplate = async (call, id) => {
   return template;
 };
 
-export const applyTemplate = async (
+export const tasksFromTemplate = async (
   call,
   project,
   { template_id, start_date },
@@ -76,7 +76,7 @@ export const applyTemplate = async (
   const needsDate = task =>
     task.not_before > firstDay ||
     (task.depends_on.length === 0 && from > project.start_date);
-  const create = datedFrom(template, from, calendar).map(task => ({
+  const tasks = datedFrom(template, from, calendar).map(task => ({
     ...task,
     id: ids.get(task.id),
     not_before: needsDate(task) ? task.not_before : null,
@@ -85,5 +85,10 @@ export const applyTemplate = async (
       task_id: ids.get(link.task_id),
     })),
   }));
-  return saveTasks(call, project, { create });
+  return { name: template.name, tasks };
+};
+
+export const applyTemplate = async (call, project, choice) => {
+  const { tasks } = await tasksFromTemplate(call, project, choice);
+  return saveTasks(call, project, { create: tasks });
 };

@@ -13,6 +13,7 @@ import {
 } from '../../widgets';
 import { CrewCard } from './sections/CrewCard';
 import { FirmCard } from './sections/FirmCard';
+import { TaskDaysNotice } from './sections/TaskDaysNotice';
 import { WhenCard } from './sections/WhenCard';
 import { WorkCard } from './sections/WorkCard';
 import { useEventForm } from './useEventForm';
@@ -38,6 +39,7 @@ const EventForm = ({ event, params }) => {
       <View style={[styles.sides, wide && styles.sideBySide]}>
         <Column gap={space.md} grow={wide}>
           <WorkCard {...editor} />
+          {!event && editor.task && <TaskDaysNotice {...editor} />}
           <WhenCard {...editor} mayRepeat={!event} />
         </Column>
         <Column gap={space.md} grow={wide}>

@@ -11,6 +11,7 @@ import {
   useVehicles,
 } from '../../data';
 import { useAvailability } from '../../data/events';
+import { useSchedule } from '../../data/schedule';
 import { newId } from '../../device/ids';
 import { askForScope } from '../../pickers/events/consent';
 import { saveBookings } from '../../pickers/moves/moveActions';
@@ -109,7 +110,8 @@ export const useEventForm = (latest, params) => {
           );
       if (!saved) return false;
       // Keeping someone else's values saves nothing, and so makes no move.
-      if (saved.changes) offerUndo(saved, event ? 'Booking saved' : 'Booked');
+      if (saved.changes)
+        offerUndo(saved, event ? 'Booking saved' : saved.title);
       return goBack();
     },
   });
@@ -118,6 +120,8 @@ export const useEventForm = (latest, params) => {
   const booking = bookingOf(values, zone, event?.id);
   const availability = useAvailability(booking).data;
   const outsiders = outsidersOf(values, event, availability);
+  const schedule = useSchedule(values.project_id).data;
+  const task = schedule?.tasks.find(({ id }) => id === values.task_id);
   const set = fields => {
     for (const [name, value] of Object.entries(fields)) {
       form.setValue(name, value, {
@@ -126,5 +130,14 @@ export const useEventForm = (latest, params) => {
       });
     }
   };
-  return { form, values, set, booking, availability, outsiders };
+  return {
+    form,
+    values,
+    set,
+    booking,
+    availability,
+    outsiders,
+    schedule,
+    task,
+  };
 };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { describeReach } from '#rules/moves/summary.js';
 import { addDays, startOfWeek } from '#rules/time.js';
 import { useToday, useWorkCalendar } from '../../data';
+import { ProjectPicker } from '../../pickers/ProjectPicker';
 import { space } from '../../theme';
 import {
   Card,
@@ -28,13 +29,20 @@ export const CopyBookingsScreen = ({ route }) => {
   const [days, setDays] = useState(1);
   const [source, setSource] = useDateParam(route);
   const [target, setTarget] = useState(null);
+  const [project_id, setProjectId] = useState(null);
 
   const isWeek = days === WEEK;
   const from_date = isWeek ? startOfWeek(source) : source;
   const to_date = isWeek
     ? startOfWeek(target ?? addDays(source, WEEK))
     : (target ?? calendar.add(source, 1));
-  const draft = useMoveDraft({ kind: 'copy', from_date, to_date, days });
+  const draft = useMoveDraft({
+    kind: 'copy',
+    from_date,
+    to_date,
+    days,
+    project_id,
+  });
   const { data: move, error, isPending } = draft.preview;
   const reach = move && describeReach(move.changes);
   const changeLength = length => {
@@ -75,6 +83,14 @@ export const CopyBookingsScreen = ({ route }) => {
             onChange={setTarget}
           />
         </Row>
+        <ProjectPicker
+          optional
+          label="Bookings of"
+          icon="briefcase-outline"
+          placeholder="All projects"
+          value={project_id}
+          onChange={setProjectId}
+        />
       </Card>
       {isPending && <Loading />}
       {move && !reach && (

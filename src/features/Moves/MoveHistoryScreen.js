@@ -12,6 +12,7 @@ const ICONS = {
   absence: 'medkit-outline',
   slip: 'git-commit-outline',
   replan: 'refresh-outline',
+  template: 'albums-outline',
   copy: 'copy-outline',
   edit: 'create-outline',
 };
@@ -26,11 +27,13 @@ const MoveCard = ({ move }) => {
         icon={ICONS[move.kind]}
         tone={move.undone_at ? 'neutral' : 'brand'}
         title={move.title}
-        subtitle={joined([
-          move.reach,
-          move.actor_name,
-          formatInstant(move.created_at, zone),
-        ])}
+        subtitle={joined(
+          [
+            move.reach,
+            joined([move.actor_name, formatInstant(move.created_at, zone)]),
+          ],
+          '\n',
+        )}
         right={
           move.undone_at ? (
             <Badge label="Undone" />
@@ -59,7 +62,7 @@ export const MoveHistoryScreen = () => (
         icon: 'arrow-undo-outline',
         title: 'No moves yet',
         message:
-          'Rain days, swaps, copies and changes on the board are listed here for 30 days, each with its Undo.',
+          'Rain days, swaps, copies and changes to bookings and tasks are listed here for 30 days, each with its Undo.',
       }}
     />
   </Screen>

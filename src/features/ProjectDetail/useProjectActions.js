@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LIMITS } from '#rules/limits.js';
 import { useCan } from '../../data';
-import { useArchiveProject, useReleaseBookings } from '../../data/projects';
+import {
+  useArchiveProject,
+  useReleaseBookings,
+  useRestoreProject,
+} from '../../data/projects';
 import {
   askToReleaseBookings,
   useProjectSave,
@@ -21,6 +25,7 @@ const STATUS_STEPS = [
 
 const useArchive = (project, onArchived) => {
   const archive = useArchiveProject();
+  const restore = useRestoreProject();
   const release = useReleaseBookings();
   return async () => {
     const agreed = await confirm({
@@ -34,7 +39,11 @@ const useArchive = (project, onArchived) => {
     if (releasing) await release.run(project.id);
     await archive.run(project.id);
     onArchived();
-    toast.success(`${project.name} archived`);
+    const bringBack = () =>
+      attempt(() => restore.run(project.id), `${project.name} restored`);
+    toast.success(`${project.name} archived`, {
+      action: { label: 'Restore', onPress: bringBack },
+    });
   };
 };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { countOf } from '#rules/text.js';
 import { useProjectMembers } from '../../data/projects';
-import { useDeleteTask, useSchedule } from '../../data/schedule';
+import { removeTask, useSchedule } from '../../data/schedule';
 import {
   attempt,
   Button,
@@ -33,7 +33,6 @@ const askToDelete = (task, { tasks }) => {
 
 const TaskEditor = ({ schedule, taskId }) => {
   const goBack = useGoBack();
-  const remove = useDeleteTask();
   const memberIds = (useProjectMembers(schedule.project_id).data ?? []).map(
     member => member.user_id,
   );
@@ -45,7 +44,7 @@ const TaskEditor = ({ schedule, taskId }) => {
   const deleteTask = async () => {
     if (!(await askToDelete(task, schedule))) return;
     form.reset();
-    if (await attempt(() => remove.run(task.id), 'Task deleted')) goBack();
+    if (await attempt(() => removeTask(task.id), 'Task deleted')) goBack();
   };
 
   if (taskId && !task) {

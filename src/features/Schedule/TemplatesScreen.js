@@ -3,12 +3,13 @@ import { countWorkingDays } from '#rules/progress.js';
 import { templateUse } from '#rules/schemas/schedule.js';
 import { countOf } from '#rules/text.js';
 import { useForm } from '../../data';
+import { applyMove } from '../../data/moves';
 import {
-  useApplyTemplate,
   useDeleteTemplate,
   useSchedule,
   useTemplates,
 } from '../../data/schedule';
+import { offerUndo } from '../../pickers/moves/undo';
 import {
   attempt,
   Button,
@@ -21,7 +22,6 @@ import {
   Loaded,
   Screen,
   Text,
-  toast,
   useGoBack,
 } from '../../widgets';
 
@@ -36,14 +36,14 @@ const sizeOf = template =>
 
 const TemplateSheet = ({ template, schedule, onClose }) => {
   const goBack = useGoBack();
-  const apply = useApplyTemplate();
   const remove = useDeleteTemplate();
   const form = useForm({
     schema: templateUse,
     defaults: { template_id: template.id, start_date: schedule.start_date },
     onSubmit: async choice => {
-      await apply.run({ projectId: schedule.project_id, ...choice });
-      toast.success(`Added ${countOf(template.task_count, 'task')}`);
+      const { project_id } = schedule;
+      const move = await applyMove({ kind: 'template', project_id, ...choice });
+      offerUndo(move, `Added ${countOf(template.task_count, 'task')}`);
       onClose();
       goBack();
     },

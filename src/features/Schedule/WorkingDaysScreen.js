@@ -3,9 +3,8 @@ import { ownCalendar } from '#rules/schemas/schedule.js';
 import { countOf } from '#rules/text.js';
 import { useCompany, useForm } from '../../data';
 import { useChangeProject, useProject } from '../../data/projects';
-import { useSchedule } from '../../data/schedule';
 import { HolidaysField } from '../../pickers/HolidaysField';
-import { offerBookings } from '../../pickers/moves/moveActions';
+import { saveWithBookings } from '../../pickers/moves/moveActions';
 import {
   WEEKDAY_NAMES,
   WorkingDaysField,
@@ -16,13 +15,12 @@ import {
   Field,
   FormError,
   Loaded,
-  saveOverStale,
+  saveChanges,
   Screen,
   SwitchField,
   useGoBack,
   useLeaveGuard,
 } from '../../widgets';
-import { startsOf } from './taskWords';
 
 const PARTS = [
   {
@@ -66,28 +64,15 @@ const CalendarForm = ({ project }) => {
   const goBack = useGoBack();
   const company = useCompany();
   const change = useChangeProject(project.id);
-  const schedule = useSchedule(project.id).data;
   const [seen] = useState(project);
   const form = useForm({
     schema: ownCalendar,
     defaults: { working_days: seen.working_days, holidays: seen.holidays },
     onSubmit: async (_values, { changed }) => {
-      const save = (version, mine) => change.run({ ...mine, version });
-      if (
-        !(await saveOverStale({
-          save,
-          version: seen.version,
-          mine: changed,
-          seen,
-        }))
-      )
-        return false;
-      if (schedule)
-        await offerBookings({
-          projectId: project.id,
-          oldStarts: startsOf(schedule),
-        });
-      return goBack();
+      const saved = await saveWithBookings(project.id, () =>
+        saveChanges(change.run, { changed, initial: seen }),
+      );
+      return saved ? goBack() : false;
     },
   });
   useLeaveGuard(form);

@@ -33,6 +33,3 @@ export const describeNewFinish = (schedule, { finish_date }) =>
   finish_date === schedule.finish_date
     ? `The planned finish stays ${formatDate(finish_date)}.`
     : `The planned finish becomes ${formatDate(finish_date)}.`;
-
-export const startsOf = ({ tasks }) =>
-  Object.fromEntries(tasks.map(task => [task.id, task.start_date]));

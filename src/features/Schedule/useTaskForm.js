@@ -5,13 +5,12 @@ import { taskFields } from '#rules/schemas/schedule.js';
 import { describeLink } from '#rules/taskLinks.js';
 import { listNames } from '#rules/text.js';
 import { useFirms, useForm, usePeople } from '../../data';
-import { useSaveTask } from '../../data/schedule';
+import { createTask, removeTask } from '../../data/schedule';
 import { newId } from '../../device/ids';
-import { offerBookings } from '../../pickers/moves/moveActions';
-import { ask, saveOverStale, Text } from '../../widgets';
+import { editTask } from '../../pickers/moves/moveActions';
+import { ask, attempt, saveOverStale, Text, toast } from '../../widgets';
 import { linkTo } from './inputs/LinksField';
 import { TASK_LABELS } from './sections/TaskFields';
-import { startsOf } from './taskWords';
 
 // Plans are mostly typed in order, so a new task follows the last one until told otherwise.
 const blankAfter = last => ({
@@ -55,11 +54,11 @@ const askToAdd = people => {
 };
 
 export const useTaskForm = ({ schedule, task, memberIds, onSaved }) => {
-  const saveTask = useSaveTask();
   const people = usePeople().items;
   const firms = useFirms().items;
   const [start] = useState(() => ({ seen: task, id: newId() }));
   const { seen } = start;
+  const { project_id } = schedule;
 
   const nameOf = id =>
     indexById([...people, ...firms, ...schedule.tasks]).get(id)?.name;
@@ -74,7 +73,11 @@ export const useTaskForm = ({ schedule, task, memberIds, onSaved }) => {
   const update = (changed, add_to_project) =>
     saveOverStale({
       save: (version, mine) =>
-        saveTask.run({ ...mine, taskId: seen.id, version, add_to_project }),
+        editTask({
+          project_id,
+          task: { ...mine, id: seen.id, version },
+          add_to_project,
+        }),
       version: seen.version,
       mine: changed,
       seen,
@@ -82,7 +85,16 @@ export const useTaskForm = ({ schedule, task, memberIds, onSaved }) => {
       format: (value, field) => inWords[field]?.(value),
     });
 
+  const create = async (values, add_to_project) => {
+    const { id } = start;
+    await createTask({ ...values, id, project_id, add_to_project });
+    const undo = () => attempt(() => removeTask(id), 'Undone');
+    toast.success('Task added', { action: { label: 'Undo', onPress: undo } });
+    return true;
+  };
+
   const onSubmit = async (values, { changed, initial }) => {
+    if (seen && Object.keys(changed).length === 0) return onSaved();
     const known = [...memberIds, ...initial.assignee_ids];
     const newcomers = people.filter(
       ({ id }) => values.assignee_ids.includes(id) && !known.includes(id),
@@ -90,18 +102,10 @@ export const useTaskForm = ({ schedule, task, memberIds, onSaved }) => {
     const add_to_project = newcomers.length > 0 && (await askToAdd(newcomers));
     if (add_to_project === null) return false;
 
-    const projectId = schedule.project_id;
     const saved = await (seen
       ? update(changed, add_to_project)
-      : saveTask.run({
-          ...values,
-          id: start.id,
-          project_id: projectId,
-          add_to_project,
-        }));
-    if (!saved) return false;
-    if (seen) await offerBookings({ projectId, oldStarts: startsOf(schedule) });
-    return onSaved();
+      : create(values, add_to_project));
+    return saved ? onSaved() : false;
   };
 
   return useForm({

@@ -1,22 +1,22 @@
-import { describeConflict } from '#rules/conflicts.js';
+import { describeConflicts } from '#rules/conflicts.js';
 import { useCompany } from '../../data';
 import { Banner, Column, Text } from '../../widgets';
 
-const MOST_SHOWN = 8;
+const MOST_SHOWN = 6;
 
 export const ConflictList = ({ conflicts, title }) => {
-  const zone = useCompany().time_zone;
-  if (conflicts.length === 0) return null;
+  const lines = describeConflicts(conflicts, useCompany().time_zone);
+  if (lines.length === 0) return null;
   return (
     <Banner tone="warning" title={title}>
-      <Column gap={6}>
-        {conflicts.slice(0, MOST_SHOWN).map((conflict, index) => (
-          <Text key={index} variant="small">
-            {describeConflict(conflict, zone)}
+      <Column>
+        {lines.slice(0, MOST_SHOWN).map(({ who, what }) => (
+          <Text key={what} variant="small" tone="soft">
+            <Text variant="label">{who}</Text> {what}
           </Text>
         ))}
-        {conflicts.length > MOST_SHOWN && (
-          <Text variant="label">And {conflicts.length - MOST_SHOWN} more.</Text>
+        {lines.length > MOST_SHOWN && (
+          <Text variant="label">And {lines.length - MOST_SHOWN} more.</Text>
         )}
       </Column>
     </Banner>

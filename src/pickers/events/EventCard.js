@@ -8,7 +8,7 @@ import { crewLine, eventLabel, seatsNotice, vehicleLine } from './eventWords';
 import { useProjectColor } from './useProjectColor';
 
 /** An event as seen on `date`, one of the days that it touches. */
-export const EventCard = ({ event, date, onPress }) => {
+export const EventCard = ({ event, date, inProject, onPress }) => {
   const styles = useStyles();
   const zone = useCompany().time_zone;
   const { fill } = useProjectColor()(event);
@@ -24,7 +24,7 @@ export const EventCard = ({ event, date, onPress }) => {
         <Row style={styles.heading}>
           <Column grow gap={0}>
             <Text variant="title">{event.title}</Text>
-            {event.project_name ? (
+            {event.project_name && !inProject ? (
               <Text variant="label" tone="soft">
                 {event.project_name}
               </Text>

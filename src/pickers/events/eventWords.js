@@ -5,7 +5,7 @@ import { countOf, listNames } from '#rules/text.js';
 export const crewLine = ({ people, firm_name, headcount }) =>
   [
     ...people.map(person => person.name),
-    firm_name && `${firm_name} × ${headcount}`,
+    firm_name && `${firm_name}\u00a0×\u00a0${headcount}`,
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { formatDate, startOfWeek } from '#rules/time.js';
 import { useCan } from '../../data';
 import { useDispatchCounts } from '../../data/home';
 import { weekSheetFile } from '../../data/moves';
 import { shareDownload } from '../../device/share';
 import { makeStyles, space } from '../../theme';
-import { ActionSheet, attempt, Chip } from '../../widgets';
+import { ActionSheet, attempt, Chip, ChipRow } from '../../widgets';
 
 const SHEET_LAYOUTS = [
   { by: 'person', icon: 'people-outline' },
@@ -86,16 +85,11 @@ export const DispatchActions = ({ date }) => {
   ];
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.row}
-      >
+      <ChipRow style={styles.row}>
         {(manages ? tools : [print]).map(tool => (
           <Chip key={tool.label} {...tool} />
         ))}
-      </ScrollView>
+      </ChipRow>
       {printing && (
         <PrintSheet
           monday={startOfWeek(date)}
@@ -107,6 +101,5 @@ export const DispatchActions = ({ date }) => {
 };
 
 const useStyles = makeStyles(() => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs },
+  row: { paddingHorizontal: space.md, paddingTop: space.xs },
 }));

@@ -2,6 +2,7 @@
 import { changesOfKind } from '#rules/moves/changes.js';
 import { countOf } from '#rules/text.js';
 import { applyMove, previewMove } from '../../data/moves';
+import { readTaskStarts } from '../../data/schedule';
 import { ask, Column, Text, toast } from '../../widgets';
 import { ConflictList } from '../events/ConflictList';
 import { saveWithConsent } from '../events/consent';
@@ -82,15 +83,26 @@ export const editBookings = (edit, message) =>
 export const slipTask = ({ projectId, task }) =>
   report(reschedule({ kind: 'slip', project_id: projectId, task }));
 
+/** A save of the task editor. It rejects when refused, so that the form can say why. */
+export const editTask = async request => {
+  const move = await reschedule({ kind: 'slip', ...request });
+  if (move) offerUndo(move, 'Task saved');
+  return Boolean(move);
+};
+
 export const replanProject = projectId =>
   report(
     reschedule({ kind: 'replan', project_id: projectId }),
     'Replanned from today',
   );
 
-/** After a save that gave tasks new dates. Silent when no booking would move. */
-export const offerBookings = ({ projectId, oldStarts }) =>
-  report(
-    reschedule({ kind: 'slip', project_id: projectId, old_starts: oldStarts }),
-    'Bookings moved',
-  );
+/** Runs a `save` that may give a project's tasks new dates, then offers to take their bookings along. */
+export const saveWithBookings = async (project_id, save) => {
+  const old_starts = await readTaskStarts(project_id);
+  const saved = await save();
+  if (saved) {
+    const request = { kind: 'slip', project_id, old_starts };
+    await report(reschedule(request), 'Bookings moved');
+  }
+  return saved;
+};

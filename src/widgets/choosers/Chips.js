@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { makeStyles, radius, space, TARGET } from '../../theme';
+import { makeStyles, radius, space, TARGET, useLayout } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { CountBadge } from '../basics/Status';
 import { Text } from '../basics/Text';
@@ -62,8 +62,11 @@ export const Chip = ({
 
 const SCROLLS_ACROSS = { scrollsAcross: '' };
 
-export const Chips = ({ options, value, onChange, style }) => {
+/** Scrolls under a finger. It wraps on a wide screen, since a mouse cannot swipe. */
+export const ChipRow = ({ style, children }) => {
   const styles = useStyles();
+  if (useLayout().wide)
+    return <View style={[styles.wrapped, style]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -73,23 +76,30 @@ export const Chips = ({ options, value, onChange, style }) => {
       style={styles.scroller}
       contentContainerStyle={[styles.row, style]}
     >
-      {options.map(option => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          count={option.count}
-          icon={option.icon}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {children}
     </ScrollView>
   );
 };
 
+export const Chips = ({ options, value, onChange, style }) => (
+  <ChipRow style={style}>
+    {options.map(option => (
+      <Chip
+        key={String(option.value)}
+        label={option.label}
+        count={option.count}
+        icon={option.icon}
+        selected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </ChipRow>
+);
+
 const useStyles = makeStyles(palette => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: space.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
     minHeight: TARGET,
     maxWidth: '100%',

@@ -18,6 +18,7 @@ export const DateSheet = ({
   value,
   today,
   min,
+  near,
   onPick,
 }) => {
   const pick = date => {
@@ -37,7 +38,13 @@ export const DateSheet = ({
       }
     >
       <Suspense fallback={<Loading />}>
-        <MonthPicker value={value} today={today} min={min} onPick={pick} />
+        <MonthPicker
+          value={value}
+          today={today}
+          min={min}
+          near={near}
+          onPick={pick}
+        />
       </Suspense>
     </Sheet>
   );
@@ -48,6 +55,7 @@ export const DateField = ({
   onChange,
   today,
   min,
+  near,
   clearable,
   placeholder = 'Choose a date',
   disabled,
@@ -73,6 +81,7 @@ export const DateField = ({
         value={value}
         today={today}
         min={min}
+        near={near}
         onPick={onChange}
       />
     </FieldFrame>

@@ -35,11 +35,12 @@ const Day = ({ date, marking, state, onPress }) => {
 
 const noHeading = () => null;
 
-export const MonthPicker = ({ value, today, min, onPick }) => {
+/** With no value yet, it opens on the month of `near`. */
+export const MonthPicker = ({ value, today, min, near, onPick }) => {
   const styles = useStyles();
   const theme = useCalendarTheme();
   const [month, setMonth] = useState(
-    value || min || today || moment().format('YYYY-MM-DD'),
+    value || near || min || today || moment().format('YYYY-MM-DD'),
   );
   const step = (icon, label, months) => (
     <IconButton

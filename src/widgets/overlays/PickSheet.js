@@ -70,9 +70,14 @@ const OpenPickSheet = ({
   const chosen = multiple ? (value ?? []) : [value];
   const searchable = options.length >= SEARCH_FROM;
   const wanted = fold(search.trim());
-  const matches = options.filter(option =>
-    fold(`${option.label} ${option.detail ?? ''}`).includes(wanted),
-  );
+  // Those chosen earlier lead a long list. Rows stay still while ticks come and go.
+  const [leading] = useState(multiple && searchable ? chosen : []);
+  const rank = option => (leading.includes(option.value) ? 0 : 1);
+  const matches = options
+    .filter(option =>
+      fold(`${option.label} ${option.detail ?? ''}`).includes(wanted),
+    )
+    .sort((a, b) => rank(a) - rank(b));
 
   const choose = option => {
     if (!multiple) onClose();

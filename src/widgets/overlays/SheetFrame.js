@@ -118,7 +118,7 @@ export const SheetFrame = ({
           style={[styles.content, { maxHeight: height * 0.88 }]}
         >
           <Row style={[styles.heading, wide && styles.dialogHeading]}>
-            <Column gap={0} grow>
+            <Column gap={0} grow style={styles.titles}>
               <Text role="heading" aria-level={2} variant="heading">
                 {title}
               </Text>
@@ -183,6 +183,7 @@ const useStyles = makeStyles(palette => ({
   },
   content: { flexShrink: 1 },
   heading: { paddingLeft: space.lg, paddingRight: 6, paddingBottom: space.xs },
+  titles: { paddingTop: 6, paddingBottom: space.xs },
   dialogHeading: { paddingTop: space.sm },
   top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   body: { padding: space.lg, paddingTop: space.xs, gap: space.md },

@@ -44,6 +44,7 @@ export const BookingMenu = ({
             other =>
               other.family === lane.family &&
               other.id !== lane.id &&
+              !(other.partner && !event.project_id) &&
               !isBookedIn(event, other),
           )}
         during={placeInPeriod([event], period)}

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { describeHoursOn } from '#rules/eventTimes.js';
 import { useCompany } from '../../../data';
-import { makeStyles, radius, space, TARGET } from '../../../theme';
+import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
 import { Column, Text } from '../../../widgets';
 import { TaskBar } from './TaskBar';
 
@@ -23,11 +23,12 @@ export const AbsenceBar = ({ absence, date, style }) => {
 /** One day's absences, tasks and milestones, side by side. */
 export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
   const styles = useStyles();
+  const { wide } = useLayout();
   if (absences.length + tasks.length === 0) return null;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >

@@ -1,8 +1,9 @@
 import { isMilestone } from '#rules/scheduling.js';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
-import { makeStyles, radius, space, TARGET } from '../../../theme';
+import { makeStyles, radius, TARGET } from '../../../theme';
 import { Column, Icon, Text, Touchable } from '../../../widgets';
 
+/** Outlined, as in the month, so that the plan is not taken for a booking. */
 export const TaskBar = ({ task, onPress, style }) => {
   const styles = useStyles();
   const { tint } = useProjectColor()(task);
@@ -10,7 +11,7 @@ export const TaskBar = ({ task, onPress, style }) => {
     <Touchable
       label={`${isMilestone(task) ? 'Milestone' : 'Task'}: ${task.name}, ${task.project_name}`}
       onPress={() => onPress(task)}
-      style={[styles.bar, { backgroundColor: tint }, style]}
+      style={[styles.bar, { borderColor: tint }, style]}
     >
       {isMilestone(task) && <Icon name="flag" size={14} />}
       <Column gap={0} grow>
@@ -25,11 +26,13 @@ export const TaskBar = ({ task, onPress, style }) => {
   );
 };
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(palette => ({
   bar: {
     minHeight: TARGET,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.sm,
+    borderWidth: 2,
+    backgroundColor: palette.card,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

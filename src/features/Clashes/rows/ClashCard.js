@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { placeOf } from '#rules/conflicts.js';
 import { describeSpan } from '#rules/eventTimes.js';
+import { joined } from '#rules/text.js';
 import { useCan, useCompany } from '../../../data';
 import { editBookings } from '../../../pickers/moves/moveActions';
 import { makeStyles, space } from '../../../theme';
@@ -40,10 +41,9 @@ const Fix = ({ event, fix }) => {
   };
   return (
     <>
-      <Text
-        variant="caption"
-        tone="soft"
-      >{`Nearest fix, for ${event.title}: ${fix.reasons.join(' · ')}`}</Text>
+      <Text variant="caption" tone="soft">
+        {`${fix.kind === 'swap' ? 'Stand-in for ' : ''}${event.title}: ${joined(fix.reasons)}`}
+      </Text>
       <Row>
         <Button
           variant="outline"

@@ -32,6 +32,7 @@ export const CrewCard = ({
   booking,
   availability,
   outsiders,
+  task,
 }) => {
   const zone = useCompany().time_zone;
   const [suggesting, setSuggesting] = useState(false);
@@ -105,6 +106,7 @@ export const CrewCard = ({
         <SuggestSheet
           booking={booking}
           size={values.user_ids.length || 2}
+          taskTrade={task?.trade}
           onUse={set}
           onClose={() => setSuggesting(false)}
         />

@@ -53,14 +53,20 @@ const crewOf = ({ people, vehicle }) => ({
   drivers: vehicle ? { [vehicle.id]: vehicle.driver_id } : {},
 });
 
-export const SuggestSheet = ({ booking, size: firstSize, onUse, onClose }) => {
+export const SuggestSheet = ({
+  booking,
+  size: firstSize,
+  taskTrade,
+  onUse,
+  onClose,
+}) => {
   const styles = useStyles();
   const [size, setSize] = useState(Math.min(firstSize, LARGEST_CREW));
-  const [trade, setTrade] = useState('');
+  const known = usePeople().items.flatMap(person => person.trades);
+  const ownTrade = known.includes(taskTrade) ? [taskTrade] : [];
+  const trades = unique([...ownTrade, ...known.sort()]);
+  const [trade, setTrade] = useState(ownTrade[0] ?? '');
   const [withVehicle, setWithVehicle] = useState(true);
-  const trades = unique(
-    usePeople().items.flatMap(person => person.trades),
-  ).sort();
   const query = useSuggestion({
     ...booking,
     size,

@@ -1,10 +1,9 @@
 import { describeDates } from '#rules/scheduling.js';
-import { useSchedule } from '../../../data/schedule';
 import { ProjectPicker } from '../../../pickers/ProjectPicker';
 import { Card, ChoiceField, Field } from '../../../widgets';
 
-const TaskField = ({ form, values, set }) => {
-  const tasks = (useSchedule(values.project_id).data?.tasks ?? []).filter(
+const TaskField = ({ form, values, set, schedule }) => {
+  const tasks = schedule.tasks.filter(
     task => task.progress < 100 || task.id === values.task_id,
   );
   if (tasks.length === 0) return null;
@@ -26,14 +25,17 @@ const TaskField = ({ form, values, set }) => {
       options={tasks.map(task => ({
         value: task.id,
         label: task.name,
-        detail: describeDates(task),
+        detail: describeDates({
+          start_date: task.shown_start,
+          end_date: task.shown_end,
+        }),
       }))}
       onChange={nameAfterTask}
     />
   );
 };
 
-export const WorkCard = ({ form, values, set }) => {
+export const WorkCard = ({ form, values, set, schedule }) => {
   const leaveProject = id => {
     if (id !== values.project_id)
       set({ task_id: null, ...(!id && { firm_id: null }) });
@@ -49,8 +51,8 @@ export const WorkCard = ({ form, values, set }) => {
         optional
         onChange={leaveProject}
       />
-      {values.project_id ? (
-        <TaskField form={form} values={values} set={set} />
+      {schedule ? (
+        <TaskField form={form} values={values} set={set} schedule={schedule} />
       ) : null}
       <Field
         form={form}

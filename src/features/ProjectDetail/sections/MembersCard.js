@@ -112,7 +112,7 @@ export const MembersCard = ({ projectId, mayManage, onLeft }) => {
                 form={form}
                 name="role_in_project"
                 label="Role in this project"
-                placeholder="Carpenter"
+                placeholder="Such as carpenter"
               />
               <Field
                 form={form}

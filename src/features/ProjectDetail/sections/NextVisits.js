@@ -32,7 +32,8 @@ export const NextVisits = ({ projectId }) => {
       {events.map(event => (
         <EventCard
           key={event.id}
-          event={{ ...event, project_name: null }}
+          inProject
+          event={event}
           date={date}
           onPress={() => setOpenId(event.id)}
         />

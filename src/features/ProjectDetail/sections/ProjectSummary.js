@@ -12,6 +12,7 @@ import {
 import { PlaceSheet } from './PlaceSheet';
 
 const progressNote = project => {
+  if (project.task_count === 0 && project.progress === 0) return 'No tasks yet';
   const planned = plannedProgressOf(project);
   return joined([
     project.progress_mode === 'manual' ? 'Typed figure' : 'From tasks',

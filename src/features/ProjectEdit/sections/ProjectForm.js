@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { pick } from '#rules/collections.js';
 import { FIELD_LABELS, STATUS_LABELS } from '#rules/projects.js';
@@ -90,6 +91,7 @@ export const ProjectForm = ({ stored }) => {
     onSubmit: seen ? changes.submit : submitNew,
   });
   useLeaveGuard(form);
+  const startDate = useWatch({ control: form.control, name: 'start_date' });
 
   const field = (name, icon) => ({
     form,
@@ -149,6 +151,7 @@ export const ProjectForm = ({ stored }) => {
             grow={wide}
             clearable
             today={today}
+            near={startDate}
           />
         </View>
         <Field

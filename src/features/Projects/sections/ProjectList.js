@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { STATUS_LABELS } from '#rules/projects.js';
 import { useProjectCounts } from '../../../data/projects';
 import { optionsOf } from '../../../pickers/options';
-import { makeStyles, space, useLayout } from '../../../theme';
+import { makeStyles, space } from '../../../theme';
 import {
   Chips,
   Column,
@@ -43,7 +43,6 @@ const emptyState = (filters, onNew) =>
 
 export const ProjectList = ({ projects, filters, openId, onOpen, onNew }) => {
   const styles = useStyles();
-  const { wide } = useLayout();
   const counts = useProjectCounts(filters.countQuery).data;
   const [filtering, setFiltering] = useState(false);
   return (
@@ -68,7 +67,7 @@ export const ProjectList = ({ projects, filters, openId, onOpen, onNew }) => {
         onChange={show =>
           filters.set({ show: show === 'all' ? undefined : show })
         }
-        style={[styles.chips, wide && styles.wrapped]}
+        style={styles.chips}
       />
       <List
         query={projects}
@@ -99,6 +98,4 @@ const useStyles = makeStyles(() => ({
   },
   pill: { flex: 1 },
   chips: { paddingHorizontal: space.md },
-  // A mouse cannot swipe to the chips that do not fit.
-  wrapped: { width: '100%', flexWrap: 'wrap', rowGap: 0 },
 }));

@@ -42,6 +42,7 @@ export const BookingList = ({ projectId, query, header }) => {
         />
       )}
       <EventCard
+        inProject
         event={event}
         date={date}
         onPress={() => setEventId(event.id)}

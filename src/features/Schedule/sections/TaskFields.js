@@ -29,14 +29,15 @@ const ON_PROJECT = { label: 'On this project', tone: 'brand' };
 
 export const TaskFields = ({
   form,
-  schedule: { tasks, today },
+  schedule: { tasks, today, finish_date },
   task,
   memberIds,
 }) => {
   const firms = useFirms().items;
   const others = tasks.filter(other => other.id !== task?.id);
   const named = name => ({ form, name, label: TASK_LABELS[name] });
-  const dated = name => ({ ...named(name), as: DateField, today });
+  const near = task?.start_date ?? finish_date;
+  const dated = name => ({ ...named(name), as: DateField, today, near });
   return (
     <>
       <Card title="Work" icon="hammer-outline">

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFinished } from '#rules/scheduling.js';
+import { daysStillToBook } from '#rules/taskDays.js';
+import { createCalendar } from '#rules/workingDays.js';
 import { slipTask } from '../../../pickers/moves/moveActions';
 import { Button, Divider, Row } from '../../../widgets';
 import { useNudge } from '../useNudge';
@@ -7,13 +9,16 @@ import { ProgressSheet } from './ProgressSheet';
 import { TaskFacts } from './TaskFacts';
 import { TaskNudge } from './TaskNudge';
 
-const bookingFor = task => ({
-  project_id: task.project_id,
-  task_id: task.id,
-  title: task.name,
-  date: task.shown_start,
-  days: String(Math.max(1, task.duration_days)),
-});
+const bookingFor = (task, { calendar, today }) => {
+  const { from, days } = daysStillToBook(task, createCalendar(calendar), today);
+  return {
+    project_id: task.project_id,
+    task_id: task.id,
+    title: task.name,
+    date: from,
+    days: String(days),
+  };
+};
 
 const PlannerSheet = ({ schedule, task, onClose }) => {
   const navigation = useNavigation();
@@ -21,7 +26,8 @@ const PlannerSheet = ({ schedule, task, onClose }) => {
   const projectId = task.project_id;
   const saveDates = () =>
     slipTask({ projectId, task: { ...nudge.patch, version: task.version } });
-  const book = () => navigation.navigate('EventEdit', bookingFor(task));
+  const book = () =>
+    navigation.navigate('EventEdit', bookingFor(task, schedule));
   const edit = () =>
     navigation.navigate('TaskEdit', { projectId, taskId: task.id });
 

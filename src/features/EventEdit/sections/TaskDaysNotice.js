@@ -1,0 +1,29 @@
+import { describeDates } from '#rules/scheduling.js';
+import { daysStillToBook } from '#rules/taskDays.js';
+import { addDays, daysBetween } from '#rules/time.js';
+import { createCalendar } from '#rules/workingDays.js';
+import { Banner } from '../../../widgets';
+
+/** Shown while a new booking starts on a day when its task is not due to be worked. */
+export const TaskDaysNotice = ({ task, schedule, values, set }) => {
+  const calendar = createCalendar(schedule.calendar);
+  const { from, to, days } = daysStillToBook(task, calendar, schedule.today);
+  const { start_date, end_date } = values;
+  if (from <= start_date && start_date <= to) return null;
+
+  const nights = Math.max(0, daysBetween(start_date, end_date));
+  const takeItsDays = () =>
+    set({
+      start_date: from,
+      end_date: addDays(from, nights),
+      repeat_kind: days > 1 ? 'working_days' : null,
+      ...(days > 1 && { repeat_count: days }),
+    });
+  return (
+    <Banner
+      icon="list-outline"
+      message={`The task is due ${describeDates({ start_date: from, end_date: to })}.`}
+      action={{ label: 'Book then', onPress: takeItsDays }}
+    />
+  );
+};
