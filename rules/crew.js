@@ -6,6 +6,9 @@ import { listNames } from './text.js';
 
 export const resourcesOf = event => [...event.user_ids, ...event.vehicle_ids];
 
+/** The person or vehicle that an absence or a conflict is about. */
+export const resourceIdOf = ({ user_id, vehicle_id }) => user_id ?? vehicle_id;
+
 /** Only those pairs of vehicle and driver that are both still booked. */
 export const driversAboard = ({ user_ids, vehicle_ids, drivers }) =>
   Object.fromEntries(

@@ -1,3 +1,5 @@
+import { invalid } from './errors.js';
+
 export const formatCoordinates = ({ lat, lng }) =>
   `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
@@ -8,4 +10,11 @@ export const PIN_PROBLEMS = {
   ambiguous: 'Several towns fit this address.',
   no_country: 'The company has no country set, so towns cannot be looked up.',
   unreachable: 'The address service did not answer. It will be tried again.',
+};
+
+export const refuseHalfPlace = ({ lat, lng }) => {
+  if ((lat == null) !== (lng == null))
+    throw invalid({
+      [lat == null ? 'lat' : 'lng']: 'Give both coordinates, or neither.',
+    });
 };

@@ -1,5 +1,11 @@
 import { LIMITS } from './limits.js';
-import { DAY_MS, WITH_YEAR, addMilliseconds, formatDate } from './time.js';
+import {
+  addMilliseconds,
+  DAY_MS,
+  daysBefore,
+  formatDate,
+  WITH_YEAR,
+} from './time.js';
 
 export const STATUS_LABELS = {
   planned: 'Planned',
@@ -80,5 +86,4 @@ export const purgeTime = archivedAt =>
   addMilliseconds(archivedAt, LIMITS.archiveDays * DAY_MS);
 
 /** Projects archived at or before this instant can no longer be restored. */
-export const purgeCutoff = now =>
-  addMilliseconds(now, -LIMITS.archiveDays * DAY_MS);
+export const purgeCutoff = now => daysBefore(now, LIMITS.archiveDays);

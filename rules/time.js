@@ -50,6 +50,9 @@ export const latest = times => times.reduce((a, b) => (b > a ? b : a));
 export const addMilliseconds = (instant, milliseconds) =>
   new Date(Date.parse(instant) + milliseconds).toISOString();
 
+export const daysBefore = (instant, days) =>
+  addMilliseconds(instant, -days * DAY_MS);
+
 export const isTimeZone = zone => moment.tz.zone(zone) !== null;
 
 export const timeZoneNames = () => moment.tz.names();

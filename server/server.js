@@ -2,10 +2,10 @@ import { authenticate } from './accounts/signIn/sessions.js';
 import { areas } from './areas.js';
 import { buildHttpApp } from './platform/http/app.js';
 import { openPlatform } from './platform/platform.js';
-import { membersOf } from './projects/audience.js';
+import { loadMemberships } from './projects/access.js';
 
 export const openInstallation = (config, options) =>
-  openPlatform(config, { areas, membersOf, ...options });
+  openPlatform(config, { areas, loadMemberships, ...options });
 
 export const buildApi = platform => buildHttpApp(platform, authenticate);
 

@@ -1,3 +1,4 @@
+import { resourceIdOf } from '../crew.js';
 import { joined } from '../text.js';
 import { spansOverlap } from '../timeline/lanes.js';
 import { clockOf, describeMinutes } from '../timeline/words.js';
@@ -34,8 +35,7 @@ export const bookingOf = ({ record: event, start, end }, period, editable) => {
 
 const clashesIn = (event, lane) =>
   event.conflicts.some(
-    ({ user_id, vehicle_id }) =>
-      !lane.exclusive || (user_id ?? vehicle_id) === lane.id,
+    conflict => !lane.exclusive || resourceIdOf(conflict) === lane.id,
   );
 
 export const laneOf = (

@@ -1,5 +1,5 @@
 import { indexById, sameItems, sameValue } from '../collections.js';
-import { resourcesOf } from '../crew.js';
+import { resourceIdOf, resourcesOf } from '../crew.js';
 import { compareText, fold } from '../text.js';
 import { bookingOf, laneOf } from './lane.js';
 import { placeInPeriod } from './period.js';
@@ -124,7 +124,7 @@ export const boardBuilder = (period, { editable, known = true }) => {
     })),
     placeAbsences: placer(period, item => ({
       ...item,
-      laneIds: [item.record.user_id ?? item.record.vehicle_id],
+      laneIds: [resourceIdOf(item.record)],
     })),
     buildLane: laneBuilder({ period, editable, known }),
   };

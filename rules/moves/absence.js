@@ -1,5 +1,5 @@
 import { pick } from '../collections.js';
-import { replaceResource } from '../crew.js';
+import { replaceResource, resourceIdOf } from '../crew.js';
 import { isLong } from '../eventTimes.js';
 import { changeOf, eventEdit, inputsOf } from './changes.js';
 
@@ -25,11 +25,7 @@ const cover = (event, absence, standInId, newId) => {
   return [
     eventEdit(event, {
       ...part,
-      ...replaceResource(
-        event,
-        absence.user_id ?? absence.vehicle_id,
-        standInId,
-      ),
+      ...replaceResource(event, resourceIdOf(absence), standInId),
     }),
     ...rest.map(span =>
       changeOf('event', null, {

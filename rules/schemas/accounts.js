@@ -6,6 +6,7 @@ import { isTimeZone } from '../time.js';
 import {
   clockTime,
   date,
+  editOf,
   email,
   flag,
   id,
@@ -114,10 +115,7 @@ export const firmCreate = z.object({
   trade: optionalLine(LIMITS.nameLength),
 });
 
-export const firmPatch = firmCreate
-  .omit({ id: true })
-  .extend({ version })
-  .partial();
+export const firmPatch = editOf(firmCreate);
 
 export const userCreate = z.object({
   id: id.optional(),
@@ -137,10 +135,7 @@ export const userCreate = z.object({
   on_board: yesOrNo.optional(),
 });
 
-export const userPatch = userCreate
-  .omit({ id: true })
-  .extend({ version })
-  .partial();
+export const userPatch = editOf(userCreate);
 
 export const userQuery = pageQuery.extend({
   q: searchText,
@@ -157,9 +152,6 @@ export const vehicleCreate = z.object({
   active: yesOrNo.optional(),
 });
 
-export const vehiclePatch = vehicleCreate
-  .omit({ id: true })
-  .extend({ version })
-  .partial();
+export const vehiclePatch = editOf(vehicleCreate);
 
 export const vehicleQuery = pageQuery.extend({ active: flag });

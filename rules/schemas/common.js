@@ -116,6 +116,13 @@ export const version = z
   .max(2 ** 31 - 1)
   .optional();
 
+/** An edit of what `create` makes: any of its fields but the id, and the version that was seen. */
+export const editOf = create =>
+  create.omit({ id: true }).extend({ version }).partial();
+
+export const storageKey = missing =>
+  z.string(missing).min(1, missing).max(200, 'This is not a storage key.');
+
 /** A yes or no in a query string. */
 export const flag = z.stringbool('Use true or false.').optional();
 

@@ -5,6 +5,7 @@ import { daysBetween } from '../time.js';
 import {
   clockTime,
   date,
+  editOf,
   flag,
   id,
   idList,
@@ -206,7 +207,4 @@ export const crewCreate = z.object({
   vehicle_ids: idList.optional(),
 });
 
-export const crewPatch = crewCreate
-  .omit({ id: true })
-  .extend({ version })
-  .partial();
+export const crewPatch = editOf(crewCreate);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { unique } from '../collections.js';
 import { LIMITS } from '../limits.js';
-import { id, line, version } from './common.js';
+import { id, line, storageKey, version } from './common.js';
 
 export const DOCUMENT_NAME_LENGTH = 255;
 
@@ -20,10 +20,7 @@ export const documentName = z.object({
 export const documentCreate = documentName.extend({
   id: id.optional(),
   project_id: id,
-  storage_key: z
-    .string('Upload the file first.')
-    .min(1, 'Upload the file first.')
-    .max(200, 'This is not a storage key.'),
+  storage_key: storageKey('Upload the file first.'),
 });
 
 export const documentPatch = documentName.partial().extend({ version });

@@ -9,6 +9,7 @@ import {
   numberBetween,
   oneOf,
   optionalLine,
+  storageKey,
   version,
   wholeNumber,
 } from './common.js';
@@ -60,10 +61,7 @@ export const photoDetails = z.object({
 export const photoCreate = photoDetails.extend({
   id: id.optional(),
   project_id: id,
-  storage_key: z
-    .string('Upload the picture first.')
-    .min(1, 'Upload the picture first.')
-    .max(200, 'This is not a storage key.'),
+  storage_key: storageKey('Upload the picture first.'),
   crop: crop.nullish(),
   taken_at: takenAt.nullish(),
   lat: latitude.nullish(),

@@ -10,14 +10,15 @@ import {
 import { holidays, workingDays } from './accounts.js';
 import {
   date,
+  editOf,
   email,
   flag,
   id,
   idList,
   latitude,
   line,
-  longText,
   longitude,
+  longText,
   oneOf,
   optionalLine,
   orBlank,
@@ -142,10 +143,7 @@ export const contactInput = z.object({
   note: longText,
 });
 
-export const contactPatch = contactInput
-  .omit({ id: true })
-  .extend({ version })
-  .partial();
+export const contactPatch = editOf(contactInput);
 
 export const contactQuery = pageQuery.extend({
   q: searchText,

@@ -3,8 +3,7 @@ import { slotsOfEvent } from '#rules/conflicts.js';
 import { resourcesOf } from '#rules/crew.js';
 import { envelopeOf, isLong } from '#rules/eventTimes.js';
 import { DAY_MS, addMilliseconds } from '#rules/time.js';
-import { insertRows } from '../platform/database/rows.js';
-import { runAmong } from './among.js';
+import { insertRows, runAmong } from '../platform/database/rows.js';
 
 // `bookings` and `clashes` are indexes over events and absences, kept here alone.
 

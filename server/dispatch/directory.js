@@ -1,5 +1,5 @@
 import { indexById, unique } from '#rules/collections.js';
-import { runAmong } from './among.js';
+import { runAmong } from '../platform/database/rows.js';
 
 const COLUMNS = {
   users: ['name', 'role', 'firm_id', 'active', 'can_drive'],

@@ -1,6 +1,7 @@
 import { notFound } from '#rules/errors.js';
 import { readPage } from '../platform/paging.js';
 import { visibleProjects } from '../projects/access.js';
+import { readAcrossProjects } from '../projects/pages.js';
 
 const NEWEST_FIRST = [
   ['documents.created_at', 'desc'],
@@ -21,14 +22,18 @@ export const loadDocument = (call, id) =>
     .executeTakeFirstOrThrow(() => notFound());
 
 export const pageOfDocuments = (call, { project_id, ...page }) =>
-  readPage(
-    visibleDocuments(call)
-      .selectAll('documents')
-      .where(
-        project_id ? 'documents.project_id' : 'documents.company_id',
-        '=',
-        project_id ?? call.company.id,
-      ),
-    page,
-    NEWEST_FIRST,
-  );
+  project_id
+    ? readPage(
+        visibleDocuments(call)
+          .selectAll('documents')
+          .where('documents.project_id', '=', project_id),
+        page,
+        NEWEST_FIRST,
+      )
+    : readAcrossProjects(
+        call,
+        'documents',
+        call.db.selectFrom('documents').selectAll(),
+        page,
+        NEWEST_FIRST,
+      );

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { groupBy, unique } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
+import { runAmong } from '../platform/database/rows.js';
 import { readNearPage, readPage } from '../platform/paging.js';
 import { companyRecords } from '../platform/records.js';
 import { walkedId } from '../projects/access.js';
@@ -116,14 +117,12 @@ export const photosByFile = async (call, messages) => {
   const keys = unique(
     messages.flatMap(({ attachments }) => attachments.map(({ key }) => key)),
   );
-  const photos =
-    keys.length === 0
-      ? []
-      : await companyRecords(call, 'photos')
-          .select(['id', 'project_id', 'storage_key', 'crop', 'trashed_at'])
-          .where('storage_key', 'in', keys)
-          .orderBy('created_at')
-          .orderBy('id')
-          .execute();
+  const photos = await runAmong(keys, some =>
+    companyRecords(call, 'photos')
+      .select(['id', 'project_id', 'storage_key', 'crop', 'trashed_at'])
+      .where('storage_key', 'in', some)
+      .orderBy('created_at')
+      .orderBy('id'),
+  );
   return groupBy(photos, photo => photo.storage_key);
 };

@@ -1,5 +1,6 @@
 import { indexById, pick } from '#rules/collections.js';
 import { pictureUrls } from '../files/keys.js';
+import { runAmong } from '../platform/database/rows.js';
 import { peopleByIds, personView } from '../projects/people.js';
 import { photosByFile, visibleMessages } from './queries.js';
 
@@ -60,10 +61,9 @@ export const presentMessages = async (call, messages) => {
 
 export const presentChats = async (call, chats) => {
   const ids = chats.map(chat => chat.last_message_id).filter(Boolean);
-  const last =
-    ids.length === 0
-      ? []
-      : await visibleMessages(call).where('messages.id', 'in', ids).execute();
+  const last = await runAmong(ids, some =>
+    visibleMessages(call).where('messages.id', 'in', some),
+  );
   const messages = indexById(await presentMessages(call, last));
   return chats.map(chat => ({
     ...pick(chat, ['project_id', 'project_name', 'unread']),

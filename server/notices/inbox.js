@@ -1,6 +1,6 @@
 import { pick } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
-import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { daysBefore } from '#rules/time.js';
 import { mapPage, readPage } from '../platform/paging.js';
 import { announce } from '../platform/records.js';
 import { ownNotices } from './audience.js';
@@ -66,5 +66,5 @@ export const markRead = async (call, userId, ids) => {
 export const forgetOldNotices = ({ db, clock }) =>
   db
     .deleteFrom('notices')
-    .where('updated_at', '<', addMilliseconds(clock(), -KEPT_DAYS * DAY_MS))
+    .where('updated_at', '<', daysBefore(clock(), KEPT_DAYS))
     .execute();

@@ -10,7 +10,7 @@ import { visibleProjects } from '../projects/access.js';
 import { readAcrossProjects } from '../projects/pages.js';
 import {
   byShownName,
-  isHiddenFrom,
+  isKnownPerson,
   peopleByIds,
   personView,
 } from '../projects/people.js';
@@ -43,16 +43,11 @@ export const loadPhoto = (call, id, among = visiblePhotos) =>
     .where('photos.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
 
-const mayFilterBy = async (call, userId) => {
-  const user = (await peopleByIds(call, [userId])).get(userId);
-  return user && !isHiddenFrom(call.viewer, user);
-};
-
 export const pageOfPhotos = async (
   call,
   { project_id, part, from, to, uploader_id, q, ids, trashed, ...page },
 ) => {
-  if (uploader_id && !(await mayFilterBy(call, uploader_id)))
+  if (uploader_id && !(await isKnownPerson(call, uploader_id)))
     return { items: [], next_cursor: null };
   const startOf = date => instantAt(date, '00:00', call.company.time_zone);
   const isBounded = project_id || ids;

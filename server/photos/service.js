@@ -1,5 +1,6 @@
 import { cropProblem } from '#rules/crop.js';
 import { invalid } from '#rules/errors.js';
+import { refuseHalfPlace } from '#rules/pins.js';
 import { fold } from '#rules/text.js';
 import { asInstant } from '#rules/time.js';
 import { attachableFile, holdFiles } from '../files/references.js';
@@ -49,10 +50,7 @@ export const addPhoto = async (call, { taken_at, lat, lng, ...fields }) => {
     throw invalid({
       storage_key: 'This file was uploaded as a document, not as a photo.',
     });
-  if ((lat == null) !== (lng == null))
-    throw invalid({
-      [lat == null ? 'lat' : 'lng']: 'Give both coordinates, or neither.',
-    });
+  refuseHalfPlace({ lat, lng });
   checkCrop(facts, fields.crop);
   const photo = await insertRecord(call, 'photos', {
     part: 'other',

@@ -1,5 +1,5 @@
 import { LIMITS } from '#rules/limits.js';
-import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { daysBefore } from '#rules/time.js';
 import { releaseFiles } from '../files/references.js';
 import { updateRecord } from '../platform/records.js';
 import { transact } from '../platform/transact.js';
@@ -24,7 +24,7 @@ export const emptyOldTrash = async platform => {
     statement.where(
       'trashed_at',
       '<',
-      addMilliseconds(platform.clock(), -LIMITS.trashDays * DAY_MS),
+      daysBefore(platform.clock(), LIMITS.trashDays),
     );
   const old = await isOld(
     platform.db.selectFrom('photos').select('company_id').distinct(),

@@ -29,7 +29,7 @@ export const openPlatform = async (
   config,
   {
     areas,
-    membersOf,
+    loadMemberships,
     upgrade = true,
     clock = () => new Date().toISOString(),
     log = pino({ level: 'warn' }, process.stderr),
@@ -62,7 +62,7 @@ export const openPlatform = async (
       await db.destroy();
     },
   };
-  platform.live = await createLive(platform, membersOf);
+  platform.live = await createLive(platform, loadMemberships);
   platform.jobs = createJobRunner(platform);
   platform.writes = createWriteQueue(platform);
   return platform;

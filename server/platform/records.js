@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { groupBy, indexById, pick, sameValue } from '#rules/collections.js';
 import { idTaken, notFound, stale } from '#rules/errors.js';
 import { changedElsewhereSince, logChanges } from './changeLog.js';
-import { insertRows } from './database/rows.js';
+import { insertRows, runAmong } from './database/rows.js';
 
 export { logChanges };
 export { announce, sendFrame } from './live/signals.js';
@@ -30,12 +30,9 @@ export const findRecord = (call, table, id) =>
 /** The company's records with these ids, by id. Unknown ids are left out. */
 export const recordsByIds = async (call, table, ids) =>
   indexById(
-    ids.length
-      ? await companyRecords(call, table)
-          .selectAll()
-          .where('id', 'in', ids)
-          .execute()
-      : [],
+    await runAmong(ids, some =>
+      companyRecords(call, table).selectAll().where('id', 'in', some),
+    ),
   );
 
 export const insertRecords = async (call, table, rows) => {

@@ -1,6 +1,8 @@
+import { unique } from '#rules/collections.js';
 import { notFound } from '#rules/errors.js';
 import { isInHouse } from '#rules/permissions.js';
 import { unindexed } from '../platform/database/dialect.js';
+import { runAmong } from '../platform/database/rows.js';
 
 export const projectIdsOfMember = (call, userId) =>
   call.db
@@ -48,4 +50,16 @@ export const memberIds = async (call, projectId) => {
     .where('project_id', '=', projectId)
     .execute();
   return members.map(member => member.user_id);
+};
+
+/** Reads the members of these projects once, and gives `(projectId, userId) =>` whether that is one. */
+export const loadMemberships = async ({ db }, projectIds) => {
+  const rows = await runAmong(unique(projectIds).filter(Boolean), ids =>
+    db
+      .selectFrom('project_members')
+      .select(['project_id', 'user_id'])
+      .where('project_id', 'in', ids),
+  );
+  const pairs = new Set(rows.map(row => row.project_id + row.user_id));
+  return (projectId, userId) => pairs.has(projectId + userId);
 };

@@ -4,7 +4,7 @@ import { readPage } from '../platform/paging.js';
 import { projectIdsOfMember, visibleProjects, walkedId } from './access.js';
 import { membersOf } from './members/queries.js';
 import { memberBadges } from './members/views.js';
-import { isFirmHiddenFrom, isHiddenFrom, peopleByIds } from './people.js';
+import { isFirmHiddenFrom, isKnownPerson } from './people.js';
 import { holdsEveryWord, searchedColumns } from './search.js';
 import { SUMMARY_FIELDS, projectSummary } from './views.js';
 
@@ -24,12 +24,8 @@ const projectIdsOfFirm = (call, firmId) =>
     .select('project_id')
     .where('firm_id', '=', firmId);
 
-const projectIdsOfAssignee = async (call, userId) => {
-  const user = (await peopleByIds(call, [userId])).get(userId);
-  return user && !isHiddenFrom(call.viewer, user)
-    ? projectIdsOfMember(call, userId)
-    : [];
-};
+const projectIdsOfAssignee = async (call, userId) =>
+  (await isKnownPerson(call, userId)) ? projectIdsOfMember(call, userId) : [];
 
 /** Each filter as the ids that pass it. One that names somebody hidden from the viewer passes nothing. */
 const idFilters = async call => {

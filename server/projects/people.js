@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { indexById, unique } from '#rules/collections.js';
+import { indexById, pick, unique } from '#rules/collections.js';
 import { isInHouse } from '#rules/permissions.js';
+import { runAmong } from '../platform/database/rows.js';
 
 /** Users with what `personView` needs of them and of their firm. */
 export const people = call =>
@@ -20,14 +21,12 @@ export const people = call =>
     ])
     .where('users.company_id', '=', call.company.id);
 
-export const peopleByIds = async (call, ids) => {
-  const wanted = unique(ids).filter(Boolean);
-  return indexById(
-    wanted.length === 0
-      ? []
-      : await people(call).where('users.id', 'in', wanted).execute(),
+export const peopleByIds = async (call, ids) =>
+  indexById(
+    await runAmong(unique(ids).filter(Boolean), some =>
+      people(call).where('users.id', 'in', some),
+    ),
   );
-};
 
 export const isFirmHiddenFrom = (viewer, firmId) =>
   !isInHouse(viewer) && (!firmId || firmId !== viewer.firm_id);
@@ -37,6 +36,12 @@ export const isHiddenFrom = (viewer, user) =>
   !isInHouse(user) &&
   user.id !== viewer.id &&
   isFirmHiddenFrom(viewer, user.firm_id);
+
+/** Whether the viewer may know of this person, and so filter by them. */
+export const isKnownPerson = async (call, userId) => {
+  const user = (await peopleByIds(call, [userId])).get(userId);
+  return Boolean(user) && !isHiddenFrom(call.viewer, user);
+};
 
 // The alias differs from project to project, so nobody can be followed across them.
 const aliasView = (projectId, id, trade) => ({
@@ -60,6 +65,10 @@ export const personView = (viewer, projectId, user) =>
         phone: user.phone,
         email: user.email,
       };
+
+/** A person's name and no more, for where there are many. */
+export const personBadge = (viewer, projectId, user) =>
+  pick(personView(viewer, projectId, user), ['id', 'alias', 'name', 'hidden']);
 
 export const firmView = (viewer, projectId, firm) =>
   isFirmHiddenFrom(viewer, firm.id)

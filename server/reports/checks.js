@@ -1,4 +1,4 @@
-import { conflict, invalid } from '#rules/errors.js';
+import { conflict } from '#rules/errors.js';
 import { stateAllows } from '#rules/reports.js';
 import { authorise } from '../platform/authorise.js';
 import { loadProject } from '../projects/access.js';
@@ -36,11 +36,4 @@ export const checkSlotIsFree = async (call, slot) => {
       'You already have a report for this project and date.',
       { current: await presentReport(call, taken) },
     );
-};
-
-export const checkPlace = ({ lat, lng }) => {
-  if ((lat === null) !== (lng === null))
-    throw invalid({
-      [lat === null ? 'lat' : 'lng']: 'Give both coordinates, or neither.',
-    });
 };

@@ -1,4 +1,5 @@
 import { stale } from '#rules/errors.js';
+import { refuseHalfPlace } from '#rules/pins.js';
 import {
   BLANK_CONTENT,
   differingFields,
@@ -12,12 +13,7 @@ import {
   insertRecord,
   updateRecord,
 } from '../platform/records.js';
-import {
-  checkAuthor,
-  checkPlace,
-  checkSlotIsFree,
-  checkState,
-} from './checks.js';
+import { checkAuthor, checkSlotIsFree, checkState } from './checks.js';
 import { checkPhotos, livePhotos } from './photos.js';
 import { findReport, loadReport } from './queries.js';
 import { presentReport } from './views.js';
@@ -25,7 +21,7 @@ import { presentReport } from './views.js';
 export const addReport = async (call, fields) => {
   const report = { ...BLANK_CONTENT, ...fields };
   await checkSlotIsFree(call, slotOf(report));
-  checkPlace(report);
+  refuseHalfPlace(report);
   await checkPhotos(call, report);
   return insertRecord(call, 'reports', {
     ...report,
@@ -44,7 +40,7 @@ export const loadOwnReport = async (call, id, action) => {
 const rewrite = async (call, before, patch, seenVersion) => {
   const after = { ...before, ...patch };
   if (!sameSlot(before, after)) await checkSlotIsFree(call, slotOf(after));
-  checkPlace(after);
+  refuseHalfPlace(after);
   if (patch.photo_ids) await checkPhotos(call, after);
   return updateRecord(call, 'reports', before, patch, {
     seenVersion,

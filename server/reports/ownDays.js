@@ -1,10 +1,8 @@
 import { LIMITS } from '#rules/limits.js';
-import { isInHouse } from '#rules/permissions.js';
 import { bookedDays, firstDueDay } from '#rules/reportDays.js';
 import { sameSlot } from '#rules/reports.js';
 import { addDays } from '#rules/time.js';
-import { instantsOf, loadEvents } from '../dispatch/events/queries.js';
-import { eventViews } from '../dispatch/events/views.js';
+import { ownEventViews } from '../dispatch/events/own.js';
 import { announce } from '../platform/records.js';
 import { loadProject } from '../projects/access.js';
 import { ownReports } from './queries.js';
@@ -14,11 +12,7 @@ import { presentReports } from './views.js';
 const DAYS_AHEAD = 7;
 
 const loadBookedDays = async (call, dates) => {
-  const own = isInHouse(call.viewer) && { resource_id: call.viewer.id };
-  const events = await eventViews(
-    call,
-    await loadEvents(call, { ...instantsOf(call, dates), ...own }),
-  );
+  const events = await ownEventViews(call, dates);
   const dismissals = await call.db
     .selectFrom('report_dismissals')
     .selectAll()

@@ -1,6 +1,7 @@
 import { indexById, pick, unique } from '#rules/collections.js';
 import { invalid } from '#rules/errors.js';
 import { visiblePhotos } from '../photos/queries.js';
+import { runAmong } from '../platform/database/rows.js';
 
 const COPIED_FIELDS = [
   'id',
@@ -20,12 +21,9 @@ const COPIED_FIELDS = [
 export const livePhotosOf = async (call, reports) => {
   const ids = unique(reports.flatMap(report => report.photo_ids));
   const photos = indexById(
-    ids.length === 0
-      ? []
-      : await visiblePhotos(call)
-          .selectAll('photos')
-          .where('photos.id', 'in', ids)
-          .execute(),
+    await runAmong(ids, some =>
+      visiblePhotos(call).selectAll('photos').where('photos.id', 'in', some),
+    ),
   );
   return report =>
     report.photo_ids

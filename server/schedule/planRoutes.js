@@ -1,6 +1,6 @@
 import { phaseRename, templateUse } from '#rules/schemas/schedule.js';
 import { authorise } from '../platform/authorise.js';
-import { loadProject } from '../projects/access.js';
+import { projectInPath } from '../projects/access.js';
 import { downloadHandout } from './handout/service.js';
 import { loadPlan } from './plans.js';
 import { renamePhase, saveBaseline } from './planService.js';
@@ -13,7 +13,7 @@ const planAction = (action, definition) => ({
   status: 200,
   ...definition,
   handle: async call => {
-    const project = await loadProject(call, call.params.id);
+    const project = await projectInPath(call);
     authorise(call, 'schedule.manage');
     return scheduleView(call, await action(call, project, call.body));
   },
@@ -25,17 +25,13 @@ export const planRoutes = [
     summary: 'A project’s tasks with dates, slack, forecast and standing',
     allow: 'schedule.read',
     handle: async call =>
-      scheduleView(
-        call,
-        await loadPlan(call, await loadProject(call, call.params.id)),
-      ),
+      scheduleView(call, await loadPlan(call, await projectInPath(call))),
   },
   {
     route: 'GET /projects/:id/schedule.pdf',
     summary: 'The schedule as a PDF for the client',
     allow: 'schedule.read',
-    handle: async call =>
-      downloadHandout(call, await loadProject(call, call.params.id)),
+    handle: async call => downloadHandout(call, await projectInPath(call)),
   },
   planAction(saveBaseline, {
     route: 'POST /projects/:id/baseline',

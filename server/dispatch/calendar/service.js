@@ -4,7 +4,7 @@ import { can } from '#rules/permissions.js';
 import { isFinished, isMilestone } from '#rules/scheduling.js';
 import { daysToBook, isWorkedOn } from '#rules/taskDays.js';
 import { datesBetween } from '#rules/time.js';
-import { runAmong } from '../among.js';
+import { runAmong } from '../../platform/database/rows.js';
 import { visibleProjects } from '../../projects/access.js';
 import { loadPlans } from '../../schedule/plans.js';
 import { absencesMatching } from '../absences/queries.js';

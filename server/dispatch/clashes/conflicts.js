@@ -1,5 +1,5 @@
 import { indexById } from '#rules/collections.js';
-import { runAmong } from '../among.js';
+import { runAmong } from '../../platform/database/rows.js';
 import { lookUp } from '../directory.js';
 
 export const clashesOfEvents = (call, eventIds) =>

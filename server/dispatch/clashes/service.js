@@ -1,5 +1,6 @@
 import { nearestFix } from '#rules/clashFixes.js';
 import { indexById, unique } from '#rules/collections.js';
+import { resourceIdOf } from '#rules/crew.js';
 import { readPage } from '../../platform/paging.js';
 import { BY_START, loadEvents } from '../events/queries.js';
 import { eventViews } from '../events/views.js';
@@ -46,7 +47,7 @@ export const countOpenClashes = async call => {
 const clashView = (call, clash, event, findStandIns) => {
   const conflict = event.conflicts.find(
     each =>
-      (each.user_id ?? each.vehicle_id) === clash.resource_id &&
+      resourceIdOf(each) === clash.resource_id &&
       each.event_id === clash.other_event_id &&
       each.absence_id === clash.absence_id,
   );

@@ -1,9 +1,8 @@
-import { unique } from '#rules/collections.js';
 import { driversAboard } from '#rules/crew.js';
 import { invalid, notFound } from '#rules/errors.js';
 import { END_BEFORE_START } from '#rules/schemas/dispatch.js';
 import { listNames } from '#rules/text.js';
-import { runAmong } from '../among.js';
+import { loadMemberships } from '../../projects/access.js';
 import { lookUp, lookUpCrews } from '../directory.js';
 
 // Only what a change brings in is checked, so that an old event with a retired
@@ -20,17 +19,6 @@ export const newcomers = change =>
   change.after.project_id === change.before?.project_id
     ? newlyBooked(change, 'user_ids')
     : change.after.user_ids;
-
-export const loadMemberships = async (call, projectIds) => {
-  const rows = await runAmong(unique(projectIds).filter(Boolean), ids =>
-    call.db
-      .selectFrom('project_members')
-      .select(['project_id', 'user_id'])
-      .where('project_id', 'in', ids),
-  );
-  const pairs = new Set(rows.map(row => row.project_id + row.user_id));
-  return (projectId, userId) => pairs.has(projectId + userId);
-};
 
 export const checkAvailable = (field, ids, records) => {
   const [missing, inactive] = field.startsWith('user')

@@ -2,8 +2,8 @@ import { isInHouse } from '#rules/permissions.js';
 import { DAY_MS, addDays, addMilliseconds } from '#rules/time.js';
 import { notFound } from '#rules/errors.js';
 import { startOfDay } from '#rules/eventTimes.js';
-import { runAmong } from '../among.js';
 import { unindexed } from '../../platform/database/dialect.js';
+import { runAmong } from '../../platform/database/rows.js';
 import { visibleProjects } from '../../projects/access.js';
 import { slotsWithin } from '../bookings.js';
 

@@ -5,15 +5,10 @@ import { invalid } from '#rules/errors.js';
 import { projectCalendar } from '#rules/scheduling.js';
 import { carryEdit, spansOfSeries } from '#rules/series.js';
 import { createCalendar } from '#rules/workingDays.js';
-import { loadProject } from '../../projects/access.js';
+import { loadMemberships, loadProject } from '../../projects/access.js';
 import { addMembers } from '../../projects/members/service.js';
 import { lookUp } from '../directory.js';
-import {
-  checkAvailable,
-  checkDrivers,
-  loadMemberships,
-  newcomers,
-} from './checks.js';
+import { checkAvailable, checkDrivers, newcomers } from './checks.js';
 import { loadEvents } from './queries.js';
 import { completeEvent, writeEvents } from './write.js';
 

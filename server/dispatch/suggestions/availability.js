@@ -1,7 +1,7 @@
 import { groupBy } from '#rules/collections.js';
 import { overlaps, placeOf } from '#rules/conflicts.js';
 import { envelopeOf } from '#rules/eventTimes.js';
-import { runAmong } from '../among.js';
+import { runAmong } from '../../platform/database/rows.js';
 import { slotsWithin } from '../bookings.js';
 import { lookUp } from '../directory.js';
 

@@ -1,7 +1,6 @@
 import { overlaps } from '#rules/conflicts.js';
 import { rankStandIns, rankVehicles } from '#rules/suggestions.js';
-import { loadProject } from '../../projects/access.js';
-import { loadMemberships } from '../events/checks.js';
+import { loadMemberships, loadProject } from '../../projects/access.js';
 import { spansOfBooking } from '../events/service.js';
 import { loadRoster, markRoster, slotsDuring } from './availability.js';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '#rules/limits.js';
-import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { daysBefore } from '#rules/time.js';
 import { authorise } from '../../platform/authorise.js';
 import { insertRecord, updateRecord } from '../../platform/records.js';
 import { loadDrawing } from '../queries.js';
@@ -46,9 +46,5 @@ export const restoreMarkup = async (call, id) => {
 export const forgetErasedMarkups = ({ db, clock }) =>
   db
     .deleteFrom('markups')
-    .where(
-      'erased_at',
-      '<',
-      addMilliseconds(clock(), -LIMITS.trashDays * DAY_MS),
-    )
+    .where('erased_at', '<', daysBefore(clock(), LIMITS.trashDays))
     .execute();

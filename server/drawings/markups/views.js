@@ -1,5 +1,5 @@
 import { pick } from '#rules/collections.js';
-import { peopleByIds, personView } from '../../projects/people.js';
+import { peopleByIds, personBadge } from '../../projects/people.js';
 
 const FIELDS = [
   'id',
@@ -14,17 +14,8 @@ const FIELDS = [
 ];
 
 const markupView = (viewer, markup, user) => {
-  // A sheet has thousands of marks, so each names its author and no more.
-  const { id, alias, name, hidden } = personView(
-    viewer,
-    markup.project_id,
-    user,
-  );
-  return {
-    ...pick(markup, FIELDS),
-    author_id: id ?? null,
-    author: { id, alias, name, hidden },
-  };
+  const author = personBadge(viewer, markup.project_id, user);
+  return { ...pick(markup, FIELDS), author_id: author.id ?? null, author };
 };
 
 export const presentMarkups = async (call, markups) => {

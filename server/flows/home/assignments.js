@@ -1,16 +1,10 @@
 import { pick, unique } from '#rules/collections.js';
-import { isInHouse } from '#rules/permissions.js';
-import { instantsOf, loadEvents } from '../../dispatch/events/queries.js';
-import { eventViews } from '../../dispatch/events/views.js';
+import { ownEventViews } from '../../dispatch/events/own.js';
 import { recordsByIds } from '../../platform/records.js';
 
-/** The viewer's own bookings between two dates, each with where it is. A partner's include their firm's. */
+/** The viewer's own bookings between two dates, each with where it is. */
 export const loadAssignments = async (call, dates) => {
-  const own = isInHouse(call.viewer) && { resource_id: call.viewer.id };
-  const events = await eventViews(
-    call,
-    await loadEvents(call, { ...instantsOf(call, dates), ...own }),
-  );
+  const events = await ownEventViews(call, dates);
   const projects = await recordsByIds(
     call,
     'projects',

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { pick } from '#rules/collections.js';
+import { resourceIdOf } from '#rules/crew.js';
 import { touchedInputs } from '#rules/moves/changes.js';
 
 const shownFields = change => [
@@ -26,7 +27,7 @@ export const fingerprintOf = (changes, conflicts) => {
       .map(each =>
         [
           nameOf(each.own_event_id),
-          each.user_id ?? each.vehicle_id,
+          resourceIdOf(each),
           nameOf(each.event_id ?? each.absence_id),
         ].join(),
       )

@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { daysBefore } from '#rules/time.js';
 import { readPage } from '../../platform/paging.js';
 import { companyRecords } from '../../platform/records.js';
 
@@ -25,5 +25,5 @@ export const listMoves = call =>
 export const forgetOldMoves = ({ db, clock }) =>
   db
     .deleteFrom('moves')
-    .where('created_at', '<', addMilliseconds(clock(), -UNDO_DAYS * DAY_MS))
+    .where('created_at', '<', daysBefore(clock(), UNDO_DAYS))
     .execute();

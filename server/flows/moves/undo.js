@@ -1,4 +1,5 @@
 import { indexById } from '#rules/collections.js';
+import { resourceIdOf } from '#rules/crew.js';
 import { conflict } from '#rules/errors.js';
 import { changesOfKind } from '#rules/moves/changes.js';
 import { planUndo, withoutDeletedTasks } from '#rules/moves/undo.js';
@@ -29,7 +30,7 @@ const freshConflicts = (conflicts, move) => {
       !known.has(
         clashKey(
           each.own_event_id,
-          each.user_id ?? each.vehicle_id,
+          resourceIdOf(each),
           each.event_id ?? each.absence_id,
         ),
       ),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { conflict, idTaken, invalid } from '#rules/errors.js';
-import { addMilliseconds, DAY_MS } from '#rules/time.js';
+import { daysBefore } from '#rules/time.js';
 
 const KEPT_DAYS = 30;
 const LONGEST_KEY = 200;
@@ -69,5 +69,5 @@ export const keepReceipt = (
 export const forgetOldReceipts = ({ db, clock }) =>
   db
     .deleteFrom('receipts')
-    .where('at', '<', addMilliseconds(clock(), -KEPT_DAYS * DAY_MS))
+    .where('at', '<', daysBefore(clock(), KEPT_DAYS))
     .execute();

@@ -42,7 +42,7 @@ const send = (clients, frame) => {
 const sendChange = (clients, data) => send(clients, { type: 'change', data });
 
 /** This process's open sockets, and who among them hears each signal. */
-export const createHub = ({ membersOf }) => {
+export const createHub = ({ loadMemberships }) => {
   const companies = new Map();
 
   // Partners learn only that their own project changed: ids could name other firms' people.
@@ -51,15 +51,16 @@ export const createHub = ({ membersOf }) => {
       change => change.project_id && PARTNER_KINDS.has(change.kind),
     );
     if (partners.length === 0 || shared.length === 0) return;
-    const members = await membersOf(
-      unique(shared.map(change => change.project_id)),
+    // Read as the signal is sent, so that a removal holds at once.
+    const isMember = await loadMemberships(
+      shared.map(change => change.project_id),
     );
     const told = new Set();
     for (const { kind, project_id } of shared) {
       if (told.has(kind + project_id)) continue;
       told.add(kind + project_id);
       const audience = partners.filter(({ viewer }) =>
-        members.get(project_id)?.has(viewer.id),
+        isMember(project_id, viewer.id),
       );
       sendChange(audience, { kind, project_id, ids: [] });
     }

@@ -4,9 +4,11 @@ import { createHub } from './hub.js';
 const NO_RELAY = { listen() {}, isListening: () => true, send() {}, stop() {} };
 
 /** Live events: to this process's sockets and, on PostgreSQL, to every other server's. */
-export const createLive = async (platform, membersOf) => {
+export const createLive = async (platform, loadMemberships) => {
   const { config, db, log } = platform;
-  const hub = createHub({ membersOf: projectIds => membersOf(db, projectIds) });
+  const hub = createHub({
+    loadMemberships: projectIds => loadMemberships(platform, projectIds),
+  });
 
   const deliver = broadcast =>
     hub.deliver(broadcast).catch(error => {

@@ -1,4 +1,4 @@
-import { byShownName, personView } from '../people.js';
+import { byShownName, personBadge, personView } from '../people.js';
 
 export const memberView = (viewer, member) => {
   const person = personView(viewer, member.project_id, member);
@@ -24,12 +24,9 @@ export const memberViews = (viewer, members) =>
 export const memberBadges = (viewer, members) =>
   members
     .filter(member => member.active)
-    .map(member => {
-      const { id, alias, name, hidden } = personView(
-        viewer,
-        member.project_id,
-        member,
-      );
-      return { id, alias, name, hidden, is_lead: member.is_lead };
-    })
+    .map(member =>
+      Object.assign(personBadge(viewer, member.project_id, member), {
+        is_lead: member.is_lead,
+      }),
+    )
     .sort(leadFirst);

@@ -2,7 +2,7 @@ import { progressCurve } from '#rules/progressCurve.js';
 import { pageQuery } from '#rules/schemas/common.js';
 import { progressReport } from '#rules/schemas/schedule.js';
 import { mapPage, readPage } from '../../platform/paging.js';
-import { loadProject } from '../../projects/access.js';
+import { projectInPath } from '../../projects/access.js';
 import { peopleByIds, personView } from '../../projects/people.js';
 import { loadPlan, loadTask } from '../plans.js';
 import { plannedTaskView } from '../views.js';
@@ -63,7 +63,7 @@ export const progressRoutes = [
     handle: async call => {
       const { tasks, calendar } = await loadPlan(
         call,
-        await loadProject(call, call.params.id),
+        await projectInPath(call),
       );
       return progressCurve(tasks, await reportsOfTasks(call, tasks), calendar);
     },

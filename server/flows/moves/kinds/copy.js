@@ -6,10 +6,9 @@ import { projectCalendar } from '#rules/scheduling.js';
 import { addDays, formatDate } from '#rules/time.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { lookUpCrews } from '../../../dispatch/directory.js';
-import { loadMemberships } from '../../../dispatch/events/checks.js';
 import { instantsOf, loadEvents } from '../../../dispatch/events/queries.js';
 import { recordsByIds } from '../../../platform/records.js';
-import { loadProject } from '../../../projects/access.js';
+import { loadMemberships, loadProject } from '../../../projects/access.js';
 
 const copyContext = async (call, events) => {
   const projectIds = unique(events.flatMap(event => event.project_id ?? []));

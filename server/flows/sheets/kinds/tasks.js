@@ -14,7 +14,7 @@ import { refuseRows } from '../problems.js';
 import { readLinks, splitList, writeLink } from './taskLinks.js';
 
 /** `name => ids`, from `[name, id]` pairs. */
-const lookUp = pairs => {
+const finderByName = pairs => {
   const byName = groupBy(
     pairs.filter(([name]) => name),
     ([name]) => fold(name),
@@ -30,7 +30,7 @@ const peopleAndFirms = async call => ({
 });
 
 const peopleNamed = people =>
-  lookUp(
+  finderByName(
     people.flatMap(({ id, name, email }) => [
       [name, id],
       [email, id],
@@ -61,8 +61,10 @@ const matchTasks = (records, stored, report) => {
 };
 
 const withReferences = (matches, stored, { people, firms }, report) => {
-  const byNumber = lookUp(matches.map(({ fields, id }) => [fields.number, id]));
-  const byName = lookUp([
+  const byNumber = finderByName(
+    matches.map(({ fields, id }) => [fields.number, id]),
+  );
+  const byName = finderByName([
     ...matches.map(({ fields, id }) => [fields.name, id]),
     ...stored.map(({ name, id }) => [name, id]),
   ]);
@@ -70,7 +72,7 @@ const withReferences = (matches, stored, { people, firms }, report) => {
     byNumber(text).length > 0 ? byNumber(text) : byName(text);
   const [personNamed, firmNamed] = [
     peopleNamed(people),
-    lookUp(firms.map(({ name, id }) => [name, id])),
+    finderByName(firms.map(({ name, id }) => [name, id])),
   ];
 
   return matches.map(match => {
