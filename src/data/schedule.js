@@ -5,7 +5,7 @@ import { scheduleApi, tasksApi, templatesApi } from '../api/schedule';
 import { shareDownload } from '../device/share';
 import { DISPATCH_KINDS } from './events';
 import { useWithPending } from './outbox/hooks';
-import { useAll, useRead } from './reads';
+import { extendRead, useAll, useRead } from './reads';
 import { PENDING_IN_SCHEDULE, PENDING_IN_TASKS } from './taskProgress';
 import { refreshing, useWrite } from './writes';
 
@@ -17,6 +17,7 @@ const scheduleRead = projectId => ({
   key: ['schedule', projectId],
   fetch: () => scheduleApi.read(projectId),
   follows: [...DATE_SOURCES, 'users', 'firms'],
+  redrawnWhole: true,
   projectId,
   enabled: Boolean(projectId),
   offline: true,
@@ -24,7 +25,9 @@ const scheduleRead = projectId => ({
 
 export const useSchedule = projectId => {
   const query = useRead(scheduleRead(projectId));
-  return { ...query, data: useWithPending(query.data, PENDING_IN_SCHEDULE) };
+  return extendRead(query, {
+    data: useWithPending(query.data, PENDING_IN_SCHEDULE),
+  });
 };
 
 export const useProgressCurve = projectId =>
@@ -57,7 +60,7 @@ export const useMyTasks = () => {
     () => [...tasks].sort((a, b) => compareText(a.shown_start, b.shown_start)),
     [tasks],
   );
-  return { ...query, items };
+  return extendRead(query, { items });
 };
 
 /** Task id -> its planned start, as the server has it now. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, usePalette } from '../../theme';
+import { filledWith, makeStyles, stylePer, usePalette } from '../../theme';
 import { Row } from './Stacks';
 import { Text } from './Text';
 
@@ -17,23 +17,25 @@ const hashOf = name =>
     0,
   );
 
+const sized = stylePer(size => ({ width: size, height: size }));
+
+const lettered = stylePer(size => {
+  const fontSize = Math.max(12, Math.round(size * 0.36));
+  return { fontSize, lineHeight: fontSize + 4 };
+});
+
 const Disc = ({ text, size, color, style }) => {
   const styles = useStyles();
-  const fontSize = Math.max(12, Math.round(size * 0.36));
   return (
     <View
       aria-hidden
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: color },
-        style,
-      ]}
+      style={[styles.disc, sized(size), filledWith(color), style]}
     >
       <Text
         variant="label"
         tone="onBrand"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize + 4 }}
+        style={lettered(size)}
       >
         {text}
       </Text>

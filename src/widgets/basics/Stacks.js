@@ -1,5 +1,8 @@
 import { View } from 'react-native';
-import { makeStyles, space } from '../../theme';
+import { makeStyles, space, stylePer } from '../../theme';
+
+const gapOf = stylePer(gap => ({ gap }));
+const rowGapOf = stylePer(rowGap => ({ rowGap }));
 
 export const Row = ({
   gap = space.sm,
@@ -14,7 +17,8 @@ export const Row = ({
     <View
       style={[
         styles.row,
-        { gap, rowGap },
+        gapOf(gap),
+        rowGap !== undefined && rowGapOf(rowGap),
         wrap && styles.wrap,
         between && styles.between,
         style,
@@ -26,7 +30,7 @@ export const Row = ({
 
 export const Column = ({ gap = space.sm, grow, style, ...props }) => {
   const styles = useStyles();
-  return <View style={[{ gap }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gapOf(gap), grow && styles.grow, style]} {...props} />;
 };
 
 export const Divider = () => <View style={useStyles().divider} />;

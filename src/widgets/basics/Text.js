@@ -1,5 +1,13 @@
 import { Text as NativeText } from 'react-native';
-import { font, makeStyles, toneColors, usePalette } from '../../theme';
+import {
+  font,
+  makeStyles,
+  stylePer,
+  toneColors,
+  usePalette,
+} from '../../theme';
+
+const inked = stylePer(color => ({ color }));
 
 export const Text = ({
   variant = 'body',
@@ -15,7 +23,7 @@ export const Text = ({
     <NativeText
       style={[
         styles[variant],
-        tone && { color },
+        tone && inked(color),
         bold && styles.bold,
         center && styles.center,
         style,

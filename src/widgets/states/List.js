@@ -13,6 +13,9 @@ const SCROLL_FREELY = { disabled: true };
 // Of the window: near where a screen with no list centres its own empty state.
 const PLACEHOLDER_SHARE = 0.55;
 
+// As on phones. A browser's default of twice this holds up the first touch.
+const DRAW_DISTANCE = 250;
+
 const Placeholder = ({ query, empty }) => {
   if (!query || query.data !== undefined) return <EmptyState {...empty} />;
   return query.isError ? (
@@ -62,6 +65,7 @@ export const List = ({
       keyExtractor={keyOf}
       CellRendererComponent={ListCell}
       numColumns={numColumns}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_FREELY}
       contentContainerStyle={{

@@ -5,10 +5,17 @@ import { countOf } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { useToday, useWorkCalendar } from '../../../data';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
-import { makeStyles, radius, space, TARGET, usePalette } from '../../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  filledWith,
+  usePalette,
+} from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../../widgets';
 
 const MOST_DOTS = 4;
+const CELL_HEIGHT = 58;
 export const BAR_HEIGHT = 22;
 export const CELL_HEADING_HEIGHT = 36;
 
@@ -52,25 +59,24 @@ export const markDays = (days, { date, lines, weekdays }) =>
 const Tally = ({ count, clashes }) => {
   const styles = useStyles();
   const palette = usePalette();
-  return (
-    <Row
-      gap={2}
-      style={[
-        styles.tally,
-        count > 0 && styles.counted,
-        clashes && styles.amber,
-      ]}
+  if (count === 0) return null;
+  const tally = (
+    <Text
+      variant="caption"
+      bold
+      tone="brand"
+      style={clashes ? styles.onAmber : [styles.tally, styles.counted]}
     >
-      {clashes && <Icon name="warning" size={11} color={palette.onWarning} />}
-      <Text
-        variant="caption"
-        bold
-        tone="brand"
-        style={clashes && styles.onAmber}
-      >
-        {count || ''}
-      </Text>
+      {count}
+    </Text>
+  );
+  return clashes ? (
+    <Row gap={2} style={[styles.tally, styles.amber]}>
+      <Icon name="warning" size={11} color={palette.onWarning} />
+      {tally}
     </Row>
+  ) : (
+    tally
   );
 };
 
@@ -120,20 +126,17 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
     clashes && 'has a conflict',
   ];
   const number = (
-    <View
+    <Text
+      variant={outside ? 'small' : 'title'}
+      tone={selected ? 'onBrand' : outside || isOff ? 'soft' : undefined}
       style={[
         styles.number,
         isToday && styles.today,
         selected && styles.selected,
       ]}
     >
-      <Text
-        variant={outside ? 'small' : 'title'}
-        tone={selected ? 'onBrand' : outside || isOff ? 'soft' : undefined}
-      >
-        {day}
-      </Text>
-    </View>
+      {day}
+    </Text>
   );
   return (
     <Touchable
@@ -170,24 +173,30 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
         <>
           {number}
           <Tally count={count} clashes={clashes} />
-          <Row gap={2} style={styles.dots}>
-            {dots.slice(0, MOST_DOTS).map(fill => (
-              <View
-                key={fill}
-                style={[styles.dot, { backgroundColor: fill }]}
-              />
-            ))}
-          </Row>
+          {dots.length > 0 && (
+            <Row gap={2} style={styles.dots}>
+              {dots.slice(0, MOST_DOTS).map(fill => (
+                <View key={fill} style={[styles.dot, filledWith(fill)]} />
+              ))}
+            </Row>
+          )}
         </>
       )}
     </Touchable>
   );
 };
 
+const pill = {
+  borderRadius: radius.pill,
+  overflow: 'hidden',
+  textAlign: 'center',
+};
+
 const useStyles = makeStyles(palette => ({
   cell: {
     alignSelf: 'stretch',
-    minHeight: TARGET,
+    minHeight: CELL_HEIGHT,
+    flexGrow: 1,
     paddingTop: 3,
     paddingBottom: 5,
     gap: 2,
@@ -200,26 +209,20 @@ const useStyles = makeStyles(palette => ({
   clashing: { backgroundColor: palette.warningTint },
   number: {
     minWidth: 26,
-    minHeight: 26,
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
+    lineHeight: 22,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    ...pill,
   },
-  today: { borderWidth: 2, borderColor: palette.today },
+  today: { borderColor: palette.today },
   selected: { backgroundColor: palette.brand },
-  tally: {
-    minWidth: 20,
-    minHeight: 16,
-    paddingHorizontal: 5,
-    borderRadius: radius.pill,
-    justifyContent: 'center',
-  },
+  tally: { minWidth: 20, paddingHorizontal: 5, ...pill },
   counted: { backgroundColor: palette.brandTint },
   amber: { backgroundColor: palette.warning },
   onAmber: { color: palette.onWarning },
   event: { borderLeftWidth: 3 },
   task: { borderWidth: 1.5 },
-  dots: { height: 3 },
+  dots: { marginTop: 'auto' },
   dot: { width: 7, height: 3, borderRadius: 2 },
   bar: {
     minHeight: BAR_HEIGHT - 2,
