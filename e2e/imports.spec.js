@@ -26,7 +26,9 @@ test('a spreadsheet is mended, matched, asked about, imported and exported', asy
     'Jobs 2027\n\nBaustelle;Start;Status\nKüche;3/4/2027;On hold',
   );
   await choose(page, 'Name', 'Baustelle');
-  await button(page, 'Day, month, year').click();
+  await button(page, 'Month, day, year').click();
+  await expect(page.getByText('Start date: 4 Mar 2027')).toBeVisible();
+  await choose(page, 'Date order', 'Day, month, year');
   await expect(
     page.getByText('Start date: 3 Apr 2027 · Status: On hold'),
   ).toBeVisible();

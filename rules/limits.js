@@ -24,6 +24,7 @@ export const LIMITS = {
   eventsPerSeries: 366,
   calendarDays: 366,
   photosPerLedger: 400,
+  ledgerCaptionPages: 20,
   photosPerReport: 30,
   pointsPerMarkup: 10_000,
   archiveDays: 30,

@@ -52,16 +52,26 @@ export const readNotice = async (call, id) =>
       .executeTakeFirstOrThrow(() => notFound()),
   );
 
-/** Marks those of a user's notices as read, or all of them without `ids`. */
-export const markRead = async (call, userId, ids) => {
-  const unread = call.db
-    .updateTable('notices')
-    .set({ read_at: call.now })
-    .where('user_id', '=', userId)
-    .where('read_at', 'is', null);
-  await (ids ? unread.where('id', 'in', ids) : unread).execute();
-  announce(call, { kind: 'notices', user_ids: [userId] });
+const markReadWhere = async (call, user_ids, narrow) => {
+  await narrow(
+    call.db
+      .updateTable('notices')
+      .set({ read_at: call.now })
+      .where('user_id', 'in', user_ids)
+      .where('read_at', 'is', null),
+  ).execute();
+  announce(call, { kind: 'notices', user_ids });
 };
+
+/** Marks those of a user's notices as read, or all of them without `ids`. */
+export const markRead = (call, userId, ids) =>
+  markReadWhere(call, [userId], all =>
+    ids ? all.where('id', 'in', ids) : all,
+  );
+
+/** Marks these users' notices about one thing as read. */
+export const markGroupRead = (call, userIds, group) =>
+  markReadWhere(call, userIds, all => all.where('group_key', '=', group));
 
 export const forgetOldNotices = ({ db, clock }) =>
   db

@@ -2,6 +2,7 @@ import { isInHouse } from '#rules/permissions.js';
 import { statusAfter } from '#rules/reports.js';
 import { formatDate } from '#rules/time.js';
 import { holdFiles, releaseFiles } from '../files/references.js';
+import { markGroupRead } from '../notices/inbox.js';
 import { notify } from '../notices/notify.js';
 import { updateRecord } from '../platform/records.js';
 import { loadProject } from '../projects/access.js';
@@ -10,6 +11,8 @@ import { checkState } from './checks.js';
 import { loadOwnReport } from './drafts.js';
 import { livePhotos } from './photos.js';
 import { loadReport } from './queries.js';
+
+const noticeGroup = report => `report ${report.id}`;
 
 const tell = async (call, userIds, report, title, comment) => {
   const { name } = await loadProject(call, report.project_id);
@@ -20,7 +23,7 @@ const tell = async (call, userIds, report, title, comment) => {
       user_id,
       project_id: report.project_id,
       topic: 'reviews',
-      group: `report ${report.id}`,
+      group: noticeGroup(report),
       title,
       body: comment ? `${about}: ${comment}` : about,
       link: { screen: 'Report', params: { reportId: report.id } },
@@ -63,6 +66,8 @@ const review = async (call, id, action, patch) => {
   const before = await loadReport(call, id);
   await checkState(call, before, action);
   const report = await advance(call, before, action, patch);
+  // No admin has anything left to do about it.
+  await markGroupRead(call, await adminIds(call), noticeGroup(report));
   const title = `Your report was ${report.status}`;
   await tell(call, [report.author_id], report, title, report.review_comment);
   return report;

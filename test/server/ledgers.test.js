@@ -79,29 +79,50 @@ test('photos appear in the chosen order with date, part and caption, 2 or 3 to a
 test('F2: Japanese, a newline and an emoji in a caption are drawn without error', async () => {
   const caption = '2階 天井 髙橋邸 ①㎡\n髙橋邸 😀 Zażółć';
   const [page] = (await exported([await photo({ caption })])).pages;
-  assert.match(page.text, /2階 天井 髙橋邸 ①㎡\s+髙橋邸\s+Zażółć/);
+  assert.match(page.text, /2階 天井 髙橋邸 ①㎡\s+髙橋邸 😀 Zażółć/);
   for (const character of [0, 1, 2]) {
     const cell = { x: 43 + character * 10, y: 406, w: 9, h: 12 };
     assert.ok(page.ink(cell) >= 5, `character ${character} is blank`);
   }
 });
 
-test('the longest captions and title wrap inside their places and add no page', async () => {
+test('the longest captions and title wrap inside their places and the captions follow in full', async () => {
   const photos = [
     await photo({ caption: 'Damp behind the skirting. '.repeat(384) }),
     await photo({ caption: 'W'.repeat(LIMITS.textLength) }),
   ];
   for (const per_page of [2, 3]) {
-    const { pages } = await exported(photos, {
+    const { pages, document } = await exported(photos, {
       per_page,
       title: '台'.repeat(100),
     });
-    assert.equal(pages.length, 1);
+    const after = pages
+      .slice(1)
+      .map(page => page.text)
+      .join();
+    assert.equal(after.match(/skirting/g).length, 384);
+    assert.equal(after.match(/W{2,}/g).join('').length, LIMITS.textLength);
+    const [, first, second] = pages[0].text.split('In full on page ');
+    assert.match(pages[parseInt(first, 10) - 1].text, /No\. 1 .* in full/);
+    assert.match(pages[parseInt(second, 10) - 1].text, /No\. 2 .* in full/);
+    assert.deepEqual(document.left_out, { captions: [], characters: [] });
     assert.equal(pages[0].text.match(/台/g).length, 100);
     assert.equal(pages[0].text.match(/…/g).length, 2);
-    assert.equal(pages[0].ink({ x: 555 }), 0);
-    assert.equal(pages[0].ink({ y: 806, h: 5 }), 0);
+    for (const { ink } of pages)
+      assert.deepEqual([ink({ x: 555 }), ink({ y: 806, h: 5 })], [0, 0]);
   }
+});
+
+test('a ledger says which captions it had no room for, and which characters it cannot print', async () => {
+  const photos = [];
+  for (const caption of ['a\n'.repeat(700), 'b\n'.repeat(700), '완료 완 👍🏽'])
+    photos.push(await photo({ caption }));
+  const { document } = await exported(photos);
+  assert.deepEqual(document.left_out, {
+    captions: [2],
+    characters: ['완', '료'],
+  });
+  assert.ok(document.pages <= 2 + LIMITS.ledgerCaptionPages);
 });
 
 test('C2: one crop of all eight orientations is one upright picture in the ledger', async () => {

@@ -13,9 +13,12 @@ const draw = async (text, style) => {
   return { ...page, height };
 };
 
-test('F2: Japanese is drawn beside Latin, and an emoji is left out', async () => {
-  const { text } = await draw('2階 天井 髙橋邸 ①㎡\n😀Łódź İzmir');
-  assert.deepEqual(text.split('\r\n'), ['2階 天井 髙橋邸 ①㎡', 'Łódź İzmir']);
+test('F2: Japanese and emoji are drawn beside Latin, and a box stands for what no font has', async () => {
+  const { text } = await draw('2階 天井 髙橋邸 ①㎡\n👍🏽Łódź İzmir 완');
+  assert.deepEqual(text.split('\r\n'), [
+    '2階 天井 髙橋邸 ①㎡',
+    '👍Łódź İzmir □',
+  ]);
 
   // Blanks or missing-glyph boxes would all take the same ink.
   const { ink } = await draw('一髙', { size: 40, bold: true });

@@ -120,8 +120,11 @@ test('a return needs a comment, and each step tells the other side', async () =>
   assert.equal((await noticeFor(admin)).title, 'Sam Staff submitted a report');
   for (const body of [{}, { comment: '  ' }])
     assert.equal((await admin.try.post(`${url}/return`, body)).status, 422);
+  assert.equal((await noticeFor(admin)).read_at, null);
   await ACTIONS.return(url);
+  assert.notEqual((await noticeFor(admin)).read_at, null);
   const notice = await noticeFor(staff);
+  assert.equal(notice.read_at, null);
   assert.deepEqual(
     [notice.topic, notice.title],
     ['reviews', 'Your report was returned'],

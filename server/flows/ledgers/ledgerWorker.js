@@ -1,7 +1,14 @@
 import { chunk } from '#rules/collections.js';
 import { LEDGER_FRAMES, MM_PER_INCH } from '#rules/ledgerLayout.js';
+import { LIMITS } from '#rules/limits.js';
 import { createPdf, INK, pdfBytes } from '../../platform/pdf/document.js';
-import { drawText, linesWithin, measureText } from '../../platform/pdf/text.js';
+import {
+  drawText,
+  lineHeight,
+  measureText,
+  missingCharacters,
+} from '../../platform/pdf/text.js';
+import { drawCaption, drawLongCaptions, planLongCaptions } from './captions.js';
 
 const mm = length => (length * 72) / MM_PER_INCH;
 
@@ -9,7 +16,8 @@ const LEFT = mm(15);
 const WIDTH = mm(180);
 const BODY = { top: mm(25), height: mm(261) };
 const GAP = mm(4);
-const SIZES = { title: 13, fact: 9, caption: 10, longCaption: 7.5, foot: 8 };
+const SIZES = { title: 13, fact: 9, foot: 8 };
+const MOST_NAMED_CHARACTERS = 20;
 
 const drawFrame = (doc, { title, project, company }, { page, pages }) => {
   const line = { x: LEFT, width: WIDTH, maxLines: 1 };
@@ -27,59 +35,82 @@ const drawFrame = (doc, { title, project, company }, { page, pages }) => {
   drawText(doc, `${page} / ${pages}`, { ...foot, align: 'right' });
 };
 
-/** A long caption is set smaller, and one too long even for that ends in an ellipsis. */
-const drawCaption = (doc, caption, { height, ...box }) => {
-  const styleAt = (size, spareLines = 0) => ({
-    ...box,
-    size,
-    maxLines: linesWithin(height, size) + spareLines,
-  });
-  const fits = measureText(doc, caption, styleAt(SIZES.caption, 1)) <= height;
-  drawText(doc, caption, styleAt(fits ? SIZES.caption : SIZES.longCaption));
+/** Where an entry's words go, from the entry's own top: beside a narrow photo, and under a wide one. */
+const wordsLayout = perPage => {
+  const frame = LEDGER_FRAMES[perPage];
+  const isBeside = mm(frame.width) < WIDTH;
+  const x = isBeside ? LEFT + mm(frame.width) + GAP : LEFT;
+  const facts = isBeside ? 0 : mm(frame.height) + GAP / 2;
+  const rule = facts + lineHeight(SIZES.fact) + 2;
+  const caption = rule + 3;
+  const bottom = isBeside ? mm(frame.height) : BODY.height / perPage - GAP / 2;
+  const width = LEFT + WIDTH - x;
+  return { x, width, facts, rule, caption, height: bottom - caption };
 };
 
-const drawEntry = (doc, entry, { number, top, perPage }) => {
-  const width = mm(LEDGER_FRAMES[perPage].width);
-  const height = mm(LEDGER_FRAMES[perPage].height);
-  doc.rect(LEFT, top, width, height).fill(INK.canvas);
+const drawEntry = (doc, entry, { top, perPage }) => {
+  const frame = LEDGER_FRAMES[perPage];
+  const fit = [mm(frame.width), mm(frame.height)];
+  doc.rect(LEFT, top, ...fit).fill(INK.canvas);
   doc.image(Buffer.from(entry.print), LEFT, top, {
-    fit: [width, height],
+    fit,
     align: 'center',
     valign: 'center',
   });
 
-  const isBeside = width < WIDTH;
-  const x = isBeside ? LEFT + width + GAP : LEFT;
-  const bottom = top + (isBeside ? height : BODY.height / perPage - GAP / 2);
-  const box = { x, width: LEFT + WIDTH - x };
-  const facts = {
-    ...box,
-    y: isBeside ? top : top + height + GAP / 2,
-    size: SIZES.fact,
-  };
-  const rule =
-    facts.y +
-    drawText(doc, `No. ${number} · ${entry.part}`, { ...facts, bold: true }) +
-    2;
+  const { x, width, height, ...below } = wordsLayout(perPage);
+  const facts = { x, width, y: top + below.facts, size: SIZES.fact };
+  drawText(doc, `No. ${entry.number} · ${entry.part}`, {
+    ...facts,
+    bold: true,
+  });
   drawText(doc, entry.date, { ...facts, color: INK.soft, align: 'right' });
-  doc.rect(x, rule, box.width, 0.5).fill(INK.hairline);
-  const y = rule + 3;
-  drawCaption(doc, entry.caption, { ...box, y, height: bottom - y });
+  doc.rect(x, top + below.rule, width, 0.5).fill(INK.hairline);
+  drawCaption(doc, entry, { x, width, height, y: top + below.caption });
 };
 
-export default ({ entries, perPage, ...names }) => {
+export default async ({ entries: given, perPage, ...names }) => {
   const doc = createPdf({ title: names.title });
-  const pages = chunk(entries, perPage);
-  pages.forEach((onPage, index) => {
-    if (index > 0) doc.addPage();
-    drawFrame(doc, names, { page: index + 1, pages: pages.length });
-    onPage.forEach((entry, place) =>
-      drawEntry(doc, entry, {
-        number: index * perPage + place + 1,
-        top: BODY.top + (place * BODY.height) / perPage,
-        perPage,
-      }),
-    );
+  const entries = given.map((entry, index) => ({
+    ...entry,
+    number: index + 1,
+  }));
+  const photoPages = chunk(entries, perPage);
+  const long = planLongCaptions(doc, entries, {
+    place: wordsLayout(perPage),
+    body: { width: WIDTH, height: BODY.height },
+    mostPages: Math.min(
+      LIMITS.ledgerCaptionPages,
+      LIMITS.pdfPages - photoPages.length,
+    ),
   });
-  return pdfBytes(doc);
+  const pages = photoPages.length + long.pages.length;
+  const startPage = index => {
+    if (index > 0) doc.addPage();
+    drawFrame(doc, names, { page: index + 1, pages });
+  };
+
+  photoPages.forEach((onPage, index) => {
+    startPage(index);
+    onPage.forEach((entry, place) => {
+      const start = long.starts.get(entry.number);
+      const wholeOn = start !== undefined && photoPages.length + start + 1;
+      const top = BODY.top + (place * BODY.height) / perPage;
+      drawEntry(doc, { ...entry, wholeOn }, { top, perPage });
+    });
+  });
+  long.pages.forEach((lines, index) => {
+    startPage(photoPages.length + index);
+    drawLongCaptions(doc, lines, { x: LEFT, y: BODY.top });
+  });
+
+  const words = [...Object.values(names), ...entries.map(one => one.caption)];
+  const characters = missingCharacters(doc, words.join(' '));
+  return {
+    leftOut: {
+      captions: long.cut,
+      characters: characters.slice(0, MOST_NAMED_CHARACTERS),
+    },
+    bytes: await pdfBytes(doc),
+  };
 };

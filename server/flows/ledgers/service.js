@@ -73,8 +73,15 @@ export const buildLedger = async (call, ledger) => {
       company: call.company.name,
       entries: await entriesOf(call, photos, ledger),
     };
-    const bytes = await platform.workers.run(WORKER, content, TIME_LIMIT);
-    return storeFile(call, await readPdf(platform, { bytes }));
+    const { bytes, leftOut } = await platform.workers.run(
+      WORKER,
+      content,
+      TIME_LIMIT,
+    );
+    return {
+      file: await storeFile(call, await readPdf(platform, { bytes })),
+      leftOut,
+    };
   });
 };
 

@@ -4,15 +4,20 @@ import { create } from 'fontkit';
 
 const { resolve } = createRequire(import.meta.url);
 
+const EMOJI =
+  '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf';
+
 // Tried in order: the Japanese font lacks letters that Polish and Turkish need.
 const FONT_FILES = {
   regular: [
     '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
     '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf',
+    EMOJI,
   ],
   bold: [
     '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
     '@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf',
+    EMOJI,
   ],
 };
 

@@ -1,5 +1,6 @@
 // Wrapped text in whichever font has each character. pdfkit alone has no font fallback.
 import { LineBreaker } from 'linebreak';
+import { unique } from '#rules/collections.js';
 import { sumOf } from '#rules/numbers.js';
 import { INK } from './document.js';
 import { fontFor } from './fonts.js';
@@ -7,14 +8,26 @@ import { fontFor } from './fonts.js';
 const LINE_HEIGHT = 1.35;
 const BASELINE = 1.05;
 const ELLIPSIS = '…';
+const MISSING = '□';
 const LONGEST_TRIED_WHOLE = 100;
 
-/** Splits text by font, leaving out what no font can draw. */
+// Joiners, variant selectors and skin tones have no shape of their own in one ink.
+const SHAPELESS = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+
+const drawable = text => text.normalize('NFC').replace(SHAPELESS, '');
+
+/** The characters of a text that no font has, each once. They are drawn as a box. */
+export const missingCharacters = (doc, text) =>
+  unique(drawable(text).replace(/[\s\p{Cc}]/gu, '')).filter(
+    character => !fontFor(doc, character),
+  );
+
 const toRuns = (doc, text, bold) => {
   const runs = [];
-  for (const character of text) {
-    const font = fontFor(doc, character, bold);
-    if (!font) continue;
+  for (const typed of text) {
+    const own = fontFor(doc, typed, bold);
+    const character = own ? typed : MISSING;
+    const font = own ?? fontFor(doc, MISSING, bold);
     if (runs.at(-1)?.font === font) runs.at(-1).text += character;
     else runs.push({ font, text: character });
   }
@@ -42,7 +55,7 @@ function* breakablePieces(paragraph, fits) {
 }
 
 function* wrap(text, fits) {
-  for (const typed of text.normalize('NFC').split(/\r\n?|\n/)) {
+  for (const typed of drawable(text).split(/\r\n?|[\n\u2028\u2029]/)) {
     const paragraph = typed.replace(/\p{Cc}/gu, ' ');
     // Most text is one short line, which then needs measuring only once.
     if (paragraph.length < LONGEST_TRIED_WHOLE && fits(paragraph)) {
@@ -112,11 +125,16 @@ const withDefaults = options => ({
 
 export const measureText = (doc, text, options) => {
   const style = withDefaults(options);
-  return toLines(doc, text, style).length * style.size * LINE_HEIGHT;
+  return toLines(doc, text, style).length * lineHeight(style.size);
 };
 
+export const wrapText = (doc, text, options) =>
+  breakIntoLines(doc, text, withDefaults(options));
+
+export const lineHeight = size => size * LINE_HEIGHT;
+
 export const linesWithin = (height, size) =>
-  Math.floor(height / (size * LINE_HEIGHT));
+  Math.floor(height / lineHeight(size));
 
 const SHARE_OF_SPARE_WIDTH = { center: 0.5, right: 1 };
 
@@ -136,5 +154,5 @@ export const drawText = (doc, text, options) => {
       x += run.width;
     }
   });
-  return lines.length * size * LINE_HEIGHT;
+  return lines.length * lineHeight(size);
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { SHEETS } from '#rules/sheetColumns.js';
+import { useProject } from '../../data/projects';
 import { pickDocuments } from '../../device/documentPicker';
 import { attempt, Button, Card, EmptyState, Screen, Text } from '../../widgets';
 import { ExportCard } from './sections/ExportCard';
@@ -10,6 +11,7 @@ const neededColumns = ({ required, columns }) =>
 
 export const ImportScreen = ({ route }) => {
   const { kind, projectId } = route.params;
+  const subtitle = useProject(projectId).data?.name;
   const [file, setFile] = useState(null);
   const chooseFile = () =>
     attempt(async () => {
@@ -34,12 +36,13 @@ export const ImportScreen = ({ route }) => {
         key={file.uri}
         kind={kind}
         projectId={projectId}
+        subtitle={subtitle}
         file={file}
         onChooseFile={chooseFile}
       />
     );
   return (
-    <Screen title={`Import and export ${kind}`} scroll>
+    <Screen title={`Import and export ${kind}`} subtitle={subtitle} scroll>
       <Card title="Import a spreadsheet" icon="cloud-upload-outline">
         <Text tone="soft">
           Choose a CSV or Excel file with a header row. It needs{' '}

@@ -50,10 +50,12 @@ export const InboxScreen = ({ navigation }) => {
           />
         }
         detail={openId && <NoticeDetail key={openId} noticeId={openId} />}
-        placeholder={{
-          icon: 'notifications-outline',
-          title: 'Choose a notice',
-        }}
+        placeholder={
+          notices.items.length > 0 && {
+            icon: 'notifications-outline',
+            title: 'Choose a notice',
+          }
+        }
       />
     </Screen>
   );

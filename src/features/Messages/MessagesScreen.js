@@ -79,7 +79,7 @@ export const MessagesScreen = ({ navigation, route }) => {
             />
           )
         }
-        placeholder={PLACEHOLDER}
+        placeholder={chats.items.length > 0 && PLACEHOLDER}
       />
     </Screen>
   );

@@ -65,6 +65,8 @@ export const ReportsScreen = ({ navigation, route }) => {
   const [openId, setOpenId] = useState(null);
   const opened = reports.items.find(report => report.id === openId);
 
+  const [first] = reports.items;
+
   const open = report =>
     wide && !(report.author_id === viewer.id && isEditable(report))
       ? setOpenId(report.id)
@@ -106,7 +108,16 @@ export const ReportsScreen = ({ navigation, route }) => {
           </Column>
         }
         detail={opened && <Beside key={opened.id} report={opened} />}
-        placeholder={{ icon: 'clipboard-outline', title: 'Choose a report' }}
+        placeholder={
+          first && {
+            icon: 'clipboard-outline',
+            title: 'Choose a report',
+            action: view.value === 'submitted' && {
+              label: 'Review the next',
+              onPress: () => open(first),
+            },
+          }
+        }
       />
     </Screen>
   );

@@ -3,10 +3,17 @@ import { READING_CHOICES } from '#rules/sheetColumns.js';
 import { optionsOf } from '../../../pickers/options';
 import { Card, ChoiceField, Text } from '../../../widgets';
 
+const ANSWERS = { date_order: 'Date order', percent_scale: 'Progress scale' };
+
 export const ColumnMatching = ({ sheet, layout, options, onChoose }) => {
   const columns = options.columns ?? layout.columns;
-  const [open, setOpen] = useState(
-    sheet.required.some(field => !(field in columns)),
+  const isWanted = field =>
+    sheet.required.includes(field) && !(field in columns);
+  // Asked for at once and kept in view, while the rest wait behind “Match columns”.
+  const [asked] = useState(sheet.required.filter(isWanted));
+  const [open, setOpen] = useState(false);
+  const fields = Object.keys(sheet.columns).filter(
+    field => open || asked.includes(field) || isWanted(field),
   );
   const headers = layout.headers.map((header, index) => ({
     value: String(index),
@@ -38,29 +45,40 @@ export const ColumnMatching = ({ sheet, layout, options, onChoose }) => {
           ? `Left out: ${unread.join(', ')}.`
           : 'Every column is read.'}
       </Text>
-      {open && (
-        <>
-          {Object.entries(sheet.columns).map(([field, { label }]) => (
-            <ChoiceField
-              key={field}
-              label={label}
-              placeholder="Not in this file"
-              clearable
-              options={headers}
-              value={columns[field]?.toString() ?? null}
-              onChange={index => match(field, index)}
-            />
-          ))}
+      {fields.map(field => (
+        <ChoiceField
+          key={field}
+          label={sheet.columns[field].label}
+          placeholder={
+            isWanted(field) ? 'Choose its column' : 'Not in this file'
+          }
+          clearable
+          options={headers}
+          value={columns[field]?.toString() ?? null}
+          onChange={index => match(field, index)}
+        />
+      ))}
+      {Object.keys(ANSWERS)
+        .filter(option => options[option])
+        .map(option => (
           <ChoiceField
-            label="Text encoding"
-            hint="Change this if letters in a CSV file look wrong."
-            placeholder="Automatic"
-            clearable
-            options={optionsOf(READING_CHOICES.encoding)}
-            value={options.encoding ?? null}
-            onChange={encoding => onChoose({ encoding: encoding ?? undefined })}
+            key={option}
+            label={ANSWERS[option]}
+            options={optionsOf(READING_CHOICES[option])}
+            value={options[option]}
+            onChange={answer => onChoose({ [option]: answer })}
           />
-        </>
+        ))}
+      {open && (
+        <ChoiceField
+          label="Text encoding"
+          hint="Change this if letters in a CSV file look wrong."
+          placeholder="Automatic"
+          clearable
+          options={optionsOf(READING_CHOICES.encoding)}
+          value={options.encoding ?? null}
+          onChange={encoding => onChoose({ encoding: encoding ?? undefined })}
+        />
       )}
     </Card>
   );

@@ -6,8 +6,8 @@ const FORMATS = { xlsx: 'Excel', csv: 'CSV' };
 export const ExportCard = ({ kind, projectId }) => (
   <Card title="Export" icon="download-outline">
     <Text tone="soft">
-      All {kind}, with every column that an import reads. Edit the file and
-      bring it back, or use it as a template.
+      {projectId ? 'This project’s' : 'All'} {kind}, with every column that an
+      import reads. Edit the file and bring it back, or use it as a template.
     </Text>
     <Row>
       {Object.entries(FORMATS).map(([format, label]) => (

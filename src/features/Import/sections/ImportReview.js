@@ -20,7 +20,13 @@ import { SampleRows } from './SampleRows';
 const summary = ({ created, updated }) =>
   `${created} new, ${updated} already here`;
 
-export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
+export const ImportReview = ({
+  kind,
+  projectId,
+  subtitle,
+  file,
+  onChooseFile,
+}) => {
   const [options, setOptions] = useState({ project_id: projectId });
   const choose = choice => setOptions({ ...options, ...choice });
   const preview = useImportPreview(kind, file, options);
@@ -40,6 +46,7 @@ export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
   return (
     <Screen
       title={`Import ${kind}`}
+      subtitle={subtitle}
       scroll
       footer={
         <Button
@@ -76,7 +83,11 @@ export const ImportReview = ({ kind, projectId, file, onChooseFile }) => {
                 title={
                   rowCount > 0 ? summary(outcome) : 'No rows under the header'
                 }
-                message="Nothing is saved until you import."
+                message={
+                  rowCount > 0
+                    ? 'Nothing is saved until you import.'
+                    : 'Fill some in, and choose the file again.'
+                }
               />
             )}
             {outcome.layout && (

@@ -1,7 +1,15 @@
+import { groupBy } from '#rules/collections.js';
 import { READING_CHOICES } from '#rules/sheetColumns.js';
 import { Banner, Button, Card, ListRow, Text } from '../../../widgets';
 
 const MOST_SHOWN = 50;
+const MOST_LINES_NAMED = 5;
+
+const nameLines = rows => {
+  const named = rows.slice(0, MOST_LINES_NAMED).map(row => row.line);
+  const more = rows.length > named.length ? ' and more' : '';
+  return `${rows.length > 1 ? 'Lines' : 'Line'} ${named.join(', ')}${more}`;
+};
 
 const Question = ({
   ask: { option, choices },
@@ -31,25 +39,26 @@ export const Refusal = ({ refusal: { ask, rows, message }, onChoose }) => {
         message={message}
       />
     );
-  const shown = rows.slice(0, MOST_SHOWN);
+  const faults = [...groupBy(rows, row => row.message)];
+  const shown = faults.slice(0, MOST_SHOWN);
   return (
     <>
       <Banner
         tone="error"
         title={
-          rows.length > MOST_SHOWN
-            ? `The first ${MOST_SHOWN} lines to mend`
+          faults.length > MOST_SHOWN
+            ? `The first ${MOST_SHOWN} things to mend`
             : 'Lines to mend'
         }
         message="Correct them in the file and choose it again, or match the columns differently. Nothing was imported."
       />
       <Card flush>
-        {shown.map(row => (
+        {shown.map(([fault, lines], index) => (
           <ListRow
-            key={row.line}
-            title={`Line ${row.line}`}
-            subtitle={row.message}
-            last={row === shown.at(-1)}
+            key={fault}
+            title={nameLines(lines)}
+            subtitle={fault}
+            last={index === shown.length - 1}
           />
         ))}
       </Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeFile } from '#rules/documents.js';
 import { pageUrl } from '#rules/schemas/documents.js';
+import { countOf } from '#rules/text.js';
 import { shareDocument } from '../../../data/documents';
 import { RemoteImage } from '../../../device/RemoteImage';
 import { SHARE_VERB } from '../../../device/share';
@@ -13,6 +14,25 @@ import {
   Screen,
   Touchable,
 } from '../../../widgets';
+
+const LeftOut = ({ captions, characters }) => (
+  <>
+    {captions.length > 0 && (
+      <Banner
+        tone="warning"
+        title={`${countOf(captions.length, 'caption is', 'captions are')} cut short`}
+        message={`There was no room to give No. ${captions.join(', ')} in full. Shorten the text, or export fewer photos at a time.`}
+      />
+    )}
+    {characters.length > 0 && (
+      <Banner
+        tone="warning"
+        title="Some characters print as □"
+        message={`A ledger prints Latin, Greek, Cyrillic, Japanese and emoji, but not ${characters.join(' ')}`}
+      />
+    )}
+  </>
+);
 
 export const LedgerReady = ({ document, onEdit, onDone }) => {
   const styles = useStyles();
@@ -41,6 +61,7 @@ export const LedgerReady = ({ document, onEdit, onDone }) => {
         title="Saved in the project’s Documents"
         message={describeFile(document)}
       />
+      <LeftOut {...document.left_out} />
       <Touchable
         label="Read the ledger"
         style={styles.paper}
