@@ -48,16 +48,11 @@ export const eventPatchOf = (drop, period) => ({
     reassignment(drop.bar.event, drop.fromLane, drop.lane)),
 });
 
-const workingMinutesOn = (date, { from, hours }) => {
-  const midnight = daysBetween(from, date) * DAY_MINUTES;
-  return { start: midnight + hours.start, end: midnight + hours.end };
-};
-
 const workingHoursOn = (date, period) => {
-  const { start, end } = workingMinutesOn(date, period);
+  const midnight = daysBetween(period.from, date) * DAY_MINUTES;
   return {
-    starts_at: instantOfMinute(period, start),
-    ends_at: instantOfMinute(period, end),
+    starts_at: instantOfMinute(period, midnight + period.hours.start),
+    ends_at: instantOfMinute(period, midnight + period.hours.end),
   };
 };
 
@@ -118,9 +113,6 @@ export const trayItems = (tasks, period) =>
         title: task.name,
         detail: task.project_name,
         hint,
-        hours: task.work_dates
-          .filter(date => date >= from)
-          .map(date => workingMinutesOn(date, period)),
         label: `Book ${task.name}, ${task.project_name}, ${hint}`,
         ...(period.span === 'week'
           ? { start: first, end: last + 1 }
@@ -128,13 +120,17 @@ export const trayItems = (tasks, period) =>
       };
     });
 
-/** A tray item's days in one lane. The server lays the repeat out on the project's working days. */
-export const bookingFor = ({ task }, lane, period) => ({
+/** A tray item's days. The server lays the repeat out on the project's working days. */
+export const unmannedBooking = ({ task }, period) => ({
   project_id: task.project_id,
   task_id: task.id,
   title: task.name,
   ...workingHoursOn(task.to_book.from, period),
   repeat: { kind: 'working_days', count: task.to_book.days },
+});
+
+export const bookingFor = (item, lane, period) => ({
+  ...unmannedBooking(item, period),
   user_ids: lane.kind === 'person' ? [lane.id] : [],
   vehicle_ids: lane.kind === 'vehicle' ? [lane.id] : [],
   ...(lane.kind === 'firm' && { firm_id: lane.id, headcount: 1 }),

@@ -1,6 +1,5 @@
 import { resourceIdOf } from '../crew.js';
 import { joined } from '../text.js';
-import { spansOverlap } from '../timeline/lanes.js';
 import { clockOf, describeMinutes } from '../timeline/words.js';
 import { daysOf, minutesIn, zonesOf } from './freeTime.js';
 import { DAY_MINUTES, onAxis } from './period.js';
@@ -78,14 +77,4 @@ export const laneOf = (
     detail: load || resource.note,
     longDetail: joined([load, resource.note]),
   };
-};
-
-/** 'off', 'busy' or 'free' during some spans of minutes; undefined where the board cannot tell. */
-export const standingIn = (lane, spans) => {
-  if (!lane.days || spans.length === 0) return undefined;
-  const meets = part =>
-    lane.days.some(day =>
-      day[part].some(taken => spans.some(span => spansOverlap(taken, span))),
-    );
-  return ['off', 'busy'].find(meets) ?? (lane.partner ? undefined : 'free');
 };

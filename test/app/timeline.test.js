@@ -32,6 +32,29 @@ test('a long Gantt draws only the tasks on screen', async () => {
   expect(screen.queryByLabelText(/^Task 40,/)).toBeNull();
 });
 
+test('a tray task calls nobody free who is booked on one of its later days', async () => {
+  const { admin } = company;
+  const [ana] = await Promise.all(
+    ['Ana', 'Ben'].map(name =>
+      admin.post('/users', { name, role: 'staff', on_board: true }),
+    ),
+  );
+  await plan.add('Tiling', 2);
+  await admin.post('/events', {
+    title: 'Course',
+    user_ids: [ana.id],
+    starts_at: '2099-03-03T09:00:00Z',
+    ends_at: '2099-03-03T12:00:00Z',
+  });
+  await open(`/board?date=${MONDAY}&span=day`);
+
+  await press(/^Book Tiling/);
+  await screen.findByRole('radio', { name: /^Ben/ });
+  const [first, second] = screen.getAllByRole('radio');
+  expect(first).toHaveTextContent(/Ben.*Free/);
+  expect(second).toHaveTextContent(/Ana.*Busy · Course/);
+});
+
 test('the board shows free time, and a booking changes hands from its menu', async () => {
   const { admin } = company;
   const [ana, ben] = await Promise.all(

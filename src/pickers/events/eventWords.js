@@ -1,4 +1,4 @@
-import { describeHours } from '#rules/eventTimes.js';
+import { describeHours, describeSpan } from '#rules/eventTimes.js';
 import { placeOf } from '#rules/conflicts.js';
 import { countOf, listNames } from '#rules/text.js';
 
@@ -14,6 +14,14 @@ export const vehicleLine = ({ vehicles }) => listNames(vehicles);
 
 export const seatsNotice = short =>
   `${countOf(short, 'person has', 'people have')} no seat`;
+
+/** A picker's badge for a person or vehicle, as the server marks them for a booking. */
+export const availabilityNote = ({ state, busy_with }, zone) => {
+  if (state === 'free') return { label: 'Free', tone: 'success' };
+  if (state === 'off')
+    return { label: `Off · ${describeSpan(busy_with, zone)}`, tone: 'error' };
+  return { label: `Busy · ${busy_with.place}`, tone: 'warning' };
+};
 
 /** What a screen reader says for an event, wherever it is drawn. */
 export const eventLabel = (event, zone) =>

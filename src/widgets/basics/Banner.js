@@ -28,7 +28,11 @@ export const Banner = ({
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: tint }, style]}
     >
-      <Icon name={icon} tone={tone} style={title && styles.besideTitle} />
+      <Icon
+        name={icon}
+        tone={tone}
+        style={(title || children) && styles.atTop}
+      />
       <Column gap={2} grow>
         {title ? <Text variant="title">{title}</Text> : null}
         {message ? <Text variant="small">{message}</Text> : null}
@@ -49,6 +53,6 @@ export const Banner = ({
 
 const useStyles = makeStyles(() => ({
   banner: { padding: space.md, borderRadius: radius.sm },
-  besideTitle: { alignSelf: 'flex-start' },
+  atTop: { alignSelf: 'flex-start' },
   action: { marginVertical: -space.md, marginRight: -space.sm },
 }));

@@ -9,6 +9,7 @@ import { Row } from '../basics/Stacks';
 import { Badge } from '../basics/Status';
 import { Text } from '../basics/Text';
 import { SearchPill } from '../choosers/SearchPill';
+import { Loading } from '../states/States';
 import { Sheet } from './Sheet';
 
 const SEARCH_FROM = 9;
@@ -60,6 +61,7 @@ const OpenPickSheet = ({
   options,
   value,
   multiple,
+  loading,
   onChange,
   onClose,
   emptyMessage = 'There is nothing to choose from yet.',
@@ -98,7 +100,8 @@ const OpenPickSheet = ({
         aria-label={`${title} options`}
         style={[styles.options, searchable && { minHeight: height * 0.7 }]}
       >
-        {matches.slice(0, MOST_SHOWN).map(option => (
+        {loading && <Loading />}
+        {matches.slice(0, loading ? 0 : MOST_SHOWN).map(option => (
           <OptionRow
             key={String(option.value)}
             option={option}

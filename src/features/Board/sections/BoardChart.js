@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { unmannedBooking } from '#rules/board/edits.js';
 import { boardAxis, boardOpening } from '#rules/board/period.js';
 import { BOARD_VIEWS, boardLanes } from '#rules/board/sections.js';
 import { boardRuler } from '#rules/board/totals.js';
@@ -132,7 +133,7 @@ export const BoardChart = memo(({ board, place, search }) => {
             ...sections.partners,
             ...sections.vehicles,
           ]}
-          during={open.item.hours}
+          booking={unmannedBooking(open.item, period)}
           onPick={lane => actions.book({ item: open.item, lane })}
           onClose={close}
         />

@@ -1,5 +1,4 @@
 import { isBookedIn } from '#rules/board/edits.js';
-import { placeInPeriod } from '#rules/board/period.js';
 import { EventSheet } from '../../../pickers/events/EventSheet';
 import { LanePicker } from '../inputs/LanePicker';
 import { RetimeSheet } from '../inputs/RetimeSheet';
@@ -21,7 +20,7 @@ export const BookingMenu = ({
   onStep,
   onClose,
 }) => {
-  const { events, sections, period, editable } = board;
+  const { events, sections, editable } = board;
   const event = events.find(each => each.id === id);
   if (!event) return null;
 
@@ -47,7 +46,7 @@ export const BookingMenu = ({
               !(other.partner && !event.project_id) &&
               !isBookedIn(event, other),
           )}
-        during={placeInPeriod([event], period)}
+        booking={event}
         onPick={other => actions.reassign(event, lane, other)}
         onClose={onClose}
       />

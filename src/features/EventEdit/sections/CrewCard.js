@@ -1,23 +1,18 @@
 import { useState } from 'react';
 import { indexById } from '#rules/collections.js';
 import { seatsShort } from '#rules/crew.js';
-import { describeSpan } from '#rules/eventTimes.js';
 import { listNames } from '#rules/text.js';
 import { useCompany, usePeople, useVehicles } from '../../../data';
-import { seatsNotice } from '../../../pickers/events/eventWords';
+import {
+  availabilityNote,
+  seatsNotice,
+} from '../../../pickers/events/eventWords';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
 import { VehiclePicker } from '../../../pickers/VehiclePicker';
 import { Banner, Card, Field, SwitchField } from '../../../widgets';
 import { DriversField } from '../inputs/DriversField';
 import { SavedCrews } from '../inputs/SavedCrews';
 import { SuggestSheet } from './SuggestSheet';
-
-const noteOf = ({ state, busy_with }, zone) => {
-  if (state === 'free') return { label: 'Free', tone: 'success' };
-  if (state === 'off')
-    return { label: `Off · ${describeSpan(busy_with, zone)}`, tone: 'error' };
-  return { label: `Busy · ${busy_with.place}`, tone: 'warning' };
-};
 
 /** The project's own people come first and outside partners last; within each, the free ones. */
 const placeInList = ({ is_member, role, state } = {}) => {
@@ -41,7 +36,7 @@ export const CrewCard = ({
     ...(availability?.vehicles ?? []),
   ]);
   const annotate = ({ id }) =>
-    marks.has(id) ? noteOf(marks.get(id), zone) : null;
+    marks.has(id) ? availabilityNote(marks.get(id), zone) : null;
   const people = [...usePeople().items].sort(
     (a, b) => placeInList(marks.get(a.id)) - placeInList(marks.get(b.id)),
   );
