@@ -104,13 +104,15 @@ test("Home's unread count leads to the chat, which pages back and takes a projec
   await page.getByRole('button', { name: /^Mill Lane, 60 unread/ }).click();
   await expect(bubble(page, 'Line 60')).toBeInViewport();
   await expect(async () => {
+    // Straight to the very end, which the chat library takes no notice of.
     await page
       .getByText(/^Line \d+$/)
       .last()
-      .scrollIntoViewIfNeeded();
-    // Scrolling loads them by itself, unless it jumps to the very end.
-    const earlier = page.getByRole('button', { name: 'Earlier messages' });
-    if (await earlier.isVisible()) await earlier.click({ timeout: 2000 });
+      .evaluate(line => {
+        for (let box = line; box; box = box.parentElement)
+          if (getComputedStyle(box).overflowY === 'auto')
+            box.scrollTop = box.scrollHeight;
+      });
     await expect(bubble(page, 'Line 1')).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [0] });
 

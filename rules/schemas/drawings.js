@@ -30,7 +30,7 @@ export const drawingCreate = z.object({
 });
 
 export const drawingPatch = z.object({
-  mm_per_unit: mmPerUnit.optional(),
+  mm_per_unit: mmPerUnit.nullish(),
   version,
 });
 

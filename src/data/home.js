@@ -7,7 +7,7 @@ export const useAssignments = () =>
   useRead({
     key: ['home'],
     fetch: homeApi.read,
-    follows: [...DISPATCH_KINDS, 'companies'],
+    follows: [...DISPATCH_KINDS, 'companies', 'answers'],
     offline: true,
   });
 

@@ -41,3 +41,11 @@ export const dropFile = async name => {
 // One that cannot be removed is in the cache, which the system empties.
 export const dropTemporaryFile = file =>
   fs.unlink(pathOf(file.uri)).catch(() => {});
+
+/** Makes again a copy that a kill may have cut short, if the system has not yet emptied its source. */
+export const keepFileAgain = async (file, name) => {
+  if (await fs.exists(pathOf(file.uri))) {
+    await dropFile(name);
+    await keepFile(file, name);
+  }
+};

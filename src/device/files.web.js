@@ -47,3 +47,6 @@ export const dropFile = async name => {
 };
 
 export const dropTemporaryFile = async file => URL.revokeObjectURL(file.uri);
+
+// A copy here is whole or absent, and its source went with the page.
+export const keepFileAgain = async () => {};

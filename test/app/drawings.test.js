@@ -131,3 +131,24 @@ test('a scale that the server refuses gives way to the one set meanwhile, and ot
     `Only ${company.admin.user.name} or an admin can erase this.`,
   );
 });
+
+test('undo takes back a scale, down to none, and redo sets it again', async () => {
+  const expectScale = mm_per_unit =>
+    waitFor(async () =>
+      expect(await company.admin.get(`/drawings/${drawing.id}`)).toMatchObject({
+        mm_per_unit,
+      }),
+    );
+  await renderApp({ as: company.admin, at: viewerOf(drawing) });
+  await layOut();
+  await calibrate('1000');
+  await calibrate('3000');
+  await expectScale(30);
+  await press('Undo');
+  await expectScale(10);
+  await press('Undo');
+  await expectScale(null);
+  await screen.findByText('Set scale first');
+  await press('Redo');
+  await expectScale(10);
+});

@@ -100,6 +100,17 @@ test('a selection gets a part, and moves to another project', async () => {
   expect(await onServer(`project_id=${other.id}`)).toMatchObject([
     { caption: 'Old tiles' },
   ]);
+  await screen.findByText('1 photo moved to Jones loft');
+  await press('Undo');
+  await expectShown(['Café shelf', 'New tiles', 'Old tiles']);
+});
+
+test('nothing is offered that would be refused for every ticked photo', async () => {
+  await openGallery();
+  await select('Café shelf');
+  await screen.findByRole('button', { name: 'Crop', disabled: false });
+  for (const name of ['Move', 'Delete'])
+    expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('staff delete only their own photos, and can restore them from the trash', async () => {

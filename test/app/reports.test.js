@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from '#rules/time.js';
 import { addPhoto } from '../../src/data/photos/actions';
 import { uriOf } from '../../src/device/filePaths';
 import { keepFile } from '../../src/device/files';
@@ -154,4 +155,26 @@ test('with location denied, the report is submitted without coordinates', async 
   await screen.findByText(/The report saves without it/);
   await press('Submit');
   await expectStored([{ status: 'submitted', lat: null, lng: null }]);
+});
+
+test('the cross on Home asks before it takes a day off the list', async () => {
+  const { admin, addUser } = await standIn.newCompany();
+  const sam = await addUser({ name: 'Sam Ito', role: 'staff' });
+  const { today } = await sam.get('/home');
+  const day = addDays(today, -2);
+  await admin.post('/events', {
+    project_id: (await addProject(admin)).id,
+    title: 'Tiling',
+    starts_at: `${day}T11:00:00Z`,
+    ends_at: `${day}T11:30:00Z`,
+    user_ids: [sam.user.id],
+  });
+  await renderApp({ as: sam });
+  await press(/^No report needed for Job/);
+  await screen.findByText('No report needed?');
+  expect((await sam.get('/reports/mine')).booked[0].dismissed).toBe(false);
+  await press('No report needed');
+  await waitFor(() =>
+    expect(screen.queryByText('Reports not yet submitted')).toBeNull(),
+  );
 });

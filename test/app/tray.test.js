@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { newNote, putInTray } from '../../src/data/photos/tray';
 import { signOut } from '../../src/data/session';
 import { uriOf } from '../../src/device/filePaths';
-import { keepFile } from '../../src/device/files';
+import { dropFile, keepFile } from '../../src/device/files';
 import { jpeg } from '../support/pictures.js';
 import { addProject } from '../support/projects.js';
 import { press, setUpApp, type } from './support/app';
@@ -75,6 +75,26 @@ test('after a kill, the shot in the tray is sent and a file that nothing names i
   await openCamera(worker);
   await expectOnServer([{ ...fields, width: 2048 }]);
 });
+
+test.each(['not begun', 'cut short'])(
+  'a shot whose first copy was %s at a kill is taken from the camera’s file',
+  async copy => {
+    const bytes = await jpeg(2400, 1800);
+    const inCache = part => ({ uri: uriOf(phone.writeToCache(part)) });
+    const note = newNote({
+      id: randomUUID(),
+      owner: `${standIn.url} ${worker.user.id}`,
+      fields: { project_id: project.id },
+    });
+    await putInTray(note, inCache(bytes));
+    await dropFile(note.original);
+    if (copy === 'cut short')
+      await keepFile(inCache(bytes.subarray(0, 100)), note.original);
+
+    await openCamera(worker);
+    await expectOnServer([{ id: note.id, width: 2048 }]);
+  },
+);
 
 test('a shot that the phone cannot shrink is sent as it is', async () => {
   phone.beforeResize = () => Promise.reject(new Error('Out of memory'));

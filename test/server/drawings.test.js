@@ -42,13 +42,16 @@ test('a page has one drawing, sized as the page and with no scale', async () => 
 
 test('a partner may set a scale, and only staff may change it', async () => {
   const url = `/drawings/${(await newDrawing()).id}`;
-  for (const mm_per_unit of [0, -1, '5', null])
+  for (const mm_per_unit of [0, -1, '5'])
     assert.equal((await staff.try.patch(url, { mm_per_unit })).status, 422);
   await partner.patch(url, { mm_per_unit: 1000 / 3 });
   assert.equal((await partner.try.patch(url, { mm_per_unit: 5 })).status, 403);
   const { body } = await staff.try.patch(url, { mm_per_unit: 5, version: 1 });
   assert.deepEqual([body.code, body.current.mm_per_unit], ['stale', 1000 / 3]);
   assert.equal((await staff.patch(url, { mm_per_unit: 5 })).mm_per_unit, 5);
+  const cleared = { mm_per_unit: null };
+  assert.equal((await partner.try.patch(url, cleared)).status, 403);
+  assert.equal((await staff.patch(url, cleared)).mm_per_unit, null);
 });
 
 test('a markup that makes no shape is refused on its field', async () => {

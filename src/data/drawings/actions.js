@@ -23,15 +23,17 @@ export const eraseMarkup = queueMarkup('markup.erase');
 
 export const restoreMarkup = queueMarkup('markup.restore');
 
-/** Sets the scale from a line and its real length. */
-export const calibrate = (drawing, points, mm) =>
+const queueScale = (drawing, scale) =>
   outbox.add({
     kind: 'drawing.scale',
     subject: drawing.id,
-    payload: {
-      mm,
-      mm_per_unit: scaleFrom(points, mm),
-      version: drawing.version,
-      drawing_name: drawing.name,
-    },
+    payload: { ...scale, version: drawing.version, drawing_name: drawing.name },
   });
+
+/** Sets the scale from a line and its real length. */
+export const calibrate = (drawing, points, mm) =>
+  queueScale(drawing, { mm, mm_per_unit: scaleFrom(points, mm) });
+
+/** Puts back the scale, or the lack of one, that this copy of the drawing has. */
+export const restoreScale = drawing =>
+  queueScale(drawing, { mm_per_unit: drawing.mm_per_unit });

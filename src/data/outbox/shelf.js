@@ -1,3 +1,4 @@
+import { createLine } from '../createLine';
 import { inOrder, readStored } from './queue';
 
 export const OUTBOX_PREFIX = 'outbox:';
@@ -9,14 +10,8 @@ export const OUTBOX_PREFIX = 'outbox:';
 export const createShelf = ({ owner, storage, kinds, onLoad, onWrite }) => {
   const prefix = `${OUTBOX_PREFIX}${encodeURIComponent(owner)}:`;
   let items = [];
-  let lastChange = Promise.resolve();
-
-  const inTurn = (work, report) => {
-    const result = lastChange.then(work).then(report);
-    // The caller hears of a failure; the next change must still run.
-    lastChange = result.catch(() => {});
-    return result;
-  };
+  const line = createLine();
+  const inTurn = (work, report) => line(() => work().then(report));
 
   const find = id => items.find(item => item.id === id);
 

@@ -7,6 +7,7 @@ import {
   dropFile,
   dropTemporaryFile,
   keepFile,
+  keepFileAgain,
   keptFileNames,
 } from '../../device/files';
 import { newId } from '../../device/ids';
@@ -14,6 +15,7 @@ import { quickCrop } from '../../device/quickCrop';
 import { shrinkPhoto } from '../../device/shrinkPhoto';
 import { store } from '../../store';
 import { ownerOf } from '../../store/userSlice';
+import { createLine } from '../createLine';
 import { onSignOut } from '../session';
 import { useOwner } from '../viewer';
 import { addPhoto, editPhoto } from './actions';
@@ -30,16 +32,6 @@ import {
 const CAPTURE_FACTS = ['taken_at', 'lat', 'lng'];
 
 const isSignedIn = owner => ownerOf(store.getState()) === owner;
-
-/** Makes a function that runs the work given to it one piece at a time, in order. */
-const createLine = () => {
-  let last = Promise.resolve();
-  return work => {
-    const turn = last.then(work);
-    last = turn.catch(() => {});
-    return turn;
-  };
-};
 
 // Two lines, so that a picture is safe without waiting for those before it to shrink.
 const keepInTurn = createLine();
@@ -120,6 +112,7 @@ export const takeInPicture = async (picture, details, owner) => {
 // Not shrunk again: that may be what brought the app down, and the server shrinks it too.
 const queueLeftOver = async note => {
   if (!(await isInTray(note))) return;
+  if (note.source) await keepFileAgain(note.source, note.original);
   const wasKept = (await keptFileNames()).includes(note.original);
   await (wasKept ? moveToOutbox(note, note.original) : takeFromTray(note));
 };

@@ -21,7 +21,7 @@ export const newNote = ({ id, owner, fields }) => ({
 });
 
 export const putInTray = async (note, picture) => {
-  await storage.set(keyOf(note), note);
+  await storage.set(keyOf(note), { ...note, source: { uri: picture.uri } });
   await keepFile(picture, note.original);
 };
 

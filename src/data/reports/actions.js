@@ -1,8 +1,14 @@
+import { useEffect } from 'react';
 import { pick } from '#rules/collections.js';
 import { CONTENT_FIELDS } from '#rules/reports.js';
 import { reportsApi } from '../../api/reports';
+import { reportError } from '../../device/crashReports';
+import { storage } from '../../device/storage';
 import { store } from '../../store';
+import { ownerOf } from '../../store/userSlice';
+import { createLine } from '../createLine';
 import { outbox } from '../outbox';
+import { useOwner } from '../viewer';
 import { useWrite } from '../writes';
 import { isSameReport } from './pendingLayers';
 
@@ -28,17 +34,58 @@ const unsentItemsOf = report =>
 
 const discardAll = items => items.map(item => outbox.discard(item.id));
 
-/** Queues the whole report in place of its earlier saves, behind only its own photos. */
-export const queueReport = async (report, { submit } = {}) => {
-  const outdated = unsentItemsOf(report);
-  await outbox.add({
-    kind: submit ? 'report.submit' : 'report.draft',
-    subject: report.id,
-    needs: report.photo_ids,
-    payload: pick(report, QUEUED_FIELDS),
-  });
+const itemFor = (report, { id, submit }) => ({
+  id,
+  kind: submit ? 'report.submit' : 'report.draft',
+  subject: report.id,
+  needs: report.photo_ids,
+  payload: pick(report, QUEUED_FIELDS),
+});
+
+const queueItem = async item => {
+  await outbox.add(item);
+  const unsent = unsentItemsOf(item.payload);
+  const place = unsent.findIndex(({ id }) => id === item.id);
   // One that is already on its way stays, and this one follows it.
-  await Promise.allSettled(discardAll(outdated));
+  await Promise.allSettled(discardAll(unsent.slice(0, Math.max(place, 0))));
+};
+
+/** Queues the whole report in place of its earlier saves, behind only its own photos. */
+export const queueReport = (report, options) =>
+  queueItem(itemFor(report, options));
+
+const typingPrefix = owner => `reportTyping:${encodeURIComponent(owner)}:`;
+
+/**
+ * Where an editor notes each keystroke between saves. The note is the outbox item that the
+ * next save will add, under the same `id`, so queueing both after a kill adds it only once.
+ */
+export const createTypingNote = report => {
+  const key = typingPrefix(ownerOf(store.getState())) + report.id;
+  const line = createLine();
+  // A full store is reported by the save that follows.
+  const inTurn = work => line(work).catch(() => {});
+  return {
+    write: (typed, id) =>
+      inTurn(() => storage.set(key, itemFor(typed, { id }))),
+    drop: () => inTurn(() => storage.remove(key)),
+  };
+};
+
+const queueLeftOverTyping = async owner => {
+  for (const [key, item] of await storage.entries(typingPrefix(owner))) {
+    if (ownerOf(store.getState()) !== owner) return;
+    await queueItem(item);
+    await storage.remove(key);
+  }
+};
+
+/** Queues the typing that a kill or a sign-out caught between two saves. */
+export const useLeftOverTyping = () => {
+  const owner = useOwner();
+  useEffect(() => {
+    if (owner) queueLeftOverTyping(owner).catch(reportError);
+  }, [owner]);
 };
 
 export const discardUnsent = report =>

@@ -30,6 +30,7 @@ export const useMarking = ({ drawing, view, layers }) => {
   const { shape, finish: waits } = TOOLS[kind];
 
   const hasScale = Boolean(drawing.mm_per_unit);
+  const mayChangeScale = can('drawing.calibrate', { uncalibrated: false });
   const isLocked = name =>
     name === 'calibrate'
       ? !can('drawing.calibrate', { uncalibrated: !hasScale })
@@ -93,7 +94,8 @@ export const useMarking = ({ drawing, view, layers }) => {
   };
 
   const setScale = async mm => {
-    await calibrate(drawing, points, mm);
+    if (!mayChangeScale) await calibrate(drawing, points, mm);
+    else if (!(await history.calibrate(points, mm))) return false;
     sketch.clear();
     setAsking(null);
     setChoice({ tool: 'distance', kind: 'distance' });
@@ -111,6 +113,7 @@ export const useMarking = ({ drawing, view, layers }) => {
     sketch,
     asking,
     isLocked,
+    mayChangeScale,
     choose,
     setScale,
     stopAsking,

@@ -9,7 +9,7 @@ const AT_ONCE = 10;
 export const useBulkAction = selection => {
   const [busy, setBusy] = useState(false);
 
-  const run = async (photos, work, { verb, undo }) => {
+  const run = async (photos, work, { verb, to, undo }) => {
     setBusy(true);
     const failures = [];
     const attempt = async photo => {
@@ -32,9 +32,12 @@ export const useBulkAction = selection => {
       );
     } else {
       selection.stop();
-      toast.success(`${countOf(photos.length, 'photo')} ${verb}`, {
-        action: undo && { label: 'Undo', onPress: undo },
-      });
+      toast.success(
+        `${countOf(photos.length, 'photo')} ${verb}${to ? ` to ${to}` : ''}`,
+        {
+          action: undo && { label: 'Undo', onPress: undo },
+        },
+      );
     }
   };
 

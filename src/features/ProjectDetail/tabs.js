@@ -19,3 +19,8 @@ export const TABS = [
     Body: FilesTab,
   },
 ];
+
+// With "Messages" the six names run into each other on a small phone.
+export const NARROW_TABS = TABS.map(tab =>
+  tab.key === 'messages' ? { ...tab, title: 'Chat' } : tab,
+);

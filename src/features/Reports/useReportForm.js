@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { CONTENT_FIELDS, contentOf, differingFields } from '#rules/reports.js';
 import { reportContent } from '#rules/schemas/reports.js';
 import { useForm } from '../../data';
-import { queueReport } from '../../data/reports/actions';
+import { createTypingNote, queueReport } from '../../data/reports/actions';
 import { warnBeforeClosing } from '../../device/browserPage';
 import { newId } from '../../device/ids';
 import { toast, useLeaveGuard } from '../../widgets';
@@ -13,6 +13,8 @@ const SAVE_EVERY_MS = 2000;
 /** Keeps a form and the stored report in step for as long as the editor is open. */
 const createSitting = (form, report) => {
   let stored = { edit_id: newId(), ...report };
+  const note = createTypingNote(report);
+  let nextSaveId = newId();
   let timer = null;
   let isEdited = false;
   let isOver = false;
@@ -45,9 +47,12 @@ const createSitting = (form, report) => {
     pause();
     stored = { ...stored, ...content(), ...changes };
     show(stored);
+    const id = nextSaveId;
+    nextSaveId = newId();
     saving += 1;
     try {
-      await queueReport(stored, options);
+      await queueReport(stored, { ...options, id });
+      if (!isEdited) note.drop();
     } catch (error) {
       isEdited = true;
       throw error;
@@ -61,6 +66,7 @@ const createSitting = (form, report) => {
   const edited = field => {
     if (isOver) return;
     isEdited = true;
+    note.write({ ...stored, ...content() }, nextSaveId);
     timer ??= setTimeout(flush, SAVE_EVERY_MS);
     form.trigger(field);
   };
@@ -78,7 +84,10 @@ const createSitting = (form, report) => {
       await save({}, { submit: true });
     },
     isTextRefused: () => form.getFieldState('work_text').invalid,
-    abandonTyping: pause,
+    abandonTyping: () => {
+      pause();
+      note.drop();
+    },
     hasUnsavedTyping: () => isEdited || saving > 0,
 
     set: values =>

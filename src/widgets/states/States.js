@@ -72,7 +72,8 @@ export const ErrorState = ({ error, onRetry }) => (
 /** Says how old the data is when the server could not confirm it. */
 export const SavedCopyNote = ({ query }) => {
   const styles = useStyles();
-  if (!query.isError || query.data === undefined) return null;
+  const hasCopy = query.data !== undefined;
+  if (!query.isError || !(hasCopy || query.items?.length > 0)) return null;
   return (
     <Text
       role="status"
@@ -81,7 +82,9 @@ export const SavedCopyNote = ({ query }) => {
       center
       style={styles.note}
     >
-      Saved copy, fetched {moment(query.dataUpdatedAt).fromNow()}
+      {hasCopy
+        ? `Saved copy, fetched ${moment(query.dataUpdatedAt).fromNow()}`
+        : 'Only what is waiting to be sent. The rest needs a connection.'}
     </Text>
   );
 };

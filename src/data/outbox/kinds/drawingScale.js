@@ -18,11 +18,14 @@ export const drawingScale = {
   describe: ({ payload: { drawing_name, mm } }) => ({
     icon: 'contract-outline',
     title: drawing_name,
-    detail: `Scale from a ${mm} mm line`,
+    detail: mm ? `Scale from a ${mm} mm line` : 'Scale undone',
   }),
 
   rebase: (payload, current) => ({ ...payload, version: current.version }),
 
-  describeTheirs: (current, { mm, mm_per_unit }) =>
-    `That line reads ${Math.round((mm * current.mm_per_unit) / mm_per_unit)} mm`,
+  describeTheirs: (current, { mm, mm_per_unit }) => {
+    if (!current.mm_per_unit) return 'No scale';
+    if (!mm) return 'A newer scale';
+    return `That line reads ${Math.round((mm * current.mm_per_unit) / mm_per_unit)} mm`;
+  },
 };

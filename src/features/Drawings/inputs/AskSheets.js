@@ -2,7 +2,15 @@ import { lengthForm, textForm } from '#rules/schemas/drawings.js';
 import { useForm } from '../../../data';
 import { Field, FormSheet, NumberField } from '../../../widgets';
 
-export const LengthSheet = ({ hasScale, onSubmit, onClose }) => {
+const lengthHint = ({ hasScale, isFinal }) => {
+  if (isFinal)
+    return 'Check it well: once it is set, only the company’s staff can change it.';
+  return hasScale
+    ? 'Every measurement on this drawing changes with it, for everyone.'
+    : 'As the drawing states it, or as measured on site.';
+};
+
+export const LengthSheet = ({ onSubmit, onClose, ...scale }) => {
   const form = useForm({
     schema: lengthForm,
     defaults: { mm: null },
@@ -25,11 +33,7 @@ export const LengthSheet = ({ hasScale, onSubmit, onClose }) => {
         unit="mm"
         decimal
         autoFocus
-        hint={
-          hasScale
-            ? 'Every measurement on this drawing changes with it, for everyone.'
-            : 'As the drawing states it, or as measured on site.'
-        }
+        hint={lengthHint(scale)}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

@@ -120,6 +120,7 @@ export const Workbench = ({ drawing }) => {
       {marking.asking === 'length' && (
         <LengthSheet
           hasScale={Boolean(drawing.mm_per_unit)}
+          isFinal={!marking.mayChangeScale}
           onSubmit={marking.setScale}
           onClose={marking.stopAsking}
         />

@@ -53,20 +53,23 @@ export const SelectionActions = ({ projectId, selection, ledger }) => {
   const allInLedger = ids.length > 0 && ids.every(ledger.has);
 
   // Photos that the user may not change are unticked, so that pressing again goes ahead.
-  const ifAllowed = (allows, verb, act) => () => {
-    const allowed = chosen.filter(photo => allows(viewer, photo));
-    if (allowed.length === chosen.length) {
-      return act();
-    }
-    selection.start(allowed);
-    const others = countOf(
-      chosen.length - allowed.length,
-      'photo was',
-      'photos were',
-    );
-    return toast.info(
-      `You can only ${verb} your own photos, so ${others} unticked.`,
-    );
+  const ifAllowed = (allows, verb, act) => {
+    const onPress = () => {
+      const allowed = chosen.filter(photo => allows(viewer, photo));
+      if (allowed.length === chosen.length) {
+        return act();
+      }
+      selection.start(allowed);
+      const others = countOf(
+        chosen.length - allowed.length,
+        'photo was',
+        'photos were',
+      );
+      return toast.info(
+        `You can only ${verb} your own photos, so ${others} unticked.`,
+      );
+    };
+    return { onPress, disabled: !chosen.some(photo => allows(viewer, photo)) };
   };
 
   const crop = () => {
@@ -86,9 +89,16 @@ export const SelectionActions = ({ projectId, selection, ledger }) => {
     return allInLedger ? ledger.remove(ids) : ledger.add(ids);
   };
 
-  const moveTo = ({ id }) =>
-    id !== projectId &&
-    run(chosen, photo => movePhoto(photo, id), { verb: 'moved' });
+  const moveTo = ({ id, name }) => {
+    const moveBack = photo =>
+      movePhoto({ ...photo, project_id: id }, projectId);
+    if (id === projectId) return;
+    run(chosen, photo => movePhoto(photo, id), {
+      verb: 'moved',
+      to: name,
+      undo: () => run(chosen, moveBack, { verb: 'moved back' }),
+    });
+  };
 
   const remove = async () => {
     const undo = () => run(chosen, restorePhoto, { verb: 'restored' });
@@ -104,12 +114,12 @@ export const SelectionActions = ({ projectId, selection, ledger }) => {
     {
       icon: 'crop-outline',
       label: 'Crop',
-      onPress: ifAllowed(canEditPhoto, 'crop', crop),
+      ...ifAllowed(canEditPhoto, 'crop', crop),
     },
     {
       icon: 'layers-outline',
       label: 'Set part',
-      onPress: ifAllowed(canEditPhoto, 'change', () => setSheet('part')),
+      ...ifAllowed(canEditPhoto, 'change', () => setSheet('part')),
     },
     {
       icon: allInLedger ? 'bookmark' : 'bookmark-outline',
@@ -119,13 +129,13 @@ export const SelectionActions = ({ projectId, selection, ledger }) => {
     {
       icon: 'arrow-redo-outline',
       label: 'Move',
-      onPress: ifAllowed(canDeletePhoto, 'move', () => setSheet('move')),
+      ...ifAllowed(canDeletePhoto, 'move', () => setSheet('move')),
     },
     {
       icon: 'trash-outline',
       label: 'Delete',
       tone: 'error',
-      onPress: ifAllowed(canDeletePhoto, 'delete', remove),
+      ...ifAllowed(canDeletePhoto, 'delete', remove),
     },
   ];
 
@@ -134,12 +144,12 @@ export const SelectionActions = ({ projectId, selection, ledger }) => {
       {busy ? (
         <ActivityIndicator accessibilityLabel="Working" style={styles.action} />
       ) : (
-        actions.map(({ icon, label, tone = 'brand', onPress }) => (
+        actions.map(({ icon, label, tone = 'brand', onPress, disabled }) => (
           <Touchable
             key={label}
             label={label}
             onPress={onPress}
-            disabled={ids.length === 0}
+            disabled={ids.length === 0 || disabled}
             style={styles.action}
           >
             <Icon name={icon} size={22} tone={tone} />

@@ -6,12 +6,15 @@ import { useCompany, useViewer } from '../../../data';
 import { openMaps } from '../../../device/links';
 import { crewLine } from '../../../pickers/events/eventWords';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
+import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
 import { makeStyles, space, TARGET } from '../../../theme';
 import {
+  Badge,
   Card,
   Column,
   DetailLine,
   IconButton,
+  Row,
   Text,
   Touchable,
 } from '../../../widgets';
@@ -64,6 +67,14 @@ export const AssignmentCard = ({ event, date }) => {
               {text}
             </DetailLine>
           ))}
+          {event.declined ? (
+            <Row>
+              <Badge
+                {...ANSWER_STATES.cant_make_it}
+                label="You said you can't make it"
+              />
+            </Row>
+          ) : null}
         </Column>
       </Touchable>
       {site?.address ? (

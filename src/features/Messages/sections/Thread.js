@@ -1,6 +1,6 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { personKey, readersOf } from '#rules/chat.js';
 import { useViewer } from '../../../data';
@@ -8,6 +8,7 @@ import {
   useAttachedPhotos,
   useLoadEarlier,
 } from '../../../data/messages/queries';
+import { useLatest } from '../../../device/useLatest';
 import { font, makeStyles, space, usePalette } from '../../../theme';
 import { attempt, Button } from '../../../widgets';
 import { Bubble } from '../rows/Bubble';
@@ -45,6 +46,28 @@ const toEntry = message => ({
 const noComposer = () => null;
 const bare = ({ child }) => child;
 
+/**
+ * Asks once for what lies before `oldest`: when the library nears it, or when it comes into
+ * view, since the library ignores a jump to the very end. After a failure, the button asks.
+ */
+const useEarlierOnScroll = (oldest, loadEarlier) => {
+  const askedAt = useRef(null);
+  const onEndReached = () => {
+    if (oldest.seq === 1 || askedAt.current === oldest.seq) return;
+    askedAt.current = oldest.seq;
+    return loadEarlier();
+  };
+  const latest = useLatest({ oldest, onEndReached });
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }) => {
+      if (viewableItems.some(({ key }) => key === latest.current.oldest.id))
+        latest.current.onEndReached();
+    },
+    [latest],
+  );
+  return { onEndReached, onViewableItemsChanged };
+};
+
 export const Thread = ({ projectId, messages, receipts }) => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -60,6 +83,10 @@ export const Thread = ({ projectId, messages, receipts }) => {
   const oldest = messages.at(-1);
   const isWhole = oldest.seq === 1;
   const loadEarlier = () => attempt(() => earlier.run(oldest));
+  const { onEndReached, onViewableItemsChanged } = useEarlierOnScroll(
+    oldest,
+    loadEarlier,
+  );
   const lastOwn = messages.find(message => message.sender_id === viewer.id);
 
   const openPhoto = ({ id, attachments }, index = 0) =>
@@ -93,10 +120,11 @@ export const Thread = ({ projectId, messages, receipts }) => {
       renderTextMessage={renderMessage}
       onMessagePress={({ metadata }) => openPhoto(metadata)}
       isLastPage={isWhole}
-      onEndReached={loadEarlier}
+      onEndReached={onEndReached}
       flatListProps={{
         contentContainerStyle: styles.list,
         keyboardShouldPersistTaps: 'handled',
+        onViewableItemsChanged,
         showsVerticalScrollIndicator: true,
         ListFooterComponent: (
           <View>

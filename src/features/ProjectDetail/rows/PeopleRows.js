@@ -1,4 +1,5 @@
 import { CONTACT_KIND_LABELS } from '#rules/projects.js';
+import { useViewer } from '../../../data';
 import { ROLE_LABELS } from '../../../pickers/captions';
 import { PersonRow } from '../../../widgets/projects/PersonRow';
 
@@ -9,7 +10,7 @@ const badgeOf = ({ active, is_lead }) => {
 
 export const MemberRow = ({ member, ...props }) => (
   <PersonRow
-    person={member}
+    person={member.id === useViewer().id ? { name: member.name } : member}
     caption={
       member.role_in_project
         ? [member.role_in_project, member.firm_name]

@@ -1,6 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardShown } from '../../../device/useKeyboardShown';
+import { useLayout } from '../../../theme';
 import { Column, ErrorBoundary, TabStrip } from '../../../widgets';
-import { TABS } from '../tabs';
+import { NARROW_TABS, TABS } from '../tabs';
 import { ProjectSummary } from './ProjectSummary';
 
 /** The route's `tab` chooses the tab; a `pane` alone opens the swipe area. */
@@ -8,11 +11,15 @@ export const ProjectBody = ({ project }) => {
   const navigation = useNavigation();
   const { pane, tab = pane && 'files' } = useRoute().params ?? {};
   const { key, Body } = TABS.find(one => one.key === tab) ?? TABS[0];
+  const { short, narrow } = useLayout();
+  const isCramped = useKeyboardShown() || short;
   return (
     <>
-      <ProjectSummary project={project} />
+      <Column gap={0} style={isCramped && styles.away}>
+        <ProjectSummary project={project} />
+      </Column>
       <TabStrip
-        tabs={TABS}
+        tabs={narrow ? NARROW_TABS : TABS}
         value={key}
         onChange={next => navigation.setParams({ tab: next })}
       />
@@ -24,3 +31,5 @@ export const ProjectBody = ({ project }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ away: { display: 'none' } });

@@ -11,6 +11,7 @@ import { useCountToReview, useOwnDays } from '../../../data/reports/queries';
 import {
   attempt,
   Card,
+  confirm,
   Divider,
   IconButton,
   ListRow,
@@ -26,6 +27,14 @@ const OpenDay = ({ day, today }) => {
   const dismissal = useDismissDay();
   const date = day.date === today ? 'Today' : formatDate(day.date);
   const isDue = day.status === 'due';
+  const dismiss = async () => {
+    const isSure = await confirm({
+      title: 'No report needed?',
+      message: `${joined([day.project_name, date])} leaves this list. You can still write its report from Reports.`,
+      confirmLabel: 'No report needed',
+    });
+    if (isSure) await attempt(() => dismissal.run(slotOf(day)));
+  };
   return (
     <Row gap={0}>
       <ListRow
@@ -44,7 +53,7 @@ const OpenDay = ({ day, today }) => {
           tone="soft"
           label={`No report needed for ${day.project_name}, ${date}`}
           disabled={dismissal.busy}
-          onPress={() => attempt(() => dismissal.run(slotOf(day)))}
+          onPress={dismiss}
         />
       )}
     </Row>

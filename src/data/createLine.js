@@ -1,0 +1,9 @@
+/** Makes a function that runs the work given to it one piece at a time, in order. */
+export const createLine = () => {
+  let last = Promise.resolve();
+  return work => {
+    const turn = last.then(work);
+    last = turn.catch(() => {});
+    return turn;
+  };
+};
