@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { resourcesOf } from './crew.js';
+import { resourceIdOf, resourcesOf } from './crew.js';
 import { firstDay, lastDay } from './eventTimes.js';
 import { compareText } from './text.js';
 import { WITH_YEAR, addDays, formatDate, startOfWeek, timeIn } from './time.js';
@@ -44,7 +44,7 @@ export const filterCalendar = (
   return {
     events: events.filter(event => passes(event, resourcesOf(event))),
     absences: absences.filter(absence =>
-      passes(absence, [absence.user_id ?? absence.vehicle_id]),
+      passes(absence, [resourceIdOf(absence)]),
     ),
     tasks: tasks.filter(task => passes(task, task.assignee_ids)),
   };

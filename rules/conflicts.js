@@ -1,5 +1,5 @@
 import { groupBy, unique } from './collections.js';
-import { resourcesOf } from './crew.js';
+import { resourceIdOf, resourcesOf } from './crew.js';
 import { describeSpan } from './eventTimes.js';
 
 // A slot is one resource held for a span, by an event or by an absence:
@@ -18,7 +18,7 @@ export const slotsOfEvent = event =>
   }));
 
 export const slotOfAbsence = absence => ({
-  resource_id: absence.user_id ?? absence.vehicle_id,
+  resource_id: resourceIdOf(absence),
   event_id: null,
   absence_id: absence.id,
   starts_at: absence.starts_at,

@@ -59,6 +59,9 @@ export const leastScale = crop => {
   return Math.min(MIN_SIDE / Math.min(crop.w, crop.h), 1);
 };
 
+/** The handle that holds no edge: the frame moves or scales as one. */
+export const WHOLE_FRAME = { x: 0, y: 0 };
+
 /** Scales the frame, keeping its shape and the side opposite `handle`. */
 export const scaleFrame = (size, crop, handle, factor) => {
   'worklet';

@@ -3,11 +3,9 @@
 // chosen `preset`, and `wanted`, the frame before straightening pulled it in,
 // so that turning the dial back gives the pixels back.
 import { sameCrop, wholeCrop } from '../crop.js';
-import { dragHandle, scaleFrame, wholePixels } from './frame.js';
+import { dragHandle, scaleFrame, WHOLE_FRAME, wholePixels } from './frame.js';
 import { isUpright, presetOf, presetRatio, startsUpright } from './presets.js';
 import { reshapeFrame, straightenFrame, turnFrame } from './turns.js';
-
-const WHOLE_FRAME = { x: 0, y: 0 };
 
 const stepFor = (size, saved) => {
   const crop = { ...wholeCrop(size), ...saved };

@@ -51,7 +51,7 @@ const wallClock = z
   .regex(/^(19|2\d)\d\d-\d\d-\d\dT[\d:.]+$/)
   .pipe(z.iso.datetime({ local: true }));
 
-const takenAt = z.union([instant, wallClock], 'Use an ISO 8601 time.');
+export const takenAt = z.union([instant, wallClock], 'Use an ISO 8601 time.');
 
 export const photoDetails = z.object({
   caption: optionalLine(LIMITS.textLength),

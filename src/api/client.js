@@ -80,11 +80,16 @@ export const api = {
 
 export const resource = path => {
   const one = id => `${path}/${encodeURIComponent(id)}`;
+  const create = body => api.post(path, body);
+  const change = (id, patch) => api.patch(one(id), patch);
   return {
     list: params => api.get(path, params),
     read: id => api.get(one(id)),
-    create: body => api.post(path, body),
-    change: (id, patch) => api.patch(one(id), patch),
+    create,
+    change,
+    /** Changes the record when given the version that was seen, and otherwise creates it. */
+    save: ({ id, ...fields }) =>
+      fields.version ? change(id, fields) : create({ id, ...fields }),
     remove: id => api.delete(one(id)),
   };
 };

@@ -1,13 +1,5 @@
 import { api, resource } from './client';
 
-/** `save` changes the record when given the version that was seen, and otherwise creates it. */
-const savable = path => {
-  const calls = resource(path);
-  const save = ({ id, ...fields }) =>
-    fields.version ? calls.change(id, fields) : calls.create({ id, ...fields });
-  return { ...calls, save };
-};
-
 export const eventsApi = {
   ...resource('/events'),
   calendar: query => api.get('/calendar', query),
@@ -22,6 +14,6 @@ export const clashesApi = {
   count: async () => (await api.get('/clashes/count')).count,
 };
 
-export const absencesApi = savable('/absences');
+export const absencesApi = resource('/absences');
 
-export const crewsApi = savable('/crews');
+export const crewsApi = resource('/crews');

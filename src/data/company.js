@@ -1,12 +1,8 @@
-import {
-  createContext,
-  useContext,
-  useMemo,
-  useSyncExternalStore,
-} from 'react';
-import { dateIn, MINUTE_MS } from '#rules/time.js';
+import { createContext, useContext, useMemo } from 'react';
+import { dateIn } from '#rules/time.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { companyApi } from '../api/accounts';
+import { useClock } from './clock';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
@@ -22,29 +18,10 @@ export const useCompanyRead = () =>
 
 export const useCompany = () => useContext(CompanyContext);
 
-const clockWatchers = new Set();
-let ticking;
-
-// One timer for all: every cell of a calendar asks what day it is.
-const watchClock = watcher => {
-  if (clockWatchers.size === 0)
-    ticking = setInterval(
-      () => clockWatchers.forEach(tell => tell()),
-      MINUTE_MS,
-    );
-  clockWatchers.add(watcher);
-  return () => {
-    clockWatchers.delete(watcher);
-    if (clockWatchers.size === 0) clearInterval(ticking);
-  };
-};
-
-const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
-
 /** The date on the company's clocks, whatever zone this device is in. */
 export const useToday = () => {
   const zone = useCompany().time_zone;
-  return useSyncExternalStore(watchClock, () => dateIn(thisMinute(), zone));
+  return useClock(now => dateIn(now, zone));
 };
 
 export const useWorkCalendar = () => {

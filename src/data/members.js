@@ -19,15 +19,7 @@ export const useFirms = () => useWholeList('firms', firmsApi, 'firm.read');
 export const useVehicles = () =>
   useWholeList('vehicles', vehiclesApi, 'vehicle.read');
 
-/** Changes the record when given the version that was seen, and otherwise creates it. */
-const useSave = (kind, calls) =>
-  useWrite(
-    ({ id, ...fields }) =>
-      fields.version
-        ? calls.change(id, fields)
-        : calls.create({ id, ...fields }),
-    { changes: [kind] },
-  );
+const useSave = (kind, calls) => useWrite(calls.save, { changes: [kind] });
 
 export const useSavePerson = () => useSave('users', usersApi);
 

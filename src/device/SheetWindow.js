@@ -1,6 +1,7 @@
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsSystemScreenShown } from './systemScreens';
 
 // Left to itself, a modal turns an iPhone upright.
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -13,6 +14,23 @@ export const isModalAt = depth => depth === 0 || Platform.OS !== 'ios';
 
 // As in a modal, a touch must not reach the sheet beneath.
 const keepTouch = () => true;
+
+// It lies over the system's own screens too, so it steps aside while one shows.
+const Overlay = ({ children }) => {
+  const isAside = useIsSystemScreenShown();
+  return (
+    <View style={styles.anchor} onStartShouldSetResponder={keepTouch}>
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isAside}>
+        <View
+          collapsable={false}
+          style={[styles.content, isAside && styles.aside]}
+        >
+          {children}
+        </View>
+      </FullWindowOverlay>
+    </View>
+  );
+};
 
 /** Draws its children over the whole window, and over the `depth` sheets that it lies in. */
 export const SheetWindow = ({ depth, visible, onRequestClose, children }) => {
@@ -28,10 +46,12 @@ export const SheetWindow = ({ depth, visible, onRequestClose, children }) => {
       {content}
     </Modal>
   ) : (
-    <View style={styles.anchor} onStartShouldSetResponder={keepTouch}>
-      <FullWindowOverlay>{content}</FullWindowOverlay>
-    </View>
+    <Overlay>{content}</Overlay>
   );
 };
 
-const styles = StyleSheet.create({ anchor: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute' },
+  content: { flex: 1 },
+  aside: { opacity: 0, pointerEvents: 'none' },
+});

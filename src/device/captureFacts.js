@@ -1,5 +1,6 @@
 import ExifReader from 'exifreader';
 import moment from 'moment';
+import { takenAt } from '#rules/schemas/photos.js';
 
 const readTags = bytes => {
   try {
@@ -23,9 +24,9 @@ const captureTime = exif => {
   const [offset] = exif?.OffsetTimeOriginal?.description.match(
     /^[+-]\d\d:\d\d$/,
   ) ?? [''];
-  return clock.isValid()
-    ? { taken_at: `${clock.format('YYYY-MM-DDTHH:mm:ss')}${offset}` }
-    : {};
+  const taken_at = `${clock.format('YYYY-MM-DDTHH:mm:ss')}${offset}`;
+  // A camera with a dead clock must not cost the photo: the server would refuse it.
+  return takenAt.safeParse(taken_at).success ? { taken_at } : {};
 };
 
 // Cameras with no fix, and Android when it hides the place, write zeros.

@@ -1,5 +1,5 @@
 import { errorCodes, pick, types } from '@react-native-documents/picker';
-import { afterModalCloses } from './modalTurns';
+import { showSystemScreen } from './systemScreens';
 
 const TYPES = {
   pdf: [types.pdf],
@@ -8,12 +8,13 @@ const TYPES = {
 };
 
 export const pickDocuments = async ({ kinds, multiple = false }) => {
-  await afterModalCloses();
   try {
-    const picked = await pick({
-      type: kinds.flatMap(kind => TYPES[kind]).flat(),
-      allowMultiSelection: multiple,
-    });
+    const picked = await showSystemScreen(() =>
+      pick({
+        type: kinds.flatMap(kind => TYPES[kind]).flat(),
+        allowMultiSelection: multiple,
+      }),
+    );
     return picked.map(({ uri, name, type, size }) => ({
       uri,
       name: name ?? 'file',

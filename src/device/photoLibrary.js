@@ -1,16 +1,17 @@
 import { launchImageLibrary } from 'react-native-image-picker';
-import { afterModalCloses } from './modalTurns';
+import { showSystemScreen } from './systemScreens';
 
 const NO_LIMIT = 0;
 
 export const pickPhotos = async ({ limit = NO_LIMIT } = {}) => {
-  await afterModalCloses();
   // At full quality the picker hands over the file untouched, with its time and place.
-  const result = await launchImageLibrary({
-    mediaType: 'photo',
-    selectionLimit: limit,
-    quality: 1,
-  });
+  const result = await showSystemScreen(() =>
+    launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      quality: 1,
+    }),
+  );
   if (result.errorCode) {
     throw new Error(
       result.errorMessage ?? 'The photo library could not be opened.',

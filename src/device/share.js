@@ -3,7 +3,7 @@ import Share from 'react-native-share';
 import { downloadTo } from './download';
 import { dropTemporaryFile } from './files';
 import { uriOf } from './filePaths';
-import { afterModalCloses } from './modalTurns';
+import { showSystemScreen } from './systemScreens';
 
 export const SHARE_VERB = 'Share';
 
@@ -12,10 +12,8 @@ const sharedFolder = () => `${ReactNativeBlobUtil.fs.dirs.CacheDir}/shared`;
 export const clearSharedFiles = () =>
   dropTemporaryFile({ uri: uriOf(sharedFolder()) });
 
-const share = async content => {
-  await afterModalCloses();
-  await Share.open({ ...content, failOnCancel: false });
-};
+const share = content =>
+  showSystemScreen(() => Share.open({ ...content, failOnCancel: false }));
 
 export const shareDownload = async ({ url, filename, mime, title }) => {
   const path = `${sharedFolder()}/${filename.replace(/[/\\:*?"<>|#%]/g, '-')}`;

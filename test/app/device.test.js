@@ -65,7 +65,8 @@ test('C5: a capture time with no offset stays a wall-clock time, and an unset cl
   const takenAt = async DateTimeOriginal =>
     (await shrink({ exif: { IFD2: { DateTimeOriginal } } })).taken_at;
   expect(await takenAt('2026:08:14 16:28:00')).toBe('2026-08-14T16:28:00');
-  expect(await takenAt('0000:00:00 00:00:00')).toBeUndefined();
+  for (const unset of ['0000:00:00 00:00:00', '0001:01:01 00:00:00'])
+    expect(await takenAt(unset)).toBeUndefined();
 });
 
 (process.env.SAMPLES_DIR ? test : test.skip)(

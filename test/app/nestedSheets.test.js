@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { showSystemScreen } from '../../src/device/systemScreens.js';
 import { PaletteProvider } from '../../src/theme';
 import { Sheet } from '../../src/widgets/overlays/Sheet';
 import { confirm } from '../../src/widgets/overlays/questions';
@@ -60,6 +61,22 @@ test.each(Object.keys(SIZES))(
     expect(screen.getByText('Next')).toBeOnTheScreen();
   },
 );
+
+test("on iOS an inner sheet steps aside for the system's share sheet, and comes back", async () => {
+  await openNested('phone');
+  let close;
+  const shown = showSystemScreen(
+    () => new Promise(resolve => (close = resolve)),
+  );
+  await settle();
+  expect(screen.getByText('Picker')).not.toBeVisible();
+
+  await act(async () => {
+    close();
+    await shown;
+  });
+  expect(screen.getByText('Picker')).toBeVisible();
+});
 
 test('on an Android tablet each sheet is a modal with its own root for gestures', async () => {
   const os = jest.replaceProperty(Platform, 'OS', 'android');

@@ -24,6 +24,17 @@ test('the profile is edited, and the theme outlasts a relaunch', async () => {
   ).toBeOnTheScreen();
 });
 
+test('while one kind of notice is being turned off, another that is off stays off', async () => {
+  const { admin } = await standIn.newCompany();
+  await admin.patch('/me', { notify: { mail: false } });
+  await renderApp({ as: admin, at: '/settings' });
+  const toggle = name => screen.getByRole('switch', { name });
+  await screen.findByText('Chat messages');
+  await press(/^Chat messages/, 'switch');
+  await waitFor(() => expect(toggle(/^Chat messages/)).not.toBeChecked());
+  expect(toggle(/^Mail/)).not.toBeChecked();
+});
+
 test('a wrong current password is refused beside its field, without signing out', async () => {
   const { addUser } = await standIn.newCompany();
   const worker = await addUser({ name: 'Sam Site', role: 'staff' });

@@ -1,9 +1,8 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { trayItems } from '#rules/board/edits.js';
 import { boardBuilder } from '#rules/board/sections.js';
 import { boardPeriod, nowMarkers } from '#rules/board/period.js';
 import { dailyTotals } from '#rules/board/totals.js';
-import { MINUTE_MS } from '#rules/time.js';
 import {
   useCan,
   useCompany,
@@ -13,6 +12,7 @@ import {
   useWorkCalendar,
 } from '../../data';
 import { useAnswers } from '../../data/answers';
+import { useClock } from '../../data/clock';
 import { useCalendar, useCalendarTasks } from '../../data/events';
 import { usePortfolio } from '../../data/portfolio';
 
@@ -27,11 +27,7 @@ const useUnhurried = (value, scope) => {
 };
 
 export const useNowMarkers = period => {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useClock();
   return useMemo(() => nowMarkers(period, now), [now, period]);
 };
 

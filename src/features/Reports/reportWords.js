@@ -24,7 +24,7 @@ export const describeFigures = ({ hours, headcount, weather, photo_ids }) =>
   ]);
 
 export const describeAuthor = ({ author }) =>
-  [author.name, author.firm_name].filter(Boolean).join(', ');
+  joined([author.name, author.firm_name], ', ');
 
 /** The params that open the viewer's own report for a project and date. */
 export const slotParams = ({ project_id, date }) => ({

@@ -1,25 +1,8 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useId } from 'react';
+import { createSignal } from '../../device/signal';
 
 // A phone shows one modal at a time, and nothing above it but its own children.
 // So each open sheet is a layer, and toasts and questions appear in the top one.
-
-export const createSignal = initial => {
-  let value = initial;
-  const listeners = new Set();
-  const subscribe = listener => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
-  const get = () => value;
-  return {
-    get,
-    set: next => {
-      value = next;
-      listeners.forEach(listener => listener());
-    },
-    useValue: () => useSyncExternalStore(subscribe, get),
-  };
-};
 
 /** Makes a hook that says whether its component is the last mounted of those that call it. */
 export const createLayers = () => {

@@ -1,8 +1,9 @@
 import { afterModalCloses } from '../../device/modalTurns';
+import { createSignal } from '../../device/signal';
 import { Button } from '../basics/Button';
 import { Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
-import { createLayers, createSignal } from './layers';
+import { createLayers } from './layers';
 import { SheetFrame } from './SheetFrame';
 
 const current = createSignal(null);

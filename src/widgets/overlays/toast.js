@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { createSignal } from '../../device/signal';
 import {
   makeStyles,
   useLayout,
@@ -17,7 +18,7 @@ import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Stacks';
 import { Text } from '../basics/Text';
-import { createLayers, createSignal } from './layers';
+import { createLayers } from './layers';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 9000;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { resourceIdOf } from '#rules/crew.js';
 import {
   firstDay,
   fromClockSpan,
@@ -49,7 +50,7 @@ const valuesOf = (absence, { time_zone: zone, day_start, day_end }, today) => {
         }
       : toClockSpan(span, zone)),
     whole_days,
-    resource_id: absence.user_id ?? absence.vehicle_id ?? null,
+    resource_id: resourceIdOf(absence) ?? null,
     reason: absence.reason ?? '',
   };
 };

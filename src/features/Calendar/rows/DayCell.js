@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { unique } from '#rules/collections.js';
 import { isMilestone } from '#rules/scheduling.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
 import { useToday, useWorkCalendar } from '../../../data';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
@@ -140,7 +140,7 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
   );
   return (
     <Touchable
-      label={label.filter(Boolean).join(', ')}
+      label={joined(label, ', ')}
       aria-pressed={Boolean(selected)}
       aria-current={isToday ? 'date' : undefined}
       onPress={() => onPress(date)}

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { populateEvents } from 'react-native-calendars/src/timeline/Packer';
 import { hoursOn } from '#rules/calendarPages.js';
-import { dateIn, MINUTE_MS, timeIn } from '#rules/time.js';
+import { dateIn, timeIn } from '#rules/time.js';
 import { useCompany } from '../../../data';
+import { useClock } from '../../../data/clock';
 import { makeStyles, space } from '../../../theme';
 import { Card, FLOATING_CLEARANCE, Text } from '../../../widgets';
 import { EventBlock } from '../rows/EventBlock';
@@ -37,11 +38,7 @@ const placeEvents = (spans, firstHour, width) =>
 
 const NowLine = ({ date, firstHour, zone }) => {
   const styles = useStyles();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useClock();
   if (dateIn(now, zone) !== date) return null;
   return (
     <View

@@ -1,4 +1,4 @@
-const WHOLE_FRAME = { x: 0, y: 0 };
+import { WHOLE_FRAME } from '#rules/cropEditor/frame.js';
 
 /** One press moves a hundredth of the picture's long edge. */
 export const nudgeStep = ({ width, height }) =>

@@ -1,15 +1,18 @@
 import { useMemo } from 'react';
 import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { dragHandle, handleAt, wholePixels } from '#rules/cropEditor/frame.js';
+import {
+  dragHandle,
+  handleAt,
+  WHOLE_FRAME,
+  wholePixels,
+} from '#rules/cropEditor/frame.js';
 import { pinchFrame } from '#rules/cropEditor/turns.js';
 import { toScreen } from '../../../widgets/PanZoom/camera';
 import { isInView, useFrameFocus } from './useFrameFocus';
 
 /** How far from an edge a thumb still takes it, on screen. */
 export const REACH = 28;
-
-const WHOLE_FRAME = { x: 0, y: 0 };
 
 const isResizing = handle => {
   'worklet';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joined } from '#rules/text.js';
 import { RemoteImage } from '../../../device/RemoteImage';
 import { makeStyles, space } from '../../../theme';
 import { Card, Column, StatusWord, Text } from '../../../widgets';
@@ -12,7 +13,7 @@ export const SheetCard = ({ title, detail, thumbUrl, drawing, onPress }) => {
   return (
     <Card
       flush
-      label={[title, ...details, scale].filter(Boolean).join(', ')}
+      label={joined([title, ...details, scale], ', ')}
       onPress={onPress}
       style={styles.card}
     >

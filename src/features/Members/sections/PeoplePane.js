@@ -45,7 +45,6 @@ export const PeoplePane = () => {
   };
   return (
     <>
-      {' '}
       <Directory
         kind="people"
         query={usePeople()}

@@ -16,16 +16,15 @@ export const FilesTab = ({ project }) => {
     PANES.findIndex(one => one.key === pane),
   );
   const show = key => navigation.setParams({ pane: key });
-  const segments = () =>
-    PANES.length > 1 && (
-      <Segments
-        label="Files"
-        options={OPTIONS}
-        value={PANES[index].key}
-        onChange={show}
-        style={styles.segments}
-      />
-    );
+  const segments = () => (
+    <Segments
+      label="Files"
+      options={OPTIONS}
+      value={PANES[index].key}
+      onChange={show}
+      style={styles.segments}
+    />
+  );
   return (
     <TabView
       lazy

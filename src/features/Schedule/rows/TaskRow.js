@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { crewOfTask } from '#rules/crew.js';
 import { describeSlip } from '#rules/progress.js';
 import { isFinished } from '#rules/scheduling.js';
-import { countOf } from '#rules/text.js';
+import { countOf, joined } from '#rules/text.js';
 import { makeStyles, space } from '../../../theme';
 import {
   Column,
@@ -73,7 +73,7 @@ export const TaskRow = ({
   ];
   return (
     <Touchable
-      label={label.filter(Boolean).join(', ')}
+      label={joined(label, ', ')}
       onPress={onPress}
       style={[styles.row, style]}
     >

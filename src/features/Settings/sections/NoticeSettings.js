@@ -57,7 +57,9 @@ export const NoticeSettings = () => {
   const viewer = useViewer();
   const device = useDeviceNotices();
   const changing = useChangeProfile();
-  const shown = changing.busy ? changing.variables : viewer;
+  const shown = changing.busy
+    ? { notify: { ...viewer.notify, ...changing.variables.notify } }
+    : viewer;
   const setTopic = (topic, wanted) =>
     attempt(() => changing.run({ notify: { [topic]: wanted } }));
   return (
