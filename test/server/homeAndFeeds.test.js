@@ -58,6 +58,18 @@ test('D5: at 06:00 in Tokyo, Home lists the 07:30 booking as today', async t => 
   assert.deepEqual((await admin.get('/home')).assignments, []);
 });
 
+test('Home marks a booking for the one who cannot make it, until they can', async t => {
+  const { staff, partner } = await setUp(t);
+  const ids = (await partner.get('/answers/mine')).items.map(({ id }) => id);
+  const isDeclined = async client =>
+    (await client.get('/home')).assignments[0].declined;
+  await partner.post('/answers', { ids, answer: 'cant_make_it' });
+  assert.equal(await isDeclined(partner), true);
+  assert.equal(await isDeclined(staff), false);
+  await partner.post('/answers', { ids, answer: 'got_it' });
+  assert.equal(await isDeclined(partner), false);
+});
+
 test("a calendar program reads the feed, and a partner's holds no vehicle or other partner", async t => {
   const { staff, partner, nobody } = await setUp(t);
   const [own, ...others] = eventsIn(
