@@ -94,17 +94,24 @@ export const presetHours = ({ day_start, day_end }) =>
 
 /** Date -> the spans that touch it, for the dates from `from` to `to`. */
 export const spansByDay = (spans, { from, to }, zone) => {
-  const days = new Map(datesBetween(from, to).map(date => [date, []]));
+  const days = datesBetween(from, to).map(date => ({
+    date,
+    ...spanOfDates(date, date, zone),
+    touching: [],
+  }));
+  // Most bookings share a handful of times.
+  const firstFor = new Map();
   for (const span of spans) {
-    const first = firstDay(span, zone);
-    const last = lastDay(span, zone);
-    const shown = datesBetween(
-      first > from ? first : from,
-      last < to ? last : to,
-    );
-    for (const date of shown) days.get(date).push(span);
+    const { starts_at, ends_at } = span;
+    if (!firstFor.has(starts_at))
+      firstFor.set(
+        starts_at,
+        days.findIndex(day => day.ends_at > starts_at),
+      );
+    for (let at = firstFor.get(starts_at); days[at]?.starts_at < ends_at; at++)
+      days[at].touching.push(span);
   }
-  return days;
+  return new Map(days.map(day => [day.date, day.touching]));
 };
 
 /** A span as a form holds it: dates and times on the zone's clocks. */

@@ -1,8 +1,9 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { dateIn } from '#rules/time.js';
 import { createCalendar } from '#rules/workingDays.js';
 import { companyApi } from '../api/accounts';
 import { useClock } from './clock';
+import { keptMemo } from './keptMemo';
 import { useRead } from './reads';
 import { useWrite } from './writes';
 
@@ -24,13 +25,9 @@ export const useToday = () => {
   return useClock(now => dateIn(now, zone));
 };
 
-export const useWorkCalendar = () => {
-  const { working_days, holidays } = useCompany();
-  return useMemo(
-    () => createCalendar({ working_days, holidays }),
-    [working_days, holidays],
-  );
-};
+const useCalendarOf = keptMemo(createCalendar);
+
+export const useWorkCalendar = () => useCalendarOf(useCompany());
 
 // Working days and holidays decide every planned date.
 export const useChangeCompany = () =>

@@ -14,6 +14,7 @@ import {
 import { useAnswers } from '../../data/answers';
 import { useClock } from '../../data/clock';
 import { useCalendar, useCalendarTasks } from '../../data/events';
+import { keptMemo } from '../../data/keptMemo';
 import { usePortfolio } from '../../data/portfolio';
 
 const NONE = [];
@@ -31,15 +32,23 @@ export const useNowMarkers = period => {
   return useMemo(() => nowMarkers(period, now), [now, period]);
 };
 
+const usePeriod = keptMemo((company, { calendar, span, date }) =>
+  boardPeriod(span, date, company, calendar),
+);
+
+const useBuilder = keptMemo(boardBuilder);
+
+const useLanes = keptMemo((build, { period, ...records }) => {
+  const sections = build(records);
+  return { sections, totals: dailyTotals(sections, period) };
+});
+
 /** `board` is everything drawn for a day or a week. `query` is the first read still missing, if any. */
 export const useBoard = ({ span, date, view }) => {
   const company = useCompany();
   const calendar = useWorkCalendar();
   const editable = useCan()('dispatch.manage');
-  const period = useMemo(
-    () => boardPeriod(span, date, company, calendar),
-    [calendar, company, date, span],
-  );
+  const period = usePeriod(company, { calendar, span, date });
   const { from, to } = period;
 
   const bookings = useCalendar({ from, to });
@@ -59,37 +68,19 @@ export const useBoard = ({ span, date, view }) => {
   const current = useUnhurried(arrived, `${from} ${to}`);
   const known = Boolean(current);
   const { events = NONE, absences = NONE } = current ?? {};
-  const build = useMemo(
-    () => boardBuilder(period, { editable, known }),
-    [editable, known, period],
-  );
-  const sections = useMemo(
-    () =>
-      build({
-        events,
-        absences,
-        people: people.items,
-        firms: firms.items,
-        vehicles: vehicles.items,
-        projects: projects.data ?? NONE,
-      }),
-    [
-      absences,
-      build,
-      events,
-      firms.items,
-      people.items,
-      projects.data,
-      vehicles.items,
-    ],
-  );
+  const build = useBuilder(period, { editable, known });
+  const { sections, totals } = useLanes(build, {
+    period,
+    events,
+    absences,
+    people: people.items,
+    firms: firms.items,
+    vehicles: vehicles.items,
+    projects: projects.data ?? NONE,
+  });
 
   const tasks = (!unbooked.isPlaceholderData && unbooked.data) || NONE;
   const answers = useDeferredValue(useAnswers({ from, to }));
-  const totals = useMemo(
-    () => dailyTotals(sections, period),
-    [period, sections],
-  );
   const tray = useMemo(() => trayItems(tasks, period), [period, tasks]);
   return {
     board: useMemo(

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { unique } from '#rules/collections.js';
 import { daysOfPage, filterCalendar } from '#rules/calendarPages.js';
 import { spansByDay } from '#rules/eventTimes.js';
 import { compareText } from '#rules/text.js';
@@ -9,13 +9,50 @@ import {
   useCalendarTasks,
   useOwnBookings,
 } from '../../data/events';
+import { keptMemo } from '../../data/keptMemo';
 
 const NO_TASKS = [];
+const NOTHING_BOOKED = { events: [], absences: [] };
 
 // The same project keeps the same place from day to day.
-const inReadingOrder = (a, b) =>
-  compareText(a.starts_at, b.starts_at) ||
-  compareText(a.project_name ?? '', b.project_name ?? '');
+const inReadingOrder = events => {
+  const names = unique(events.map(event => event.project_name ?? ''));
+  const ranks = new Map(names.sort(compareText).map((name, at) => [name, at]));
+  const rankOf = event => ranks.get(event.project_name ?? '');
+  return events.sort((a, b) => {
+    if (a.starts_at === b.starts_at) return rankOf(a) - rankOf(b);
+    return a.starts_at < b.starts_at ? -1 : 1;
+  });
+};
+
+const usePage = keptMemo(
+  (booked, { tasks, people, zone, from, to, ...filters }) => {
+    const { project_id, user_id, vehicle_id, firm_id, ownId } = filters;
+    const shown = filterCalendar(
+      { ...booked, tasks },
+      {
+        projectId: project_id,
+        resourceIds: [user_id, vehicle_id, ownId].filter(Boolean),
+        firmId: firm_id,
+        firmPeople: people
+          .filter(person => person.firm_id === firm_id)
+          .map(person => person.id),
+      },
+    );
+    const events = spansByDay(inReadingOrder(shown.events), { from, to }, zone);
+    const absences = spansByDay(shown.absences, { from, to }, zone);
+    const dayOf = day => ({
+      date: day,
+      events: events.get(day),
+      absences: absences.get(day),
+      tasks: shown.tasks.filter(task => task.work_dates.includes(day)),
+    });
+    return {
+      tasks: shown.tasks,
+      days: new Map(datesBetween(from, to).map(day => [day, dayOf(day)])),
+    };
+  },
+);
 
 /** What the page's days hold once filtered: `days` is date -> `{date, events, absences, tasks}`. */
 export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
@@ -34,48 +71,10 @@ export const useCalendarPage = ({ view, date, filters, showsTasks }) => {
   const tasks = (showsTasks && taskQuery.data) || NO_TASKS;
   const { project_id, user_id, vehicle_id, firm_id, mine } = filters;
 
-  const page = useMemo(() => {
-    const shown = filterCalendar(
-      { events: [], absences: [], ...query.data, tasks },
-      {
-        projectId: project_id,
-        resourceIds: [user_id, vehicle_id, mine && viewer.id].filter(Boolean),
-        firmId: firm_id,
-        firmPeople: people
-          .filter(person => person.firm_id === firm_id)
-          .map(person => person.id),
-      },
-    );
-    const events = spansByDay(
-      shown.events.sort(inReadingOrder),
-      { from, to },
-      zone,
-    );
-    const absences = spansByDay(shown.absences, { from, to }, zone);
-    const dayOf = day => ({
-      date: day,
-      events: events.get(day),
-      absences: absences.get(day),
-      tasks: shown.tasks.filter(task => task.work_dates.includes(day)),
-    });
-    return {
-      tasks: shown.tasks,
-      days: new Map(datesBetween(from, to).map(day => [day, dayOf(day)])),
-    };
-  }, [
-    query.data,
-    tasks,
-    people,
-    viewer.id,
-    zone,
-    from,
-    to,
-    project_id,
-    user_id,
-    vehicle_id,
-    firm_id,
-    mine,
-  ]);
+  const page = usePage(query.data ?? NOTHING_BOOKED, {
+    ...{ tasks, people, zone, from, to },
+    ...{ project_id, user_id, vehicle_id, firm_id, ownId: mine && viewer.id },
+  });
 
   return { ...page, query, ownOnly };
 };

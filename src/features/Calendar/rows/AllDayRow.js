@@ -1,9 +1,18 @@
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { describeHoursOn } from '#rules/eventTimes.js';
 import { useCompany } from '../../../data';
-import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  TARGET,
+  useLayout,
+  useLayout,
+} from '../../../theme';
 import { Column, Text } from '../../../widgets';
 import { TaskBar } from './TaskBar';
+
+const BAR_WIDTH = 150;
 
 export const AbsenceBar = ({ absence, date, style }) => {
   const styles = useStyles();
@@ -24,38 +33,32 @@ export const AbsenceBar = ({ absence, date, style }) => {
 export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
   const styles = useStyles();
   const { wide } = useLayout();
+  const { width } = useLayout();
   if (absences.length + tasks.length === 0) return null;
   return (
-    <ScrollView
+    <FlatList
       horizontal
-      showsHorizontalScrollIndicator={wide}
+      data={[...absences, ...tasks]}
+      initialNumToRender={Math.ceil(width / BAR_WIDTH)}
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.row}
-    >
-      {absences.map(absence => (
-        <AbsenceBar
-          key={absence.id}
-          absence={absence}
-          date={date}
-          style={styles.bar}
-        />
-      ))}
-      {tasks.map(task => (
-        <TaskBar
-          key={task.id}
-          task={task}
-          onPress={onTaskPress}
-          style={styles.bar}
-        />
-      ))}
-    </ScrollView>
+      renderItem={({ item, index }) =>
+        index < absences.length ? (
+          <AbsenceBar absence={item} date={date} style={styles.bar} />
+        ) : (
+          <TaskBar task={item} onPress={onTaskPress} style={styles.bar} />
+        )
+      }
+    />
   );
 };
 
 const useStyles = makeStyles(palette => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: 6 },
-  bar: { width: 150 },
+  bar: { width: BAR_WIDTH },
   absence: {
     minHeight: TARGET,
     paddingHorizontal: space.sm,

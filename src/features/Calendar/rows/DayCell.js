@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { unique } from '#rules/collections.js';
 import { isMilestone } from '#rules/scheduling.js';
 import { countOf, joined } from '#rules/text.js';
 import { formatDate } from '#rules/time.js';
@@ -38,6 +37,17 @@ const barsOf = (events, tasks) =>
       : isMilestone(record) && 'flag',
   }));
 
+const colorsOf = (...lists) => {
+  const colors = new Set();
+  for (const records of lists) {
+    for (const { project_color } of records) {
+      if (colors.size === MOST_DOTS) break;
+      colors.add(project_color);
+    }
+  }
+  return [...colors];
+};
+
 /** What the library's grids hand to each cell, which has room for `lines` titles. */
 export const markDays = (days, { date, lines, weekdays }) =>
   Object.fromEntries(
@@ -49,7 +59,7 @@ export const markDays = (days, { date, lines, weekdays }) =>
         weekday: weekdays,
         count: events.length,
         clashes: events.some(clashesIn),
-        records: [...events, ...tasks],
+        colors: colorsOf(events, tasks),
         lines,
         bars: lines && barsOf(events, tasks).slice(0, lines),
       },
@@ -115,11 +125,11 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
     weekday,
     count = 0,
     clashes,
-    records = [],
+    colors = [],
     lines,
     bars,
   } = marking;
-  const dots = unique(records.map(record => colorOf(record).fill));
+  const dots = colors.map(project_color => colorOf({ project_color }).fill);
   const label = [
     formatDate(dateString, 'dddd D MMMM YYYY'),
     countOf(count, 'booking'),
@@ -175,8 +185,8 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
           <Tally count={count} clashes={clashes} />
           {dots.length > 0 && (
             <Row gap={2} style={styles.dots}>
-              {dots.slice(0, MOST_DOTS).map(fill => (
-                <View key={fill} style={[styles.dot, filledWith(fill)]} />
+              {dots.map((fill, index) => (
+                <View key={index} style={[styles.dot, filledWith(fill)]} />
               ))}
             </Row>
           )}
