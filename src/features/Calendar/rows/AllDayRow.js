@@ -1,14 +1,7 @@
 import { FlatList } from 'react-native';
 import { describeHoursOn } from '#rules/eventTimes.js';
 import { useCompany } from '../../../data';
-import {
-  makeStyles,
-  radius,
-  space,
-  TARGET,
-  useLayout,
-  useLayout,
-} from '../../../theme';
+import { makeStyles, radius, space, TARGET, useLayout } from '../../../theme';
 import { Column, Text } from '../../../widgets';
 import { TaskBar } from './TaskBar';
 
@@ -32,8 +25,7 @@ export const AbsenceBar = ({ absence, date, style }) => {
 /** One day's absences, tasks and milestones, side by side. */
 export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
   const styles = useStyles();
-  const { wide } = useLayout();
-  const { width } = useLayout();
+  const { wide, width } = useLayout();
   if (absences.length + tasks.length === 0) return null;
   return (
     <FlatList
@@ -41,7 +33,7 @@ export const AllDayRow = ({ day: { date, absences, tasks }, onTaskPress }) => {
       data={[...absences, ...tasks]}
       initialNumToRender={Math.ceil(width / BAR_WIDTH)}
       windowSize={5}
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       style={styles.scroller}
       contentContainerStyle={styles.row}
       renderItem={({ item, index }) =>
