@@ -1,4 +1,4 @@
-import { absencesApi } from '../api/dispatch';
+import { absencesApi, eventsApi } from '../api/dispatch';
 import { usePagedList } from './reads';
 import { useWrite } from './writes';
 
@@ -12,5 +12,14 @@ export const useAbsences = days =>
   });
 
 export const useSaveAbsence = () => useWrite(absencesApi.save, WRITE);
+
+/** How many of its person's or vehicle's bookings from a date on fall in an absence. */
+export const countUncovered = async ({ id, user_id, vehicle_id }, from) => {
+  const whose = user_id ? { user_id } : { vehicle_id };
+  const { items } = await eventsApi.list({ ...whose, from, limit: 500 });
+  return items.filter(event =>
+    event.conflicts.some(conflict => conflict.absence_id === id),
+  ).length;
+};
 
 export const useDeleteAbsence = () => useWrite(absencesApi.remove, WRITE);

@@ -9,6 +9,8 @@ import {
 import { ask, attempt, saveChanges, Text } from '../widgets';
 import { saveWithBookings } from './moves/moveActions';
 
+const STOPPED = ['on_hold', 'completed'];
+
 const WORDING = {
   labels: FIELD_LABELS,
   format: (value, field) => formatField(field, value),
@@ -48,7 +50,7 @@ export const useProjectSave = seen => {
     const saved = await (edits.start_date
       ? saveWithBookings(seen.id, save)
       : save());
-    if (edits.status === 'on_hold' && saved.status === 'on_hold') {
+    if (STOPPED.includes(edits.status) && saved.status === edits.status) {
       await attempt(offerRelease);
     }
     return saved;

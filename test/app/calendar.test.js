@@ -127,6 +127,19 @@ test('time off is recorded and listed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('time off over a booking says so, and leads to its clash', async () => {
+  const tomorrow = addDays(dateIn(Date.now(), zone), 1);
+  const { admin, van } = await setUp(tomorrow);
+  await renderApp({
+    as: admin,
+    at: `/time-off?vehicle_id=${van.id}&date=${tomorrow}`,
+  });
+  await press('Save');
+  await screen.findByText('Time off saved. 1 booking needs cover');
+  await press('Mend');
+  expect(await findButton('Take Van 1 off')).toBeOnTheScreen();
+});
+
 test('a crew is saved under a name', async () => {
   const { admin } = await setUp();
   await renderApp({ as: admin, at: `/crews?user_ids=${admin.user.id}` });

@@ -128,6 +128,23 @@ test('a booking offers its task’s days, and follows when the project starts la
   expect(await bookedDays()).toEqual([5, 6, 9].map(march));
 });
 
+test('completing a project offers to release the bookings still to come', async () => {
+  const { admin, plan } = await newJob();
+  await admin.post('/events', {
+    project_id: plan.id,
+    title: 'Snags',
+    starts_at: `${march(3)}T09:00:00Z`,
+    ends_at: `${march(3)}T12:00:00Z`,
+  });
+  await renderApp({ as: admin, at: plan.path });
+  await press('Project actions');
+  await press('Mark as completed');
+  await press('Release');
+  await waitFor(async () =>
+    expect((await admin.get('/events')).items).toEqual([]),
+  );
+});
+
 test('Progress labels a typed figure, draws the curve and hands back to the tasks', async () => {
   const { admin, plan, strip } = await newJob();
   await admin.patch(`/tasks/${strip.id}`, { progress: 50 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { resourceIdOf } from '#rules/crew.js';
@@ -10,9 +11,14 @@ import {
   toClockSpan,
 } from '#rules/eventTimes.js';
 import { absenceForm } from '#rules/schemas/dispatch.js';
+import { countOf } from '#rules/text.js';
 import { formatInstant } from '#rules/time.js';
 import { useCompany, useForm, useToday } from '../../../data';
-import { useDeleteAbsence, useSaveAbsence } from '../../../data/absences';
+import {
+  countUncovered,
+  useDeleteAbsence,
+  useSaveAbsence,
+} from '../../../data/absences';
 import { newId } from '../../../device/ids';
 import { SpanFields } from '../../../pickers/events/SpanFields';
 import { PeoplePicker } from '../../../pickers/PeoplePicker';
@@ -59,15 +65,32 @@ const valuesOf = (absence, { time_zone: zone, day_start, day_end }, today) => {
 export const AbsenceSheet = ({ absence, onClose }) => {
   const company = useCompany();
   const zone = company.time_zone;
+  const today = useToday();
+  const navigation = useNavigation();
   const [saving, deletion] = [useSaveAbsence(), useDeleteAbsence()];
   const [id] = useState(() => absence.id ?? newId());
   const [subject, setSubject] = useState(
     absence.vehicle_id ? 'vehicle_id' : 'user_id',
   );
 
+  const tellSaved = async saved => {
+    // It is saved either way, and the bookings turn amber by themselves.
+    const count = await countUncovered(saved, today).catch(() => 0);
+    if (count === 0) return toast.success('Time off saved');
+    return toast.info(
+      `Time off saved. ${countOf(count, 'booking needs', 'bookings need')} cover`,
+      {
+        action: {
+          label: 'Mend',
+          onPress: () => navigation.navigate('Clashes'),
+        },
+      },
+    );
+  };
+
   const form = useForm({
     schema: absenceForm,
-    defaults: valuesOf(absence, company, useToday()),
+    defaults: valuesOf(absence, company, today),
     onSubmit: async values => {
       const span = values.whole_days
         ? spanOfDates(values.start_date, values.end_date, zone)
@@ -82,7 +105,7 @@ export const AbsenceSheet = ({ absence, onClose }) => {
           field === 'reason' ? undefined : formatInstant(value, zone),
       });
       if (!saved) return false;
-      toast.success('Time off saved');
+      await tellSaved(saved);
       return onClose();
     },
   });
