@@ -24,6 +24,11 @@ export const PART_LABELS = {
 
 export const PARTS = Object.keys(PART_LABELS);
 
+export const PART_OPTIONS = PARTS.map(value => ({
+  value,
+  label: PART_LABELS[value],
+}));
+
 export const part = oneOf('Part', PARTS);
 
 /** The shape only; `cropProblem` says whether it fits a given picture. */

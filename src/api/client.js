@@ -93,3 +93,8 @@ export const resource = path => {
     remove: id => api.delete(one(id)),
   };
 };
+
+/** For the `catch` of a removal: what is gone already is all that was asked for. */
+export const unlessGone = error => {
+  if (error.status !== 404) throw error;
+};

@@ -1,3 +1,4 @@
+import { unlessGone } from '../api/client';
 import { projectsApi } from '../api/projects';
 import { usePagedList, useRead } from './reads';
 import { useWrite } from './writes';
@@ -76,11 +77,6 @@ export const countFutureBookings = async id =>
 
 export const useReleaseBookings = () =>
   useWrite(projectsApi.releaseBookings, { changes: ['events'] });
-
-// Someone else got there first, which leaves the same result.
-const unlessGone = error => {
-  if (error.status !== 404) throw error;
-};
 
 const linksRead = (name, follows) => id => ({
   key: ['projects', id, name],

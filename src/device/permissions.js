@@ -6,6 +6,7 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
+import { createLine } from './createLine';
 
 const { ANDROID, IOS } = PERMISSIONS;
 
@@ -27,15 +28,10 @@ const verdict = statuses => {
 };
 
 // Android cancels a prompt that is asked for while another is showing.
-let lastPrompt = Promise.resolve();
+const askInTurn = createLine();
 
-export const askPermission = kind => {
-  const prompt = lastPrompt
-    .then(() => requestMultiple(NEEDED[kind]))
-    .then(verdict);
-  lastPrompt = prompt.catch(() => {});
-  return prompt;
-};
+export const askPermission = async kind =>
+  verdict(await askInTurn(() => requestMultiple(NEEDED[kind])));
 
 export const checkPermission = async kind =>
   verdict(await checkMultiple(NEEDED[kind]));

@@ -30,6 +30,7 @@ export { attempt, toast } from './overlays/toast';
 export { ListCell } from './states/ListCell';
 export { List } from './states/List';
 export {
+  Awaited,
   EmptyState,
   ErrorBoundary,
   ErrorState,

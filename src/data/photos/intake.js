@@ -3,6 +3,7 @@ import { pick } from '#rules/collections.js';
 import { scaleCrop, tidyCrop } from '#rules/crop.js';
 import { LIMITS, MEGABYTE } from '#rules/limits.js';
 import { reportError } from '../../device/crashReports';
+import { createLine } from '../../device/createLine';
 import {
   dropFile,
   dropTemporaryFile,
@@ -15,7 +16,6 @@ import { quickCrop } from '../../device/quickCrop';
 import { shrinkPhoto } from '../../device/shrinkPhoto';
 import { store } from '../../store';
 import { ownerOf } from '../../store/userSlice';
-import { createLine } from '../createLine';
 import { onSignOut } from '../session';
 import { useOwner } from '../viewer';
 import { addPhoto, editPhoto } from './actions';

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { pick } from '#rules/collections.js';
 import { CONTENT_FIELDS } from '#rules/reports.js';
+import { unlessGone } from '../../api/client';
 import { reportsApi } from '../../api/reports';
 import { reportError } from '../../device/crashReports';
+import { createLine } from '../../device/createLine';
 import { storage } from '../../device/storage';
 import { store } from '../../store';
 import { ownerOf } from '../../store/userSlice';
-import { createLine } from '../createLine';
 import { outbox } from '../outbox';
 import { useOwner } from '../viewer';
 import { useWrite } from '../writes';
@@ -96,10 +97,8 @@ const useReportWrite = write => useWrite(write, { changes: ['reports'] });
 export const useDeleteDraft = () =>
   useReportWrite(async report => {
     await discardUnsent(report);
-    await reportsApi.remove(report.id).catch(error => {
-      // It had never left this device.
-      if (error.status !== 404) throw error;
-    });
+    // It may never have left this device.
+    await reportsApi.remove(report.id).catch(unlessGone);
   });
 
 export const useDismissDay = () => useReportWrite(reportsApi.dismiss);

@@ -1,7 +1,6 @@
 import { MessagesTab } from '../Messages/sections/MessagesTab';
 import { ReportsTab } from '../Reports/sections/ReportsTab';
 import { ScheduleTab } from '../Schedule/sections/ScheduleTab';
-import { PANES } from './panes';
 import { FilesTab } from './sections/FilesTab';
 import { MembersTab } from './sections/MembersTab';
 import { SiteTab } from './sections/SiteTab';
@@ -13,11 +12,7 @@ export const TABS = [
   { key: 'reports', title: 'Reports', Body: ReportsTab },
   { key: 'members', title: 'Members', Body: MembersTab },
   { key: 'messages', title: 'Messages', Body: MessagesTab },
-  {
-    key: 'files',
-    title: PANES.length > 1 ? 'Files' : PANES[0].title,
-    Body: FilesTab,
-  },
+  { key: 'files', title: 'Files', Body: FilesTab },
 ];
 
 // With "Messages" the six names run into each other on a small phone.

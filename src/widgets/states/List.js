@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space, useLayout } from '../../theme';
 import { FLOATING_CLEARANCE } from '../basics/FloatingButton';
 import { ListCell } from './ListCell';
-import { EmptyState, ErrorState, Loading, SavedCopyNote } from './States';
+import { Awaited, EmptyState, Loading, SavedCopyNote } from './States';
 
 // New rows at the top should come into view, not push the list down out of sight.
 const SCROLL_FREELY = { disabled: true };
@@ -18,11 +18,7 @@ const DRAW_DISTANCE = 250;
 
 const Placeholder = ({ query, empty }) => {
   if (!query || query.data !== undefined) return <EmptyState {...empty} />;
-  return query.isError ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Loading />
-  );
+  return <Awaited query={query} />;
 };
 
 /** Takes its rows from `items`, or else from `query`, whose states and pages it handles. */

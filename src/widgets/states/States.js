@@ -89,6 +89,14 @@ export const SavedCopyNote = ({ query }) => {
   );
 };
 
+/** Stands in for a query that has no data yet. */
+export const Awaited = ({ query }) =>
+  query.isError ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Loading />
+  );
+
 /** Calls its child with the query's data, and stands in for it until there is some. */
 export const Loaded = ({ query, children }) => {
   if (query.data !== undefined) {
@@ -99,11 +107,7 @@ export const Loaded = ({ query, children }) => {
       </>
     );
   }
-  return query.isError ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Loading />
-  );
+  return <Awaited query={query} />;
 };
 
 export class ErrorBoundary extends Component {

@@ -1,4 +1,5 @@
 import { KIND_LABELS, LAYER_LABELS } from '#rules/drawings/markups.js';
+import { unlessGone } from '../../../api/client';
 import { markupsApi } from '../../../api/drawings';
 import {
   amendList,
@@ -44,10 +45,7 @@ export const markupErase = markupKind({
   name: 'markup.erase',
   verb: 'erased',
   write: async ({ id }, config) => {
-    await markupsApi.erase(id, config).catch(error => {
-      // Someone else got there first, which is all that was asked for.
-      if (error.status !== 404) throw error;
-    });
+    await markupsApi.erase(id, config).catch(unlessGone);
     return markups => withoutMarkup(markups, id);
   },
 });

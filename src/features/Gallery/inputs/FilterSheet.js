@@ -1,4 +1,4 @@
-import { PART_LABELS, PARTS } from '#rules/schemas/photos.js';
+import { PART_OPTIONS } from '#rules/schemas/photos.js';
 import { useToday } from '../../../data';
 import {
   Button,
@@ -8,11 +8,6 @@ import {
   Row,
   Sheet,
 } from '../../../widgets';
-
-export const PART_OPTIONS = PARTS.map(value => ({
-  value,
-  label: PART_LABELS[value],
-}));
 
 /** Another firm's people come with no id, and cannot be filtered by. */
 export const uploaderOptions = (uploaders = []) =>

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unique } from '#rules/collections.js';
 import { LIMITS } from '#rules/limits.js';
+import { PART_OPTIONS } from '#rules/schemas/photos.js';
 import { countOf } from '#rules/text.js';
 import { useViewer } from '../../../data';
 import {
@@ -24,7 +25,6 @@ import {
   toast,
   Touchable,
 } from '../../../widgets';
-import { PART_OPTIONS } from '../inputs/FilterSheet';
 import { useBulkAction } from '../useBulkAction';
 
 const confirmDelete = photos => {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { describeHoursOn } from '#rules/eventTimes.js';
 import { joined } from '#rules/text.js';
 import { useCompany, useViewer } from '../../../data';
-import { openMaps } from '../../../device/links';
 import { crewLine } from '../../../pickers/events/eventWords';
 import { useProjectColor } from '../../../pickers/events/useProjectColor';
 import { ANSWER_STATES } from '../../../pickers/moves/AnswerMark';
@@ -18,6 +17,7 @@ import {
   Text,
   Touchable,
 } from '../../../widgets';
+import { openDirections } from '../../ProjectDetail/placeActions';
 
 const detailsOf = (event, viewer) => {
   const mates = crewLine({
@@ -34,10 +34,6 @@ const detailsOf = (event, viewer) => {
     ['document-text-outline', event.note],
   ].filter(([, text]) => text);
 };
-
-// A pin found from the town alone would lead to the town centre.
-const destinationOf = site =>
-  site.pin_source === 'town' ? { address: site.address } : site;
 
 export const AssignmentCard = ({ event, date }) => {
   const styles = useStyles();
@@ -82,7 +78,7 @@ export const AssignmentCard = ({ event, date }) => {
           icon="navigate"
           size={20}
           label={`Show ${project_name} in maps`}
-          onPress={() => openMaps(destinationOf(site))}
+          onPress={() => openDirections(site)}
           style={styles.maps}
         />
       ) : null}

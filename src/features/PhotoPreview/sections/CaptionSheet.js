@@ -1,9 +1,7 @@
-import { PARTS, PART_LABELS, photoDetails } from '#rules/schemas/photos.js';
+import { PART_OPTIONS, photoDetails } from '#rules/schemas/photos.js';
 import { useForm } from '../../../data';
 import { editPhoto } from '../../../data/photos/actions';
 import { ChipsField, Field, FormSheet, TextField } from '../../../widgets';
-
-const PART_OPTIONS = PARTS.map(value => ({ value, label: PART_LABELS[value] }));
 
 /** Mount it with the photo as it was when opened, which the edit is saved against. */
 export const CaptionSheet = ({ photo, onClose }) => {

@@ -1,5 +1,5 @@
 import { makeStyles, space } from '../../../theme';
-import { Card, ErrorState, Loading, Text } from '../../../widgets';
+import { Awaited, Card, Text } from '../../../widgets';
 
 /** A card of rows that a query fills. `renderRow(item, isLast)` draws one. */
 export const RosterCard = ({
@@ -10,16 +10,12 @@ export const RosterCard = ({
   ...card
 }) => {
   const styles = useStyles();
-  const waiting = query.isError ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Loading />
-  );
+
   return (
     <Card flush {...card}>
       {items?.map((item, index) =>
         renderRow(item, index === items.length - 1),
-      ) ?? waiting}
+      ) ?? <Awaited query={query} />}
       {items?.length === 0 && (
         <Text variant="small" tone="soft" style={styles.empty}>
           {emptyMessage}
