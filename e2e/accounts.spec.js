@@ -51,7 +51,8 @@ test('a new worker is invited by link, sets a password, and is put out at once w
   await office.getByRole('button', { name: /Add your people/ }).click();
   await textbox(office, 'Name').fill('Kim Lee');
   await textbox(office, 'Email').fill(email);
-  await button(office, 'Save').click();
+  if (isWide(office)) await textbox(office, 'Email').press('Enter');
+  else await button(office, 'Save').click();
   const issued = office.waitForResponse(/\/code$/);
   await button(office, 'Invite').click();
   const { link, code } = await (await issued).json();

@@ -83,3 +83,12 @@ test('the drawer opens, offers staff no admin screen, and closes on a choice', a
   await screen.findByRole('heading', { name: 'Settings' });
   expect(drawer).toHaveProp('aria-hidden', true);
 });
+
+test('choosing another time zone says how bookings’ times will change', async () => {
+  const { admin } = await standIn.newCompany({ time_zone: 'UTC' });
+  await renderApp({ as: admin, at: '/company' });
+  await press(/^Time zone/);
+  await type('Search', 'Japan');
+  await press(/Asia\/Tokyo/, 'radio');
+  expect(await screen.findByText(/08:00 becomes 17:00/)).toBeOnTheScreen();
+});

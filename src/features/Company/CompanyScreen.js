@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { companyPatch } from '#rules/schemas/accounts.js';
-import { useCompany, useForm } from '../../data';
+import { instantAt, timeIn } from '#rules/time.js';
+import { useCompany, useForm, useToday } from '../../data';
 import { useChangeCompany } from '../../data/company';
 import { HolidaysField } from '../../pickers/HolidaysField';
 import {
@@ -40,6 +41,17 @@ const format = (value, name) =>
     ? value.map(day => WEEKDAY_NAMES[day - 1]).join(', ')
     : undefined;
 
+/** Bookings are stored as moments, so another zone shows them at other clock times. */
+const ZoneWarning = ({ company: { day_start, time_zone }, zone }) => {
+  const shifted = timeIn(instantAt(useToday(), day_start, time_zone), zone);
+  return shifted === day_start ? null : (
+    <Banner
+      tone="warning"
+      message={`Bookings already made will read differently: ${day_start} becomes ${shifted}.`}
+    />
+  );
+};
+
 const CompanyForm = ({ company, onSaved }) => {
   const styles = useStyles();
   const change = useChangeCompany();
@@ -65,6 +77,12 @@ const CompanyForm = ({ company, onSaved }) => {
       title="Company"
       footer={
         <>
+          {Boolean(dirtyFields.working_days || dirtyFields.holidays) && (
+            <Banner message="Saving works out every project’s planned dates again. Bookings stay where they are." />
+          )}
+          {dirtyFields.time_zone && (
+            <ZoneWarning company={company} zone={form.watch('time_zone')} />
+          )}
           <FormError form={form} />
           <Button
             title="Save"
@@ -108,9 +126,6 @@ const CompanyForm = ({ company, onSaved }) => {
           country={form.watch('country')}
         />
       </Card>
-      {Boolean(dirtyFields.working_days || dirtyFields.holidays) && (
-        <Banner message="Saving works out every project’s planned dates again. Bookings stay where they are." />
-      )}
     </Screen>
   );
 };

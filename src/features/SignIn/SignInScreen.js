@@ -12,6 +12,7 @@ import { useSession } from '../../data/viewer';
 import { HAS_POINTER } from '../../device/browserEvents';
 import { openLink } from '../../device/links';
 import { ASKS_FOR_SERVER } from '../../device/serverAddress';
+import { makeStyles, space } from '../../theme';
 import {
   attempt,
   Banner,
@@ -47,6 +48,7 @@ const codeRequest = SCHEMAS.code.omit({ code: true });
 const IS_PHONE_BROWSER = !ASKS_FOR_SERVER && !HAS_POINTER;
 
 export const SignInScreen = () => {
+  const styles = useStyles();
   const { server, notice } = useSession();
   const [way, setWay] = useState('password');
   const [showsPrivacy, setShowsPrivacy] = useState(false);
@@ -101,6 +103,7 @@ export const SignInScreen = () => {
             compact
             variant="outline"
             title="Open in the app"
+            style={styles.openApp}
             onPress={() => openLink(appLink)}
           />
         </Banner>
@@ -178,3 +181,5 @@ export const SignInScreen = () => {
     </Doorway>
   );
 };
+
+const useStyles = makeStyles(() => ({ openApp: { marginTop: space.sm } }));

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useController } from 'react-hook-form';
+import { HAS_POINTER } from '../../device/browserEvents';
 import { warnBeforeClosing } from '../../device/browserPage';
 import { Banner } from '../basics/Banner';
 import { Button } from '../basics/Button';
@@ -13,6 +14,9 @@ const firstMessage = error =>
   error && typeof error === 'object'
     ? (error.message ?? Object.values(error).map(firstMessage).find(Boolean))
     : undefined;
+
+// At a desk, Enter in a one-line field saves the sheet. On a phone that key puts the keyboard away.
+const SheetFormContext = createContext(null);
 
 /** Binds an input to one value of a form. */
 export const Field = ({
@@ -28,6 +32,11 @@ export const Field = ({
     shownFields.add(name);
     return () => shownFields.delete(name);
   }, [shownFields, name]);
+  const savesOnEnter =
+    useContext(SheetFormContext) === form.control &&
+    Input === TextField &&
+    !props.multiline &&
+    HAS_POINTER;
   const change = value => {
     field.onChange(value);
     onChange?.(value);
@@ -38,6 +47,7 @@ export const Field = ({
       value={field.value}
       onChange={change}
       error={firstMessage(fieldState.error)}
+      {...(savesOnEnter && { onSubmitEditing: form.submit })}
       {...props}
     />
   );
@@ -86,16 +96,23 @@ export const FormSheet = ({
     onClose();
   };
   return (
-    <Sheet
-      {...sheetProps}
-      onClose={close}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button title={submitLabel} busy={form.busy} onPress={form.submit} />
-          {footer}
-        </>
-      }
-    />
+    <SheetFormContext value={form.control}>
+      {' '}
+      <Sheet
+        {...sheetProps}
+        onClose={close}
+        footer={
+          <>
+            <FormError form={form} />
+            <Button
+              title={submitLabel}
+              busy={form.busy}
+              onPress={form.submit}
+            />
+            {footer}
+          </>
+        }
+      />
+    </SheetFormContext>
   );
 };

@@ -1,9 +1,11 @@
 import { CONTACT_KIND_LABELS, STATUS_LABELS } from '#rules/projects.js';
+import { countOf } from '#rules/text.js';
 import { WITH_YEAR, formatDate } from '#rules/time.js';
 import { Badge, Card, ListRow, SectionTitle } from '../../../widgets';
 
 const FORMATS = {
   date: date => formatDate(date, WITH_YEAR),
+  days: days => countOf(days, 'working day'),
   percent: percent => `${percent}%`,
   status: status => STATUS_LABELS[status],
   contactKind: kind => CONTACT_KIND_LABELS[kind],

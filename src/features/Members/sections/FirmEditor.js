@@ -1,5 +1,6 @@
 import { firmCreate } from '#rules/schemas/accounts.js';
 import { useSaveFirm } from '../../../data/members';
+import { HAS_POINTER } from '../../../device/browserEvents';
 import { Field, FormSheet } from '../../../widgets';
 import { useRecordForm } from '../useRecordForm';
 
@@ -25,6 +26,7 @@ export const FirmEditor = props => {
         label={LABELS.name}
         icon="business-outline"
         autoCapitalize="words"
+        autoFocus={HAS_POINTER}
       />
       <Field
         form={form}

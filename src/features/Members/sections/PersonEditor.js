@@ -2,6 +2,7 @@ import { ROLES } from '#rules/permissions.js';
 import { userCreate } from '#rules/schemas/accounts.js';
 import { useFirms } from '../../../data';
 import { useSavePerson } from '../../../data/members';
+import { HAS_POINTER } from '../../../device/browserEvents';
 import { ROLE_LABELS } from '../../../pickers/captions';
 import {
   ChipsField,
@@ -70,7 +71,12 @@ export const PersonEditor = ({ record, firmId, onClose, ...afterAdding }) => {
       title={record ? 'Edit person' : 'New person'}
       onClose={onClose}
     >
-      <Field {...field('name')} icon="person-outline" autoCapitalize="words" />
+      <Field
+        {...field('name')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoFocus={HAS_POINTER}
+      />
       <Field
         {...field('role')}
         as={ChipsField}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { vehicleCreate } from '#rules/schemas/accounts.js';
 import { useVehicles } from '../../../data';
 import { useSaveVehicle } from '../../../data/members';
+import { HAS_POINTER } from '../../../device/browserEvents';
 import { vehicleCaption } from '../../../pickers/captions';
 import {
   attempt,
@@ -47,7 +48,7 @@ const VehicleEditor = props => {
       title={props.record ? 'Edit vehicle' : 'New vehicle'}
       onClose={props.onClose}
     >
-      <Field {...field('name')} icon={ICON} />
+      <Field {...field('name')} icon={ICON} autoFocus={HAS_POINTER} />
       <Field
         {...field('plate')}
         icon="pricetag-outline"

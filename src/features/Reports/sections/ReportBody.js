@@ -84,8 +84,7 @@ export const ReportBody = ({ report }) => {
 const useStyles = makeStyles(palette => ({
   figures: { alignItems: 'stretch', marginTop: space.xs },
   figure: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderRadius: radius.sm,
     backgroundColor: palette.well,
   },
