@@ -1,14 +1,37 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layOutLanes } from '#rules/timeline/lanes.js';
 import { surfaceStyles } from '../../device/surfaceStyles';
 import { makeStyles } from '../../theme';
+import { useViewSize } from '../useViewSize';
 import { Chart } from './Chart';
 import { COLUMN_HEIGHT, GROUP_HEIGHT } from './Ruler';
 import { TRAY_HEIGHT } from './Tray';
 
 const NONE = [];
+
+/** In whole pixels, and known before the first paint, so that the chart does not come a frame after its screen. */
+const useFrameSize = () => {
+  const ref = useRef(null);
+  const [size, report] = useViewSize();
+  const take = useCallback(
+    (width, height) =>
+      report({
+        nativeEvent: {
+          layout: { width: Math.round(width), height: Math.round(height) },
+        },
+      }),
+    [report],
+  );
+  useLayoutEffect(
+    () => take(ref.current.offsetWidth, ref.current.offsetHeight),
+    [take],
+  );
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    take(layout.width, layout.height);
+  return [size, { ref, onLayout }];
+};
 
 const Measured = ({ size, axis, lanes, sizes, trayItems, ...props }) => {
   const { labelWidth, padding = 0, minBarWidth = 0, minTarget = 0 } = sizes;
@@ -82,18 +105,13 @@ export const Timeline = ({
   ...props
 }) => {
   const styles = useStyles();
-  const [size, setSize] = useState(null);
+  const [size, frameProps] = useFrameSize();
   const marginBottom = useSafeAreaInsets().bottom;
-  const measure = ({ nativeEvent: { layout } }) => {
-    // A screen that is covered by another measures as nothing.
-    if (layout.width > 0)
-      setSize({ width: layout.width, height: layout.height });
-  };
   return (
     <View
       testID="timeline"
       style={[styles.timeline, { marginBottom }]}
-      onLayout={measure}
+      {...frameProps}
     >
       {size && <Measured {...{ size, links, markers, trayItems }} {...props} />}
     </View>
