@@ -5,4 +5,5 @@ export const surfaceStyles = {
   resizable: {},
   aimed: {},
   layered: {},
+  growing: {},
 };

@@ -6,4 +6,6 @@ export const surfaceStyles = {
   aimed: { cursor: 'crosshair' },
   // Painted once and then only moved.
   layered: { willChange: 'transform' },
+  // A phone's text area grows with its text unasked.
+  growing: { fieldSizing: 'content' },
 };

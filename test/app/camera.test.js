@@ -264,3 +264,11 @@ test('with no signal the camera can be pointed at a project that was never opene
   await press(/Cellar/, 'radio');
   expect(await screen.findByLabelText('Saving to: Cellar')).toBeOnTheScreen();
 });
+
+test('the camera says when an upload has failed', async () => {
+  await standIn.fault({ match: 'POST /media', mode: 422, times: 1 });
+  await openCamera();
+  await screen.findByLabelText('Saving to: Smith kitchen');
+  await press('Take photo');
+  await screen.findByText('1 photo saved · 1 failed to upload');
+});

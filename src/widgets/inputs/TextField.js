@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { surfaceStyles } from '../../device/surfaceStyles';
 import { font, makeStyles, space, TARGET, usePalette } from '../../theme';
 import { IconButton } from '../basics/Button';
 import { Text } from '../basics/Text';
@@ -142,7 +143,9 @@ const useStyles = makeStyles(palette => ({
     color: palette.text,
   },
   multiline: {
+    ...surfaceStyles.growing,
     minHeight: 96,
+    maxHeight: 240,
     paddingVertical: space.md,
     textAlignVertical: 'top',
   },

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 import { CAN_OPEN_SETTINGS, openSettings } from '../../../device/permissions';
 import { makeStyles, space } from '../../../theme';
-import { Button, Card, IconDisc, Text } from '../../../widgets';
+import { Button, Card, Text } from '../../../widgets';
 
 const NOTICES = {
   denied: {
@@ -27,9 +27,7 @@ export const CameraNotice = ({ status, onRetry, onPick }) => {
   }
   return (
     <ScrollView contentContainerStyle={styles.centre}>
-      <Card style={styles.card}>
-        <IconDisc icon="camera-outline" size={56} />
-        <Text variant="heading">{notice.title}</Text>
+      <Card icon="camera-outline" title={notice.title} style={styles.card}>
         <Text tone="soft">{notice.message}</Text>
         {status === 'denied' && CAN_OPEN_SETTINGS ? (
           <Button title="Open settings" onPress={openSettings} />
@@ -51,7 +49,7 @@ const useStyles = makeStyles(() => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.lg,
+    padding: space.sm,
   },
   card: { width: '100%', maxWidth: 360 },
 }));

@@ -1,24 +1,30 @@
 import { View } from 'react-native';
 import { countOf } from '#rules/text.js';
-import { usePendingCount } from '../../../data/outbox';
+import { useUploads } from '../../../data/outbox';
 import { makeStyles, radius, space, TARGET, usePalette } from '../../../theme';
 import { Icon, Text, Touchable } from '../../../widgets';
 
-const describe = ({ addedCount, preparing }, pending) => {
+const describeUploads = uploads => {
+  const failed = uploads.filter(({ state }) => state === 'failed').length;
+  if (failed > 0) return `${failed} failed to upload`;
+  return uploads.length > 0 ? `${uploads.length} to upload` : 'uploaded';
+};
+
+const describe = ({ addedCount, preparing }, uploads) => {
   if (preparing > 0) {
     return `Saving ${countOf(preparing, 'photo')}…`;
   }
   if (addedCount === 0) {
     return 'Photos are kept on this device until they have uploaded.';
   }
-  return `${countOf(addedCount, 'photo')} saved · ${pending ? `${pending} to upload` : 'uploaded'}`;
+  return `${countOf(addedCount, 'photo')} saved · ${describeUploads(uploads)}`;
 };
 
 /** What has become of this visit's photos, and "Crop now" for the last of them. */
 export const LatestShot = ({ intake }) => {
   const styles = useStyles();
   const palette = usePalette();
-  const pending = usePendingCount();
+  const uploads = useUploads();
   return (
     <View style={styles.row}>
       <Text
@@ -27,7 +33,7 @@ export const LatestShot = ({ intake }) => {
         aria-live="polite"
         style={styles.status}
       >
-        {describe(intake, pending)}
+        {describe(intake, uploads)}
       </Text>
       {intake.latest && intake.preparing === 0 && (
         <Touchable

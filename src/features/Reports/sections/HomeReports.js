@@ -30,7 +30,7 @@ const OpenDay = ({ day, today }) => {
   const dismiss = async () => {
     const isSure = await confirm({
       title: 'No report needed?',
-      message: `${joined([day.project_name, date])} leaves this list. You can still write its report from Reports.`,
+      message: `${day.project_name} on ${formatDate(day.date)} comes off this list. You can still write its report from Reports.`,
       confirmLabel: 'No report needed',
     });
     if (isSure) await attempt(() => dismissal.run(slotOf(day)));

@@ -70,7 +70,7 @@ export const ReportEditor = ({ report, onOpenSlot }) => {
       // Photos belong to their project, and stay behind in it.
       const photos = slot.project_id !== report.project_id && { photo_ids: [] };
       const move = () => sitting.save({ ...slot, ...photos });
-      if (!(await attempt(move, 'Draft moved'))) return;
+      if (!(await attempt(move, 'Report moved'))) return;
     }
     onOpenSlot(slot);
   };

@@ -1,22 +1,28 @@
 import { useToday } from '../../../data';
 import { ProjectPicker } from '../../../pickers/ProjectPicker';
-import { Card, DateField } from '../../../widgets';
+import { Banner, Card, DateField } from '../../../widgets';
 
-export const SlotCard = ({ slot, onChange }) => (
-  <Card>
-    <ProjectPicker
-      icon="briefcase-outline"
-      value={slot.project_id}
-      onChange={(project_id, { name }) =>
-        onChange({ ...slot, project_id, project_name: name })
-      }
-    />
-    <DateField
-      label="Date"
-      icon="calendar-outline"
-      today={useToday()}
-      value={slot.date}
-      onChange={date => onChange({ ...slot, date })}
-    />
-  </Card>
-);
+export const SlotCard = ({ slot, onChange }) => {
+  const today = useToday();
+  return (
+    <Card>
+      <ProjectPicker
+        icon="briefcase-outline"
+        value={slot.project_id}
+        onChange={(project_id, { name }) =>
+          onChange({ ...slot, project_id, project_name: name })
+        }
+      />
+      <DateField
+        label="Date"
+        icon="calendar-outline"
+        today={today}
+        value={slot.date}
+        onChange={date => onChange({ ...slot, date })}
+      />
+      {slot.date > today && (
+        <Banner tone="warning" message="This day has not come yet." />
+      )}
+    </Card>
+  );
+};
