@@ -253,3 +253,22 @@ test('a crop made offline shows at once, and meets a newer one with a choice', a
   await expect(page.getByText('Everything is sent')).toBeVisible();
   expect((await read()).crop).toEqual({ x: 200, y: 0, w: 1200, h: 1200 });
 });
+
+test("a caption's sheet stays whole above a keyboard that shrinks the window", async ({
+  company: { admin },
+  openAs,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'Only a phone has sheets that rise.');
+  const { preview } = await newPhoto(admin, jpeg());
+  const page = await openAs(admin, preview);
+  await button(page, 'Caption').click();
+  const gapUnderSave = async () => {
+    const { y, height } = await button(page, 'Save').boundingBox();
+    return Math.abs(page.viewportSize().height - y - height);
+  };
+  for (const height of [844, 500, 844]) {
+    await page.setViewportSize({ width: 390, height });
+    await expect.poll(gapUnderSave).toBeLessThan(20);
+  }
+});

@@ -36,7 +36,7 @@ const usePlace = watching => {
 
 export const CaptureScreen = ({ navigation, route }) => {
   const styles = useStyles();
-  const { width, height } = useLayout();
+  const { width, height, short, sideways: isOnItsSide } = useLayout();
   const projectId = route.params?.projectId;
   const camera = useRef(null);
   const access = useCameraAccess();
@@ -67,7 +67,8 @@ export const CaptureScreen = ({ navigation, route }) => {
     projectId ? intake.add(files) : toast.error('Choose a project first.');
   const pickFromLibrary = async () => addFiles(await intake.pick());
 
-  const sideways = width > height;
+  // A browser's keyboard can make an upright phone wider than it is high.
+  const sideways = short ? isOnItsSide : width > height;
   return (
     <FileDropArea style={styles.stage} onFiles={addFiles} onHover={setDragging}>
       <SafeAreaView style={styles.fill}>

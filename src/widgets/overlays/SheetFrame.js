@@ -1,4 +1,10 @@
-import { createContext, useContext, useEffect, useRef } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useReducer,
+  useRef,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -52,6 +58,9 @@ const Rising = ({ depth, onClose, draggable, overlay, children }) => {
     onClose();
     return false;
   };
+  // The library places the sheet again only when the sheet's own size changes, so a window that
+  // shrinks for a browser's keyboard would leave it out of sight. A point of padding makes it change.
+  const [padding, changePadding] = useReducer(last => (last + 1) % 3, 0);
   const isModal = isModalAt(depth);
   const rising = (
     <BottomSheet
@@ -68,9 +77,15 @@ const Rising = ({ depth, onClose, draggable, overlay, children }) => {
       ]}
       indicatorStyle={styles.handle}
       backdropProps={BACKDROP}
-      ExtraOverlayComponent={overlay}
+      ExtraOverlayComponent={
+        <>
+          <View style={styles.gauge} onLayout={changePadding} />
+          {overlay}
+        </>
+      }
     >
       {children}
+      <View style={{ height: padding }} />
     </BottomSheet>
   );
   return isModal ? (
@@ -174,6 +189,7 @@ const useStyles = makeStyles(palette => ({
     borderTopRightRadius: radius.pill,
     backgroundColor: palette.card,
   },
+  gauge: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   handle: {
     width: 40,
     height: 4,

@@ -32,4 +32,7 @@ export const ProjectBody = ({ project }) => {
   );
 };
 
-const styles = StyleSheet.create({ away: { display: 'none' } });
+const styles = StyleSheet.create({
+  // Not `display: 'none'`, which on a phone would take the summary's open sheet with it.
+  away: { height: 0, overflow: 'hidden' },
+});
