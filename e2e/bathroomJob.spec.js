@@ -56,7 +56,11 @@ test('a bathroom job is planned, slips, is reported on by a partner, and its own
   await test.step('drag the strip-out two days longer', async () => {
     await button(office, 'Gantt').click();
     await office.getByRole('tab', { name: 'Day' }).click();
-    const bar = await boxOf(office, barNamed(office, /^Strip out suite/));
+    // Brought to the left, so that the drag ends clear of the edge that scrolls.
+    await buttonStarting(office, 'Show Strip out suite').click();
+    const stripOut = barNamed(office, /^Strip out suite/);
+    await stripOut.click({ trial: true });
+    const bar = await boxOf(office, stripOut);
     const end = { x: bar.right - 6, y: bar.middle };
     await carry(
       office,

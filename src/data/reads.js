@@ -4,7 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { LIMITS } from '#rules/limits.js';
 import { queryClient } from './queryClient';
 import { readCopy } from './savedCopies';
@@ -37,7 +37,10 @@ const withSavedCopy = (fetch, key, projectId) => async context => {
 const keepIfEqual = (earlier, latest) =>
   isEqual(earlier, latest) ? earlier : latest;
 
-const toQueryOptions = ({
+/** Holds a function that says whether this screen is in sight, or is about to be. */
+export const InSightContext = createContext(() => true);
+
+const useQueryOptions = ({
   key,
   fetch,
   follows,
@@ -49,6 +52,7 @@ const toQueryOptions = ({
 }) => ({
   queryKey: key,
   queryFn: offline ? withSavedCopy(fetch, key, projectId) : fetch,
+  isInSight: useContext(InSightContext),
   meta: { follows, projectId, offline },
   placeholderData: keepPrevious ? keepPreviousData : undefined,
   structuralSharing: redrawnWhole ? keepIfEqual : true,
@@ -61,7 +65,7 @@ const toQueryOptions = ({
  * failed read still has `data`, from the copy saved on the device. A long
  * answer that is `redrawnWhole` is not searched for parts that stayed the same.
  */
-export const useRead = read => useQuery(toQueryOptions(read));
+export const useRead = read => useQuery(useQueryOptions(read));
 
 /**
  * A read with `extras`. react-query redraws for the fields that were looked at,
@@ -82,7 +86,7 @@ export const extendRead = (query, extras) => {
 /** `fetch` is handed `{cursor}` and answers one page. */
 export const usePagedList = ({ fetch, ...read }) => {
   const query = useInfiniteQuery({
-    ...toQueryOptions({
+    ...useQueryOptions({
       ...read,
       fetch: ({ pageParam }) => fetch({ cursor: pageParam ?? undefined }),
     }),

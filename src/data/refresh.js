@@ -4,8 +4,7 @@ import { queryClient } from './queryClient';
 
 let lastTurn = Promise.resolve();
 
-// A dozen requests started in one go, or an answer read and acted on, would hold up a gesture.
-// Out of sight, timers may not run at all.
+// A dozen requests started in one go would hold up a gesture. In the background, timers may not run at all.
 const takeTurn = () =>
   focusManager.isFocused() && (lastTurn = lastTurn.then(nextTask));
 
@@ -33,15 +32,32 @@ const isTouchedBy = ({ follows = [], projectId }, change) =>
   follows.includes(change.kind) &&
   (!projectId || !change.project_id || projectId === change.project_id);
 
-/** Refetches what follows any of these `{kind, project_id?}`, all made by `changedAt`, and resolves once it is fresh. */
-export const refreshAfter = async (changes, changedAt = performance.now()) => {
-  const touched = queryClient.getQueryCache().findAll({
-    predicate: ({ meta = {} }) =>
-      changes.some(change => isTouchedBy(meta, change)),
-  });
-  await Promise.all(touched.map(query => refresh(query, changedAt)));
-  await takeTurn();
+const isInSight = query =>
+  query.observers.some(({ options }) => options.isInSight());
+
+/** Starts with what is in sight. `awaits` picks the reads that must be fresh before it resolves. */
+const refreshTouched = async (changes, changedAt, awaits) => {
+  const touched = queryClient
+    .getQueryCache()
+    .findAll({
+      predicate: ({ meta = {} }) =>
+        changes.some(change => isTouchedBy(meta, change)),
+    })
+    .sort((a, b) => isInSight(b) - isInSight(a));
+  const refreshes = touched.map(query => refresh(query, changedAt));
+  await Promise.all(refreshes.filter((_, at) => awaits(touched[at])));
+  // Reading an answer and acting on it are a task each.
+  if (focusManager.isFocused()) await nextTask();
 };
 
-export const refreshKinds = kinds =>
-  refreshAfter(kinds.map(kind => ({ kind })));
+/** Refetches what follows any of these `{kind, project_id?}`, all made by `changedAt`, and resolves once it is fresh. */
+export const refreshAfter = (changes, changedAt = performance.now()) =>
+  refreshTouched(changes, changedAt, () => true);
+
+const changesOf = kinds => kinds.map(kind => ({ kind }));
+
+export const refreshKinds = kinds => refreshAfter(changesOf(kinds));
+
+/** The same, but without waiting for the screens that are covered. */
+export const refreshInSight = kinds =>
+  refreshTouched(changesOf(kinds), performance.now(), isInSight);

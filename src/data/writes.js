@@ -1,8 +1,8 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { unreachable } from '../api/client';
-import { refreshKinds } from './refresh';
+import { refreshInSight } from './refresh';
 
-/** Makes a write resolve once everything that follows the kinds in `changes` shows it. */
+/** Makes a write resolve once everything in sight that follows the kinds in `changes` shows it. */
 export const refreshing =
   (write, changes = []) =>
   async input => {
@@ -12,7 +12,7 @@ export const refreshing =
       );
     }
     const result = await write(input);
-    await refreshKinds(changes);
+    await refreshInSight(changes);
     return result;
   };
 

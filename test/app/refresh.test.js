@@ -1,25 +1,38 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../src/data/queryClient';
-import { refreshAfter, refreshKinds } from '../../src/data/refresh';
+import {
+  refreshAfter,
+  refreshInSight,
+  refreshKinds,
+} from '../../src/data/refresh';
 
 const CHANGE = [{ kind: 'vehicles' }];
 
+let stopWatching;
+
 /** A read on screen, of a server whose `value` the test sets. */
-const watchRead = () => {
+const watchRead = ({ inSight = true } = {}) => {
   const server = { value: 'first', asked: 0 };
   const observer = new QueryObserver(queryClient, {
     queryKey: ['vans'],
+    isInSight: () => inSight,
     meta: { follows: ['vehicles'] },
     queryFn: async () => {
       server.asked++;
-      return server.value;
+      const { value } = server;
+      await server.delay;
+      return value;
     },
   });
-  observer.subscribe(() => {});
+  stopWatching = observer.subscribe(() => {});
   return { server, shown: () => observer.getCurrentResult().data };
 };
 
-afterEach(() => queryClient.clear());
+afterEach(() => {
+  stopWatching();
+  queryClient.clear();
+});
 
 test('a change during the first read is fetched after it', async () => {
   const { server, shown } = watchRead();
@@ -39,4 +52,16 @@ test('a change is not fetched twice, and a later one is not missed', async () =>
   server.value = 'third';
   await refreshAfter(CHANGE);
   expect(shown()).toBe('third');
+});
+
+test('a save does not wait for a covered screen, which still follows', async () => {
+  const { server, shown } = watchRead({ inSight: false });
+  await waitFor(() => expect(shown()).toBe('first'));
+  let answer;
+  server.delay = new Promise(resolve => (answer = resolve));
+  server.value = 'second';
+  await refreshInSight(['vehicles']);
+  expect(shown()).toBe('first');
+  answer();
+  await waitFor(() => expect(shown()).toBe('second'));
 });

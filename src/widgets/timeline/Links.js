@@ -48,7 +48,9 @@ const Link = memoByValue(({ route }) => {
 });
 
 export const Links = ({ routes }) =>
-  routes.map(route => <Link key={`${route.from} ${route.to}`} route={route} />);
+  routes.map(route => (
+    <Link key={`${route.from} ${route.to} ${route.kind}`} route={route} />
+  ));
 
 const useStyles = makeStyles(() => ({
   line: { position: 'absolute', pointerEvents: 'none' },
