@@ -1,6 +1,6 @@
 import { FIELD_LABELS, STATUS_LABELS } from './projects.js';
 import { countOf } from './text.js';
-import { WITH_YEAR, addDays, formatDate } from './time.js';
+import { describeWeekdays, formatDate, WITH_YEAR } from './time.js';
 
 /** The fields whose changes a project's history tells, by kind of record. */
 export const HISTORY_FIELDS = {
@@ -21,8 +21,6 @@ export const HISTORY_FIELDS = {
   },
 };
 
-const A_SUNDAY = '2023-01-01';
-
 const day = date => formatDate(date, WITH_YEAR);
 const yesOrNo = value => (value ? 'Yes' : 'No');
 
@@ -36,10 +34,7 @@ const FORMATS = {
   progress: percent => `${percent}%`,
   progress_mode: mode => (mode === 'auto' ? 'From tasks' : 'Typed'),
   duration_days: days => countOf(days, 'day'),
-  working_days: days =>
-    days
-      .map(weekday => formatDate(addDays(A_SUNDAY, weekday), 'ddd'))
-      .join(', '),
+  working_days: describeWeekdays,
   holidays: dates => countOf(dates.length, 'day'),
   assignee_ids: names => names.join(', '),
   is_lead: yesOrNo,

@@ -98,3 +98,9 @@ export const formatDate = (date, pattern = 'ddd D MMM') =>
 
 export const formatInstant = (instant, zone, pattern = 'ddd D MMM, HH:mm') =>
   moment.tz(instant, zone).format(pattern);
+
+/** Monday first: weekday 1 is at index 0. */
+export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+export const describeWeekdays = weekdays =>
+  weekdays.map(weekday => WEEKDAY_NAMES[weekday - 1]).join(', ');

@@ -1,6 +1,5 @@
+import { WEEKDAY_NAMES } from '#rules/time.js';
 import { ChipsField } from '../widgets';
-
-export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 const OPTIONS = WEEKDAY_NAMES.map((label, index) => ({
   value: index + 1,

@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { companyPatch } from '#rules/schemas/accounts.js';
-import { instantAt, timeIn } from '#rules/time.js';
+import { describeWeekdays, instantAt, timeIn } from '#rules/time.js';
 import { useCompany, useForm, useToday } from '../../data';
 import { useChangeCompany } from '../../data/company';
 import { HolidaysField } from '../../pickers/HolidaysField';
-import {
-  WEEKDAY_NAMES,
-  WorkingDaysField,
-} from '../../pickers/WorkingDaysField';
+import { WorkingDaysField } from '../../pickers/WorkingDaysField';
 import { makeStyles, space } from '../../theme';
 import {
   Banner,
@@ -37,9 +34,7 @@ const LABELS = {
 };
 
 const format = (value, name) =>
-  name === 'working_days'
-    ? value.map(day => WEEKDAY_NAMES[day - 1]).join(', ')
-    : undefined;
+  name === 'working_days' ? describeWeekdays(value) : undefined;
 
 /** Bookings are stored as moments, so another zone shows them at other clock times. */
 const ZoneWarning = ({ company: { day_start, time_zone }, zone }) => {

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { ownCalendar } from '#rules/schemas/schedule.js';
 import { countOf } from '#rules/text.js';
+import { describeWeekdays } from '#rules/time.js';
 import { useCompany, useForm } from '../../data';
 import { useChangeProject, useProject } from '../../data/projects';
 import { HolidaysField } from '../../pickers/HolidaysField';
 import { saveWithBookings } from '../../pickers/moves/moveActions';
-import {
-  WEEKDAY_NAMES,
-  WorkingDaysField,
-} from '../../pickers/WorkingDaysField';
+import { WorkingDaysField } from '../../pickers/WorkingDaysField';
 import {
   Button,
   Card,
@@ -28,7 +26,7 @@ const PARTS = [
     label: 'Working days',
     input: WorkingDaysField,
     own: 'Its own working week',
-    describe: days => days.map(day => WEEKDAY_NAMES[day - 1]).join(', '),
+    describe: describeWeekdays,
   },
   {
     name: 'holidays',

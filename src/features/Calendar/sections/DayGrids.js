@@ -2,20 +2,16 @@ import { useMemo } from 'react';
 import { Calendar } from 'react-native-calendars';
 // The exported week and day calendars size themselves to the window, not to their parent.
 import Week from 'react-native-calendars/src/expandableCalendar/week';
-import { datesBetween, formatDate } from '#rules/time.js';
+import { WEEKDAY_NAMES } from '#rules/time.js';
 import { makeStyles, space, usePalette } from '../../../theme';
 import { Card, Row, Text, useCalendarTheme } from '../../../widgets';
 import { DayCell, markDays } from '../rows/DayCell';
-
-const WEEKDAYS = datesBetween('2024-01-01', '2024-01-07').map(date =>
-  formatDate(date, 'ddd'),
-);
 
 const Weekdays = () => {
   const styles = useStyles();
   return (
     <Row gap={0} aria-hidden>
-      {WEEKDAYS.map(name => (
+      {WEEKDAY_NAMES.map(name => (
         <Text
           key={name}
           variant="caption"
