@@ -8,6 +8,7 @@ import { useViewer } from '../data';
 import { useOutboxService } from '../data/outbox';
 import { useLeftOverPictures } from '../data/photos/intake';
 import { useKeptLedgerSelections } from '../data/photos/ledgerSelection';
+import { useLeftOverTyping } from '../data/reports/actions';
 import { fetchCodeAhead } from '../device/browserPage';
 import { makeStyles, useLayout } from '../theme';
 import { mayOpen, ROUTES } from './routes';
@@ -37,6 +38,7 @@ export const Navigator = stackProps => {
   );
   useOutboxService();
   useLeftOverPictures();
+  useLeftOverTyping();
   useKeptLedgerSelections();
   useNoticeService(stackRef);
   const renderMenu = ({ navigation }) => (

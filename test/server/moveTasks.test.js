@@ -116,6 +116,21 @@ test('a template is taken out again in one step, unless work on it has been repo
   assert.equal((await tasksOf(plan)).length, 14);
 });
 
+test('a template is applied with the fingerprint of its preview', async () => {
+  const { plan } = await newJob();
+  const request = {
+    kind: 'template',
+    project_id: plan.id,
+    template_id: 'bathroom',
+  };
+  const { fingerprint } = await admin.post('/moves', {
+    ...request,
+    preview: true,
+  });
+  await admin.post('/moves', { ...request, fingerprint });
+  assert.equal((await tasksOf(plan)).length, 14);
+});
+
 test('bookings that already allow for a delay move only the rest of the way', async () => {
   const { plan, strip, tile } = await newJob();
   // Tile is planned for the 3rd and 4th, but the office has booked it two days later.

@@ -16,11 +16,18 @@ export const fingerprintOf = (changes, conflicts) => {
     changes.map(({ id, before }, index) => [id, before ? id : index]),
   );
   const nameOf = id => names.get(id) ?? id;
+  const shown = (record, change) => ({
+    ...pick(record, shownFields(change)),
+    depends_on: record.depends_on?.map(link => ({
+      ...link,
+      task_id: nameOf(link.task_id),
+    })),
+  });
   const content = [
     changes.map(change => [
       nameOf(change.id),
       ...[change.before, change.after].map(
-        record => record && pick(record, shownFields(change)),
+        record => record && shown(record, change),
       ),
     ]),
     conflicts

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { makeStyles, space, stylePer } from '../../theme';
 
 const gapOf = stylePer(gap => ({ gap }));
+// Never beside `gap`: of two such classes a browser obeys whichever was made last.
 const rowGapOf = stylePer(rowGap => ({ rowGap }));
+const columnGapOf = stylePer(columnGap => ({ columnGap }));
 
 export const Row = ({
   gap = space.sm,
@@ -17,8 +19,9 @@ export const Row = ({
     <View
       style={[
         styles.row,
-        gapOf(gap),
-        rowGap !== undefined && rowGapOf(rowGap),
+        rowGap === undefined
+          ? gapOf(gap)
+          : [columnGapOf(gap), rowGapOf(rowGap)],
         wrap && styles.wrap,
         between && styles.between,
         style,

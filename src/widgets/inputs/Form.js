@@ -97,7 +97,6 @@ export const FormSheet = ({
   };
   return (
     <SheetFormContext value={form.control}>
-      {' '}
       <Sheet
         {...sheetProps}
         onClose={close}
