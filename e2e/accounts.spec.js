@@ -108,6 +108,19 @@ test('a new company is led through its first person, vehicle, project and bookin
   await expect(page.getByText(/^Next step/)).toHaveCount(0);
 });
 
+test('a dialog opened inside another starts in its first field', async ({
+  company,
+  openAs,
+  isMobile,
+}) => {
+  test.skip(isMobile, 'A phone raises no keyboard unasked.');
+  const page = await openAs(company.admin, '/members?tab=people&add=people');
+  await page.getByRole('radio', { name: 'Partner' }).click();
+  await button(page, 'New firm').click();
+  await expect(heading(page, 'New partner firm')).toBeVisible();
+  await expect(textbox(page, 'Name').last()).toBeFocused();
+});
+
 test('the first admin sets up the company, then its working calendar', async ({
   page,
   standIn,

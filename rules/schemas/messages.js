@@ -10,6 +10,7 @@ import {
   optionalLine,
   pageQuery,
   wholeNumber,
+  searchText,
 } from './common.js';
 
 const SUBJECT_LENGTH = 200;
@@ -46,7 +47,7 @@ export const messageQuery = pageQuery.extend({
     .optional(),
 });
 
-export const chatQuery = pageQuery.extend({ unread: flag });
+export const chatQuery = pageQuery.extend({ unread: flag, q: searchText });
 
 export const inChat = z.object({ project_id: id });
 

@@ -5,6 +5,7 @@ import { runAmong } from '../platform/database/rows.js';
 import { readNearPage, readPage } from '../platform/paging.js';
 import { companyRecords } from '../platform/records.js';
 import { walkedId } from '../projects/access.js';
+import { holdsEveryWord } from '../projects/search.js';
 import { chatProjects, peopleInChat } from './access.js';
 
 const LATEST_FIRST = [
@@ -68,11 +69,13 @@ const asList = (call, chats, lastSentAt) => {
  * messages come first, so a page is sought by their index before all of the
  * caller's projects are sorted.
  */
-export const pageOfChats = async (call, { unread, ...page }) => {
+export const pageOfChats = async (call, { unread, q, ...page }) => {
   const wanted = idColumn =>
-    ownChats(call, idColumn).$if(Boolean(unread), all =>
-      all.where(UNREAD, '>', 0),
-    );
+    ownChats(call, idColumn)
+      .$if(Boolean(unread), all => all.where(UNREAD, '>', 0))
+      .$if(Boolean(q), all =>
+        all.where(holdsEveryWord(['projects.search_text'], q)),
+      );
   const spokenIn = asList(
     call,
     wanted(walkedId(call)).where('chats.company_id', '=', call.company.id),

@@ -55,7 +55,7 @@ export const routes = [
   {
     route: 'GET /chats',
     summary:
-      'List your chats with their last message and unread count, latest first',
+      'List your chats with their last message and unread count, latest first. `q` searches their projects’ name, client and address',
     allow,
     query: chatQuery,
     handle: async call => {

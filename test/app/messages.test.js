@@ -203,3 +203,15 @@ test('the privacy page opens from Settings and from Sign-in', async () => {
   await press('Privacy');
   await screen.findByText('Identifiers');
 });
+
+test('the list of chats is searched', async () => {
+  const { wanda } = await setUp();
+  await renderApp({ as: wanda, at: '/messages' });
+  await screen.findByRole('button', { name: /Mill Lane/ });
+  await type('Search chats', 'barn');
+  await screen.findByText('No chats match');
+  await type('Search chats', 'mill');
+  expect(
+    await screen.findByRole('button', { name: /Mill Lane/ }),
+  ).toBeOnTheScreen();
+});

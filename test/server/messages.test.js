@@ -153,6 +153,20 @@ test('reading lowers the unread count and tells the others; a receipt never goes
   assert.deepEqual(await listed('unread=true'), [[project_id, 1, 'Four']]);
 });
 
+test('chats are searched by their project, among those that one is in', async () => {
+  const spoken = await firm.newProject({ name: 'Café Zinc' });
+  const silent = await firm.newProject({ client_name: 'Zinc Ltd' });
+  await admin.post('/messages', { project_id: spoken.id, body: 'Morning' });
+  const found = async (client, q) =>
+    (await client.get(`/chats?${new URLSearchParams({ q })}`)).items.map(
+      chat => chat.project_id,
+    );
+  assert.deepEqual(await found(partner, 'zinc'), [spoken.id, silent.id]);
+  assert.deepEqual(await found(admin, 'zinc cafe'), [spoken.id]);
+  for (const outsider of [otherPartner, firm.stranger])
+    assert.deepEqual(await found(outsider, 'zinc'), []);
+});
+
 test("another firm's person is an alias in frames, lists, receipts and typing", async t => {
   const { project_id, say, list, listen } = await openChat(t, otherPartner);
   const [plumber, electrician, office] = await Promise.all(

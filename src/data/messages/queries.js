@@ -11,8 +11,13 @@ import { chatKey, threadKey } from './cache';
 const ACCESS = ['projects', 'project_members'];
 const follows = ['chats', ...ACCESS];
 
-export const useChats = () =>
-  usePagedList({ key: ['chats', 'list'], fetch: chatsApi.list, follows });
+export const useChats = q =>
+  usePagedList({
+    key: ['chats', 'list', q],
+    fetch: page => chatsApi.list({ q, ...page }),
+    follows,
+    keepPrevious: true,
+  });
 
 export const useUnreadChats = limit =>
   useRead({

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useDebounced } from '../../data';
 import { useChats } from '../../data/messages/queries';
 import { makeStyles, space, useLayout } from '../../theme';
 import {
@@ -6,6 +8,7 @@ import {
   List,
   Row,
   Screen,
+  SearchPill,
   SplitView,
   Text,
 } from '../../widgets';
@@ -18,6 +21,12 @@ const NO_CHATS = {
   message: 'Each project has a chat. Yours show here once you are a member.',
 };
 
+const NO_MATCH = {
+  icon: 'search-outline',
+  title: 'No chats match',
+  message: 'Search looks at the project’s name, client and address.',
+};
+
 const PLACEHOLDER = {
   icon: 'chatbubbles-outline',
   title: 'Choose a chat',
@@ -27,7 +36,9 @@ const PLACEHOLDER = {
 export const MessagesScreen = ({ navigation, route }) => {
   const styles = useStyles();
   const { wide } = useLayout();
-  const chats = useChats();
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim()) || undefined;
+  const chats = useChats(q);
   const projectId = wide ? route.params?.projectId : undefined;
 
   const open = chat =>
@@ -55,20 +66,28 @@ export const MessagesScreen = ({ navigation, route }) => {
       <SplitView
         listWidth={360}
         list={
-          <List
-            query={chats}
-            keyOf={chat => chat.project_id}
-            empty={NO_CHATS}
-            renderItem={chat => (
-              <Card flush selected={chat.project_id === projectId}>
-                <ChatRow
-                  chat={chat}
-                  aria-current={chat.project_id === projectId}
-                  onPress={() => open(chat)}
-                />
-              </Card>
-            )}
-          />
+          <>
+            <SearchPill
+              label="Search chats"
+              value={search}
+              onChange={setSearch}
+              style={styles.search}
+            />
+            <List
+              query={chats}
+              keyOf={chat => chat.project_id}
+              empty={q ? NO_MATCH : NO_CHATS}
+              renderItem={chat => (
+                <Card flush selected={chat.project_id === projectId}>
+                  <ChatRow
+                    chat={chat}
+                    aria-current={chat.project_id === projectId}
+                    onPress={() => open(chat)}
+                  />
+                </Card>
+              )}
+            />
+          </>
         }
         detail={
           projectId && (
@@ -86,6 +105,7 @@ export const MessagesScreen = ({ navigation, route }) => {
 };
 
 const useStyles = makeStyles(palette => ({
+  search: { margin: space.md, marginBottom: 0 },
   heading: {
     paddingLeft: space.lg,
     padding: space.xs,

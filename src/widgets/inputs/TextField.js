@@ -6,6 +6,8 @@ import { IconButton } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { FieldFrame, Well } from './FieldFrame';
 
+const FOCUS_FIRST = { focusFirst: '' };
+
 /** The input alone, with an eye to show a `secret`, for a frame to hold. */
 export const BareInput = ({
   label,
@@ -34,6 +36,7 @@ export const BareInput = ({
           autoCapitalize: 'none',
           autoCorrect: false,
         })}
+        dataSet={inputProps.autoFocus ? FOCUS_FIRST : undefined}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />
