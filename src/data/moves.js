@@ -37,6 +37,16 @@ export const useApplyMove = () => useWrite(movesApi.apply, { changes: MOVED });
 export const useMoveHistory = () =>
   usePagedList({ key: ['moves'], fetch: movesApi.list, follows: ['moves'] });
 
+/** The move with this id, once it is among the latest. */
+export const useAppliedMove = (id, { enabled }) =>
+  useRead({
+    key: ['moves', 'applied', id],
+    fetch: async () =>
+      (await movesApi.list()).items.find(move => move.id === id) ?? null,
+    follows: ['moves'],
+    enabled,
+  }).data;
+
 export const useDayWork = date =>
   useRead({
     key: ['moves', 'day', date],

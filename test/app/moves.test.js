@@ -34,7 +34,7 @@ const setUp = async () => {
   return { admin, addUser, worker, site, date, bookedDays };
 };
 
-test('a rain day whose reply is lost is not applied twice, and can be undone', async () => {
+test('a rain day whose reply is lost is found to have gone through, and can be undone', async () => {
   const { admin, site, date, bookedDays } = await setUp();
   await site.addTask('Roof', 5);
   const { apply } = movesApi;
@@ -44,14 +44,35 @@ test('a rain day whose reply is lost is not applied twice, and can be undone', a
   });
   await renderApp({ as: admin, at: `/moves/rain-day?date=${date}` });
   await press('Move 1 job');
-  await screen.findByText('The reply was lost.');
-  await press('Move 1 job');
-  await screen.findByRole('button', { name: 'Undo' });
+  await screen.findByText('Your first try went through');
   expect(await bookedDays()).toEqual([addDays(date, 1)]);
 
   await press('Undo');
   await screen.findByText('Undone');
   expect(await bookedDays()).toEqual([date]);
+});
+
+test('a rain day tried again after a lost reply is not applied twice', async () => {
+  const { admin, site, date, bookedDays } = await setUp();
+  await site.addTask('Roof', 5);
+  const { apply } = movesApi;
+  let delayed;
+  jest
+    .spyOn(movesApi, 'apply')
+    .mockImplementationOnce(async request => {
+      delayed = request;
+      throw unreachable('No reply came.');
+    })
+    .mockImplementationOnce(async request => {
+      await apply(delayed);
+      return apply(request);
+    });
+  await renderApp({ as: admin, at: `/moves/rain-day?date=${date}` });
+  await press('Move 1 job');
+  await screen.findByText('No reply came.');
+  await press('Move 1 job');
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(await bookedDays()).toEqual([addDays(date, 1)]);
 });
 
 test('a copy that clashes asks first, and the clash list then mends it', async () => {

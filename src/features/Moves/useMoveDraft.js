@@ -1,9 +1,13 @@
-import { useState } from 'react';
-import { useApplyMove, useMovePreview } from '../../data/moves';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useAppliedMove, useApplyMove, useMovePreview } from '../../data/moves';
 import { newId } from '../../device/ids';
+import { useLatest } from '../../device/useLatest';
 import { ConflictList } from '../../pickers/events/ConflictList';
 import { offerUndo } from '../../pickers/moves/undo';
 import { confirm, toast, useGoBack } from '../../widgets';
+
+const FIRST_TRY = 'Your first try went through';
 
 const confirmConflicts = conflicts =>
   confirm({
@@ -23,9 +27,21 @@ export const useMoveDraft = request => {
     enabled: !applying.busy && !applying.isSuccess,
   });
 
+  // Where no reply came the move may have gone through, and then the screen's work is done.
+  const [unanswered, setUnanswered] = useState(false);
+  const wentThrough = Boolean(useAppliedMove(id, { enabled: unanswered }));
+  const isDone = useIsFocused() && unanswered && wentThrough;
+  const leave = useLatest(goBack);
+  useEffect(() => {
+    if (!isDone) return;
+    offerUndo({ id }, FIRST_TRY);
+    leave.current();
+  }, [id, isDone, leave]);
+
   const apply = async () => {
     const { conflicts, fingerprint } = preview.data;
     if (conflicts.length > 0 && !(await confirmConflicts(conflicts))) return;
+    setUnanswered(false);
     try {
       offerUndo(
         await applying.run({
@@ -38,10 +54,11 @@ export const useMoveDraft = request => {
       goBack();
     } catch (error) {
       if (error.code === 'id_taken') {
-        offerUndo({ id }, 'Your first try went through');
+        offerUndo({ id }, FIRST_TRY);
         goBack();
       } else {
         toast.error(error);
+        setUnanswered(error.status === 0 || error.status >= 500);
         preview.refetch();
       }
     }
