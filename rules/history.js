@@ -17,6 +17,10 @@ export const HISTORY_FIELDS = {
     not_before: 'Not before',
     pinned_start: 'Pinned to',
     assignee_ids: 'Assignees',
+    firm_id: 'Firm',
+    trade: 'Trade',
+    depends_on: 'Links',
+    note: 'Note',
     progress: 'Progress',
   },
 };
@@ -37,6 +41,7 @@ const FORMATS = {
   working_days: describeWeekdays,
   holidays: dates => countOf(dates.length, 'day'),
   assignee_ids: names => names.join(', '),
+  depends_on: links => links.join(', '),
   is_lead: yesOrNo,
   internal: yesOrNo,
 };

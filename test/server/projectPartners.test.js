@@ -90,3 +90,32 @@ test('a partner’s history passes over changes that are all internal', async ()
     ['Owen Owner'],
   );
 });
+
+test('history tells a task’s links, firm and note, and a partner only what is theirs to know', async () => {
+  const { id: project_id, url } = await addProject(admin, { member_ids });
+  const addTask = name =>
+    admin.post('/tasks', { project_id, name, duration_days: 2 });
+  const [first, second] = [await addTask('Strip out'), await addTask('Pipes')];
+  await admin.patch(`/tasks/${second.id}`, {
+    depends_on: [{ task_id: first.id, lag_days: 1 }],
+    firm_id: otherPartner.user.firm_id,
+    note: 'Ask for a discount',
+  });
+  const toldTo = async client => {
+    const { items } = await client.get(`${url}/history`);
+    const { fields } = items.find(
+      ({ kind, action }) => kind === 'tasks' && action === 'update',
+    );
+    return Object.fromEntries(fields.map(({ field, after }) => [field, after]));
+  };
+  const depends_on = ['After Strip out + 1 day'];
+  assert.deepEqual(await toldTo(staff), {
+    firm_id: 'Pipe Masters',
+    depends_on,
+    note: 'Ask for a discount',
+  });
+  assert.deepEqual(await toldTo(partner), {
+    firm_id: 'Plumbing partner',
+    depends_on,
+  });
+});

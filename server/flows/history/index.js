@@ -16,11 +16,22 @@ const userIdsIn = ({ kind, record_id, actor_id, before, after }) => [
 const contextOf = async (call, project, changes) => {
   const idsOf = kind =>
     changes.filter(change => change.kind === kind).map(one => one.record_id);
+  const taskRows = changes
+    .filter(change => change.kind === 'tasks')
+    .flatMap(({ before, after }) => [before ?? [], after ?? []].flat());
   const parties = await partiesOf(call, project.id);
   return {
     viewer: call.viewer,
     users: await peopleByIds(call, changes.flatMap(userIdsIn)),
-    firms: await recordsByIds(call, 'firms', idsOf('project_firms')),
+    firms: await recordsByIds(call, 'firms', [
+      ...idsOf('project_firms'),
+      ...taskRows.flatMap(task => task.firm_id ?? []),
+    ]),
+    tasks: await recordsByIds(
+      call,
+      'tasks',
+      taskRows.flatMap(task => task.depends_on.map(link => link.task_id)),
+    ),
     contacts: await recordsByIds(call, 'contacts', idsOf('project_contacts')),
     partyIds: new Set(parties.map(party => party.contact_id)),
   };

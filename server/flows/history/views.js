@@ -1,6 +1,7 @@
 import { pick, sameValue } from '#rules/collections.js';
 import { HISTORY_FIELDS } from '#rules/history.js';
 import { can } from '#rules/permissions.js';
+import { describeLink } from '#rules/taskLinks.js';
 import { firmView, personView } from '../../projects/people.js';
 import { projectView } from '../../projects/views.js';
 
@@ -8,6 +9,11 @@ const personOf = ({ viewer, users }, projectId, userId) =>
   users.has(userId)
     ? personView(viewer, projectId, users.get(userId))
     : { name: 'a former user', hidden: true };
+
+const firmNameOf = ({ viewer, firms }, projectId, firmId) =>
+  firms.has(firmId)
+    ? firmView(viewer, projectId, firms.get(firmId)).name
+    : 'a former partner firm';
 
 /**
  * For each kind, `(context, row)` answers the `subject` of a logged row and the
@@ -31,10 +37,8 @@ const READERS = {
     };
   },
 
-  project_firms: ({ viewer, firms }, { project_id, firm_id }) => ({
-    subject: firms.has(firm_id)
-      ? firmView(viewer, project_id, firms.get(firm_id)).name
-      : 'a former partner firm',
+  project_firms: (context, { project_id, firm_id }) => ({
+    subject: firmNameOf(context, project_id, firm_id),
     values: {},
   }),
 
@@ -56,6 +60,16 @@ const READERS = {
       assignee_ids: task.assignee_ids
         .map(id => personOf(context, task.project_id, id).name)
         .sort(),
+      firm_id:
+        task.firm_id && firmNameOf(context, task.project_id, task.firm_id),
+      depends_on: task.depends_on.map(link =>
+        describeLink(
+          link,
+          context.tasks.get(link.task_id)?.name ?? 'a former task',
+        ),
+      ),
+      // What was taken out of a note may have been taken out for the partners' sake.
+      note: can(context.viewer, 'project.readInternal') ? task.note : null,
     },
   }),
 };
