@@ -74,9 +74,7 @@ test('acceptance check 4: the same vehicle on two overlapping events shows a con
   await button(page, 'Save').click();
   await button(sheet(page), 'Save anyway').click();
   for (const title of ['Tiling', 'Skip run', 'Wednesday 10 March']) {
-    await expect(
-      buttonStarting(page, `${title}.*has a conflict`),
-    ).toBeVisible();
+    await expect(buttonStarting(page, `${title}.*has a clash`)).toBeVisible();
   }
 });
 
@@ -198,9 +196,7 @@ test('time off turns a booking amber for a colleague, who filters to their own a
   await expect(heading(page, 'Record time off')).toBeHidden();
   await expect(page.getByText('Hospital')).toBeVisible();
 
-  await expect(
-    buttonStarting(colleague, 'Tiling.*has a conflict'),
-  ).toBeVisible();
+  await expect(buttonStarting(colleague, 'Tiling.*has a clash')).toBeVisible();
   await expect(colleague.getByText('Off · All day')).toBeVisible();
   await expect(colleague.getByText('Hospital')).toHaveCount(0);
   await button(colleague, 'Mine').click();

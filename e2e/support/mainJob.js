@@ -104,7 +104,7 @@ const dispatchCrew = async page => {
   );
   await button(sheet(page), 'Save anyway').click();
   await expect(
-    buttonStarting(page, 'Skip run.*has a conflict').first(),
+    buttonStarting(page, 'Skip run.*has a clash').first(),
   ).toBeVisible();
 };
 

@@ -21,7 +21,7 @@ import { PeoplePicker } from './PeoplePicker';
 
 const askAboutClashes = ({ message, body }) =>
   confirm({
-    title: `This makes ${countOf(body.conflicts.length, 'double booking')}`,
+    title: `This makes ${countOf(body.conflicts.length, 'clash', 'clashes')}`,
     message,
     confirmLabel: 'Hand over anyway',
   });

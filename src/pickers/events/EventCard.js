@@ -46,7 +46,7 @@ export const EventCard = ({ event, date, inProject, onPress }) => {
               <Badge
                 tone="warning"
                 icon="warning"
-                label={`Conflict: ${unique(event.conflicts.map(each => each.name)).join(', ')}`}
+                label={`Clash: ${unique(event.conflicts.map(each => each.name)).join(', ')}`}
               />
             )}
             {event.seats_short > 0 && (

@@ -116,7 +116,7 @@ export const EventSheet = ({ event, onClose, actions = [] }) => {
       }
     >
       <ConflictList
-        title={countOf(event.conflicts.length, 'conflict')}
+        title={countOf(event.conflicts.length, 'clash', 'clashes')}
         conflicts={event.conflicts}
       />
       <Details event={event} />

@@ -30,7 +30,7 @@ export const eventLabel = (event, zone) =>
     describeHours(event, zone),
     crewLine(event),
     vehicleLine(event),
-    event.conflicts.length > 0 && 'has a conflict',
+    event.conflicts.length > 0 && 'has a clash',
   ]
     .filter(Boolean)
     .join(', ');

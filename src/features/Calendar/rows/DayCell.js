@@ -133,7 +133,7 @@ export const DayCell = ({ date, marking = {}, onPress }) => {
   const label = [
     formatDate(dateString, 'dddd D MMMM YYYY'),
     countOf(count, 'booking'),
-    clashes && 'has a conflict',
+    clashes && 'has a clash',
   ];
   const number = (
     <Text
