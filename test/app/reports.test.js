@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '#rules/time.js';
 import { addPhoto } from '../../src/data/photos/actions';
+import { queueReport } from '../../src/data/reports/actions';
 import { uriOf } from '../../src/device/filePaths';
 import { keepFile } from '../../src/device/files';
 import { store } from '../../src/store';
@@ -177,4 +178,39 @@ test('the cross on Home asks before it takes a day off the list', async () => {
   await waitFor(() =>
     expect(screen.queryByText('Reports not yet submitted')).toBeNull(),
   );
+});
+
+const typingNotes = () =>
+  [...phone.storage.keys()].filter(key => key.startsWith('reportTyping:'));
+
+test('typing that a kill caught before it was saved is there at the next start, and is queued once', async () => {
+  await openEditor();
+  await setOnline(false);
+  await typeUntilSaved('Tiled');
+  await type('Work done', 'Tiled and grouted');
+  await waitFor(() =>
+    expect([...phone.storage.values()].join()).toContain('and grouted'),
+  );
+  // A kill keeps only this much: quitting would go on to save.
+  const atKill = new Map(phone.storage);
+  await launchApp();
+  await waitFor(() => expect(typingNotes()).toEqual([]));
+  await waitFor(() => expect(queued()).toHaveLength(1));
+  phone.storage = atKill;
+
+  await launchApp({ at: editor });
+  await screen.findByDisplayValue('Tiled and grouted');
+  await waitFor(() => expect(typingNotes()).toEqual([]));
+  expect(queued()).toHaveLength(1);
+  await setOnline(true);
+  await expectStored([{ work_text: 'Tiled and grouted' }]);
+});
+
+test('a submission is not lost to another tab that queued its typing as left over', async () => {
+  await openEditor();
+  await setOnline(false);
+  await typeUntilSaved('Tiled');
+  const [{ id, payload }] = queued();
+  await act(() => queueReport(payload, { id, submit: true }));
+  expect(queued().map(item => item.kind)).toEqual(['report.submit']);
 });

@@ -5,6 +5,7 @@ import { unlessGone } from '../../api/client';
 import { reportsApi } from '../../api/reports';
 import { reportError } from '../../device/crashReports';
 import { createLine } from '../../device/createLine';
+import { newId } from '../../device/ids';
 import { storage } from '../../device/storage';
 import { store } from '../../store';
 import { ownerOf } from '../../store/userSlice';
@@ -52,8 +53,11 @@ const queueItem = async item => {
 };
 
 /** Queues the whole report in place of its earlier saves, behind only its own photos. */
-export const queueReport = (report, options) =>
-  queueItem(itemFor(report, options));
+export const queueReport = (report, { id, submit }) => {
+  // A tab that opened meanwhile takes the typing note for left over, and queues it under this id.
+  const isTaken = store.getState().outbox.some(item => item.id === id);
+  return queueItem(itemFor(report, { id: isTaken ? newId() : id, submit }));
+};
 
 const typingPrefix = owner => `reportTyping:${encodeURIComponent(owner)}:`;
 
