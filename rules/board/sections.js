@@ -39,11 +39,14 @@ const laneIdsOf = event => [
 
 const projectsOn = (events, projects) => {
   const byId = new Map();
-  for (const { project_id: id, project_name: name } of events)
-    if (!byId.has(id)) byId.set(id, { id, name });
+  for (const { project_id, project_name } of events) {
+    const id = project_id ?? NO_PROJECT;
+    if (!byId.has(id)) byId.set(id, { id, name: project_name });
+  }
   for (const project of projects) byId.set(project.id, project);
+  const isNone = ({ id }) => Number(id === NO_PROJECT);
   return [...byId.values()].sort(
-    (a, b) => Number(!a.id) - Number(!b.id) || compareText(a.name, b.name),
+    (a, b) => isNone(a) - isNone(b) || compareText(a.name, b.name),
   );
 };
 
@@ -58,19 +61,20 @@ const placer = (period, extend) => {
   };
 };
 
-/** Builds a lane again only when its resource, bookings or absences are others than last time. */
+/** Builds a lane again only when its subject, bookings or absences are others than last time. */
 const laneBuilder = board => {
   const built = new Map();
-  return parts => {
-    const last = built.get(parts.resource.id);
+  return (describe, subject, { bookings, absences }) => {
+    const last = built.get(subject.id);
     const isCurrent =
       last &&
-      sameItems(last.bookings, parts.bookings) &&
-      sameItems(last.absences, parts.absences) &&
-      sameValue(last.resource, parts.resource);
+      sameItems(last.bookings, bookings) &&
+      sameItems(last.absences, absences) &&
+      sameValue(last.subject, subject);
     if (isCurrent) return last.lane;
-    const lane = laneOf(parts, board);
-    built.set(parts.resource.id, { ...parts, lane });
+    const resource = describe(subject);
+    const lane = laneOf({ resource, bookings, absences }, board);
+    built.set(subject.id, { subject, bookings, absences, lane });
     return lane;
   };
 };
@@ -80,33 +84,42 @@ const sectionsOf = (records, { placeEvents, placeAbsences, buildLane }) => {
   const { events, absences, people, firms, vehicles, projects } = records;
   const bookingsOf = fileByLane(placeEvents(events));
   const absencesOf = fileByLane(placeAbsences(absences));
-  const lanes = resources =>
-    resources.map(resource =>
-      buildLane({
-        resource,
-        bookings: bookingsOf(resource.id),
-        absences: absencesOf(resource.id),
+  const lanes = (describe, subjects) =>
+    subjects.map(subject =>
+      buildLane(describe, subject, {
+        bookings: bookingsOf(subject.id),
+        absences: absencesOf(subject.id),
       }),
     );
   const isBooked = ({ id }) => bookingsOf(id).length > 0;
   const firmsById = indexById(firms);
-  const shownPeople = people
-    .filter(person => (person.active && person.on_board) || isBooked(person))
-    .map(person => personLane(person, firmsById.get(person.firm_id)));
+  const shown = people.filter(
+    person => (person.active && person.on_board) || isBooked(person),
+  );
+  const partners = shown
+    .filter(person => person.role === 'partner')
+    .map(person => ({
+      ...person,
+      firm_name: firmsById.get(person.firm_id)?.name,
+    }));
 
   return {
-    people: lanes([
-      ...[NOBODY_LANE].filter(isBooked),
-      ...shownPeople.filter(person => !person.partner),
-    ]),
-    partners: lanes([
-      ...firms.map(firmLane),
-      ...shownPeople.filter(person => person.partner),
-    ]),
+    people: [
+      ...lanes(lane => lane, [NOBODY_LANE].filter(isBooked)),
+      ...lanes(
+        personLane,
+        shown.filter(person => person.role !== 'partner'),
+      ),
+    ],
+    partners: [...lanes(firmLane, firms), ...lanes(personLane, partners)],
     vehicles: lanes(
-      vehicles.filter(each => each.active || isBooked(each)).map(vehicleLane),
+      vehicleLane,
+      vehicles.filter(each => each.active || isBooked(each)),
     ),
-    projects: lanes(projectsOn(events, projects).map(projectLane)),
+    // They hold every booking a second time, and only one view shows them.
+    get projects() {
+      return lanes(projectLane, projectsOn(events, projects));
+    },
   };
 };
 

@@ -5,7 +5,7 @@ import { joined } from '../text.js';
 export const NO_PROJECT = 'no project';
 
 // An exclusive lane belongs to something that can be in one place only.
-export const personLane = (person, firm) => ({
+export const personLane = person => ({
   id: person.id,
   kind: 'person',
   family: 'crew',
@@ -13,7 +13,7 @@ export const personLane = (person, firm) => ({
   avatar: true,
   partner: person.role === 'partner',
   title: person.name,
-  note: firm?.name ?? person.trades.join(', '),
+  note: person.firm_name ?? person.trades.join(', '),
   phone: person.phone,
 });
 
@@ -45,9 +45,9 @@ export const NOBODY_LANE = {
 };
 
 export const projectLane = project => ({
-  id: project.id ?? NO_PROJECT,
+  id: project.id,
   kind: 'project',
-  projectId: project.id,
+  projectId: project.id === NO_PROJECT ? null : project.id,
   icon: 'briefcase-outline',
   title: project.name ?? 'No project',
   note: project.client_name,

@@ -7,29 +7,30 @@ import { gapsIn, minutesIn } from './freeTime.js';
 import { onAxis } from './period.js';
 
 const tally = (lanes, index) => {
-  const days = lanes.filter(lane => lane.days).map(lane => lane.days[index]);
-  const idle = days.filter(day => day.busy.length === 0);
-  return {
-    all: days.length,
-    out: days.length - idle.length,
-    free: idle.filter(day => day.free.length > 0).length,
-    off: idle.filter(day => day.off.length > 0 && day.free.length === 0).length,
-    minutes: minutesIn(days.flatMap(day => day.busy)),
-  };
+  const total = { all: 0, out: 0, free: 0, off: 0, minutes: 0 };
+  for (const lane of lanes) {
+    if (!lane.days) continue;
+    const { busy, free, off } = lane.days[index];
+    total.all++;
+    total.minutes += minutesIn(busy);
+    if (busy.length > 0) total.out++;
+    else if (free.length > 0) total.free++;
+    else if (off.length > 0) total.off++;
+  }
+  return total;
 };
 
 /** For each day: how many of the firm's own people and vehicles are out, free and off. */
-export const dailyTotals = (sections, period) =>
-  period.days.map(day => {
-    const span = onAxis(period, day);
-    return {
-      people: tally(sections.people, day.index),
-      vehicles: tally(sections.vehicles, day.index),
-      clash: sections.projects.some(lane =>
-        lane.bars.some(bar => bar.clash && spansOverlap(bar, span)),
-      ),
-    };
-  });
+export const dailyTotals = ({ people, partners, vehicles }, period) => {
+  const clashes = [...people, ...partners, ...vehicles]
+    .filter(lane => lane.warning)
+    .flatMap(lane => lane.bars.filter(bar => bar.clash));
+  return period.days.map(day => ({
+    people: tally(people, day.index),
+    vehicles: tally(vehicles, day.index),
+    clash: clashes.some(bar => spansOverlap(bar, onAxis(period, day))),
+  }));
+};
 
 const describeTally = ({ out, free, off }, withOff) =>
   joined([

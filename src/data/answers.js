@@ -20,8 +20,12 @@ export const useAnswers = ({ from, to }) => {
     enabled: useCan()('dispatch.read'),
   });
   return useMemo(() => {
-    const byEvent = groupBy(data?.items ?? [], answer => answer.event_id);
-    const answersTo = eventId => byEvent.get(eventId) ?? [];
+    // Not yet: the render that brings them also lays out the lanes.
+    let byEvent;
+    const answersTo = eventId => {
+      byEvent ??= groupBy(data?.items ?? [], answer => answer.event_id);
+      return byEvent.get(eventId) ?? [];
+    };
     const stateOf = (eventId, userId) => {
       const answers = answersTo(eventId).filter(
         answer => !userId || answer.user_id === userId,

@@ -7,6 +7,7 @@ import isEqual from 'fast-deep-equal';
 import { createContext, useContext, useMemo } from 'react';
 import { LIMITS } from '#rules/limits.js';
 import { queryClient } from './queryClient';
+import { pause } from './refresh';
 import { readCopy } from './savedCopies';
 
 const WEAK_SIGNAL_MS = 2500;
@@ -23,7 +24,10 @@ const showSavedCopy = async (key, projectId) => {
 const withSavedCopy = (fetch, key, projectId) => async context => {
   const slow = setTimeout(showSavedCopy, WEAK_SIGNAL_MS, key, projectId);
   try {
-    return await fetch(context);
+    const data = await fetch(context);
+    // Parsing a long answer and storing its copy are a task each.
+    await pause();
+    return data;
   } catch (error) {
     if (error.status === 0 || error.status >= 500) {
       await showSavedCopy(key, projectId);

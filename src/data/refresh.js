@@ -2,11 +2,14 @@ import { focusManager } from '@tanstack/react-query';
 import { nextTask } from '../device/nextTask';
 import { queryClient } from './queryClient';
 
+// In the background, timers may not run at all.
+export const pause = () => focusManager.isFocused() && nextTask();
+
 let lastTurn = Promise.resolve();
 
-// A dozen requests started in one go would hold up a gesture. In the background, timers may not run at all.
+// A dozen requests started in one go would hold up a gesture.
 const takeTurn = () =>
-  focusManager.isFocused() && (lastTurn = lastTurn.then(nextTask));
+  focusManager.isFocused() && (lastTurn = lastTurn.then(pause));
 
 const lastRefresh = new WeakMap();
 
@@ -47,7 +50,7 @@ const refreshTouched = async (changes, changedAt, awaits) => {
   const refreshes = touched.map(query => refresh(query, changedAt));
   await Promise.all(refreshes.filter((_, at) => awaits(touched[at])));
   // Reading an answer and acting on it are a task each.
-  if (focusManager.isFocused()) await nextTask();
+  await pause();
 };
 
 /** Refetches what follows any of these `{kind, project_id?}`, all made by `changedAt`, and resolves once it is fresh. */

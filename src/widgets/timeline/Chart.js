@@ -66,9 +66,10 @@ const Drawn = memo(
     const { grid, targets } = useGrid(geometry, lanes);
     const drag = useDrag({ grid, scroll, body, lift, drop });
     const pressGuard = usePressGuard();
+    const zoom = useSteady(props.onZoom);
     const gesture = useChartGestures({
       ...{ geometry, grid, targets, scroll, drag, pressGuard },
-      onZoom: useSteady(props.onZoom),
+      onZoom: props.onZoom && zoom,
       onTapEmpty: useSteady(slot =>
         props.onDraw({ ...slot, lane: layout.lanes[slot.lane] }),
       ),

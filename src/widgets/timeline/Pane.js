@@ -33,5 +33,5 @@ export const Pane = ({
 
 const useStyles = makeStyles(() => ({
   pane: { position: 'absolute', ...surfaceStyles.clipped },
-  content: { position: 'absolute', left: 0, top: 0 },
+  content: { position: 'absolute', left: 0, top: 0, ...surfaceStyles.layered },
 }));

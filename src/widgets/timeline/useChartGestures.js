@@ -130,20 +130,19 @@ export const useChartGestures = ({
       })
       .onFinalize(pressGuard.release);
 
+    const oneFinger = Gesture.Race(
+      pan(true).activateAfterLongPress(HOLD_MS),
+      pan(false).minDistance(DRAG_DISTANCE),
+      tap,
+    );
+    if (!onZoom) return oneFinger;
+
     const pinch = Gesture.Pinch().onEnd(({ scale }) => {
       'worklet';
       if (scale > PINCH_STEP) scheduleOnRN(onZoom, -1);
       if (scale < 1 / PINCH_STEP) scheduleOnRN(onZoom, 1);
     });
-
-    return Gesture.Simultaneous(
-      Gesture.Race(
-        pan(true).activateAfterLongPress(HOLD_MS),
-        pan(false).minDistance(DRAG_DISTANCE),
-        tap,
-      ),
-      pinch,
-    );
+    return Gesture.Simultaneous(oneFinger, pinch);
   }, [
     body,
     content,

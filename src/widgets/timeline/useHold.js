@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { nextTask } from '../../device/nextTask';
 import { useSteady } from './useSteady';
 
@@ -33,8 +33,10 @@ export const useHold = (live, handlers) => {
   const lift = useSteady((grab, item) => {
     const lane = live.layout.lanes[grab.lane];
     const bar = lane?.bars.find(({ id }) => id === grab.bar);
-    if (grab.bar && !bar) setHeld(null);
-    else setHeld({ grab, lane, bar, item, geometry: live });
+    const isGone = grab.bar && !bar;
+    startTransition(() =>
+      setHeld(isGone ? null : { grab, lane, bar, item, geometry: live }),
+    );
   });
 
   // Through state, since a flick can end before React has drawn its start.
