@@ -95,7 +95,7 @@ test('a preview names a loop of links', async () => {
   );
 });
 
-test('a template is taken out again in one step, unless work on it has been reported', async () => {
+test('a template is taken out again in one step, unless work on it has been reported or booked', async () => {
   const { plan } = await newJob();
   const before = await tasksOf(plan);
   const addBathroom = () =>
@@ -114,6 +114,12 @@ test('a template is taken out again in one step, unless work on it has been repo
   await admin.post(`/tasks/${kept.changes[0].id}/progress`, { progress: 50 });
   await assert.rejects(undo(kept), { status: 409 });
   assert.equal((await tasksOf(plan)).length, 14);
+
+  const booked = await addBathroom();
+  const task_id = booked.changes[0].id;
+  await book(hours(march(22)), { task_id, project_id: plan.id });
+  await assert.rejects(undo(booked), { status: 409 });
+  assert.equal((await desk.list(`task_id=${task_id}`)).length, 1);
 });
 
 test('a template is applied with the fingerprint of its preview', async () => {

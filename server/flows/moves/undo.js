@@ -72,6 +72,16 @@ const editedSince = edited => {
   );
 };
 
+/** A task that the undo would take out may have been booked since. */
+const refuseIfBooked = async (call, changes) => {
+  const leaving = changesOfKind(changes, 'task').filter(({ after }) => !after);
+  const [booking] = await loadEvents(call, {
+    task_ids: leaving.map(change => change.id),
+  });
+  if (booking)
+    throw editedSince(leaving.filter(change => change.id === booking.task_id));
+};
+
 export const undoMove = async (call, id, { confirm_conflicts }) => {
   const move = await findRecord(call, 'moves', id);
   if (move.undone_at)
@@ -81,6 +91,7 @@ export const undoMove = async (call, id, { confirm_conflicts }) => {
     await currentRecords(call, move.changes),
   );
   if (edited.length > 0) throw editedSince(edited);
+  await refuseIfBooked(call, changes);
 
   const assessment = await assessEvents(call, changesOfKind(changes, 'event'));
   const conflicts = freshConflicts(assessment.conflicts, move);

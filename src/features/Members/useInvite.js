@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIssueCode } from '../../data/members';
-import { attempt } from '../../widgets';
+import { attempt, toast } from '../../widgets';
 import { InvitationSheet } from './sections/InvitationSheet';
 
 /** `invite(person)` issues a code and shows it; render `sheet`. */
@@ -11,13 +11,19 @@ export const useInvite = () => {
     attempt(async () =>
       setIssued({ person, invitation: await issueCode.run(person.id) }),
     );
+  // Once this screen has gone, a code would be issued with nowhere to show it.
+  const offer = useRef();
+  useEffect(() => () => toast.withdraw(offer.current), []);
   return {
     invite,
     busy: issueCode.busy,
-    offerAfterAdding: (person, { password }) =>
-      person.email && !password
-        ? { label: 'Invite', onPress: () => invite(person) }
-        : undefined,
+    offerAfterAdding: (person, { password }) => {
+      offer.current =
+        person.email && !password
+          ? { label: 'Invite', onPress: () => invite(person) }
+          : undefined;
+      return offer.current;
+    },
     sheet: issued && (
       <InvitationSheet {...issued} onClose={() => setIssued(null)} />
     ),

@@ -44,6 +44,9 @@ export const toast = {
   info: showing('brand'),
   error: showing('error'),
   hide: () => current.set(null),
+  /** Hides the toast that offers `action`, if it is still up. */
+  withdraw: action =>
+    action && current.get()?.action === action && toast.hide(),
 };
 
 /** Runs a write from a button and reports how it went. Resolves to whether it worked. */
