@@ -12,11 +12,18 @@ export const isAssigned = (viewer, task) =>
   task.assignee_ids.includes(viewer.id) ||
   (task.firm_id !== null && task.firm_id === firmOf(viewer));
 
-export const visibleTasks = call =>
+export const visibleTasks = (call, projectId) =>
   call.db
     .selectFrom('tasks')
     .selectAll()
-    .where('project_id', 'in', visibleProjectIds(call));
+    .where(
+      'project_id',
+      'in',
+      // Narrowed here, or the database lists every visible project first.
+      visibleProjectIds(call).$if(Boolean(projectId), projects =>
+        projects.where('projects.id', '=', projectId),
+      ),
+    );
 
 /** The caller's unfinished tasks in projects that are planned or under way. */
 export const myOpenTasks = call => {

@@ -27,7 +27,7 @@ export const taskRoutes = [
     query: taskQuery,
     handle: async call => {
       const { mine, project_id } = call.query;
-      const tasks = mine ? myOpenTasks(call) : visibleTasks(call);
+      const tasks = mine ? myOpenTasks(call) : visibleTasks(call, project_id);
       const page = await readPage(
         project_id ? tasks.where('project_id', '=', project_id) : tasks,
         call.query,

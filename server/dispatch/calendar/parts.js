@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { download } from '../../platform/http/download.js';
 import { readCalendar } from './service.js';
 
 const USUAL_LENGTH = 64;
@@ -16,17 +17,21 @@ const cutUp = events => {
   return parts;
 };
 
-const digestOf = events =>
-  createHash('sha256').update(JSON.stringify(events)).digest('base64url');
+const digestOf = json => createHash('sha256').update(json).digest('base64url');
 
 /** The calendar, less the events of each part whose digest the caller says it `has`. */
 export const readCalendarParts = async call => {
   const { has, ...query } = call.body;
   const { events, absences } = await readCalendar({ ...call, query });
   const known = new Set(has);
+  // The answer is put together from the JSON that was hashed, so that megabytes are not written out twice.
   const parts = cutUp(events).map(part => {
-    const digest = digestOf(part);
-    return known.has(digest) ? { digest } : { digest, events: part };
+    const json = JSON.stringify(part);
+    const digest = digestOf(json);
+    return `{"digest":"${digest}"${known.has(digest) ? '' : `,"events":${json}`}}`;
   });
-  return { parts, absences };
+  return download({
+    mime: 'application/json; charset=utf-8',
+    bytes: `{"parts":[${parts.join()}],"absences":${JSON.stringify(absences)}}`,
+  });
 };
