@@ -17,3 +17,6 @@ export const watchDevice = () => {
 
 export const useOnline = () =>
   useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+/** No answer came, or the server failed: unlike a refusal, this says nothing of the request. */
+export const isOutage = error => error?.status === 0 || error?.status >= 500;

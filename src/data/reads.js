@@ -6,6 +6,7 @@ import {
 import isEqual from 'fast-deep-equal';
 import { createContext, useContext, useMemo } from 'react';
 import { LIMITS } from '#rules/limits.js';
+import { isOutage } from './network';
 import { queryClient } from './queryClient';
 import { pause } from './refresh';
 import { readCopy } from './savedCopies';
@@ -29,7 +30,7 @@ const withSavedCopy = (fetch, key, projectId) => async context => {
     await pause();
     return data;
   } catch (error) {
-    if (error.status === 0 || error.status >= 500) {
+    if (isOutage(error)) {
       await showSavedCopy(key, projectId);
     }
     throw error;

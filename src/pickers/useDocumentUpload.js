@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAddDocument } from '../data/documents';
+import { isOutage } from '../data/network';
 import { pickDocuments } from '../device/documentPicker';
 import { newId } from '../device/ids';
 import { toast } from '../widgets';
@@ -50,7 +51,7 @@ export const useDocumentUpload = projectId => {
       drop(id);
       return document;
     } catch (error) {
-      const mayPass = error.status === 0 || error.status >= 500;
+      const mayPass = isOutage(error);
       update(id, { error, retry: mayPass && (() => carry(upload)) });
       if (!isShown.current && !signal.aborted) {
         toast.error(`${file.name} was not added. ${error.message}`);

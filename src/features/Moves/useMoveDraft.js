@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppliedMove, useApplyMove, useMovePreview } from '../../data/moves';
+import { isOutage } from '../../data/network';
 import { newId } from '../../device/ids';
 import { useLatest } from '../../device/useLatest';
 import { ConflictList } from '../../pickers/events/ConflictList';
@@ -28,7 +29,7 @@ export const useMoveDraft = request => {
   });
 
   // Where no reply came the move may have gone through, and then the screen's work is done.
-  const [unanswered, setUnanswered] = useState(false);
+  const unanswered = isOutage(applying.error);
   const wentThrough = Boolean(useAppliedMove(id, { enabled: unanswered }));
   const isDone = useIsFocused() && unanswered && wentThrough;
   const leave = useLatest(goBack);
@@ -41,7 +42,6 @@ export const useMoveDraft = request => {
   const apply = async () => {
     const { conflicts, fingerprint } = preview.data;
     if (conflicts.length > 0 && !(await confirmConflicts(conflicts))) return;
-    setUnanswered(false);
     try {
       offerUndo(
         await applying.run({
@@ -58,7 +58,6 @@ export const useMoveDraft = request => {
         goBack();
       } else {
         toast.error(error);
-        setUnanswered(error.status === 0 || error.status >= 500);
         preview.refetch();
       }
     }
